@@ -1,0 +1,22 @@
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testMatch: ['<rootDir>/{src,dev,bench,plugins}/**/*.test.{ts,tsx}'],
+  setupFiles: [
+    '@shopify/react-native-skia/jestSetup.js',
+    'react-native-gesture-handler/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|tinypdf))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file includes Babel's transform of React Native on a cold cache.
+  testTimeout: 120_000,
+};

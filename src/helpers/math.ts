@@ -1,0 +1,14 @@
+export const clampValue = (value: number, min: number, max: number): number => {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+};
+
+export const toRadians = (degrees: number): number => {
+  'worklet';
+  return (degrees * Math.PI) / 180;
+};
+
+export const toDegrees = (radians: number): number => {
+  'worklet';
+  return (radians * 180) / Math.PI;
+};

@@ -1,0 +1,83 @@
+import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
+
+import type { Matrix, Size } from '@/types/geometry';
+import type { Graphics } from '@/types/graphics';
+
+/** Unpremultiplied RGBA, four bytes per pixel, row by row. */
+export interface PixelBuffer extends Size {
+  data: Uint8Array;
+}
+
+export interface Transform {
+  /** Maps input pixels to output pixels. */
+  matrix: Matrix;
+  size: Size;
+  colorFilter?: SkColorFilter;
+}
+
+/** Calls `read` with a Skia object and disposes the object afterwards. */
+export const withDisposal = <Resource extends { dispose(): void }, Result>(
+  resource: Resource,
+  read: (resource: Resource) => Result,
+): Result => {
+  try {
+    return read(resource);
+  } finally {
+    resource.dispose();
+  }
+};
+
+/** Draws `image` over white on a CPU surface. The caller disposes the result. */
+export const transformImage = (
+  { Skia, FilterMode, MipmapMode }: Graphics,
+  image: SkImage,
+  { matrix, size, colorFilter }: Transform,
+): SkImage => {
+  const surface = Skia.Surface.Make(size.width, size.height);
+  if (!surface) {
+    throw new Error(`Surface.Make failed for ${size.width}x${size.height}`);
+  }
+  return withDisposal(surface, () =>
+    withDisposal(Skia.Paint(), (paint) => {
+      if (colorFilter) paint.setColorFilter(colorFilter);
+      const canvas = surface.getCanvas();
+      canvas.clear(Skia.Color('white'));
+      canvas.concat(matrix);
+      canvas.drawImageOptions(
+        image,
+        0,
+        0,
+        FilterMode.Linear,
+        MipmapMode.Linear,
+        paint,
+      );
+      return surface.makeImageSnapshot();
+    }),
+  );
+};
+
+export const readPixels = (
+  { AlphaType, ColorType }: Graphics,
+  image: SkImage,
+): PixelBuffer => {
+  const size = { width: image.width(), height: image.height() };
+  const data = image.readPixels(0, 0, {
+    ...size,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  if (!(data instanceof Uint8Array)) {
+    throw new Error(`readPixels failed for ${size.width}x${size.height}`);
+  }
+  return { ...size, data };
+};
+
+/** Returns the pixels of `image` after `transform`. */
+export const samplePixels = (
+  graphics: Graphics,
+  image: SkImage,
+  transform: Transform,
+): PixelBuffer =>
+  withDisposal(transformImage(graphics, image, transform), (sample) =>
+    readPixels(graphics, sample),
+  );

@@ -1,0 +1,194 @@
+import type { ComponentType, Ref, RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { Size } from './geometry';
+import type { Graphics } from './graphics';
+import type { ColorSpace, DetectedFace } from './project';
+
+export type Unsubscribe = () => void;
+
+/** Key-value storage. A write to a full disk rejects with the `storageFull` code. */
+export interface StorageService {
+  /** Reads every entry whose key starts with `prefix`. */
+  readEntries(prefix: string): Promise<[key: string, value: string][]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/**
+ * App-private files. A `path` is relative to the document directory. A write to a full disk
+ * rejects with the `storageFull` code and leaves no partial file.
+ */
+export interface FileSystemService {
+  /** Returns a URI that an image view can display. */
+  getUri(path: string): string;
+  hasFile(path: string): Promise<boolean>;
+  readFile(path: string): Promise<Uint8Array>;
+  /** Creates missing parent directories and replaces an existing file. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Resolves when the file is already absent. */
+  deleteFile(path: string): Promise<void>;
+  /** Returns the paths of the files in `directory`; an absent directory gives none. */
+  listFiles(directory: string): Promise<string[]>;
+  /** Writes a cache file for the photo library or the share sheet and returns its URI. */
+  writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
+  /** Deletes captures, picker copies, manipulator files, temporary files and image caches. */
+  clearTemporaryFiles(): Promise<void>;
+}
+
+export interface PhotoSource {
+  uri: string;
+  /** A `camera` file belongs to the app, so the importer deletes it. */
+  origin: 'camera' | 'library' | 'file';
+  /** The pixel size where the origin reports one. Width and height may be swapped. */
+  size: Size | null;
+}
+
+export interface ImportedImage extends Size {
+  path: string;
+  colorSpace: ColorSpace;
+}
+
+export interface ImageImportService {
+  /** The largest source, in pixels, that this platform decodes safely. */
+  maxPixelCount: number;
+  /**
+   * Writes an upright copy of at most 4,000 px, without metadata, to `<pathStem>.jpg`, or to
+   * `<pathStem>.png` when the source may be transparent. A rejection leaves no file, and is an
+   * `AppError` where the cause is known.
+   */
+  importImage(source: PhotoSource, pathStem: string): Promise<ImportedImage>;
+}
+
+export interface FaceDetectionService {
+  /** Finds the faces in the imported image at `path`. */
+  detectFaces(path: string): Promise<DetectedFace[]>;
+}
+
+/** `denied` means that the user has refused; only the system settings are sure to undo it. */
+export type PermissionStatus =
+  'undetermined' | 'granted' | 'limited' | 'denied';
+
+export interface PermissionService {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+}
+
+export interface LibraryPhoto extends PhotoSource {
+  id: string;
+}
+
+/** The inherited permission is read access. */
+export interface PhotoLibraryService extends PermissionService {
+  /** Lists one page of photos, newest first. */
+  listPhotos(page: { offset: number; limit: number }): Promise<LibraryPhoto[]>;
+  /** Opens the system's selection for limited access. */
+  manageSelection(): Promise<void>;
+  addChangeListener(listener: () => void): Unsubscribe;
+  /** Requests add-only access and returns whether it is granted. */
+  requestAddPermission(): Promise<boolean>;
+  /** Adds the file's bytes unchanged and returns the asset id. */
+  savePhoto(uri: string): Promise<string>;
+}
+
+export interface FilePickerService {
+  /** Returns null when the user cancels. */
+  pickImage(): Promise<PhotoSource | null>;
+}
+
+export type CameraFacing = 'front' | 'back';
+
+export interface ViewfinderHandle {
+  /** Captures an unmirrored full-resolution photo. Rejects on failure or timeout. */
+  capturePhoto(): Promise<PhotoSource>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<ViewfinderHandle>;
+  facing: CameraFacing;
+  isTorchOn: boolean;
+  onReady: () => void;
+  onError: () => void;
+}
+
+export interface CameraService extends PermissionService {
+  /** The live preview. It fills its parent and is mirrored for the front camera. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export type SharedMimeType = 'image/jpeg' | 'application/pdf';
+
+export interface SharingService {
+  /** Resolves when the sheet closes, whether or not the user chose a target. */
+  shareFile(uri: string, mimeType: SharedMimeType): Promise<void>;
+}
+
+export interface ViewCaptureService {
+  /** Returns a JPEG of the view and leaves no file behind. */
+  captureView(view: RefObject<View | null>): Promise<Uint8Array>;
+}
+
+export type BillingFailure = 'cancelled' | 'unavailable' | 'pending' | 'error';
+
+export type PurchaseResult =
+  { ok: true } | { ok: false; reason: BillingFailure };
+
+/** Persists an owned product. The store transaction is finished only after it resolves. */
+export type PurchaseListener = (productId: string) => Promise<void>;
+
+export interface BillingService {
+  /** Returns the localized price. Rejects when the store is unreachable or lacks the product. */
+  getProduct(productId: string): Promise<string>;
+  /** Never rejects. `ok` means that the purchase listener has already persisted the product. */
+  purchase(productId: string): Promise<PurchaseResult>;
+  /** Returns the owned product ids, after passing each to the listener. Rejects when the query fails. */
+  restore(): Promise<string[]>;
+  /**
+   * Registers the app's one purchase listener, then passes it the purchases that the store
+   * already holds, without a prompt. An unreachable store is not an error here.
+   */
+  observePurchases(listener: PurchaseListener): Unsubscribe;
+}
+
+export interface LinkingService {
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+}
+
+export interface HapticsService {
+  playFeedback(kind: 'shutter' | 'selection' | 'success'): void;
+}
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface AppearanceService {
+  /** Applies the preference to system-drawn views such as the keyboard and the share sheet. */
+  setThemePreference(preference: ThemePreference): void;
+  setWindowColor(color: string): void;
+  hideSplashScreen(): void;
+}
+
+export interface DeviceService {
+  appVersion: string;
+  createId(): string;
+  /** A hook that returns the user's BCP 47 language tags, most preferred first. */
+  useLanguageTags(): string[];
+}
+
+export interface Services {
+  appearance: AppearanceService;
+  billing: BillingService;
+  camera: CameraService;
+  device: DeviceService;
+  faceDetection: FaceDetectionService;
+  filePicker: FilePickerService;
+  fileSystem: FileSystemService;
+  graphics: Graphics;
+  haptics: HapticsService;
+  imageImport: ImageImportService;
+  linking: LinkingService;
+  photoLibrary: PhotoLibraryService;
+  sharing: SharingService;
+  storage: StorageService;
+  viewCapture: ViewCaptureService;
+}
