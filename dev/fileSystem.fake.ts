@@ -1,0 +1,92 @@
+import { AppError } from '@/types/errors';
+import type { FileSystemService } from '@/types/services';
+
+export interface NamedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** Receives every change to the files, so that they outlive the process. */
+export interface FilePersistence {
+  saveFile(path: string, bytes: Uint8Array): Promise<void>;
+  deleteFile(path: string): Promise<void>;
+}
+
+export interface FakeFileSystemOptions {
+  initialFiles?: Iterable<[path: string, bytes: Uint8Array]>;
+  persistence?: FilePersistence;
+  /** Returns a displayable URI for `bytes`. Without it, URIs are `file:` strings. */
+  createUri?: (bytes: Uint8Array) => string;
+}
+
+export interface FakeFileSystem extends FileSystemService {
+  /** Keyed by path. */
+  readonly files: Map<string, Uint8Array>;
+  /** Keyed by URI. */
+  readonly temporaryFiles: Map<string, NamedFile>;
+  /** While true, every write rejects with `storageFull`. */
+  isDiskFull: boolean;
+  /** Throws when `uri` is not a temporary file. */
+  getTemporaryFile(uri: string): NamedFile;
+}
+
+export const createFakeFileSystem = ({
+  initialFiles = [],
+  persistence,
+  createUri,
+}: FakeFileSystemOptions = {}): FakeFileSystem => {
+  const files = new Map(initialFiles);
+  const temporaryFiles = new Map<string, NamedFile>();
+
+  const assertFreeSpace = (path: string): void => {
+    if (fileSystem.isDiskFull) {
+      throw new AppError('storageFull', `No space left for ${path}`);
+    }
+  };
+
+  const fileSystem: FakeFileSystem = {
+    files,
+    temporaryFiles,
+    isDiskFull: false,
+    getUri: (path) => {
+      const bytes = files.get(path);
+      return bytes && createUri
+        ? createUri(bytes)
+        : `file:///documents/${path}`;
+    },
+    hasFile: async (path) => files.has(path),
+    readFile: async (path) => {
+      const bytes = files.get(path);
+      if (!bytes) throw new Error(`No file at path ${path}`);
+      return bytes;
+    },
+    writeFile: async (path, bytes) => {
+      assertFreeSpace(path);
+      await persistence?.saveFile(path, bytes);
+      files.set(path, bytes);
+    },
+    deleteFile: async (path) => {
+      await persistence?.deleteFile(path);
+      files.delete(path);
+    },
+    listFiles: async (directory) => {
+      const prefix = directory.endsWith('/') ? directory : `${directory}/`;
+      return [...files.keys()].filter(
+        (path) => path.startsWith(prefix) && !path.includes('/', prefix.length),
+      );
+    },
+    writeTemporaryFile: async (name, bytes) => {
+      assertFreeSpace(name);
+      const uri = createUri?.(bytes) ?? `file:///cache/${name}`;
+      temporaryFiles.set(uri, { name, bytes });
+      return uri;
+    },
+    getTemporaryFile: (uri) => {
+      const file = temporaryFiles.get(uri);
+      if (!file) throw new Error(`No temporary file at URI ${uri}`);
+      return file;
+    },
+    clearTemporaryFiles: async () => temporaryFiles.clear(),
+  };
+  return fileSystem;
+};
