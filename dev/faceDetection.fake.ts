@@ -1,0 +1,168 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type * as FaceApiModule from '@vladmandic/face-api';
+
+import { decodeImage } from '@/imaging/decode';
+import { getMidpoint, scaleToLongSide } from '@/imaging/geometry';
+import {
+  composeMatrices,
+  createRotationMatrix,
+  createScaleMatrix,
+  createTranslationMatrix,
+  invertMatrix,
+  transformPoint,
+} from '@/imaging/matrix';
+import { samplePixels, type Transform } from '@/imaging/raster';
+import type { Point, Rect } from '@/types/geometry';
+import type { Graphics } from '@/types/graphics';
+import type { DetectedFace } from '@/types/project';
+import type { FaceDetectionService, FileSystemService } from '@/types/services';
+
+export type FaceApi = typeof FaceApiModule;
+
+interface Dependencies {
+  /** The face-api module, with its backend ready and the nets of `getFaceNets` loaded. */
+  faceApi: FaceApi;
+  graphics: Graphics;
+  fileSystem: FileSystemService;
+}
+
+/** Detector input sizes in the order tried. A larger one finds smaller faces. */
+const INPUT_SIZES = [416, 224, 800];
+const SCORE_THRESHOLD = 0.5;
+
+/** The input size of the landmark net. */
+const LANDMARK_INPUT_SIZE = 112;
+
+/** Indexes in the 68-point landmark layout. */
+const CHIN_INDEX = 8;
+const EYE_RANGES = { left: [36, 42], right: [42, 48] } as const;
+
+/** Returns the nets to load, each with `loadFromUri` or `loadFromDisk`, before detecting. */
+export const getFaceNets = ({ nets }: FaceApi) => [
+  nets.tinyFaceDetector,
+  nets.faceLandmark68Net,
+];
+
+const getCentroid = (points: Point[]): Point => ({
+  x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
+  y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
+});
+
+/** Stands in for ML Kit with face-api's tiny detector and 68-point landmarks. */
+export const createFakeFaceDetection = ({
+  faceApi,
+  graphics,
+  fileSystem,
+}: Dependencies): FaceDetectionService => {
+  const runNet = async <Result>(
+    image: SkImage,
+    transform: Transform,
+    run: (input: FaceApiModule.TNetInput) => PromiseLike<Result>,
+  ): Promise<Result> => {
+    const { data, width, height } = samplePixels(graphics, image, transform);
+    const rgb = data.filter((_, index) => index % 4 !== 3);
+    const input = faceApi.tf.tensor3d(rgb, [height, width, 3]);
+    try {
+      return await run(input);
+    } finally {
+      input.dispose();
+    }
+  };
+
+  const detectBoxes = async (image: SkImage): Promise<Rect[]> => {
+    const sourceSize = { width: image.width(), height: image.height() };
+    for (const inputSize of INPUT_SIZES) {
+      const scale = inputSize / Math.max(sourceSize.width, sourceSize.height);
+      const detections = await runNet(
+        image,
+        {
+          matrix: createScaleMatrix(scale, scale),
+          size: scaleToLongSide(sourceSize, inputSize),
+        },
+        (input) =>
+          faceApi.nets.tinyFaceDetector.locateFaces(input, {
+            inputSize,
+            scoreThreshold: SCORE_THRESHOLD,
+          }),
+      );
+      if (detections.length > 0) {
+        return detections.map(({ box }) => ({
+          left: box.x / scale,
+          top: box.y / scale,
+          width: box.width / scale,
+          height: box.height / scale,
+        }));
+      }
+    }
+    return [];
+  };
+
+  /** Runs the landmark net on the square around `box`, rotated back by `roll` radians. */
+  const detectLandmarks = async (
+    image: SkImage,
+    box: Rect,
+    roll: number,
+    isMirrored: boolean,
+  ): Promise<{ eyes: [Point, Point]; chin: Point }> => {
+    const scale = LANDMARK_INPUT_SIZE / Math.max(box.width, box.height);
+    const matrix = [
+      createTranslationMatrix(
+        -box.left - box.width / 2,
+        -box.top - box.height / 2,
+      ),
+      createRotationMatrix(-roll),
+      createScaleMatrix(isMirrored ? -scale : scale, scale),
+      createTranslationMatrix(LANDMARK_INPUT_SIZE / 2, LANDMARK_INPUT_SIZE / 2),
+    ].reduce(composeMatrices);
+    const size = { width: LANDMARK_INPUT_SIZE, height: LANDMARK_INPUT_SIZE };
+    const landmarks = await runNet(image, { matrix, size }, (input) =>
+      faceApi.nets.faceLandmark68Net.detectLandmarks(input),
+    );
+    const points = [landmarks]
+      .flat()
+      .flatMap(({ positions }) => positions)
+      .map((point) => transformPoint(invertMatrix(matrix), point));
+    const leftEye = getCentroid(points.slice(...EYE_RANGES.left));
+    const rightEye = getCentroid(points.slice(...EYE_RANGES.right));
+    return {
+      eyes: isMirrored ? [rightEye, leftEye] : [leftEye, rightEye],
+      chin: getCentroid(points.slice(CHIN_INDEX, CHIN_INDEX + 1)),
+    };
+  };
+
+  /** The net is most accurate on a level face, and averaging its mirror image cancels its bias. */
+  const measureFace = async (
+    image: SkImage,
+    box: Rect,
+  ): Promise<DetectedFace> => {
+    const [leftEye, rightEye] = (await detectLandmarks(image, box, 0, false))
+      .eyes;
+    const roll = Math.atan2(rightEye.y - leftEye.y, rightEye.x - leftEye.x);
+    const direct = await detectLandmarks(image, box, roll, false);
+    const mirrored = await detectLandmarks(image, box, roll, true);
+    return {
+      box,
+      eyes: [
+        getMidpoint(direct.eyes[0], mirrored.eyes[0]),
+        getMidpoint(direct.eyes[1], mirrored.eyes[1]),
+      ],
+      chin: getMidpoint(direct.chin, mirrored.chin),
+    };
+  };
+
+  return {
+    detectFaces: async (path) => {
+      const bytes = await fileSystem.readFile(path);
+      const image = decodeImage(graphics, bytes, 'srgb');
+      try {
+        const faces: DetectedFace[] = [];
+        for (const box of await detectBoxes(image)) {
+          faces.push(await measureFace(image, box));
+        }
+        return faces;
+      } finally {
+        image.dispose();
+      }
+    },
+  };
+};
