@@ -1,0 +1,48 @@
+import type { PageWarning } from '@/types/checks';
+import type { Quad, Size } from '@/types/geometry';
+import type { DetectedPage } from '@/types/project';
+
+import { PAGE_WIDTH_MM } from './passportTargets';
+import { getOverhang, getSideLengths, getSizeCorners } from './quad';
+
+/** A page's rounded corner ends about this far inside the intersection of its edges. */
+const MAX_GAP_MM = 1.25;
+
+/** The page's unprinted margin. A smaller cut may be a correction of the detected edge. */
+const MAX_PAGE_CUT_MM = 6;
+
+/** The uncertainty of the MRZ outline: a fifth of a character. */
+const MAX_MRZ_CUT_MM = 0.5;
+
+const getPixelsPerMm = (pageCorners: Quad): number => {
+  'worklet';
+  return Math.max(...getSideLengths(pageCorners)) / PAGE_WIDTH_MM;
+};
+
+/** Compares the user's `corners` with the source's bounds and with the detected `page`. */
+export const getPageWarnings = (
+  corners: Quad,
+  sourceSize: Size,
+  page: DetectedPage | null,
+): PageWarning[] => {
+  'worklet';
+  const sourceCorners = getSizeCorners(sourceSize);
+  const pixelsPerMm = getPixelsPerMm(page?.corners ?? corners);
+  const getOverhangMm = (points: Quad, boundary: Quad): number =>
+    getOverhang(points, boundary) / pixelsPerMm;
+
+  const hasGap = getOverhangMm(corners, sourceCorners) > MAX_GAP_MM;
+  if (!page) return hasGap ? ['pageNotFound', 'pageCropped'] : ['pageNotFound'];
+
+  const warnings: PageWarning[] = [];
+  if (hasGap || getOverhangMm(page.corners, corners) > MAX_PAGE_CUT_MM) {
+    warnings.push('pageCropped');
+  }
+  if (
+    getOverhangMm(page.mrzCorners, corners) > MAX_MRZ_CUT_MM ||
+    getOverhangMm(page.mrzCorners, sourceCorners) > MAX_MRZ_CUT_MM
+  ) {
+    warnings.push('mrzCropped');
+  }
+  return warnings;
+};

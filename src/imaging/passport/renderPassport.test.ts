@@ -1,0 +1,202 @@
+import { createPageProjection } from '../../../bench/passport/projection';
+import { graphics } from '../../../dev/testing/graphics';
+import { getRectCorners } from '../geometry';
+import { transformPoint } from '../matrix';
+import { readPixels } from '../raster';
+import { getSizeCorners } from './quad';
+import { getPassportEnlargement, renderPassport } from './renderPassport';
+
+const { Skia, AlphaType, ColorType } = graphics;
+
+const PAGE_CORNERS_MM = getSizeCorners({ width: 125, height: 88 });
+
+const createGrayImage = (size, getValue) => {
+  const pixels = new Uint8Array(size.width * size.height * 4).fill(255);
+  for (let index = 0; index < size.width * size.height; index += 1) {
+    const value = getValue(index % size.width, Math.floor(index / size.width));
+    pixels.fill(value, index * 4, index * 4 + 3);
+  }
+  return Skia.Image.MakeImage(
+    { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque },
+    Skia.Data.fromBytes(pixels),
+    size.width * 4,
+  );
+};
+
+const renderPixels = (image, adjust, longSide) =>
+  readPixels(
+    graphics,
+    renderPassport(
+      graphics,
+      image,
+      { quarterTurns: 0, brightness: 0, ...adjust },
+      longSide,
+    ),
+  );
+
+const getValue = ({ data, width }, x, y) =>
+  data[(Math.floor(y) * width + Math.floor(x)) * 4];
+
+const getValueRange = ({ data }) => {
+  let [min, max] = [255, 0];
+  for (let index = 0; index < data.length; index += 4) {
+    min = Math.min(min, data[index]);
+    max = Math.max(max, data[index]);
+  }
+  return { min, max };
+};
+
+const projectPage = (size, pose) => {
+  const projection = createPageProjection(size, {
+    center: { x: size.width / 2, y: size.height / 2 },
+    ...pose,
+  });
+  const corners = PAGE_CORNERS_MM.map((corner) =>
+    transformPoint(projection, corner),
+  );
+  return { projection, corners };
+};
+
+describe('renderPassport on a tilted checkerboard', () => {
+  const [COLUMN_COUNT, ROW_COUNT] = [10, 8];
+  const size = { width: 1500, height: 2000 };
+  const pose = { width: 1100, rollDeg: 12, pitchDeg: 35, yawDeg: -15 };
+  const { projection, corners } = projectPage(size, pose);
+  const cells = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => {
+    const [column, row] = [index % COLUMN_COUNT, Math.floor(index / 10)];
+    return { column, row, isBlack: (column + row) % 2 === 0 };
+  });
+
+  const surface = Skia.Surface.Make(size.width, size.height);
+  const canvas = surface.getCanvas();
+  canvas.clear(Skia.Color('white'));
+  canvas.concat(projection);
+  canvas.scale(125 / COLUMN_COUNT, 88 / ROW_COUNT);
+  for (const { column, row } of cells.filter(({ isBlack }) => isBlack)) {
+    canvas.drawRect(Skia.XYWHRect(column, row, 1, 1), Skia.Paint());
+  }
+  const output = renderPixels(surface.makeImageSnapshot(), { corners });
+
+  it('has a long side of 1,600 px and the true aspect', () => {
+    expect([output.width, output.height]).toEqual([1600, 1126]);
+  });
+
+  it('puts the corners of every cell within 3 px of a straight grid', () => {
+    const width = output.width / COLUMN_COUNT;
+    const height = output.height / ROW_COUNT;
+    const misplacedCells = cells.filter(({ column, row, isBlack }) =>
+      getRectCorners({
+        left: column * width + 3,
+        top: row * height + 3,
+        width: width - 6,
+        height: height - 6,
+      }).some(({ x, y }) => getValue(output, x, y) < 128 !== isBlack),
+    );
+    expect(misplacedCells).toEqual([]);
+  });
+});
+
+describe('renderPassport orientation', () => {
+  const size = { width: 300, height: 200 };
+  const [topLeft, topRight, bottomRight, bottomLeft] = getSizeCorners(size);
+  const image = createGrayImage(size, (x, y) =>
+    y < 100 ? [10, 20][Math.floor(x / 150)] : [40, 30][Math.floor(x / 150)],
+  );
+  const getCornerValues = (pixels) =>
+    getSizeCorners({ width: pixels.width - 1, height: pixels.height - 1 }).map(
+      ({ x, y }) => getValue(pixels, x, y),
+    );
+
+  it.each([
+    [0, [10, 20, 30, 40]],
+    [1, [40, 10, 20, 30]],
+    [2, [30, 40, 10, 20]],
+    [3, [20, 30, 40, 10]],
+  ])('turns clockwise for quarterTurns %d', (quarterTurns, expected) => {
+    const corners = getSizeCorners(size);
+    const output = renderPixels(image, { corners, quarterTurns }, 300);
+    expect(getCornerValues(output)).toEqual(expected);
+  });
+
+  it('swaps width and height on a quarter turn', () => {
+    const corners = getSizeCorners(size);
+    const output = renderPixels(image, { corners, quarterTurns: 1 });
+    expect([output.width, output.height]).toEqual([1067, 1600]);
+  });
+
+  it.each([
+    ['left and right', [topRight, topLeft, bottomLeft, bottomRight]],
+    ['top and bottom', [bottomLeft, bottomRight, topRight, topLeft]],
+    ['two opposite', [topLeft, bottomLeft, bottomRight, topRight]],
+  ])('does not mirror when %s corners are swapped', (_, corners) => {
+    const output = renderPixels(image, { corners }, 300);
+    expect(getCornerValues(output)).toEqual([10, 20, 30, 40]);
+  });
+});
+
+describe('renderPassport on a uniform source', () => {
+  const size = { width: 1037, height: 713 };
+  const image = createGrayImage(size, () => 100);
+  const corners = getSizeCorners(size);
+
+  it.each([
+    [0, 1600],
+    [1, 1600],
+    [2, 800],
+    [3, 160],
+  ])(
+    'draws no border at quarterTurns %d and longSide %d',
+    (quarterTurns, longSide) => {
+      const output = renderPixels(image, { corners, quarterTurns }, longSide);
+      expect(getValueRange(output)).toEqual({ min: 100, max: 100 });
+    },
+  );
+
+  it.each([
+    [30, 130],
+    [-30, 70],
+  ])('at brightness %d turns 100 into %d', (brightness, expected) => {
+    const output = renderPixels(image, { corners, brightness }, 200);
+    expect(getValue(output, 100, 70)).toBe(expected);
+  });
+
+  it.each([1600, 200])(
+    'keeps the gap outside the source white when darkening, at longSide %d',
+    (longSide) => {
+      const shifted = corners.map(({ x, y }) => ({ x: x - 50, y }));
+      const adjust = { corners: shifted, brightness: -30 };
+      expect(getValue(renderPixels(image, adjust, longSide), 2, 50)).toBe(255);
+    },
+  );
+});
+
+describe('renderPassport on 1 px stripes in a 4,000 px source', () => {
+  const size = { width: 4000, height: 3000 };
+  const image = createGrayImage(size, (x) => (x % 2) * 255);
+  const { corners } = projectPage(size, { width: 3700, pitchDeg: 5 });
+
+  // A direct bilinear warp spans the full range of 255.
+  it.each([
+    [1600, 128],
+    [320, 16],
+  ])('at longSide %d spans under %d gray levels', (longSide, maxRange) => {
+    const output = renderPixels(image, { corners }, longSide);
+    const { min, max } = getValueRange(output);
+    expect(max - min).toBeLessThan(maxRange);
+  });
+});
+
+describe('getPassportEnlargement', () => {
+  it.each([
+    [800, 2],
+    [3200, 0.5],
+  ])('for a page %d px wide returns %d', (width, expected) => {
+    const corners = getSizeCorners({ width, height: width * 0.7 });
+    expect(
+      getPassportEnlargement(
+        { corners, quarterTurns: 1, brightness: 0 },
+        { width: 4000, height: 3000 },
+      ),
+    ).toBeCloseTo(expected);
+  });
+});
