@@ -1,0 +1,39 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { createAppearanceService } from '@/services/appearance.service';
+import { createBillingService } from '@/services/billing.service';
+import { cameraService } from '@/services/camera.service';
+import { deviceService } from '@/services/device.service';
+import { faceDetectionService } from '@/services/faceDetection.service';
+import { filePickerService } from '@/services/filePicker.service';
+import { fileSystemService } from '@/services/fileSystem.service';
+import { graphicsService } from '@/services/graphics.service';
+import { hapticsService } from '@/services/haptics.service';
+import { createImageImportService } from '@/services/imageImport.service';
+import { linkingService } from '@/services/linking.service';
+import { photoLibraryService } from '@/services/photoLibrary.service';
+import { sharingService } from '@/services/sharing.service';
+import { storageService } from '@/services/storage.service';
+import { viewCaptureService } from '@/services/viewCapture.service';
+import type { Services } from '@/types/services';
+
+const services: Services = {
+  appearance: createAppearanceService(),
+  billing: createBillingService(),
+  camera: cameraService,
+  device: deviceService,
+  faceDetection: faceDetectionService,
+  filePicker: filePickerService,
+  fileSystem: fileSystemService,
+  graphics: graphicsService,
+  haptics: hapticsService,
+  imageImport: createImageImportService(),
+  linking: linkingService,
+  photoLibrary: photoLibraryService,
+  sharing: sharingService,
+  storage: storageService,
+  viewCapture: viewCaptureService,
+};
+
+registerRootComponent(() => <App services={services} />);

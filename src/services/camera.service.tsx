@@ -1,0 +1,68 @@
+import { Camera, CameraView } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type {
+  CameraService,
+  PhotoSource,
+  ViewfinderProps,
+} from '@/types/services';
+
+/** An Android capture never settles while the camera is unbound. */
+const CAPTURE_TIMEOUT_MS = 15_000;
+
+const takePicture = async (camera: CameraView | null): Promise<PhotoSource> => {
+  const picture = await camera?.takePictureAsync();
+  if (!picture) throw new Error('The camera view is not mounted');
+  const { uri, width, height } = picture;
+  return { uri, origin: 'camera', size: { width, height } };
+};
+
+const capturePhoto = (camera: CameraView | null): Promise<PhotoSource> =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Capture exceeded ${CAPTURE_TIMEOUT_MS} ms`)),
+      CAPTURE_TIMEOUT_MS,
+    );
+    takePicture(camera)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+
+/**
+ * The defaults of `mirror`, `ratio`, `pictureSize` and `autofocus` give an unmirrored,
+ * full-resolution capture from a preview that fills the view and focuses continuously.
+ */
+const Viewfinder = ({
+  ref,
+  facing,
+  isTorchOn,
+  onReady,
+  onError,
+}: ViewfinderProps): ReactElement => {
+  const cameraRef = useRef<CameraView>(null);
+  useImperativeHandle(
+    ref,
+    () => ({ capturePhoto: () => capturePhoto(cameraRef.current) }),
+    [],
+  );
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      facing={facing}
+      enableTorch={isTorchOn}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+};
+
+export const cameraService: CameraService = {
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  requestPermission: async () =>
+    (await Camera.requestCameraPermissionsAsync()).status,
+  Viewfinder,
+};

@@ -1,0 +1,93 @@
+import { Image } from 'expo-image';
+import type { ImageRef, ImageResult } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+
+import { assertImageSize, MAX_SOURCE_LONG_SIDE } from '@/helpers/importLimits';
+import { AppError } from '@/types/errors';
+import type { Size } from '@/types/geometry';
+
+import type { OpenSource } from './sourceAccess';
+
+/**
+ * The largest 200 MP and 64 MP phone sensors. Android subsamples while decoding; iOS decodes
+ * every pixel, at 4 bytes each.
+ */
+export const MAX_PIXEL_COUNT =
+  Platform.OS === 'android' ? 16384 * 12288 : 9280 * 6944;
+
+/** The copy is encoded again on export, so this stays above the output's quality. */
+const JPEG_QUALITY = 0.95;
+
+/** Registers a native object for release when the import ends. */
+type Retain = <Shared extends { release(): void }>(shared: Shared) => Shared;
+
+const isOversized = ({ width, height }: Size): boolean =>
+  Math.max(width, height) > MAX_SOURCE_LONG_SIDE;
+
+/** Both sides are integers, because the platforms round a derived side differently. */
+const getReducedSize = ({ width, height }: Size): Size => {
+  const scale = MAX_SOURCE_LONG_SIDE / Math.max(width, height);
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+};
+
+const loadImage = async (
+  { uri, size }: OpenSource,
+  retain: Retain,
+): Promise<ImageRef> => {
+  const needsBoundedDecode =
+    Platform.OS === 'android' && (!size || isOversized(size));
+  try {
+    const input = needsBoundedDecode
+      ? retain(
+          await Image.loadAsync(uri, {
+            maxWidth: MAX_SOURCE_LONG_SIDE,
+            maxHeight: MAX_SOURCE_LONG_SIDE,
+          }),
+        )
+      : uri;
+    const context = retain(ImageManipulator.manipulate(input));
+    return retain(await context.renderAsync());
+  } catch (error) {
+    throw new AppError('unreadableImage', `Cannot decode ${uri}`, {
+      cause: error,
+    });
+  }
+};
+
+const reduceImage = async (
+  image: ImageRef,
+  retain: Retain,
+): Promise<ImageRef> => {
+  const context = retain(ImageManipulator.manipulate(image));
+  return retain(await context.resize(getReducedSize(image)).renderAsync());
+};
+
+/** Writes the source's upright pixels, and none of its metadata, to the manipulator's cache. */
+export const saveUprightCopy = async (
+  source: OpenSource,
+): Promise<ImageResult> => {
+  if (source.size) assertImageSize(source.size, MAX_PIXEL_COUNT);
+
+  const sharedObjects: { release(): void }[] = [];
+  const retain: Retain = (shared) => {
+    sharedObjects.push(shared);
+    return shared;
+  };
+  try {
+    const image = await loadImage(source, retain);
+    // Without a size in the header, this is the first chance to apply the limits.
+    if (!source.size) assertImageSize(image, MAX_PIXEL_COUNT);
+    const copy = isOversized(image) ? await reduceImage(image, retain) : image;
+    return await copy.saveAsync(
+      source.mayBeTransparent
+        ? { format: SaveFormat.PNG }
+        : { format: SaveFormat.JPEG, compress: JPEG_QUALITY },
+    );
+  } finally {
+    sharedObjects.forEach((shared) => shared.release());
+  }
+};
