@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+import type { DeviceService } from '@/types/services';
+
+import { version } from '../package.json';
+
+export interface FakeDeviceOptions {
+  languageTags: string[];
+  createId: () => string;
+}
+
+export interface FakeDevice extends DeviceService {
+  /** Changes the system languages and renders the components that read them. */
+  setLanguageTags(languageTags: string[]): void;
+}
+
+export const createFakeDevice = ({
+  languageTags,
+  createId,
+}: FakeDeviceOptions): FakeDevice => {
+  const useLanguageStore = create(() => ({ languageTags }));
+  return {
+    appVersion: version,
+    createId,
+    useLanguageTags: () => useLanguageStore((state) => state.languageTags),
+    setLanguageTags: (tags) =>
+      useLanguageStore.setState({ languageTags: tags }),
+  };
+};

@@ -1,0 +1,42 @@
+import type { Size } from '@/types/geometry';
+import type { LibraryPhoto } from '@/types/services';
+
+export type SampleId = 'portrait' | 'passport' | 'landscape' | 'group';
+
+export const SAMPLES: Record<SampleId, { fileName: string; size: Size }> = {
+  portrait: { fileName: 'portrait.jpg', size: { width: 1200, height: 1600 } },
+  passport: {
+    fileName: 'passport-booklet.jpg',
+    size: { width: 1500, height: 2000 },
+  },
+  landscape: { fileName: 'landscape.jpg', size: { width: 1600, height: 1200 } },
+  group: { fileName: 'group.jpg', size: { width: 2000, height: 1500 } },
+};
+
+export const SAMPLE_IDS = Object.keys(SAMPLES) as SampleId[];
+
+export const createSamplePhoto = (
+  baseUri: string,
+  id: SampleId,
+): LibraryPhoto => ({
+  id,
+  uri: `${baseUri}/${SAMPLES[id].fileName}`,
+  origin: 'library',
+  size: SAMPLES[id].size,
+});
+
+/** Repeats the samples up to `photoCount`. A repetition has an id such as `portrait-1`. */
+export const createSamplePhotos = (
+  baseUri: string,
+  photoCount = SAMPLE_IDS.length,
+): LibraryPhoto[] => {
+  const photos = SAMPLE_IDS.map((id) => createSamplePhoto(baseUri, id));
+  const cycleCount = Math.ceil(photoCount / photos.length);
+  return Array.from({ length: cycleCount }, (_, cycle) =>
+    photos.map((photo) =>
+      cycle === 0 ? photo : { ...photo, id: `${photo.id}-${cycle}` },
+    ),
+  )
+    .flat()
+    .slice(0, photoCount);
+};
