@@ -23,24 +23,13 @@ const runInBackground = (task: Promise<unknown>): void =>
 
 export const createBillingService = (): BillingService => {
   const withConnection = createStoreConnection();
-  const activeDeliveries = new Map<string, Promise<void>>();
+  let openRequestCount = 0;
   let purchaseListener: PurchaseListener | null = null;
 
-  const persistThenFinish = async (purchase: Purchase): Promise<void> => {
+  const deliverPurchase = async (purchase: Purchase): Promise<void> => {
     if (!purchaseListener) throw new Error('observePurchases was not called');
     await purchaseListener(purchase.productId);
     await finishPurchase(purchase);
-  };
-
-  /** One purchase can arrive by event and by query at once; both share one delivery. */
-  const deliverPurchase = (purchase: Purchase): Promise<void> => {
-    const delivery =
-      activeDeliveries.get(purchase.id) ??
-      persistThenFinish(purchase).finally(() =>
-        activeDeliveries.delete(purchase.id),
-      );
-    activeDeliveries.set(purchase.id, delivery);
-    return delivery;
   };
 
   const deliverOwnedPurchases = async (): Promise<string[]> => {
@@ -61,6 +50,7 @@ export const createBillingService = (): BillingService => {
     },
 
     purchase: async (productId) => {
+      openRequestCount += 1;
       try {
         const purchase = await withConnection(() => obtainPurchase(productId));
         if (!isOwned(purchase)) {
@@ -71,6 +61,8 @@ export const createBillingService = (): BillingService => {
         return { ok: true };
       } catch (error) {
         return { ok: false, reason: toBillingFailure(error) };
+      } finally {
+        openRequestCount -= 1;
       }
     },
 
@@ -83,7 +75,9 @@ export const createBillingService = (): BillingService => {
       purchaseListener = listener;
       const subscriptions = [
         purchaseUpdatedListener((purchase) => {
-          if (isOwned(purchase)) runInBackground(deliverPurchase(purchase));
+          // An open request receives the same event and delivers it.
+          if (openRequestCount > 0 || !isOwned(purchase)) return;
+          runInBackground(deliverPurchase(purchase));
         }),
         // Google Play may send no event for a payment that completes in the background.
         AppState.addEventListener('change', (state) => {

@@ -1,0 +1,49 @@
+/** expo-camera 57.0.6 */
+import type { CameraViewProps } from 'expo-camera';
+import { Component } from 'react';
+import { View } from 'react-native';
+
+import { disk, getCacheUri, IS_IOS } from './disk';
+import { createImageFile } from './imageFiles';
+import { createState } from './state';
+
+export const CAPTURE_SIZE = { width: 300, height: 400 };
+
+export const camera = createState(() => ({
+  permission: 'undetermined',
+  promptAnswer: 'granted',
+  isAvailable: true,
+}));
+
+export const Camera = {
+  getCameraPermissionsAsync: async () => ({ status: camera.permission }),
+  requestCameraPermissionsAsync: async () => {
+    if (camera.permission === 'undetermined') {
+      camera.permission = camera.promptAnswer;
+    }
+    return { status: camera.permission };
+  },
+};
+
+export class CameraView extends Component<CameraViewProps> {
+  /** iOS reports a missing camera as ready. */
+  componentDidMount(): void {
+    if (camera.isAvailable || IS_IOS) this.props.onCameraReady?.();
+    else this.props.onMountError?.({ message: 'Camera could not be started' });
+  }
+
+  /** Without a camera, iOS rejects and Android never settles. */
+  async takePictureAsync() {
+    if (!camera.isAvailable) {
+      if (IS_IOS) throw new Error('Image could not be captured');
+      await new Promise(() => undefined);
+    }
+    const uri = `${getCacheUri()}Camera/capture.jpg`;
+    disk.files.set(uri, createImageFile(CAPTURE_SIZE));
+    return { uri, ...CAPTURE_SIZE };
+  }
+
+  render() {
+    return <View testID="camera-view" {...this.props} />;
+  }
+}

@@ -1,0 +1,142 @@
+/** expo-iap 5.8.1 */
+import type { PurchaseState } from 'expo-iap';
+
+import { IS_IOS } from './disk';
+import { createState } from './state';
+
+export const { ErrorCode } = jest.requireActual('expo-iap');
+
+export const PRODUCT_ID = 'com.bingkai.app.unlock';
+
+interface StorePurchase {
+  id: string;
+  productId: string;
+  purchaseState: PurchaseState;
+  isAcknowledgedAndroid?: boolean;
+  revocationDateIOS?: number;
+}
+
+type PurchaseCallback = (purchase: StorePurchase) => void;
+type ErrorCallback = (error: { code: string }) => void;
+
+export const store = createState(() => ({
+  isReachable: true,
+  isRestricted: false,
+  isConnected: false,
+  canFinish: true,
+  products: [{ id: PRODUCT_ID, displayPrice: 'Rp 49.000' }],
+  /** How the purchase sheet ends: `purchased`, `pending` or an error code. */
+  outcome: 'purchased',
+  purchases: [] as StorePurchase[],
+  finishCount: 0,
+  signInPromptCount: 0,
+  emittedIds: new Set<string>(),
+  purchaseListeners: new Map<PurchaseCallback, { dedupes: boolean }>(),
+  errorListeners: new Set<ErrorCallback>(),
+}));
+
+const createStoreError = (code: string) =>
+  Object.assign(new Error(code), { code });
+
+const assertOnline = (): void => {
+  if (!store.isConnected) throw createStoreError(ErrorCode.NotPrepared);
+  if (!store.isReachable) throw createStoreError(ErrorCode.NetworkError);
+};
+
+/** Replaces the account's purchase, without an event. */
+export const setPurchase = (fields: Partial<StorePurchase> = {}) => {
+  const purchase: StorePurchase = {
+    id: 'transaction-1',
+    productId: PRODUCT_ID,
+    purchaseState: 'purchased',
+    ...(IS_IOS ? {} : { isAcknowledgedAndroid: false }),
+    ...fields,
+  };
+  store.purchases = [purchase];
+  return purchase;
+};
+
+/** By default, iOS listeners do not receive a transaction twice. */
+export const emitPurchase = (purchase: StorePurchase): void => {
+  const isRepeat = IS_IOS && store.emittedIds.has(purchase.id);
+  store.emittedIds.add(purchase.id);
+  store.purchaseListeners.forEach(({ dedupes }, listener) => {
+    if (!(isRepeat && dedupes)) listener(purchase);
+  });
+};
+
+/** Android only emits the error and resolves; iOS also rejects. */
+const failPurchase = (code: string): [] => {
+  store.errorListeners.forEach((listener) => listener({ code }));
+  if (IS_IOS) throw createStoreError(code);
+  return [];
+};
+
+export const purchaseUpdatedListener = (
+  listener: PurchaseCallback,
+  { dedupeTransactionIOS = true } = {},
+) => {
+  store.purchaseListeners.set(listener, { dedupes: dedupeTransactionIOS });
+  return { remove: () => store.purchaseListeners.delete(listener) };
+};
+
+export const purchaseErrorListener = (listener: ErrorCallback) => {
+  store.errorListeners.add(listener);
+  return { remove: () => store.errorListeners.delete(listener) };
+};
+
+export const initConnection = async (): Promise<boolean> => {
+  if (IS_IOS && store.isRestricted) return false;
+  if (!IS_IOS && (store.isRestricted || !store.isReachable)) {
+    throw createStoreError(ErrorCode.InitConnection);
+  }
+  store.isConnected = true;
+  return true;
+};
+
+export const fetchProducts = async ({ skus }: { skus: string[] }) => {
+  assertOnline();
+  return store.products.filter((product) => skus.includes(product.id));
+};
+
+export const getAvailablePurchases = async (): Promise<StorePurchase[]> => {
+  assertOnline();
+  return store.purchases;
+};
+
+export const restorePurchases = async (): Promise<void> => {
+  assertOnline();
+  if (IS_IOS) store.signInPromptCount += 1;
+};
+
+export const requestPurchase = async () => {
+  if (!store.isConnected) return failPurchase(ErrorCode.NotPrepared);
+  if (!store.isReachable) return failPurchase(ErrorCode.NetworkError);
+  const [existingPurchase] = store.purchases;
+  if (existingPurchase && !IS_IOS) return failPurchase(ErrorCode.AlreadyOwned);
+
+  const { outcome } = store;
+  if (outcome === 'pending' && IS_IOS) {
+    return failPurchase(ErrorCode.DeferredPayment);
+  }
+  if (outcome !== 'pending' && outcome !== 'purchased') {
+    return failPurchase(outcome);
+  }
+  const purchase = existingPurchase ?? setPurchase({ purchaseState: outcome });
+  emitPurchase(purchase);
+  return IS_IOS ? purchase : [purchase];
+};
+
+export const finishTransaction = async ({
+  purchase,
+  isConsumable,
+}: {
+  purchase: StorePurchase;
+  isConsumable: boolean;
+}): Promise<void> => {
+  if (!store.canFinish) throw createStoreError(ErrorCode.ServiceError);
+  store.finishCount += 1;
+  if (IS_IOS) return;
+  if (isConsumable) store.purchases = [];
+  else purchase.isAcknowledgedAndroid = true;
+};

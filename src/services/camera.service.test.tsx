@@ -1,0 +1,88 @@
+import '../../dev/testing/native/install';
+
+import { render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+
+import type { ViewfinderHandle } from '@/types/services';
+
+import { camera, CAPTURE_SIZE } from '../../dev/testing/native/camera.mock';
+import { IS_IOS } from '../../dev/testing/native/disk';
+import { cameraService } from './camera.service';
+
+const renderViewfinder = () => {
+  const ref = createRef<ViewfinderHandle>();
+  const onReady = jest.fn();
+  const onError = jest.fn();
+  render(
+    <cameraService.Viewfinder
+      ref={ref}
+      facing="front"
+      isTorchOn
+      onReady={onReady}
+      onError={onError}
+    />,
+  );
+  return { viewfinder: ref.current!, onReady, onError };
+};
+
+afterEach(() => jest.useRealTimers());
+
+it('reads the permission without a prompt', async () => {
+  expect(await cameraService.getPermission()).toBe('undetermined');
+});
+
+it.each(['granted', 'denied'])('reports a %s request', async (answer) => {
+  camera.promptAnswer = answer;
+
+  expect(await cameraService.requestPermission()).toBe(answer);
+});
+
+it('passes the facing and the torch to the camera', () => {
+  renderViewfinder();
+
+  expect(screen.getByTestId('camera-view').props).toMatchObject({
+    facing: 'front',
+    enableTorch: true,
+  });
+});
+
+it('does not mirror the file of the front camera', () => {
+  renderViewfinder();
+
+  expect(screen.getByTestId('camera-view').props.mirror).toBeUndefined();
+});
+
+it('reports that the camera is ready', () => {
+  expect(renderViewfinder().onReady).toHaveBeenCalledTimes(1);
+});
+
+it('reports a failed start on Android; iOS reports none', () => {
+  camera.isAvailable = false;
+
+  expect(renderViewfinder().onError).toHaveBeenCalledTimes(IS_IOS ? 0 : 1);
+});
+
+it('returns the capture as a camera source', async () => {
+  const source = await renderViewfinder().viewfinder.capturePhoto();
+
+  expect(source).toMatchObject({ origin: 'camera', size: CAPTURE_SIZE });
+});
+
+it('rejects a capture without a camera, by timeout on Android', async () => {
+  jest.useFakeTimers();
+  camera.isAvailable = false;
+
+  const outcome = Promise.allSettled([
+    renderViewfinder().viewfinder.capturePhoto(),
+  ]);
+  await jest.runAllTimersAsync();
+
+  expect(await outcome).toMatchObject([{ status: 'rejected' }]);
+});
+
+it('rejects a capture after unmounting', async () => {
+  const { viewfinder } = renderViewfinder();
+  screen.unmount();
+
+  await expect(viewfinder.capturePhoto()).rejects.toThrow('not mounted');
+});

@@ -1,0 +1,72 @@
+import '../../dev/testing/native/install';
+
+import { detector } from '../../dev/testing/native/faceDetection.mock';
+import { faceDetectionService } from './faceDetection.service';
+import { fileSystemService } from './fileSystem.service';
+
+const PATH = 'projects/source.jpg';
+const frame = { left: 100, top: 100, width: 200, height: 200 };
+
+const detectFaces = () => faceDetectionService.detectFaces(PATH);
+
+beforeEach(() => fileSystemService.writeFile(PATH, Uint8Array.of(1)));
+
+it('returns only the box of a face without landmarks or contours', async () => {
+  detector.faces = [{ frame, landmarks: {}, contours: {} }];
+
+  expect(await detectFaces()).toEqual([{ box: frame, eyes: null, chin: null }]);
+});
+
+it('returns every face', async () => {
+  detector.faces = [{ frame }, { frame }];
+
+  expect(await detectFaces()).toHaveLength(2);
+});
+
+it('orders the eyes by x', async () => {
+  const leftEye = { position: { x: 240, y: 170 } };
+  const rightEye = { position: { x: 160, y: 180 } };
+  detector.faces = [{ frame, landmarks: { leftEye, rightEye } }];
+
+  const [face] = await detectFaces();
+
+  expect(face?.eyes).toEqual([rightEye.position, leftEye.position]);
+});
+
+it('returns no eyes when one is hidden', async () => {
+  detector.faces = [
+    { frame, landmarks: { leftEye: { position: { x: 240, y: 170 } } } },
+  ];
+
+  const [face] = await detectFaces();
+
+  expect(face?.eyes).toBeNull();
+});
+
+it('takes the chin from the bottom of the face contour', async () => {
+  const points = Array.from({ length: 36 }, (_, index) => {
+    const angle = (index / 36) * 2 * Math.PI;
+    return {
+      x: Math.round(200 + 90 * Math.sin(angle)),
+      y: Math.round(200 - 110 * Math.cos(angle)),
+    };
+  });
+  detector.faces = [{ frame, contours: { face: { points } } }];
+
+  const [face] = await detectFaces();
+
+  expect(face?.chin).toEqual({ x: 200, y: 310 });
+});
+
+it('never passes a missing file to ML Kit', async () => {
+  await fileSystemService.deleteFile(PATH);
+
+  await expect(detectFaces()).rejects.toMatchObject({ code: 'sourceMissing' });
+  expect(detector.hasCrashed).toBe(false);
+});
+
+it('rejects when the library throws synchronously', async () => {
+  detector.isLinked = false;
+
+  await expect(detectFaces()).rejects.toThrow('not linked');
+});

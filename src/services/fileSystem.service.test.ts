@@ -1,0 +1,112 @@
+import '../../dev/testing/native/install';
+
+import { Image } from 'expo-image';
+
+import {
+  disk,
+  getCacheUri,
+  getDocumentUri,
+  listAppFiles,
+} from '../../dev/testing/native/disk';
+import { filePicker } from '../../dev/testing/native/fileSystem.mock';
+import { createImageFile } from '../../dev/testing/native/imageFiles';
+import { filePickerService } from './filePicker.service';
+import { fileSystemService as fileSystem } from './fileSystem.service';
+
+const PATH = 'projects/a.jpg';
+const BYTES = Uint8Array.of(1, 2, 3);
+
+describe('writeFile', () => {
+  it('creates the parent directory', async () => {
+    await fileSystem.writeFile(PATH, BYTES);
+
+    expect(await fileSystem.readFile(PATH)).toEqual(BYTES);
+  });
+
+  it('replaces an existing file', async () => {
+    await fileSystem.writeFile(PATH, Uint8Array.of(9, 9, 9, 9));
+
+    await fileSystem.writeFile(PATH, BYTES);
+
+    expect(await fileSystem.readFile(PATH)).toEqual(BYTES);
+  });
+
+  it.each([0, 2])(
+    'rejects with storageFull and leaves no file when %i of 3 bytes fit',
+    async (writableBytes) => {
+      disk.writableBytes = writableBytes;
+
+      await expect(fileSystem.writeFile(PATH, BYTES)).rejects.toMatchObject({
+        code: 'storageFull',
+      });
+      expect(listAppFiles()).toEqual([]);
+    },
+  );
+});
+
+describe('deleteFile', () => {
+  it('deletes the file', async () => {
+    await fileSystem.writeFile(PATH, BYTES);
+
+    await fileSystem.deleteFile(PATH);
+
+    expect(await fileSystem.hasFile(PATH)).toBe(false);
+  });
+
+  it('resolves for an absent file', async () => {
+    await expect(fileSystem.deleteFile(PATH)).resolves.toBeUndefined();
+  });
+});
+
+describe('listFiles', () => {
+  it('returns paths relative to the document directory', async () => {
+    await fileSystem.writeFile(PATH, BYTES);
+
+    expect(await fileSystem.listFiles('projects')).toEqual([PATH]);
+  });
+
+  it('returns no paths for an absent directory', async () => {
+    expect(await fileSystem.listFiles('projects')).toEqual([]);
+  });
+});
+
+describe('getUri', () => {
+  it('follows the app container when an update moves it', () => {
+    fileSystem.getUri(PATH);
+
+    disk.containerUri = 'file:///moved/';
+
+    expect(fileSystem.getUri(PATH)).toBe(getDocumentUri() + PATH);
+  });
+});
+
+describe('writeTemporaryFile', () => {
+  it('writes a name in any script to the cache', async () => {
+    const fileName = 'visa-José-山田-राम.jpg';
+
+    const uri = await fileSystem.writeTemporaryFile(fileName, BYTES);
+
+    expect(decodeURI(uri)).toBe(`${getCacheUri()}Temporary/${fileName}`);
+  });
+});
+
+describe('clearTemporaryFiles', () => {
+  it('leaves only the project files', async () => {
+    const image = createImageFile({ width: 8, height: 8 });
+    await fileSystem.writeFile(PATH, image);
+    await fileSystem.writeTemporaryFile('shared.jpg', image);
+    disk.files.set(`${getCacheUri()}Camera/capture.jpg`, image);
+    disk.files.set(`${getCacheUri()}ImageManipulator/copy.jpg`, image);
+    await Image.loadAsync(fileSystem.getUri(PATH), {});
+    filePicker.selection = image;
+    await filePickerService.pickImage();
+
+    await fileSystem.clearTemporaryFiles();
+
+    expect(listAppFiles()).toEqual([fileSystem.getUri(PATH)]);
+  });
+
+  it('resolves when there is nothing to delete', async () => {
+    await expect(fileSystem.clearTemporaryFiles()).resolves.toBeUndefined();
+  });
+});
