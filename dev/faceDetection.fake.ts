@@ -4,10 +4,7 @@ import type * as FaceApiModule from '@vladmandic/face-api';
 import { decodeImage } from '@/imaging/decode';
 import { getMidpoint, scaleToLongSide } from '@/imaging/geometry';
 import {
-  composeMatrices,
-  createRotationMatrix,
   createScaleMatrix,
-  createTranslationMatrix,
   invertMatrix,
   transformPoint,
 } from '@/imaging/matrix';
@@ -16,6 +13,8 @@ import type { Point, Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 import type { DetectedFace } from '@/types/project';
 import type { FaceDetectionService, FileSystemService } from '@/types/services';
+
+import { type CloseUpOptions, createCloseUp, isSameFace } from './faceBox';
 
 export type FaceApi = typeof FaceApiModule;
 
@@ -28,10 +27,10 @@ interface Dependencies {
 
 /** Detector input sizes in the order tried. A larger one finds smaller faces. */
 const INPUT_SIZES = [416, 224, 800];
-const SCORE_THRESHOLD = 0.5;
+const SCORE_THRESHOLD = { candidate: 0.3, verified: 0.5 };
 
-/** The input size of the landmark net. */
-const LANDMARK_INPUT_SIZE = 112;
+const VERIFICATION: CloseUpOptions = { inputSize: 160, boxFraction: 0.5 };
+const LANDMARKS: CloseUpOptions = { inputSize: 112, boxFraction: 1 };
 
 /** Indexes in the 68-point landmark layout. */
 const CHIN_INDEX = 8;
@@ -69,32 +68,60 @@ export const createFakeFaceDetection = ({
     }
   };
 
+  /** Runs the detector on `transform`'s output and returns boxes in source pixels, best first. */
+  const locateBoxes = async (
+    image: SkImage,
+    transform: Transform,
+    scoreThreshold: number,
+  ): Promise<Rect[]> => {
+    const inputSize = Math.max(transform.size.width, transform.size.height);
+    const detections = await runNet(image, transform, (input) =>
+      faceApi.nets.tinyFaceDetector.locateFaces(input, {
+        inputSize,
+        scoreThreshold,
+      }),
+    );
+    const inputToSource = invertMatrix(transform.matrix);
+    return detections.map(({ box }) => {
+      const topLeft = transformPoint(inputToSource, box.topLeft);
+      const bottomRight = transformPoint(inputToSource, box.bottomRight);
+      return {
+        left: topLeft.x,
+        top: topLeft.y,
+        width: bottomRight.x - topLeft.x,
+        height: bottomRight.y - topLeft.y,
+      };
+    });
+  };
+
+  /** Detects again in a close-up of `box`, which rejects false candidates and tightens the box. */
+  const verifyBox = async (image: SkImage, box: Rect): Promise<Rect | null> => {
+    const transform = createCloseUp(box, VERIFICATION);
+    const boxes = await locateBoxes(image, transform, SCORE_THRESHOLD.verified);
+    return boxes.find((other) => isSameFace(box, other)) ?? null;
+  };
+
   const detectBoxes = async (image: SkImage): Promise<Rect[]> => {
     const sourceSize = { width: image.width(), height: image.height() };
+    const boxes: Rect[] = [];
     for (const inputSize of INPUT_SIZES) {
       const scale = inputSize / Math.max(sourceSize.width, sourceSize.height);
-      const detections = await runNet(
+      const transform = {
+        matrix: createScaleMatrix(scale, scale),
+        size: scaleToLongSide(sourceSize, inputSize),
+      };
+      for (const candidate of await locateBoxes(
         image,
-        {
-          matrix: createScaleMatrix(scale, scale),
-          size: scaleToLongSide(sourceSize, inputSize),
-        },
-        (input) =>
-          faceApi.nets.tinyFaceDetector.locateFaces(input, {
-            inputSize,
-            scoreThreshold: SCORE_THRESHOLD,
-          }),
-      );
-      if (detections.length > 0) {
-        return detections.map(({ box }) => ({
-          left: box.x / scale,
-          top: box.y / scale,
-          width: box.width / scale,
-          height: box.height / scale,
-        }));
+        transform,
+        SCORE_THRESHOLD.candidate,
+      )) {
+        const box = await verifyBox(image, candidate);
+        if (box && !boxes.some((other) => isSameFace(box, other)))
+          boxes.push(box);
       }
+      if (boxes.length > 0) break;
     }
-    return [];
+    return boxes;
   };
 
   /** Runs the landmark net on the square around `box`, rotated back by `roll` radians. */
@@ -104,24 +131,14 @@ export const createFakeFaceDetection = ({
     roll: number,
     isMirrored: boolean,
   ): Promise<{ eyes: [Point, Point]; chin: Point }> => {
-    const scale = LANDMARK_INPUT_SIZE / Math.max(box.width, box.height);
-    const matrix = [
-      createTranslationMatrix(
-        -box.left - box.width / 2,
-        -box.top - box.height / 2,
-      ),
-      createRotationMatrix(-roll),
-      createScaleMatrix(isMirrored ? -scale : scale, scale),
-      createTranslationMatrix(LANDMARK_INPUT_SIZE / 2, LANDMARK_INPUT_SIZE / 2),
-    ].reduce(composeMatrices);
-    const size = { width: LANDMARK_INPUT_SIZE, height: LANDMARK_INPUT_SIZE };
-    const landmarks = await runNet(image, { matrix, size }, (input) =>
+    const transform = createCloseUp(box, { ...LANDMARKS, roll, isMirrored });
+    const landmarks = await runNet(image, transform, (input) =>
       faceApi.nets.faceLandmark68Net.detectLandmarks(input),
     );
     const points = [landmarks]
       .flat()
       .flatMap(({ positions }) => positions)
-      .map((point) => transformPoint(invertMatrix(matrix), point));
+      .map((point) => transformPoint(invertMatrix(transform.matrix), point));
     const leftEye = getCentroid(points.slice(...EYE_RANGES.left));
     const rightEye = getCentroid(points.slice(...EYE_RANGES.right));
     return {
