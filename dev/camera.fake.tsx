@@ -13,9 +13,7 @@ import type { FakeFileSystem } from './fileSystem.fake';
 import { createFakePermission, type FakePermission } from './permission.fake';
 
 /** `start` makes the viewfinder call `onError`; `capture` makes `capturePhoto` reject. */
-export const CAMERA_ERRORS = ['none', 'start', 'capture'] as const;
-
-export type CameraError = (typeof CAMERA_ERRORS)[number];
+export type CameraError = 'none' | 'start' | 'capture';
 
 export type CameraPicture = Pick<PhotoSource, 'uri' | 'size'>;
 

@@ -1,0 +1,47 @@
+import type { Services } from '@/types/services';
+
+import { waitForDelay } from '../delay';
+import type { Controls } from './controls';
+
+/** Returns services whose long operations obey the `operationDelay` and `failure` controls. */
+export const injectFaults = (
+  services: Services,
+  getControls: () => Controls,
+): Services => {
+  const wrapOperation =
+    <Arguments extends unknown[], Result>(
+      operation: (...args: Arguments) => Promise<Result>,
+      failure?: Controls['failure'],
+    ) =>
+    async (...args: Arguments): Promise<Result> => {
+      await waitForDelay(getControls().operationDelay);
+      if (getControls().failure === failure) {
+        throw new Error(`The failure control is set to ${failure}`);
+      }
+      return operation(...args);
+    };
+
+  const { faceDetection, fileSystem, imageImport, photoLibrary } = services;
+  const { sharing, storage } = services;
+  return {
+    ...services,
+    faceDetection: {
+      detectFaces: wrapOperation(faceDetection.detectFaces, 'detection'),
+    },
+    fileSystem: { ...fileSystem, readFile: wrapOperation(fileSystem.readFile) },
+    imageImport: {
+      ...imageImport,
+      importImage: wrapOperation(imageImport.importImage, 'import'),
+    },
+    photoLibrary: {
+      ...photoLibrary,
+      listPhotos: wrapOperation(photoLibrary.listPhotos),
+      savePhoto: wrapOperation(photoLibrary.savePhoto, 'save'),
+    },
+    sharing: { shareFile: wrapOperation(sharing.shareFile, 'save') },
+    storage: {
+      ...storage,
+      readEntries: wrapOperation(storage.readEntries, 'storageLoad'),
+    },
+  };
+};

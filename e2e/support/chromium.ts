@@ -1,0 +1,29 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Keeps Chromium from making requests of its own. */
+export const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
+export const findChromium = (): string => {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.flatMap((name) =>
+      directories.map((directory) => join(directory, name)),
+    ).find((path) => existsSync(path));
+  if (!executablePath) {
+    throw new Error(
+      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+};
