@@ -75,7 +75,8 @@ export const createBrowserFakes = async () => {
       fileSystem,
       readUri,
       pictures: {
-        front: createSamplePhoto(SAMPLES_URL, 'portrait'),
+        // The portrait from the distance at which the head fills the camera's oval.
+        front: { uri: `${SAMPLES_URL}/portrait-close-up.jpg`, size: null },
         back: createSamplePhoto(SAMPLES_URL, 'passport'),
       },
     }),

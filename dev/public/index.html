@@ -24,7 +24,9 @@
       addEventListener(
         'error',
         ({ message }) =>
-          showLoadingError(message ?? 'Bundling failed. See the terminal.'),
+          showLoadingError(
+            message?.split('\n')[0] ?? 'Bundling failed. See the terminal.',
+          ),
         { capture: true },
       );
     </script>

@@ -67,6 +67,14 @@ body {
   animation: preview-spin 0.9s linear infinite;
 }
 
+#loading-error {
+  overflow-wrap: anywhere;
+}
+
+#loading:has(#loading-error:not(:empty)) :is(.spinner, span) {
+  display: none;
+}
+
 @keyframes preview-spin {
   to {
     rotate: 1turn;
