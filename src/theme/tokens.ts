@@ -48,6 +48,7 @@ export const OVERLAY_COLORS = {
   accent: dark.primary,
   warning: dark.warning,
   paper: '#FFFFFF',
+  paperShadow: '0 4px 16px rgba(0, 0, 0, 0.14)',
 };
 
 export const RADII = { card: 20, button: 16, image: 12 };
