@@ -1,0 +1,53 @@
+import * as z from 'zod/mini';
+
+import type { StorageService, ThemePreference } from '@/types/services';
+import {
+  type LanguagePreference,
+  LANGUAGES,
+  type Settings,
+} from '@/types/settings';
+
+import { createPersistedStore, type ReadableStore } from './persistedStore';
+
+export interface SettingsStore extends ReadableStore<Settings> {
+  setLanguage(language: LanguagePreference): Promise<void>;
+  setTheme(theme: ThemePreference): Promise<void>;
+  setDisclaimerDismissed(disclaimerDismissed: boolean): Promise<void>;
+  countFreeExport(): Promise<void>;
+}
+
+const settingsSchema = z.object({
+  language: z.enum(['system', ...LANGUAGES]),
+  theme: z.enum(['system', 'light', 'dark']),
+  disclaimerDismissed: z.boolean(),
+  freeExportsUsed: z.int().check(z.nonnegative()),
+});
+
+export const createSettingsStore = (storage: StorageService): SettingsStore => {
+  const { store, commitUpdate } = createPersistedStore<Settings>({
+    storage,
+    name: 'settings',
+    defaults: {
+      language: 'system',
+      theme: 'system',
+      disclaimerDismissed: false,
+      freeExportsUsed: 0,
+    },
+    parseRecord: (id, value) =>
+      settingsSchema.shape[z.keyof(settingsSchema).parse(id)].parse(value),
+  });
+
+  return {
+    ...store,
+    setLanguage: (language) =>
+      commitUpdate((settings) => ({ ...settings, language })),
+    setTheme: (theme) => commitUpdate((settings) => ({ ...settings, theme })),
+    setDisclaimerDismissed: (disclaimerDismissed) =>
+      commitUpdate((settings) => ({ ...settings, disclaimerDismissed })),
+    countFreeExport: () =>
+      commitUpdate((settings) => ({
+        ...settings,
+        freeExportsUsed: settings.freeExportsUsed + 1,
+      })),
+  };
+};
