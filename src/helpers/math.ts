@@ -12,3 +12,12 @@ export const toDegrees = (radians: number): number => {
   'worklet';
   return (radians * 180) / Math.PI;
 };
+
+export const interpolateValue = (
+  from: number,
+  to: number,
+  progress: number,
+): number => {
+  'worklet';
+  return from + (to - from) * progress;
+};

@@ -25,3 +25,22 @@ export interface QualityCheck {
   id: QualityWarning;
   status: CheckStatus;
 }
+
+/** Why no crop of a portrait meets the framing targets. */
+export type SourceProblem = 'sourceTooTight' | 'sourceTooDistant';
+
+/** What a row of Preview's checks is about. `quality` stands for all checks that read pixels. */
+export type CheckTopic =
+  | 'framing'
+  | 'page'
+  | 'mrz'
+  | 'resolution'
+  | 'sharpness'
+  | 'exposure'
+  | 'background'
+  | 'glare'
+  | 'quality';
+
+export type CheckResult =
+  | { topic: CheckTopic; status: 'passed' | 'skipped' }
+  | { topic: CheckTopic; status: 'warning'; warning: Warning | SourceProblem };

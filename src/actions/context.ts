@@ -1,0 +1,42 @@
+import {
+  createEntitlementStore,
+  type EntitlementStore,
+} from '@/stores/entitlement.store';
+import { createProjectStore, type ProjectStore } from '@/stores/projects.store';
+import {
+  createSettingsStore,
+  type SettingsStore,
+} from '@/stores/settings.store';
+import type { Project } from '@/types/project';
+import type { Services } from '@/types/services';
+
+import {
+  createSourceImageCache,
+  type SourceImageCache,
+} from './sourceImageCache';
+
+/** Everything an action needs. Each app instance, and so each test, has its own. */
+export interface ActionContext {
+  services: Services;
+  projects: ProjectStore;
+  settings: SettingsStore;
+  entitlement: EntitlementStore;
+  sourceImages: SourceImageCache;
+}
+
+export const createActionContext = (services: Services): ActionContext => ({
+  services,
+  projects: createProjectStore(services.storage),
+  settings: createSettingsStore(services.storage),
+  entitlement: createEntitlementStore(services.storage),
+  sourceImages: createSourceImageCache(services),
+});
+
+export const getProject = (
+  { projects }: ActionContext,
+  projectId: string,
+): Project => {
+  const project = projects.getState()[projectId];
+  if (!project) throw new Error(`No project has projectId ${projectId}`);
+  return project;
+};

@@ -1,0 +1,12 @@
+import type { PermissionService, PermissionStatus } from '@/types/services';
+
+export const isAllowed = (status: PermissionStatus): boolean =>
+  status === 'granted' || status === 'limited';
+
+/** Prompts only without access: Android would otherwise repeat its limited-selection prompt. */
+export const ensurePermission = async (
+  service: PermissionService,
+): Promise<PermissionStatus> => {
+  const status = await service.getPermission();
+  return isAllowed(status) ? status : service.requestPermission();
+};

@@ -1,0 +1,52 @@
+import type { Rect, Size } from '@/types/geometry';
+import type { ProjectKind } from '@/types/project';
+
+import { PASSPORT_ASPECT } from './passport/passportTargets';
+import { VISA_OUTPUT_SIZE } from './visa/visaTargets';
+
+/** The 3:4 viewfinder matches the sensor, so the preview crops nothing from the capture. */
+export const VIEWFINDER_ASPECT = 3 / 4;
+
+export const FRAME_ASPECTS: Record<ProjectKind, number> = {
+  visa: VISA_OUTPUT_SIZE.width / VISA_OUTPUT_SIZE.height,
+  passport: PASSPORT_ASPECT,
+};
+
+/** How much of the viewfinder the guide frame fills, along its tighter axis. */
+const FRAME_FILL = 0.88;
+
+/** Returns the largest rectangle of `aspect` within `fill` of `container`, centered. */
+export const fitRect = (aspect: number, container: Size, fill = 1): Rect => {
+  const width = fill * Math.min(container.width, container.height * aspect);
+  const height = width / aspect;
+  return {
+    left: (container.width - width) / 2,
+    top: (container.height - height) / 2,
+    width,
+    height,
+  };
+};
+
+export const getViewfinderFrame = (
+  kind: ProjectKind,
+  viewfinderSize: Size,
+): Rect => fitRect(FRAME_ASPECTS[kind], viewfinderSize, FRAME_FILL);
+
+/**
+ * Returns the guide frame in the pixels of a capture. The preview fills the viewfinder about its
+ * center, and the frame is centered, so mirroring does not move it. A landscape capture means
+ * that the phone was turned in an unknown direction, and gives null.
+ */
+export const getCaptureFrame = (
+  kind: ProjectKind,
+  captureSize: Size,
+): Rect | null => {
+  if (captureSize.width > captureSize.height) return null;
+  const visibleArea = fitRect(VIEWFINDER_ASPECT, captureSize);
+  const frame = getViewfinderFrame(kind, visibleArea);
+  return {
+    ...frame,
+    left: visibleArea.left + frame.left,
+    top: visibleArea.top + frame.top,
+  };
+};
