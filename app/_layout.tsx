@@ -1,0 +1,12 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FailureScreen } from '@/templates/FailureScreen';
+
+export const unstable_settings = { anchor: 'index' };
+
+export const ErrorBoundary = ({ retry }: ErrorBoundaryProps): ReactNode => (
+  <FailureScreen cause="crash" onRetry={retry} />
+);
+
+export { RootStack as default } from '@/templates/RootStack';

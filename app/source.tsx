@@ -1,0 +1,1 @@
+export { SourcePickerScreen as default } from '@/templates/SourcePickerScreen';

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { usePalette } from '@/hooks/useTheme';
+import { type ColorName, MIN_TOUCH_TARGET, RADII } from '@/theme/tokens';
+
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { Spinner } from './Spinner';
+
+type ButtonVariant = 'filled' | 'tonal' | 'destructive' | 'text' | 'quiet';
+
+const VARIANT_COLORS: Record<
+  ButtonVariant,
+  { container?: ColorName; content: ColorName }
+> = {
+  filled: { container: 'primary', content: 'onPrimary' },
+  tonal: { container: 'raised', content: 'text' },
+  destructive: { container: 'error', content: 'onError' },
+  text: { content: 'primary' },
+  quiet: { content: 'muted' },
+};
+
+const CONTAINED_HEIGHT = 52;
+
+/** Hex alpha of the pressed overlay, which takes the label's color. */
+const RIPPLE_ALPHA = '29';
+
+export interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+/** Unlike Paper's button, its label wraps at large text sizes. */
+export const ActionButton = ({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+}: ActionButtonProps): ReactNode => {
+  const palette = usePalette();
+  const colors = VARIANT_COLORS[variant];
+  const container =
+    isDisabled && colors.container ? 'raised' : colors.container;
+  const content = isDisabled ? 'muted' : colors.content;
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      rippleColor={palette[content] + RIPPLE_ALPHA}
+      style={{
+        flexGrow: container ? 1 : 0,
+        justifyContent: 'center',
+        maxWidth: '100%',
+        minHeight: container ? CONTAINED_HEIGHT : MIN_TOUCH_TARGET,
+        borderRadius: RADII.button,
+        backgroundColor: container && palette[container],
+      }}
+    >
+      <View
+        className={`flex-row items-center justify-center gap-2 py-2 ${container ? 'px-4' : 'px-3'}`}
+      >
+        {isBusy && <Spinner color={content} />}
+        {!isBusy && icon && <AppIcon name={icon} size={20} color={content} />}
+        <AppText variant="label" color={content} isCentered>
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
+  );
+};

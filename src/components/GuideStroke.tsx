@@ -1,0 +1,24 @@
+import { DashPathEffect, Group, Path } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+
+import { OVERLAY_COLORS } from '@/theme/tokens';
+
+const DASH_INTERVALS = [4, 7];
+
+interface GuideStrokeProps {
+  /** SVG path data. */
+  path: string;
+  isDashed?: boolean;
+}
+
+/** A light stroke over a dark one, which shows on a white wall and on dark hair. */
+export const GuideStroke = ({
+  path,
+  isDashed = false,
+}: GuideStrokeProps): ReactNode => (
+  <Group style="stroke" strokeCap="round">
+    {isDashed && <DashPathEffect intervals={DASH_INTERVALS} />}
+    <Path path={path} color={OVERLAY_COLORS.strokeShadow} strokeWidth={4} />
+    <Path path={path} color={OVERLAY_COLORS.stroke} strokeWidth={2} />
+  </Group>
+);

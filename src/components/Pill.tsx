@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePalette } from '@/hooks/useTheme';
+
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+import { type Tone, TONES } from './tones';
+
+export interface PillProps {
+  label: string;
+  tone: Tone;
+  /** Replaces the tone's icon; null shows none. */
+  icon?: IconName | null;
+}
+
+/** A status chip. Unlike Paper's chip, its label wraps at large text sizes. */
+export const Pill = ({
+  label,
+  tone,
+  icon = TONES[tone].icon,
+}: PillProps): ReactNode => {
+  const { content, container } = TONES[tone];
+  return (
+    <View
+      testID="pill"
+      className="max-w-full flex-row items-center gap-1.5 rounded-button px-2.5 py-1.5"
+      style={{ backgroundColor: usePalette()[container] }}
+    >
+      {icon && <AppIcon name={icon} size={16} color={content} />}
+      <AppText variant="caption" color={content}>
+        {label}
+      </AppText>
+    </View>
+  );
+};

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+
+import { useLargeText } from '@/hooks/useLargeText';
+
+import { ScreenFrame } from './ScreenFrame';
+
+interface ScreenProps {
+  header?: ReactNode;
+  toast?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen. Its header and footer are pinned, except at large text sizes. */
+export const Screen = ({
+  header,
+  toast,
+  footer,
+  children,
+}: ScreenProps): ReactNode => {
+  const isLargeText = useLargeText();
+  const bottomBar = footer && (
+    <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>
+  );
+
+  return (
+    // An edge-to-edge Android window does not shrink for the keyboard; iOS uses scroll insets.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={{ flex: 1 }}
+    >
+      <ScreenFrame toast={toast} footer={!isLargeText && bottomBar}>
+        {!isLargeText && header}
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          {isLargeText && header}
+          {children}
+          {isLargeText && bottomBar}
+        </ScrollView>
+      </ScreenFrame>
+    </KeyboardAvoidingView>
+  );
+};

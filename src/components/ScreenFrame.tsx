@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ScreenFrameProps {
+  toast?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The background, safe area and toast slot of every screen. List screens use it directly. */
+export const ScreenFrame = ({
+  toast,
+  footer,
+  children,
+}: ScreenFrameProps): ReactNode => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingBottom: bottom }}
+    >
+      <View className="flex-1">{children}</View>
+      {/* At the largest text sizes a toast is taller than the screen. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '50%' }}
+      >
+        {toast}
+      </ScrollView>
+      {footer}
+    </View>
+  );
+};

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { goBack } from '@/hooks/navigation';
+import { useLargeText } from '@/hooks/useLargeText';
+
+import { AppText } from './AppText';
+import { IconControl } from './IconControl';
+
+interface ScreenHeaderProps {
+  title: string;
+  leaveAction?: 'back' | 'close';
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export const ScreenHeader = ({
+  title,
+  leaveAction = 'back',
+  children,
+}: ScreenHeaderProps): ReactNode => {
+  const { t } = useTranslation();
+  const isLargeText = useLargeText();
+  const heading = (
+    <AppText variant="title" role="heading">
+      {title}
+    </AppText>
+  );
+  return (
+    <View className="p-1">
+      <View className="flex-row items-center justify-between">
+        <IconControl
+          icon={leaveAction === 'back' ? 'arrow-left' : 'close'}
+          label={t(`common.${leaveAction}`)}
+          onPress={goBack}
+        />
+        {!isLargeText && <View className="flex-1">{heading}</View>}
+        <View className="shrink flex-row items-center">{children}</View>
+      </View>
+      {isLargeText && <View className="px-3 pb-2">{heading}</View>}
+    </View>
+  );
+};

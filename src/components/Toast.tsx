@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLargeText } from '@/hooks/useLargeText';
+import { ColorSchemeContext, useActiveScheme } from '@/hooks/useTheme';
+import { PALETTES, RADII } from '@/theme/tokens';
+
+import { ActionButton } from './ActionButton';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { type Tone, TONES } from './tones';
+
+interface ToastProps {
+  tone: Tone;
+  message: string;
+  actionLabel: string;
+  onAction: () => void;
+}
+
+/** Dark in both themes. It takes its own room, so it covers no control, and never times out. */
+export const Toast = ({
+  tone,
+  message,
+  actionLabel,
+  onAction,
+}: ToastProps): ReactNode => {
+  const isLargeText = useLargeText();
+  const backgroundColor =
+    PALETTES.dark[useActiveScheme() === 'dark' ? 'raised' : 'surface'];
+  useAnnouncement(message);
+  return (
+    <Snackbar
+      visible
+      elevation={0}
+      duration={Number.POSITIVE_INFINITY}
+      onDismiss={onAction}
+      wrapperStyle={{
+        position: 'relative',
+        paddingTop: 8,
+        paddingBottom: 4,
+        paddingHorizontal: 16,
+      }}
+      style={{ margin: 0, borderRadius: RADII.button, backgroundColor }}
+      contentStyle={{ marginVertical: 2, marginLeft: 16, marginRight: 4 }}
+    >
+      <ColorSchemeContext value="dark">
+        <View
+          className={
+            isLargeText ? 'items-start pt-3' : 'flex-row items-center gap-3'
+          }
+        >
+          <AppIcon
+            name={TONES[tone].icon}
+            size={20}
+            color={TONES[tone].content}
+          />
+          <AppText
+            variant="detail"
+            style={{ flexGrow: 1, paddingVertical: 10 }}
+          >
+            {message}
+          </AppText>
+          <ActionButton variant="text" label={actionLabel} onPress={onAction} />
+        </View>
+      </ColorSchemeContext>
+    </Snackbar>
+  );
+};

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { OVERLAY_COLORS } from '@/theme/tokens';
+
+import { AppText } from '../AppText';
+
+interface CountdownBadgeProps {
+  secondsLeft: number;
+}
+
+/** Below the oval, so that the user still sees their face. */
+export const CountdownBadge = ({
+  secondsLeft,
+}: CountdownBadgeProps): ReactNode => {
+  useAnnouncement(String(secondsLeft));
+  return (
+    <View className="absolute inset-x-0 bottom-[8%] items-center">
+      <View
+        className="min-h-20 min-w-20 items-center justify-center rounded-full px-3"
+        style={{ backgroundColor: OVERLAY_COLORS.label }}
+      >
+        <AppText variant="display" style={{ fontSize: 44, lineHeight: 56 }}>
+          {secondsLeft}
+        </AppText>
+      </View>
+    </View>
+  );
+};

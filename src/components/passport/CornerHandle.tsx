@@ -1,0 +1,129 @@
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type DerivedValue,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import type { AnimatedAdjust } from '@/hooks/useAnimatedAdjust';
+import { useMoveActions } from '@/hooks/useMoveActions';
+import { mapQuad } from '@/imaging/geometry';
+import { invertMatrix, transformPoint } from '@/imaging/matrix';
+import { clampCorner } from '@/imaging/passport/corners';
+import { getCorner } from '@/imaging/passport/quad';
+import { MIN_TOUCH_TARGET, OVERLAY_COLORS } from '@/theme/tokens';
+import type { Matrix, Point, Quad, Size } from '@/types/geometry';
+import type { PassportAdjust } from '@/types/project';
+
+/** Stage points per accessibility action. */
+const MOVE_STEP = 4;
+
+interface CornerHandleProps {
+  index: number;
+  label: string;
+  sourceSize: Size;
+  animatedAdjust: AnimatedAdjust<PassportAdjust>;
+  stageMatrix: DerivedValue<Matrix>;
+  stageCorners: DerivedValue<Quad>;
+  /** The index of the dragged corner, or null. */
+  activeIndex: SharedValue<number | null>;
+}
+
+export const CornerHandle = ({
+  index,
+  label,
+  sourceSize,
+  animatedAdjust: { adjust, animateTo },
+  stageMatrix,
+  stageCorners,
+  activeIndex,
+}: CornerHandleProps): ReactNode => {
+  const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
+
+  const moveCorner = useCallback(
+    (from: Point, deltaX: number, deltaY: number): PassportAdjust => {
+      'worklet';
+      const stagePoint = { x: from.x + deltaX, y: from.y + deltaY };
+      const corner = clampCorner(
+        transformPoint(invertMatrix(stageMatrix.get()), stagePoint),
+        sourceSize,
+      );
+      const current = adjust.get();
+      return {
+        ...current,
+        corners: mapQuad(current.corners, (other, otherIndex) =>
+          otherIndex === index ? corner : other,
+        ),
+      };
+    },
+    [adjust, index, sourceSize, stageMatrix],
+  );
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId(`corner-${index}`)
+        .minDistance(0)
+        .onBegin(() => {
+          startPoint.set(getCorner(stageCorners.get(), index));
+          activeIndex.set(index);
+        })
+        .onUpdate(({ translationX, translationY }) =>
+          adjust.set(moveCorner(startPoint.get(), translationX, translationY)),
+        )
+        .onFinalize(() => activeIndex.set(null)),
+    [activeIndex, adjust, index, moveCorner, stageCorners, startPoint],
+  );
+
+  const moveActions = useMoveActions(({ x, y }) => {
+    const from = transformPoint(
+      stageMatrix.get(),
+      getCorner(adjust.get().corners, index),
+    );
+    animateTo(moveCorner(from, x * MOVE_STEP, y * MOVE_STEP));
+  });
+
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = getCorner(stageCorners.get(), index);
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        role="button"
+        aria-label={label}
+        {...moveActions}
+        style={[styles.touchTarget, positionStyle]}
+      >
+        <View
+          className="rounded-full border"
+          style={{ borderColor: OVERLAY_COLORS.strokeShadow }}
+        >
+          <View
+            className="size-7 rounded-full border-[3px]"
+            style={{
+              borderColor: OVERLAY_COLORS.stroke,
+              backgroundColor: OVERLAY_COLORS.band,
+            }}
+          />
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    position: 'absolute',
+    left: -MIN_TOUCH_TARGET / 2,
+    top: -MIN_TOUCH_TARGET / 2,
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useProjectList } from '@/hooks/useStores';
+import { OVERLAY_COLORS } from '@/theme/tokens';
+import type { ProjectKind } from '@/types/project';
+
+import { Thumbnail } from '../projects/Thumbnail';
+
+/** The circle's diameter, as a fraction of the window's height. */
+const DIAMETER = 0.26;
+
+/** Back to front. Sizes and offsets are fractions of the diameter. */
+const PRINTS: {
+  kind: ProjectKind;
+  side: number;
+  x: number;
+  y: number;
+  rotation: string;
+}[] = [
+  { kind: 'passport', side: 0.82, x: 0.2, y: 0.12, rotation: '7deg' },
+  { kind: 'visa', side: 0.68, x: -0.3, y: -0.04, rotation: '-8deg' },
+];
+
+/** The user's own latest files, as prints on a green disc. */
+export const PaywallArtwork = (): ReactNode => {
+  const projects = useProjectList();
+  const diameter = useWindowDimensions().height * DIAMETER;
+  return (
+    <View
+      className="items-center justify-center self-center rounded-full bg-primaryContainer"
+      style={{ width: diameter, height: diameter }}
+    >
+      {PRINTS.map(({ kind, side, x, y, rotation }) => (
+        <View
+          key={kind}
+          className="absolute rounded-image p-1"
+          style={{
+            backgroundColor: OVERLAY_COLORS.paper,
+            boxShadow: OVERLAY_COLORS.paperShadow,
+            transform: [
+              { translateX: x * diameter },
+              { translateY: y * diameter },
+              { rotate: rotation },
+            ],
+          }}
+        >
+          <Thumbnail
+            kind={kind}
+            path={
+              projects.find((project) => project.kind === kind)?.thumbnailPath
+            }
+            maxSize={{ width: side * diameter, height: side * diameter }}
+          />
+        </View>
+      ))}
+    </View>
+  );
+};

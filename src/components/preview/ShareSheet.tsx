@@ -1,0 +1,70 @@
+import type { ReactNode, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import type { ExportTarget } from '@/actions/exportProject';
+import type { ProjectKind } from '@/types/project';
+
+import { BottomSheet } from '../BottomSheet';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
+
+interface ShareSheetProps {
+  kind: ProjectKind;
+  printView: RefObject<View | null>;
+  usesFreeExport: boolean;
+  onShare: (target: ExportTarget) => void;
+  onClose: () => void;
+}
+
+export const ShareSheet = ({
+  kind,
+  printView,
+  usesFreeExport,
+  onShare,
+  onClose,
+}: ShareSheetProps): ReactNode => {
+  const { t } = useTranslation();
+  const shareTo = (target: ExportTarget): void => {
+    onClose();
+    onShare(target);
+  };
+
+  return (
+    <Portal>
+      <BottomSheet title={t('preview.share')} onClose={onClose}>
+        <Card>
+          <ListRow
+            isProminent
+            icon="image-outline"
+            title={t('preview.shareJpg')}
+            subtitle={t('preview.shareJpgHint')}
+            onPress={() => shareTo({ type: 'shareJpg' })}
+          />
+          {kind === 'visa' ? (
+            <ListRow
+              isProminent
+              icon="printer-outline"
+              title={t('preview.sharePrint')}
+              subtitle={t('preview.sharePrintHint')}
+              onPress={() => shareTo({ type: 'sharePrint', view: printView })}
+            />
+          ) : (
+            <ListRow
+              isProminent
+              icon="file-pdf-box"
+              title={t('preview.sharePdf')}
+              subtitle={t('preview.sharePdfHint')}
+              onPress={() => shareTo({ type: 'sharePdf' })}
+            />
+          )}
+        </Card>
+        {usesFreeExport && (
+          <Notice tone="neutral" message={t('freeSaves.shareCost')} />
+        )}
+      </BottomSheet>
+    </Portal>
+  );
+};

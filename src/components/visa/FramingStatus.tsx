@@ -1,0 +1,98 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { useLiveWarnings } from '@/hooks/useLiveWarnings';
+import { getSourceProblem } from '@/imaging/visa/sourceProblem';
+import { getFramingWarnings } from '@/imaging/visa/visaFraming';
+import type { FramingWarning } from '@/types/checks';
+import type { Size } from '@/types/geometry';
+import type { VisaAdjust, VisaDetection } from '@/types/project';
+
+import { EditorStatus } from '../editor/EditorStatus';
+import type { PillProps } from '../Pill';
+
+/** Each chip, with the warnings that replace its passed label. */
+const CHIPS = [
+  { passedLabel: 'headOk', warnings: ['headTooSmall', 'headTooLarge'] },
+  { passedLabel: 'centered', warnings: ['offCenter'] },
+  { passedLabel: 'marginOk', warnings: ['topMarginOutOfRange'] },
+] as const;
+
+interface FramingStatusProps {
+  adjust: SharedValue<VisaAdjust>;
+  sourceSize: Size;
+  detection: VisaDetection | null;
+}
+
+export const FramingStatus = ({
+  adjust,
+  sourceSize,
+  detection,
+}: FramingStatusProps): ReactNode => {
+  const { t } = useTranslation();
+  const warnings = useLiveWarnings(() => {
+    'worklet';
+    return detection && getFramingWarnings(adjust.get(), sourceSize, detection);
+  });
+  const head = detection?.head;
+  const sourceProblem = useMemo(
+    () => head && getSourceProblem(sourceSize, head),
+    [sourceSize, head],
+  );
+
+  if (!warnings) {
+    return (
+      <EditorStatus
+        pills={[
+          {
+            tone: 'neutral',
+            icon: 'face-recognition',
+            label: t('visaEditor.detecting'),
+          },
+        ]}
+        advice={t('visaEditor.hint')}
+      />
+    );
+  }
+
+  const createWarningPill = (warning: FramingWarning): PillProps => ({
+    tone: 'warning',
+    label: t(`warning.${warning}.title`),
+  });
+
+  if (warnings.includes('faceNotFound')) {
+    return (
+      <EditorStatus
+        pills={[createWarningPill('faceNotFound')]}
+        advice={t('warning.faceNotFound.advice')}
+      />
+    );
+  }
+
+  const pills = CHIPS.map((chip): PillProps => {
+    const warning = chip.warnings.find((id) => warnings.includes(id));
+    return warning
+      ? createWarningPill(warning)
+      : { tone: 'success', label: t(`visaEditor.${chip.passedLabel}`) };
+  });
+  if (warnings.includes('multipleFaces'))
+    pills.push(createWarningPill('multipleFaces'));
+
+  const framingWarning = warnings.find(
+    (warning) => warning !== 'multipleFaces',
+  );
+  const advisedWarning = framingWarning
+    ? (sourceProblem ?? framingWarning)
+    : warnings[0];
+  return (
+    <EditorStatus
+      pills={pills}
+      advice={
+        advisedWarning
+          ? t(`warning.${advisedWarning}.advice`)
+          : t('visaEditor.hint')
+      }
+    />
+  );
+};

@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { toDegrees } from '@/helpers/math';
+import { applyVisaGesture, type VisaGesture } from '@/imaging/visa/visaCrop';
+import { VISA_OUTPUT_SIZE } from '@/imaging/visa/visaTargets';
+import type { Point, Rect, Size } from '@/types/geometry';
+import type { VisaAdjust } from '@/types/project';
+
+/** A step that changes nothing, about the window's center. Callers override what they change. */
+export const NEUTRAL_STEP: VisaGesture = {
+  translation: { x: 0, y: 0 },
+  scaleFactor: 1,
+  rotationDeg: 0,
+  focalPoint: { x: VISA_OUTPUT_SIZE.width / 2, y: VISA_OUTPUT_SIZE.height / 2 },
+};
+
+/** Simultaneous drag, pinch and twist on the UI thread. `window` is in the detector's points. */
+export const useCropGesture = (
+  adjust: SharedValue<VisaAdjust>,
+  sourceSize: Size,
+  window: Rect,
+): ComposedGesture =>
+  useMemo(() => {
+    const pixelsPerPoint = VISA_OUTPUT_SIZE.width / window.width;
+    const toOutputPoint = (x: number, y: number): Point => {
+      'worklet';
+      return {
+        x: (x - window.left) * pixelsPerPoint,
+        y: (y - window.top) * pixelsPerPoint,
+      };
+    };
+    const applyStep = (step: Partial<VisaGesture>): void => {
+      'worklet';
+      adjust.set(
+        applyVisaGesture(adjust.get(), sourceSize, {
+          ...NEUTRAL_STEP,
+          ...step,
+        }),
+      );
+    };
+
+    return Gesture.Simultaneous(
+      Gesture.Pan()
+        .withTestId('crop-pan')
+        .averageTouches(true)
+        .minDistance(1)
+        .onChange(({ changeX, changeY }) => {
+          'worklet';
+          applyStep({
+            translation: {
+              x: changeX * pixelsPerPoint,
+              y: changeY * pixelsPerPoint,
+            },
+          });
+        }),
+      Gesture.Pinch()
+        .withTestId('crop-pinch')
+        .onChange(({ scaleChange, focalX, focalY }) => {
+          'worklet';
+          applyStep({
+            scaleFactor: scaleChange,
+            focalPoint: toOutputPoint(focalX, focalY),
+          });
+        }),
+      Gesture.Rotation()
+        .withTestId('crop-rotation')
+        .onChange(({ rotationChange, anchorX, anchorY }) => {
+          'worklet';
+          applyStep({
+            rotationDeg: toDegrees(rotationChange),
+            focalPoint: toOutputPoint(anchorX, anchorY),
+          });
+        }),
+    );
+  }, [adjust, sourceSize, window]);

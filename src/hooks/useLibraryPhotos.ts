@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import type { LibraryPhoto } from '@/types/services';
+
+import { useActionContext } from './useActionContext';
+import { useAppStateChange } from './useAppStateChange';
+
+const PAGE_SIZE = 120;
+
+interface PhotoPages {
+  status: 'loading' | 'loaded' | 'failed';
+  photos: LibraryPhoto[];
+  /** Null after the last page. */
+  nextOffset: number | null;
+}
+
+interface LibraryPhotos extends PhotoPages {
+  loadNextPage(): void;
+  reloadPhotos(): void;
+}
+
+/** A photo added between two requests shifts the offsets and repeats a photo. */
+const appendNewPhotos = (
+  photos: LibraryPhoto[],
+  page: LibraryPhoto[],
+): LibraryPhoto[] => {
+  const knownIds = new Set(photos.map(({ id }) => id));
+  return photos.concat(page.filter(({ id }) => !knownIds.has(id)));
+};
+
+/** Pages through the library, and reloads when it changes or the app returns to the foreground. */
+export const useLibraryPhotos = (): LibraryPhotos => {
+  const { photoLibrary } = useActionContext().services;
+  const [pages, setPages] = useState<PhotoPages>({
+    status: 'loading',
+    photos: [],
+    nextOffset: null,
+  });
+  const pendingRequest = useRef<Promise<unknown> | null>(null);
+  const loadedCount = useRef(0);
+
+  const loadPhotos = useCallback(
+    (offset: number, limit: number) => {
+      const request = photoLibrary.listPhotos({ offset, limit });
+      pendingRequest.current = request;
+      const finishRequest = (
+        update: (previous: PhotoPages) => PhotoPages,
+      ): void => {
+        if (pendingRequest.current !== request) return;
+        pendingRequest.current = null;
+        setPages(update);
+      };
+      request.then(
+        (page) => {
+          loadedCount.current = offset + page.length;
+          finishRequest(({ photos }) => ({
+            status: 'loaded',
+            photos: appendNewPhotos(offset === 0 ? [] : photos, page),
+            nextOffset: page.length < limit ? null : offset + limit,
+          }));
+        },
+        () => finishRequest((previous) => ({ ...previous, status: 'failed' })),
+      );
+    },
+    [photoLibrary],
+  );
+
+  // A reload covers as many photos as are loaded, which keeps the scroll position.
+  const reloadPhotos = useCallback(
+    () => loadPhotos(0, Math.max(PAGE_SIZE, loadedCount.current)),
+    [loadPhotos],
+  );
+
+  useEffect(() => {
+    reloadPhotos();
+    return photoLibrary.addChangeListener(reloadPhotos);
+  }, [photoLibrary, reloadPhotos]);
+
+  useAppStateChange((appState) => appState === 'active' && reloadPhotos());
+
+  const loadNextPage = (): void => {
+    if (pages.nextOffset !== null && !pendingRequest.current)
+      loadPhotos(pages.nextOffset, PAGE_SIZE);
+  };
+
+  return { ...pages, loadNextPage, reloadPhotos };
+};

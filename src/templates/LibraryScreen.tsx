@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isAllowed } from '@/actions/permissions';
+import { ActionButton } from '@/components/ActionButton';
+import { FailureToast } from '@/components/FailureToast';
+import { LoadingState } from '@/components/LoadingState';
+import { MessageState } from '@/components/MessageState';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ImportOverlay } from '@/components/source/ImportOverlay';
+import { OpenSettingsButton } from '@/components/source/OpenSettingsButton';
+import { PhotoGrid } from '@/components/source/PhotoGrid';
+import { switchImportScreen, useImportRequest } from '@/hooks/navigation';
+import { useActionContext } from '@/hooks/useActionContext';
+import { useRequiredPermission } from '@/hooks/usePermission';
+import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { useTask } from '@/hooks/useTask';
+
+export const LibraryScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const { photoLibrary, filePicker } = useActionContext().services;
+  const request = useImportRequest();
+  const task = useTask();
+  const permission = useRequiredPermission(photoLibrary, task);
+  const importFrom = usePhotoImport(request, task);
+
+  const header = (
+    <ScreenHeader title={t('library.title')}>
+      <ActionButton
+        variant="text"
+        label={t('library.browseFiles')}
+        onPress={() => importFrom(filePicker.pickImage)}
+      />
+    </ScreenHeader>
+  );
+
+  return (
+    <>
+      {permission && isAllowed(permission) ? (
+        <PhotoGrid
+          header={header}
+          isLimited={permission === 'limited'}
+          task={task}
+          onSelect={(photo) => importFrom(async () => photo)}
+          onTakePhoto={() => switchImportScreen('/camera', request)}
+        />
+      ) : (
+        <Screen header={header} toast={<FailureToast task={task} />}>
+          {permission || task.failure ? (
+            <MessageState
+              icon="image-lock-outline"
+              title={t('library.deniedTitle')}
+              message={t('source.libraryDenied')}
+            >
+              <OpenSettingsButton task={task} />
+            </MessageState>
+          ) : (
+            <LoadingState message={t('library.loading')} />
+          )}
+        </Screen>
+      )}
+      <ImportOverlay task={task} />
+    </>
+  );
+};

@@ -1,0 +1,86 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { passportDetector } from '@/actions/detectSubject';
+import { EditorLayout } from '@/components/editor/EditorLayout';
+import { IconControl } from '@/components/IconControl';
+import { BrightnessSlider } from '@/components/passport/BrightnessSlider';
+import { PageCanvas } from '@/components/passport/PageCanvas';
+import { PageStatus } from '@/components/passport/PageStatus';
+import { Stage } from '@/components/Stage';
+import { getSourceSize } from '@/helpers/project';
+import { useEditorSession } from '@/hooks/useEditorSession';
+import { useLiveWarnings } from '@/hooks/useLiveWarnings';
+import { getCornerProblem } from '@/imaging/passport/corners';
+import { getPageWarnings } from '@/imaging/passport/pageWarnings';
+import type { PassportProject, QuarterTurns } from '@/types/project';
+
+interface PassportEditorScreenProps {
+  project: PassportProject;
+  image: SkImage;
+}
+
+export const PassportEditorScreen = ({
+  project,
+  image,
+}: PassportEditorScreenProps): ReactNode => {
+  const { t } = useTranslation();
+  const session = useEditorSession(project, passportDetector);
+  const { adjust, animateTo, detection } = session;
+  const sourceSize = useMemo(() => getSourceSize(project), [project]);
+
+  const cornerProblems = useLiveWarnings(() => {
+    'worklet';
+    const problem = getCornerProblem(adjust.get().corners);
+    return problem && [problem];
+  });
+  const warnings = useLiveWarnings(() => {
+    'worklet';
+    return (
+      detection &&
+      getPageWarnings(adjust.get().corners, sourceSize, detection.page)
+    );
+  });
+
+  const rotateClockwise = (): void => {
+    const current = adjust.get();
+    animateTo({
+      ...current,
+      quarterTurns: ((current.quarterTurns + 1) % 4) as QuarterTurns,
+    });
+  };
+
+  return (
+    <EditorLayout
+      project={project}
+      session={session}
+      canPreview={detection !== null && cornerProblems === null}
+    >
+      <Stage>
+        {(stageSize) => (
+          <PageCanvas
+            image={image}
+            sourceSize={sourceSize}
+            stageSize={stageSize}
+            animatedAdjust={session}
+          />
+        )}
+      </Stage>
+      <PageStatus cornerProblem={cornerProblems?.[0]} warnings={warnings} />
+      <View className="flex-row items-center gap-4 px-4 py-1">
+        <IconControl
+          icon="rotate-right"
+          container="surface"
+          label={t('passportEditor.rotate')}
+          onPress={rotateClockwise}
+        />
+        <BrightnessSlider
+          adjust={adjust}
+          initialBrightness={project.adjust.brightness}
+        />
+      </View>
+    </EditorLayout>
+  );
+};

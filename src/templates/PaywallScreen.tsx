@@ -1,0 +1,36 @@
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MessageState } from '@/components/MessageState';
+import { UnlockOffer } from '@/components/paywall/UnlockOffer';
+import { Screen } from '@/components/Screen';
+import { goBack } from '@/hooks/navigation';
+import { useEntitlement } from '@/hooks/useStores';
+
+/** Long enough to read the confirmation before the interrupted save resumes. */
+const CONFIRMATION_DURATION_MS = 1400;
+
+export const PaywallScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const { unlocked } = useEntitlement();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!unlocked) return undefined;
+      const timeout = setTimeout(goBack, CONFIRMATION_DURATION_MS);
+      return () => clearTimeout(timeout);
+    }, [unlocked]),
+  );
+
+  if (!unlocked) return <UnlockOffer />;
+  return (
+    <Screen>
+      <MessageState
+        icon="check-decagram"
+        title={t('paywall.unlockedTitle')}
+        message={t('paywall.unlockedBody')}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,63 @@
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { renderProject } from '@/actions/renderProject';
+import { ActionButton } from '@/components/ActionButton';
+import { LoadingState } from '@/components/LoadingState';
+import { MessageState } from '@/components/MessageState';
+import { ProjectPreview } from '@/components/preview/ProjectPreview';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { goBack, useProjectId } from '@/hooks/navigation';
+import { useActionContext } from '@/hooks/useActionContext';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useProject } from '@/hooks/useStores';
+import type { Project } from '@/types/project';
+
+import { NotFoundScreen } from './NotFoundScreen';
+
+interface OutputLoaderProps {
+  project: Project;
+}
+
+const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
+  const { t } = useTranslation();
+  const context = useActionContext();
+  const getErrorMessage = useErrorMessage();
+  const { id } = project;
+  const output = useAsyncValue(
+    useCallback(() => renderProject(context, id), [context, id]),
+  );
+
+  if (output.status === 'loaded')
+    return <ProjectPreview project={project} output={output.value} />;
+  return (
+    <Screen header={<ScreenHeader title={t('common.preview')} />}>
+      {output.status === 'loading' ? (
+        <LoadingState message={t('preview.rendering')} />
+      ) : (
+        <MessageState
+          icon="image-broken-variant"
+          title={t('preview.errorTitle')}
+          message={getErrorMessage({
+            operation: 'render',
+            error: output.error,
+          })}
+        >
+          <ActionButton label={t('common.retry')} onPress={output.retry} />
+          <ActionButton
+            variant="text"
+            label={t('preview.backToEdit')}
+            onPress={goBack}
+          />
+        </MessageState>
+      )}
+    </Screen>
+  );
+};
+
+export const PreviewScreen = (): ReactNode => {
+  const project = useProject(useProjectId());
+  return project ? <OutputLoader project={project} /> : <NotFoundScreen />;
+};

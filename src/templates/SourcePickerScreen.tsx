@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isAllowed } from '@/actions/permissions';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { ImportOverlay } from '@/components/source/ImportOverlay';
+import { OpenSettingsButton } from '@/components/source/OpenSettingsButton';
+import { PhotoTips } from '@/components/source/PhotoTips';
+import {
+  goBack,
+  switchImportScreen,
+  useImportRequest,
+} from '@/hooks/navigation';
+import { useActionContext } from '@/hooks/useActionContext';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { usePermission } from '@/hooks/usePermission';
+import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { useTask } from '@/hooks/useTask';
+
+export const SourcePickerScreen = (): ReactNode => {
+  const { t } = useTranslation();
+  const { camera, photoLibrary, filePicker } = useActionContext().services;
+  const request = useImportRequest();
+  const task = useTask();
+  const getErrorMessage = useErrorMessage();
+  const importFrom = usePhotoImport(request, task);
+  const permissions = {
+    camera: usePermission(camera, task),
+    library: usePermission(photoLibrary, task),
+  };
+  const deniedSources = (['camera', 'library'] as const).filter(
+    (source) => permissions[source].status === 'denied',
+  );
+
+  const openSource = (source: keyof typeof permissions): void =>
+    task.runExclusive('permission', async () => {
+      if (isAllowed(await permissions[source].requestPermission()))
+        switchImportScreen(`/${source}`, request);
+    });
+
+  return (
+    <>
+      <BottomSheet title={t(`kind.${request.kind}`)} onClose={goBack}>
+        {deniedSources.length === 0 ? (
+          <PhotoTips kind={request.kind} />
+        ) : (
+          <Notice
+            tone="warning"
+            message={deniedSources
+              .map((source) => t(`source.${source}Denied`))
+              .join('\n')}
+          >
+            <OpenSettingsButton task={task} />
+          </Notice>
+        )}
+        {task.failure && (
+          <Notice tone="error" message={getErrorMessage(task.failure)} />
+        )}
+        <Card>
+          <ListRow
+            isProminent
+            icon="camera-outline"
+            title={t('source.takePhoto')}
+            subtitle={t('source.takePhotoHint')}
+            onPress={() => openSource('camera')}
+          />
+          <ListRow
+            isProminent
+            icon="image-multiple-outline"
+            title={t('source.chooseFromLibrary')}
+            subtitle={t('source.chooseFromLibraryHint')}
+            onPress={() => openSource('library')}
+          />
+          {deniedSources.includes('library') && (
+            <ListRow
+              isProminent
+              icon="folder-outline"
+              title={t('library.browseFiles')}
+              onPress={() => importFrom(filePicker.pickImage)}
+            />
+          )}
+        </Card>
+      </BottomSheet>
+      <ImportOverlay task={task} />
+    </>
+  );
+};
