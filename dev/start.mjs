@@ -59,9 +59,17 @@ copyStaticFiles();
 
 const expo = spawn(
   process.execPath,
-  [resolveModule('expo/bin/cli'), 'start', '--localhost', '--port', `${port}`],
+  [
+    resolveModule('expo/bin/cli'),
+    'start',
+    projectDirectory,
+    '--localhost',
+    '--port',
+    `${port}`,
+  ],
   {
-    cwd: projectDirectory,
+    // NativeWind's Tailwind process looks for its config in the working directory.
+    cwd: dirname(projectDirectory),
     // Without a terminal on stdin, Expo never prompts.
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
