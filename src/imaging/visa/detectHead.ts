@@ -1,15 +1,25 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Point, Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 import type { DetectedFace, VisaDetection } from '@/types/project';
 
-import { estimateCrown } from './estimateCrown';
-import { getAxisPoint, getFaceAxis } from './faceAxis';
+import { estimateCrown, MIN_CROWN_HEIGHT } from './estimateCrown';
+import { type FaceAxis, getAxisPoint, getFaceAxis } from './faceAxis';
 
 /** Head height over face box height, for an image in which the crown is not found. */
 const HEAD_TO_BOX_RATIO = 1.3;
 
 const getBoxArea = ({ box }: DetectedFace): number => box.width * box.height;
+
+const getCrownFromBox = (axis: FaceAxis, box: Rect): Point =>
+  getAxisPoint(
+    axis,
+    Math.max(
+      HEAD_TO_BOX_RATIO * box.height - axis.eyeToChin,
+      MIN_CROWN_HEIGHT * axis.eyeToChin,
+    ),
+  );
 
 /** Measures the head of the largest of `faces` in `image`. */
 export const detectHead = (
@@ -23,8 +33,7 @@ export const detectHead = (
   if (!face) return { head: null, faceCount: 0 };
   const axis = getFaceAxis(face);
   const crown =
-    estimateCrown(graphics, image, axis) ??
-    getAxisPoint(axis, HEAD_TO_BOX_RATIO * face.box.height - axis.eyeToChin);
+    estimateCrown(graphics, image, axis) ?? getCrownFromBox(axis, face.box);
   return {
     head: {
       crown,

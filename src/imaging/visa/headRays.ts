@@ -1,0 +1,149 @@
+import { toRadians } from '@/helpers/math';
+import type { Point, Size } from '@/types/geometry';
+
+import {
+  composeMatrices,
+  createRotationMatrix,
+  createScaleMatrix,
+  createTranslationMatrix,
+} from '../matrix';
+import type { PixelBuffer, Transform } from '../raster';
+import { type FaceAxis, getAxisPoint } from './faceAxis';
+
+/** Luma and two opponent chroma channels, in 8-bit levels. */
+export interface Color {
+  luma: number;
+  redGreen: number;
+  yellowBlue: number;
+}
+
+export interface RaySample extends Color {
+  /** Local luma variation, which tells hair from a wall of the same color. */
+  texture: number;
+}
+
+/** Samples at one-pixel steps from the center of the skull, up to the source's edge. */
+export interface Ray {
+  /** Radians clockwise from the face's axis. */
+  angle: number;
+  samples: RaySample[];
+}
+
+// Lengths in this module are in face units: 1 is the distance from the eyes to the chin.
+export const SAMPLES_PER_UNIT = 50;
+
+/** The skull's top is nearly a circle about a point this far above the eyes. */
+const ORIGIN_HEIGHT = 0.2;
+
+/** Reaches past the tallest plausible hair, into the background. */
+const RAY_LENGTH = 2.1;
+
+/** The fan of rays ends above the ears. */
+const RAY_ANGLES = Array.from({ length: 33 }, (_, index) =>
+  toRadians(-64 + 4 * index),
+);
+
+/** Samples this close to the source's edge are blended with the surface's white. */
+const EDGE_SAMPLE_COUNT = 2;
+
+/** Scales log variation so that doubling it counts like a difference of 11 luma levels. */
+const TEXTURE_GAIN = 16;
+
+export const getSampleIndex = (radius: number): number =>
+  Math.round(radius * SAMPLES_PER_UNIT);
+
+/** Returns a sample's height above the eyes, in face units. */
+export const getSampleHeight = ({ angle }: Ray, index: number): number =>
+  ORIGIN_HEIGHT + (index / SAMPLES_PER_UNIT) * Math.cos(angle);
+
+/** The rays' origin in the buffer, with one pixel to spare for interpolation. */
+const ORIGIN_PIXEL = getSampleIndex(RAY_LENGTH) + 1;
+
+const getOrigin = (axis: FaceAxis): Point =>
+  getAxisPoint(axis, ORIGIN_HEIGHT * axis.eyeToChin);
+
+/** Returns the transform to a small, level buffer that covers every ray. */
+export const getRayTransform = (axis: FaceAxis): Transform => {
+  const origin = getOrigin(axis);
+  const scale = SAMPLES_PER_UNIT / axis.eyeToChin;
+  const matrix = [
+    createTranslationMatrix(-origin.x, -origin.y),
+    createRotationMatrix(-toRadians(axis.rollDeg)),
+    createScaleMatrix(scale, scale),
+    createTranslationMatrix(ORIGIN_PIXEL + 0.5, ORIGIN_PIXEL + 0.5),
+  ].reduce(composeMatrices);
+  return {
+    matrix,
+    size: { width: 2 * ORIGIN_PIXEL + 1, height: ORIGIN_PIXEL + 2 },
+  };
+};
+
+/** Returns how many samples of the ray at `angle` lie inside the source. */
+const countSamples = (axis: FaceAxis, angle: number, size: Size): number => {
+  const origin = getOrigin(axis);
+  const stepX = Math.sin(angle + toRadians(axis.rollDeg));
+  const stepY = -Math.cos(angle + toRadians(axis.rollDeg));
+  const edgeDistance = Math.min(
+    (stepX < 0 ? origin.x : size.width - origin.x) / Math.abs(stepX),
+    (stepY < 0 ? origin.y : size.height - origin.y) / Math.abs(stepY),
+  );
+  return Math.min(
+    getSampleIndex(RAY_LENGTH),
+    getSampleIndex(edgeDistance / axis.eyeToChin) - EDGE_SAMPLE_COUNT,
+  );
+};
+
+const interpolateColor = (
+  { data, width }: PixelBuffer,
+  x: number,
+  y: number,
+): Color => {
+  const rightWeight = x % 1;
+  const bottomWeight = y % 1;
+  const offset = (Math.floor(y) * width + Math.floor(x)) * 4;
+  const readRow = (start: number): number =>
+    (data[start] ?? 0) * (1 - rightWeight) +
+    (data[start + 4] ?? 0) * rightWeight;
+  const readChannel = (start: number): number =>
+    readRow(start) * (1 - bottomWeight) +
+    readRow(start + width * 4) * bottomWeight;
+  const red = readChannel(offset);
+  const green = readChannel(offset + 1);
+  const blue = readChannel(offset + 2);
+  return {
+    luma: (red + 2 * green + blue) / 4,
+    redGreen: red - green,
+    yellowBlue: (red + green) / 2 - blue,
+  };
+};
+
+const getLumaDifference = (color: Color, other: Color | undefined): number =>
+  other ? Math.abs(color.luma - other.luma) : 0;
+
+/** Reads the fan of rays from `pixels`, the source after `getRayTransform(axis)`. */
+export const readRays = (
+  pixels: PixelBuffer,
+  axis: FaceAxis,
+  sourceSize: Size,
+): Ray[] => {
+  const colors = RAY_ANGLES.map((angle) =>
+    Array.from({ length: countSamples(axis, angle, sourceSize) }, (_, index) =>
+      interpolateColor(
+        pixels,
+        ORIGIN_PIXEL + index * Math.sin(angle),
+        ORIGIN_PIXEL - index * Math.cos(angle),
+      ),
+    ),
+  );
+  return RAY_ANGLES.map((angle, rayIndex) => ({
+    angle,
+    samples: (colors[rayIndex] ?? []).map((color, index, rayColors) => {
+      const variation =
+        (getLumaDifference(color, rayColors[index - 2]) +
+          getLumaDifference(color, colors[rayIndex - 1]?.[index]) +
+          getLumaDifference(color, colors[rayIndex + 1]?.[index])) /
+        3;
+      return { ...color, texture: TEXTURE_GAIN * Math.log1p(variation) };
+    }),
+  }));
+};
