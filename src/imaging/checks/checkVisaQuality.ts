@@ -1,42 +1,72 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { QualityCheck } from '@/types/checks';
+import type { Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
-import { measureEdgeWidth } from './edgeWidth';
-import { getPercentile, toLumaImage } from './luma';
-import { sampleRegion, WHOLE_IMAGE } from './sampleRegion';
-import { checkUpperLimit } from './status';
+import type { PixelBuffer } from '../raster';
+import { checkBackground } from './background';
+import { checkFaceOverexposure, checkFaceUnderexposure } from './faceExposure';
+import { toLumaImage } from './luma';
+import { checkResolution } from './resolution';
+import { sampleRegion, sampleSharpness, WHOLE_IMAGE } from './sampleRegion';
+import { checkBlur, type SharpnessSample } from './sharpness';
 
-const FACE_REGION = { left: 0.3, top: 0.32, width: 0.4, height: 0.36 };
-const TOP_REGION = { left: 0, top: 0, width: 1, height: 0.06 };
+export interface VisaSamples {
+  face: SharpnessSample;
+  eyes: PixelBuffer;
+  cheeks: PixelBuffer;
+  frame: PixelBuffer;
+}
 
+/** Fractions of the output. Each holds its part of any head within the framing targets. */
+const FACE_REGION: Rect = { left: 0.27, top: 0.32, width: 0.46, height: 0.36 };
+const EYE_REGION: Rect = { left: 0.33, top: 0.25, width: 0.34, height: 0.37 };
+const CHEEK_REGION: Rect = { left: 0.35, top: 0.4, width: 0.3, height: 0.24 };
+
+/** Averaging 4 × 4 pixels removes sensor noise from the wall. */
+const FRAME_SCALE = 0.25;
+
+/** A source crop of 333 × 500 px. A smaller enlargement is not visible. */
+const MAX_ENLARGEMENT = 1.2;
+
+export const sampleVisa = (
+  graphics: Graphics,
+  outputImage: SkImage,
+): VisaSamples => ({
+  face: sampleSharpness(graphics, outputImage, FACE_REGION, 1),
+  eyes: sampleRegion(graphics, outputImage, EYE_REGION, 1),
+  cheeks: sampleRegion(graphics, outputImage, CHEEK_REGION, 1),
+  frame: sampleRegion(graphics, outputImage, WHOLE_IMAGE, FRAME_SCALE),
+});
+
+export const checkVisaSamples = (
+  { face, eyes, cheeks, frame }: VisaSamples,
+  enlargement: number,
+): QualityCheck[] => {
+  const underexposure = checkFaceUnderexposure(
+    toLumaImage(eyes),
+    toLumaImage(frame),
+  );
+  return [
+    {
+      id: 'lowResolution',
+      status: checkResolution(enlargement, MAX_ENLARGEMENT),
+    },
+    { id: 'blur', status: checkBlur(face) },
+    { id: 'underexposed', status: underexposure },
+    { id: 'overexposed', status: checkFaceOverexposure(cheeks) },
+    {
+      id: 'backgroundNotPlain',
+      status: checkBackground(frame, underexposure === 'warning'),
+    },
+  ];
+};
+
+/** Checks the decoded 400 × 600 px JPG. `enlargement` is output pixels per source pixel. */
 export const checkVisaQuality = (
   graphics: Graphics,
   outputImage: SkImage,
   enlargement: number,
-): QualityCheck[] => {
-  const face = toLumaImage(sampleRegion(graphics, outputImage, FACE_REGION, 1));
-  const top = toLumaImage(
-    sampleRegion(graphics, outputImage, TOP_REGION, 0.25),
-  );
-  const frame = toLumaImage(
-    sampleRegion(graphics, outputImage, WHOLE_IMAGE, 0.25),
-  );
-  return [
-    { id: 'lowResolution', status: checkUpperLimit(enlargement, 1.2) },
-    { id: 'blur', status: checkUpperLimit(measureEdgeWidth(face), 3.4) },
-    {
-      id: 'underexposed',
-      status: getPercentile(frame.data, 0.995) < 130 ? 'warning' : 'passed',
-    },
-    {
-      id: 'overexposed',
-      status: checkUpperLimit(getPercentile(face.data, 0.6), 240),
-    },
-    {
-      id: 'backgroundNotPlain',
-      status: getPercentile(top.data, 0.1) < 160 ? 'warning' : 'passed',
-    },
-  ];
-};
+): QualityCheck[] =>
+  checkVisaSamples(sampleVisa(graphics, outputImage), enlargement);

@@ -25,7 +25,10 @@ export const toLumaImage = ({
 };
 
 /** Returns the smallest value that at least `fraction` of `values` do not exceed. */
-export const getPercentile = (values: Uint8Array, fraction: number): number => {
+export const getPercentile = (
+  values: Uint8Array | Uint8ClampedArray,
+  fraction: number,
+): number => {
   const histogram = new Uint32Array(256);
   for (let index = 0; index < values.length; index++) {
     histogram[values[index]!]!++;

@@ -9,6 +9,7 @@ import {
   createTranslationMatrix,
 } from '../matrix';
 import { type PixelBuffer, samplePixels } from '../raster';
+import { COARSE_REDUCTION, type SharpnessSample } from './sharpness';
 
 export const WHOLE_IMAGE: Rect = { left: 0, top: 0, width: 1, height: 1 };
 
@@ -36,3 +37,14 @@ export const sampleRegion = (
     },
   });
 };
+
+/** Returns `region` at `scale` and at the coarser scale that `checkBlur` compares it with. */
+export const sampleSharpness = (
+  graphics: Graphics,
+  image: SkImage,
+  region: Rect,
+  scale: number,
+): SharpnessSample => ({
+  fine: sampleRegion(graphics, image, region, scale),
+  coarse: sampleRegion(graphics, image, region, scale / COARSE_REDUCTION),
+});
