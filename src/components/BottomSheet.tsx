@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -16,7 +16,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { usePalette } from '@/hooks/useTheme';
 import { TRANSITION } from '@/theme/motion';
 import { MIN_TOUCH_TARGET, OVERLAY_COLORS, RADII } from '@/theme/tokens';
@@ -44,8 +44,7 @@ export const BottomSheet = ({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const [viewportSize, handleViewportLayout] = useLayoutSize();
-  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrollable, overflowProps] = useScrollOverflow();
   const offsetY = useSharedValue(ENTRANCE_OFFSET);
 
   useEffect(() => offsetY.set(withTiming(0, TRANSITION)), [offsetY]);
@@ -62,8 +61,7 @@ export const BottomSheet = ({
   }, [onClose]);
 
   // Content that scrolls keeps its own drags, and only the handle closes the sheet.
-  const isScrollable =
-    viewportSize !== null && contentHeight > viewportSize.height + 1;
+
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
     .activeOffsetY(DRAG_SLOP)
@@ -111,8 +109,7 @@ export const BottomSheet = ({
           <View className="my-3 h-1 w-9 self-center rounded-full bg-muted opacity-50" />
           <ScrollView
             scrollEnabled={isScrollable}
-            onLayout={handleViewportLayout}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            {...overflowProps}
             contentContainerStyle={[
               styles.content,
               { paddingBottom: insets.bottom + 16 },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { OVERLAY_COLORS } from '@/theme/tokens';
 
-const DASH_INTERVALS = [4, 7];
+const DASH_INTERVALS = [3, 7];
 
 interface GuideStrokeProps {
   /** SVG path data. */
@@ -18,7 +18,15 @@ export const GuideStroke = ({
 }: GuideStrokeProps): ReactNode => (
   <Group style="stroke" strokeCap="round">
     {isDashed && <DashPathEffect intervals={DASH_INTERVALS} />}
-    <Path path={path} color={OVERLAY_COLORS.strokeShadow} strokeWidth={4} />
-    <Path path={path} color={OVERLAY_COLORS.stroke} strokeWidth={2} />
+    <Path
+      path={path}
+      color={OVERLAY_COLORS.strokeShadow}
+      strokeWidth={isDashed ? 2.75 : 3.5}
+    />
+    <Path
+      path={path}
+      color={OVERLAY_COLORS.stroke}
+      strokeWidth={isDashed ? 1.25 : 2}
+    />
   </Group>
 );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { useLargeText } from '@/hooks/useLargeText';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 
 import { ScreenFrame } from './ScreenFrame';
 
@@ -20,6 +21,7 @@ export const Screen = ({
   children,
 }: ScreenProps): ReactNode => {
   const isLargeText = useLargeText();
+  const [isScrollable, overflowProps] = useScrollOverflow();
   const bottomBar = footer && (
     <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>
   );
@@ -34,6 +36,7 @@ export const Screen = ({
       <ScreenFrame toast={toast} footer={!isLargeText && bottomBar}>
         {!isLargeText && header}
         <ScrollView
+          {...overflowProps}
           automaticallyAdjustKeyboardInsets
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
@@ -43,6 +46,9 @@ export const Screen = ({
           {children}
           {isLargeText && bottomBar}
         </ScrollView>
+        {isScrollable && footer && !isLargeText && (
+          <View className="absolute inset-x-0 bottom-0 h-px bg-raised" />
+        )}
       </ScreenFrame>
     </KeyboardAvoidingView>
   );

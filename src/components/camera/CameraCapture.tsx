@@ -112,7 +112,12 @@ export const CameraCapture = ({
         toast={<FailureToast task={task} />}
       >
         <Stage>{renderViewfinder}</Stage>
-        <View className="flex-row items-center justify-between px-10 pb-3 pt-5">
+        <View className="px-4 pt-3">
+          <AppText variant="detail" isCentered>
+            {t(`camera.${kind}Hint`)}
+          </AppText>
+        </View>
+        <View className="flex-row items-center justify-between px-10 py-5">
           <IconControl
             icon="image-multiple-outline"
             container="raised"
@@ -142,11 +147,6 @@ export const CameraCapture = ({
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           )}
-        </View>
-        <View className="px-4 pb-4">
-          <AppText variant="detail" isCentered>
-            {t(`camera.${kind}Hint`)}
-          </AppText>
         </View>
       </Screen>
       <ImportOverlay task={task} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getViewfinderFrame } from '@/imaging/guideFrame';
-import { OVERLAY_COLORS } from '@/theme/tokens';
+import { OVERLAY_COLORS, RADII } from '@/theme/tokens';
 import type { Rect, Size } from '@/types/geometry';
 import type { ProjectKind } from '@/types/project';
 
@@ -18,11 +18,13 @@ const MRZ_LEVEL = 0.74;
 const getCornerMarksPath = ({ left, top, width, height }: Rect): string => {
   const length = width * CORNER_MARK_LENGTH;
   const [right, bottom] = [left + width, top + height];
+  const radius = RADII.image;
+  const arc = `A${radius} ${radius} 0 0 1`;
   return [
-    `M${left} ${top + length} V${top} H${left + length}`,
-    `M${right - length} ${top} H${right} V${top + length}`,
-    `M${right} ${bottom - length} V${bottom} H${right - length}`,
-    `M${left + length} ${bottom} H${left} V${bottom - length}`,
+    `M${left} ${top + length} V${top + radius} ${arc} ${left + radius} ${top} H${left + length}`,
+    `M${right - length} ${top} H${right - radius} ${arc} ${right} ${top + radius} V${top + length}`,
+    `M${right} ${bottom - length} V${bottom - radius} ${arc} ${right - radius} ${bottom} H${right - length}`,
+    `M${left + length} ${bottom} H${left + radius} ${arc} ${left} ${bottom - radius} V${bottom - length}`,
   ].join(' ');
 };
 

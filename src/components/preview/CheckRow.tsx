@@ -24,7 +24,7 @@ export const CheckRow = ({
     role="group"
     aria-label={[title, spokenStatus, advice].filter(Boolean).join(', ')}
     className={
-      useLargeText() ? 'items-start gap-1 py-1' : 'flex-row items-start gap-3'
+      useLargeText() ? 'items-start gap-1 py-1' : 'flex-row items-start gap-2'
     }
   >
     {icon}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { checkGeometry, exceedsPortalHeadHeight } from '@/actions/checkProject';
 import { openSourcePicker } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { CheckResult, CheckStatus } from '@/types/checks';
 import type { Project } from '@/types/project';
 
@@ -14,9 +15,6 @@ import { AppText } from '../AppText';
 import { Spinner } from '../Spinner';
 import { TONES } from '../tones';
 import { CheckRow } from './CheckRow';
-
-/** In display order: what needs attention comes first. */
-const STATUSES: CheckStatus[] = ['warning', 'skipped', 'passed'];
 
 const STATUS_ICONS = {
   warning: <AppIcon size={20} name={TONES.warning.icon} color="warning" />,
@@ -35,8 +33,12 @@ export const ChecksCard = ({
   qualityResults,
 }: ChecksCardProps): ReactNode => {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   const geometryResults = useMemo(() => checkGeometry(project), [project]);
   const results = [...geometryResults, ...(qualityResults ?? [])];
+
+  const selectResults = (status: CheckStatus): CheckResult[] =>
+    results.filter((result) => result.status === status);
 
   const getTitle = (result: CheckResult): string =>
     result.status === 'warning'
@@ -49,12 +51,18 @@ export const ChecksCard = ({
     return result.status === 'skipped' ? t('checks.skipped') : undefined;
   };
 
+  const renderResult = (result: CheckResult): ReactNode => (
+    <CheckRow
+      key={getTitle(result)}
+      icon={STATUS_ICONS[result.status]}
+      title={getTitle(result)}
+      advice={getAdvice(result)}
+      spokenStatus={result.status === 'passed' ? t('checks.passed') : undefined}
+    />
+  );
+
   useAnnouncement(
-    qualityResults &&
-      results
-        .filter(({ status }) => status === 'warning')
-        .map(getTitle)
-        .join(', '),
+    qualityResults && selectResults('warning').map(getTitle).join(', '),
   );
 
   return (
@@ -73,19 +81,19 @@ export const ChecksCard = ({
         />
       </View>
       <View className="gap-2 px-4">
-        {STATUSES.flatMap((status) =>
-          results.filter((result) => result.status === status),
-        ).map((result) => (
-          <CheckRow
-            key={getTitle(result)}
-            icon={STATUS_ICONS[result.status]}
-            title={getTitle(result)}
-            advice={getAdvice(result)}
-            spokenStatus={
-              result.status === 'passed' ? t('checks.passed') : undefined
-            }
-          />
-        ))}
+        {selectResults('warning').map(renderResult)}
+        {selectResults('skipped').map(renderResult)}
+        <View
+          className={
+            isLargeText ? 'gap-2' : 'flex-row flex-wrap gap-x-5 gap-y-2'
+          }
+        >
+          {selectResults('passed').map((result) => (
+            <View key={result.topic} className="max-w-full">
+              {renderResult(result)}
+            </View>
+          ))}
+        </View>
         {!qualityResults && (
           <CheckRow icon={<Spinner />} title={t('checks.running')} />
         )}

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExportCost } from '@/actions/freeExports';
-import { goBack } from '@/hooks/navigation';
+import { goBack, openSourcePicker } from '@/hooks/navigation';
+import type { ProjectKind } from '@/types/project';
 
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -10,14 +11,19 @@ import { ButtonRow } from '../ButtonRow';
 import { FreeSavesLabel } from '../FreeSavesLabel';
 
 interface PreviewFooterProps {
+  projectId: string;
   cost: ExportCost;
   isSaving: boolean;
   /** True right after a save, so that a slow double tap adds no second copy. */
   isSaved: boolean;
+  /** After a save, the kind that this traveler still lacks. */
+  nextKind: ProjectKind | null;
   onSave: () => void;
 }
 
 export const PreviewFooter = ({
+  projectId,
+  nextKind,
   cost,
   isSaving,
   isSaved,
@@ -39,13 +45,22 @@ export const PreviewFooter = ({
           label={t('preview.backToEdit')}
           onPress={goBack}
         />
-        <ActionButton
-          icon={isSaved ? 'check' : 'tray-arrow-down'}
-          label={t(isSaved ? 'status.saved' : 'preview.save')}
-          isBusy={isSaving}
-          isDisabled={isSaved}
-          onPress={onSave}
-        />
+        {nextKind ? (
+          <ActionButton
+            label={t(`preview.next.${nextKind}`)}
+            onPress={() =>
+              openSourcePicker({ kind: nextKind, previousId: projectId })
+            }
+          />
+        ) : (
+          <ActionButton
+            icon={isSaved ? 'check' : 'tray-arrow-down'}
+            label={t(isSaved ? 'status.saved' : 'preview.save')}
+            isBusy={isSaving}
+            isDisabled={isSaved}
+            onPress={onSave}
+          />
+        )}
       </ButtonRow>
     </>
   );

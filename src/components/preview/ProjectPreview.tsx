@@ -7,7 +7,6 @@ import { setTravelerName } from '@/actions/editProject';
 import { getExportCost } from '@/actions/freeExports';
 import type { RenderedOutput } from '@/actions/renderProject';
 import { getMissingKind, getTravelerNames } from '@/helpers/project';
-import { openSourcePicker } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useExport } from '@/hooks/useExport';
 import { useEntitlement, useProjectList, useSettings } from '@/hooks/useStores';
@@ -15,7 +14,6 @@ import { useTask } from '@/hooks/useTask';
 import type { CheckResult } from '@/types/checks';
 import type { Project } from '@/types/project';
 
-import { ActionButton } from '../ActionButton';
 import { Card } from '../Card';
 import { IconControl } from '../IconControl';
 import { ListRow } from '../ListRow';
@@ -54,7 +52,6 @@ export const ProjectPreview = ({
   const [qualityResults, setQualityResults] = useState<CheckResult[] | null>(
     null,
   );
-  const nextKind = completedExport && getMissingKind(project, projects);
 
   // The checks block JavaScript, so they start only once the picture is on screen.
   const runQualityChecks = (): void => {
@@ -88,23 +85,18 @@ export const ProjectPreview = ({
         />
       }
       footer={
-        <>
-          {nextKind && (
-            <ActionButton
-              icon="arrow-right"
-              label={t(`preview.next.${nextKind}`)}
-              onPress={() =>
-                openSourcePicker({ kind: nextKind, previousId: project.id })
-              }
-            />
-          )}
-          <PreviewFooter
-            cost={cost}
-            isSaving={task.busyOperation === 'save'}
-            isSaved={completedExport?.outcome === 'saved'}
-            onSave={() => startExport({ type: 'library' })}
-          />
-        </>
+        <PreviewFooter
+          projectId={project.id}
+          cost={cost}
+          isSaving={task.busyOperation === 'save'}
+          isSaved={completedExport?.outcome === 'saved'}
+          nextKind={
+            completedExport?.targetType === 'library'
+              ? getMissingKind(project, projects)
+              : null
+          }
+          onSave={() => startExport({ type: 'library' })}
+        />
       }
     >
       <View className="gap-3 px-4 pb-4 pt-1">

@@ -50,6 +50,8 @@ export const TravelerNameField = ({
       <AppText variant="detailLabel">{t('preview.travelerName')}</AppText>
       <TextInput
         aria-label={t('preview.travelerName')}
+        placeholder={t('preview.travelerNameHint')}
+        placeholderTextColor={palette.muted}
         value={name}
         onChangeText={changeName}
         onFocus={() => setIsFocused(true)}
@@ -75,9 +77,7 @@ export const TravelerNameField = ({
           },
         ]}
       />
-      <AppText variant="detail" color="muted">
-        {t('preview.travelerNameHint')}
-      </AppText>
+
       {suggestions.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {suggestions.map((suggestion) => (

@@ -101,7 +101,8 @@ export const CropCanvas = ({
         role="img"
         aria-label={t('visaEditor.photo')}
         {...moveActions}
-        className="flex-1 bg-raised"
+        className="flex-1"
+        style={{ backgroundColor: OVERLAY_COLORS.label }}
       >
         <Canvas style={StyleSheet.absoluteFill}>
           <SourceLayer image={image} matrix={matrix} />

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatSigned } from '@/helpers/formatSigned';
 import { useLargeText } from '@/hooks/useLargeText';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 
@@ -25,7 +26,7 @@ export const DialRuler = memo(function DialRuler(): ReactNode {
         {listDegrees(labelStep).map((degrees) => (
           <View key={degrees} style={{ width: labelStep * POINTS_PER_DEGREE }}>
             <AppText variant="caption" color="muted" isCentered>
-              {`${degrees}°`.replace('-', '−')}
+              {`${formatSigned(degrees)}°`}
             </AppText>
           </View>
         ))}
