@@ -1,0 +1,55 @@
+import './realReanimated';
+
+import { cleanup } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Profiler, type ReactNode } from 'react';
+
+import { AppProviders } from '@/AppProviders';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { setWindowMetrics } from './systemEvents';
+import { advanceTime, settleApp } from './userActions';
+
+/** Longer than any animation and than the editor's last autosave. */
+const SHUTDOWN_DURATION_MS = 1000;
+
+export interface RenderOptions {
+  initialUrl?: string;
+  fontScale?: number;
+  /** Called after each React commit. */
+  onCommit?: () => void;
+}
+
+let isAppRunning = false;
+
+/** Runs the remaining timers, since Reanimated's frame loop stalls when one is discarded. */
+const stopApp = async (): Promise<void> => {
+  if (!isAppRunning) return;
+  isAppRunning = false;
+  cleanup();
+  await advanceTime(SHUTDOWN_DURATION_MS);
+  jest.useRealTimers();
+};
+
+afterEach(stopApp);
+
+/**
+ * Starts the real routes over `services`, under fake timers, and waits for the first screen.
+ * A second call restarts the app: only what the services hold survives.
+ */
+export const renderApp = async (
+  services: TestServices = createTestServices(),
+  { initialUrl, fontScale = 1, onCommit }: RenderOptions = {},
+): Promise<TestServices> => {
+  await stopApp();
+  setWindowMetrics({ width: 390, height: 844, scale: 3, fontScale });
+  const Wrapper = ({ children }: { children: ReactNode }) => (
+    <Profiler id="app" onRender={() => onCommit?.()}>
+      <AppProviders services={services}>{children}</AppProviders>
+    </Profiler>
+  );
+  isAppRunning = true;
+  renderRouter('./app', { initialUrl, wrapper: Wrapper });
+  await settleApp();
+  return services;
+};

@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+export const STAGE_SIZE = { width: 390, height: 480 };
+
+const FRAME_MS = 17;
+
+/** Enough for a chain of effects, timers and reactions, and well under the autosave delay. */
+const SETTLE_FRAME_COUNT = 10;
+
+const measuredStages = new WeakSet<object>();
+
+/** Jest has no layout engine, and a stage draws nothing before its first layout event. */
+const measureStages = (): void =>
+  screen.queryAllByTestId('stage').forEach((stage) => {
+    if (measuredStages.has(stage)) return;
+    measuredStages.add(stage);
+    fireEvent(stage, 'layout', { nativeEvent: { layout: STAGE_SIZE } });
+  });
+
+export const advanceTime = (durationMs: number): Promise<void> =>
+  act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Runs the pending work frame by frame, since React commits only at the end of an `act`. */
+export const settleApp = async (): Promise<void> => {
+  for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) {
+    await advanceTime(FRAME_MS);
+    measureStages();
+  }
+};
+
+export const getButton = (name: string | RegExp): ReactTestInstance =>
+  screen.getByRole('button', { name });
+
+export const queryButton = (name: string | RegExp): ReactTestInstance | null =>
+  screen.queryByRole('button', { name });
+
+export const pressElement = async (
+  element: ReactTestInstance,
+): Promise<void> => {
+  fireEvent.press(element);
+  await settleApp();
+};
+
+/** Throws when the button is absent or disabled. */
+export const pressButton = (name: string | RegExp): Promise<void> =>
+  pressElement(screen.getByRole('button', { name, disabled: false }));
+
+export const selectOption = (name: string): Promise<void> =>
+  pressElement(screen.getByRole('radio', { name }));
+
+/** Performs a screen reader's action on the element with the accessible name `label`. */
+export const performAccessibilityAction = async (
+  label: string | RegExp,
+  actionName: string,
+): Promise<void> => {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await settleApp();
+};
