@@ -168,7 +168,9 @@
           ID, image size, processing time and error codes. It has no setting to
           turn this off. On Android, Bingkai removes the component that sends
           them. See the
-          <a href="https://developers.google.com/ml-kit/terms">ML Kit terms</a>.
+          <a href="https://developers.google.com/ml-kit/ios-data-disclosure"
+            >full list</a
+          >.
         </p>
       </section>
       <section>
