@@ -30,7 +30,9 @@ const INPUT_SIZES = [416, 224, 800];
 const SCORE_THRESHOLD = { candidate: 0.3, verified: 0.5 };
 
 const VERIFICATION: CloseUpOptions = { inputSize: 160, boxFraction: 0.5 };
-const LANDMARKS: CloseUpOptions = { inputSize: 112, boxFraction: 1 };
+
+/** The detector's box is looser than the crop on which the landmark net is most accurate. */
+const LANDMARKS: CloseUpOptions = { inputSize: 112, boxFraction: 1.1 };
 
 /** Indexes in the 68-point landmark layout. */
 const CHIN_INDEX = 8;

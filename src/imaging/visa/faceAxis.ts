@@ -1,5 +1,5 @@
 import { toDegrees, toRadians } from '@/helpers/math';
-import type { Point } from '@/types/geometry';
+import type { Point, Rect } from '@/types/geometry';
 import type { DetectedFace } from '@/types/project';
 
 import { getMidpoint } from '../geometry';
@@ -24,14 +24,16 @@ export const getAxisPoint = (
   y: eyeCenter.y - distance * Math.cos(toRadians(rollDeg)),
 });
 
-/** Derives the axis from the landmarks, and from `box` where a landmark is absent. */
+const getBoxAxis = ({ left, top, width, height }: Rect): FaceAxis => ({
+  eyeCenter: { x: left + width / 2, y: top + EYE_DEPTH_IN_BOX * height },
+  rollDeg: 0,
+  eyeToChin: (1 - EYE_DEPTH_IN_BOX) * height,
+});
+
+/** Derives the axis from the landmarks, and from `box` where they are absent or inconsistent. */
 export const getFaceAxis = ({ box, eyes, chin }: DetectedFace): FaceAxis => {
-  const eyeCenter = eyes
-    ? getMidpoint(...eyes)
-    : {
-        x: box.left + box.width / 2,
-        y: box.top + EYE_DEPTH_IN_BOX * box.height,
-      };
+  const boxAxis = getBoxAxis(box);
+  const eyeCenter = eyes ? getMidpoint(...eyes) : boxAxis.eyeCenter;
   const roll = eyes
     ? Math.atan2(eyes[1].y - eyes[0].y, eyes[1].x - eyes[0].x)
     : 0;
@@ -39,5 +41,7 @@ export const getFaceAxis = ({ box, eyes, chin }: DetectedFace): FaceAxis => {
     ? (chin.y - eyeCenter.y) * Math.cos(roll) -
       (chin.x - eyeCenter.x) * Math.sin(roll)
     : box.top + box.height - eyeCenter.y;
-  return { eyeCenter, rollDeg: toDegrees(roll), eyeToChin };
+  return eyeToChin > 0
+    ? { eyeCenter, rollDeg: toDegrees(roll), eyeToChin }
+    : boxAxis;
 };

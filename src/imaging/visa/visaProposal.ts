@@ -31,6 +31,9 @@ const SEARCH_STEP = 0.005;
 /** Framing differences below this are less than one output pixel. */
 const FRAMING_TOLERANCE = 0.001;
 
+/** A head nearer than this to the window's edge may be cut off, given the error in its crown. */
+const MIN_HEAD_CLEARANCE = 0.02;
+
 const listSteps = ({ min, max }: { min: number; max: number }): number[] =>
   Array.from(
     { length: Math.round((max - min) / SEARCH_STEP) + 1 },
@@ -117,14 +120,19 @@ const frameWholeHead = (sourceSize: Size, head: HeadGeometry): VisaAdjust => {
   });
 };
 
-/** For a source without a compliant crop. Leveling zooms in, so it yields to a whole head. */
+/** For a source without a compliant crop. Leveling costs margin, so it stops short of the head. */
 const findClosestCrop = (sourceSize: Size, head: HeadGeometry): VisaAdjust => {
-  const levelCrop = frameWholeHead(sourceSize, head);
-  const { headHeight, topMargin } = measureFraming(levelCrop, sourceSize, head);
-  const isHeadCutOff = topMargin < 0 || topMargin + headHeight > 1;
-  return isHeadCutOff
-    ? frameWholeHead(sourceSize, { ...head, rollDeg: 0 })
-    : levelCrop;
+  for (
+    let rollDeg = head.rollDeg;
+    Math.abs(rollDeg) >= 1;
+    rollDeg -= Math.sign(rollDeg)
+  ) {
+    const crop = frameWholeHead(sourceSize, { ...head, rollDeg });
+    const { headHeight, topMargin } = measureFraming(crop, sourceSize, head);
+    const chinMargin = 1 - topMargin - headHeight;
+    if (Math.min(topMargin, chinMargin) >= MIN_HEAD_CLEARANCE) return crop;
+  }
+  return frameWholeHead(sourceSize, { ...head, rollDeg: 0 });
 };
 
 const containGuideFrame = (sourceSize: Size, frame: Rect): VisaAdjust => {

@@ -1,0 +1,85 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import { toRadians } from '@/helpers/math';
+import type { Point, Size } from '@/types/geometry';
+import type { DetectedFace } from '@/types/project';
+
+import { createPaint, drawImage } from './drawImage';
+
+export interface PortraitOptions {
+  size?: Size;
+  eyeCenter?: Point;
+  eyeToChin?: number;
+  rollDeg?: number;
+  /** Eyes to crown, as a multiple of `eyeToChin`. */
+  crownHeight?: number;
+  /** `bun` is a narrow knot on short hair; `full` is one dome, also used for a covering. */
+  hairstyle?: 'full' | 'bun' | 'bald';
+  hairColor?: string;
+  skinColor?: string;
+  wallColor?: string;
+  drawBackground?: (canvas: SkCanvas) => void;
+}
+
+export interface DrawnPortrait {
+  image: SkImage;
+  size: Size;
+  /** What a perfect face detector would report. */
+  face: DetectedFace;
+  crown: Point;
+}
+
+/** Draws a schematic head with known landmarks. */
+export const drawPortrait = ({
+  size = { width: 900, height: 1200 },
+  eyeCenter = { x: 450, y: 560 },
+  eyeToChin = 200,
+  rollDeg = 0,
+  crownHeight = 1,
+  hairstyle = 'full',
+  hairColor = '#33231d',
+  skinColor = '#dba37e',
+  wallColor = '#e8e7e3',
+  drawBackground,
+}: PortraitOptions = {}): DrawnPortrait => {
+  const image = drawImage(size, wallColor, (canvas) => {
+    drawBackground?.(canvas);
+    canvas.translate(eyeCenter.x, eyeCenter.y);
+    canvas.rotate(rollDeg, 0, 0);
+    canvas.scale(eyeToChin, eyeToChin);
+    const drawOval = (
+      color: string,
+      width: number,
+      top: number,
+      bottom: number,
+    ) =>
+      canvas.drawOval(
+        { x: -width / 2, y: top, width, height: bottom - top },
+        createPaint(color),
+      );
+    drawOval('#2f5563', 3.6, 1.2, 5);
+    if (hairstyle === 'full') drawOval(hairColor, 1.55, -crownHeight, 0.7);
+    if (hairstyle === 'bun') {
+      drawOval(hairColor, 1.5, -0.95, 0.6);
+      drawOval(hairColor, 0.8, -crownHeight, -0.7);
+    }
+    drawOval(skinColor, 1.25, hairstyle === 'bald' ? -crownHeight : -0.65, 1);
+  });
+
+  const roll = toRadians(rollDeg);
+  const toSource = (x: number, y: number): Point => ({
+    x: eyeCenter.x + eyeToChin * (x * Math.cos(roll) - y * Math.sin(roll)),
+    y: eyeCenter.y + eyeToChin * (x * Math.sin(roll) + y * Math.cos(roll)),
+  });
+  const face: DetectedFace = {
+    box: {
+      left: eyeCenter.x - 0.75 * eyeToChin,
+      top: eyeCenter.y - 0.5 * eyeToChin,
+      width: 1.5 * eyeToChin,
+      height: 1.5 * eyeToChin,
+    },
+    eyes: [toSource(-0.27, 0), toSource(0.27, 0)],
+    chin: toSource(0, 1),
+  };
+  return { image, size, face, crown: toSource(0, -crownHeight) };
+};
