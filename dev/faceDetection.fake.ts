@@ -9,12 +9,13 @@ import {
   transformPoint,
 } from '@/imaging/matrix';
 import { samplePixels, type Transform } from '@/imaging/raster';
-import type { Point, Rect } from '@/types/geometry';
+import type { Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 import type { DetectedFace } from '@/types/project';
 import type { FaceDetectionService, FileSystemService } from '@/types/services';
 
 import { type CloseUpOptions, createCloseUp, isSameFace } from './faceBox';
+import { type Landmarks, readLandmarks } from './faceLandmarks';
 
 export type FaceApi = typeof FaceApiModule;
 
@@ -30,24 +31,13 @@ const INPUT_SIZES = [416, 224, 800];
 const SCORE_THRESHOLD = { candidate: 0.3, verified: 0.5 };
 
 const VERIFICATION: CloseUpOptions = { inputSize: 160, boxFraction: 0.5 };
-
-/** The detector's box is looser than the crop on which the landmark net is most accurate. */
-const LANDMARKS: CloseUpOptions = { inputSize: 112, boxFraction: 1.1 };
-
-/** Indexes in the 68-point landmark layout. */
-const CHIN_INDEX = 8;
-const EYE_RANGES = { left: [36, 42], right: [42, 48] } as const;
+const LANDMARKS: CloseUpOptions = { inputSize: 112, boxFraction: 0.85 };
 
 /** Returns the nets to load, each with `loadFromUri` or `loadFromDisk`, before detecting. */
 export const getFaceNets = ({ nets }: FaceApi) => [
   nets.tinyFaceDetector,
   nets.faceLandmark68Net,
 ];
-
-const getCentroid = (points: Point[]): Point => ({
-  x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-  y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
-});
 
 /** Stands in for ML Kit with face-api's tiny detector and 68-point landmarks. */
 export const createFakeFaceDetection = ({
@@ -126,39 +116,40 @@ export const createFakeFaceDetection = ({
     return boxes;
   };
 
-  /** Runs the landmark net on the square around `box`, rotated back by `roll` radians. */
   const detectLandmarks = async (
     image: SkImage,
-    box: Rect,
-    roll: number,
+    { bounds, roll }: Pick<Landmarks, 'bounds' | 'roll'>,
     isMirrored: boolean,
-  ): Promise<{ eyes: [Point, Point]; chin: Point }> => {
-    const transform = createCloseUp(box, { ...LANDMARKS, roll, isMirrored });
-    const landmarks = await runNet(image, transform, (input) =>
+  ): Promise<Landmarks> => {
+    const transform = createCloseUp(bounds, { ...LANDMARKS, roll, isMirrored });
+    const result = await runNet(image, transform, (input) =>
       faceApi.nets.faceLandmark68Net.detectLandmarks(input),
     );
-    const points = [landmarks]
-      .flat()
-      .flatMap(({ positions }) => positions)
-      .map((point) => transformPoint(invertMatrix(transform.matrix), point));
-    const leftEye = getCentroid(points.slice(...EYE_RANGES.left));
-    const rightEye = getCentroid(points.slice(...EYE_RANGES.right));
-    return {
-      eyes: isMirrored ? [rightEye, leftEye] : [leftEye, rightEye],
-      chin: getCentroid(points.slice(CHIN_INDEX, CHIN_INDEX + 1)),
-    };
+    const inputToSource = invertMatrix(transform.matrix);
+    return readLandmarks(
+      [result]
+        .flat()
+        .flatMap(({ positions }) => positions)
+        .map((point) => transformPoint(inputToSource, point)),
+    );
   };
 
-  /** The net is most accurate on a level face, and averaging its mirror image cancels its bias. */
+  /**
+   * Each pass levels and centers the face by the last, which removes the jitter of `box`.
+   * Averaging with the mirror image cancels the net's left-right bias.
+   */
   const measureFace = async (
     image: SkImage,
     box: Rect,
   ): Promise<DetectedFace> => {
-    const [leftEye, rightEye] = (await detectLandmarks(image, box, 0, false))
-      .eyes;
-    const roll = Math.atan2(rightEye.y - leftEye.y, rightEye.x - leftEye.x);
-    const direct = await detectLandmarks(image, box, roll, false);
-    const mirrored = await detectLandmarks(image, box, roll, true);
+    const coarse = await detectLandmarks(
+      image,
+      { bounds: box, roll: 0 },
+      false,
+    );
+    const aligned = await detectLandmarks(image, coarse, false);
+    const direct = await detectLandmarks(image, aligned, false);
+    const mirrored = await detectLandmarks(image, aligned, true);
     return {
       box,
       eyes: [
