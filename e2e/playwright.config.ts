@@ -15,7 +15,8 @@ export default defineConfig({
   outputDir: join(repositoryRoot, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  fullyParallel: true,
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
@@ -24,12 +25,18 @@ export default defineConfig({
     isMobile: true,
     hasTouch: true,
     locale: 'en-US',
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
     { name: 'bundle', testMatch: 'support/bundle.setup.ts', timeout: 600_000 },
     { name: 'phone', testMatch: '*.e2e.ts', dependencies: ['bundle'] },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots.ts',
+      dependencies: ['bundle'],
+    },
   ],
   webServer: process.env.BASE_URL
     ? undefined

@@ -27,7 +27,15 @@ export const controlsSchema = z.object({
   fontScale: z.coerce.number().positive().default(1),
   operationDelay: delaySchema,
   failure: z
-    .enum(['none', 'import', 'detection', 'save', 'storageLoad', 'diskFull'])
+    .enum([
+      'none',
+      'import',
+      'detection',
+      'render',
+      'save',
+      'storageLoad',
+      'diskFull',
+    ])
     .default('none'),
 });
 

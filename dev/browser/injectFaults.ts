@@ -2,6 +2,13 @@ import type { Services } from '@/types/services';
 
 import { waitForDelay } from '../delay';
 import type { Controls } from './controls';
+import { RELEASE_OPERATIONS_EVENT } from './events';
+
+const waitForRelease = (delayMs: number): Promise<unknown> =>
+  new Promise((resolve) => {
+    window.addEventListener(RELEASE_OPERATIONS_EVENT, resolve, { once: true });
+    void waitForDelay(delayMs).then(resolve);
+  });
 
 /** Returns services whose long operations obey the `operationDelay` and `failure` controls. */
 export const injectFaults = (
@@ -14,7 +21,7 @@ export const injectFaults = (
       failure?: Controls['failure'],
     ) =>
     async (...args: Arguments): Promise<Result> => {
-      await waitForDelay(getControls().operationDelay);
+      await waitForRelease(getControls().operationDelay);
       if (getControls().failure === failure) {
         throw new Error(`The failure control is set to ${failure}`);
       }
@@ -28,7 +35,11 @@ export const injectFaults = (
     faceDetection: {
       detectFaces: wrapOperation(faceDetection.detectFaces, 'detection'),
     },
-    fileSystem: { ...fileSystem, readFile: wrapOperation(fileSystem.readFile) },
+    fileSystem: {
+      ...fileSystem,
+      readFile: wrapOperation(fileSystem.readFile),
+      writeFile: wrapOperation(fileSystem.writeFile, 'render'),
+    },
     imageImport: {
       ...imageImport,
       importImage: wrapOperation(imageImport.importImage, 'import'),

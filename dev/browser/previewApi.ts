@@ -7,7 +7,7 @@ import type { SharedFile } from '../sharing.fake';
 import type { Controls } from './controls';
 import type { BrowserFakes } from './createBrowserFakes';
 import { database } from './database';
-import { notifyPreviewChange } from './events';
+import { notifyPreviewChange, RELEASE_OPERATIONS_EVENT } from './events';
 import { getBlobUrl, SAMPLES_URL } from './files';
 import { storeControls } from './launchOptions';
 import { persistPhoto } from './photoLibrary';
@@ -30,6 +30,8 @@ export interface PreviewApi {
   addPhoto(file: NamedFile): Promise<void>;
   setCameraPicture(facing: CameraFacing, bytes: Uint8Array): Promise<void>;
   approvePendingPurchase(): Promise<void>;
+  /** From the next launch on, every image is missing and one more project record is damaged. */
+  damageStoredData(): Promise<void>;
 }
 
 /** Applies only the given controls, so that an answered permission prompt stays answered. */
@@ -90,6 +92,8 @@ export const createPreviewApi = async (
       controls = { ...controls, ...changes };
       storeControls(controls);
       applyControls(fakes, changes);
+      if (changes.operationDelay !== undefined)
+        window.dispatchEvent(new Event(RELEASE_OPERATIONS_EVENT));
       if (changes.camera || changes.library) {
         // AppState reports `active`, as it does on a return from the system settings.
         document.dispatchEvent(new Event('visibilitychange'));
@@ -104,5 +108,9 @@ export const createPreviewApi = async (
       applyCameraPictures();
     },
     approvePendingPurchase: billing.approvePendingPurchase,
+    damageStoredData: async () => {
+      await database.files.clearItems();
+      await database.storage.setItem('projects/damaged', '{');
+    },
   };
 };

@@ -110,6 +110,7 @@ export const DEVICE_FIELDS: Field[] = [
       ['none', 'None'],
       ['import', 'Import'],
       ['detection', 'Face detection'],
+      ['render', 'Render'],
       ['save', 'Save and share'],
       ['storageLoad', 'Storage load'],
       ['diskFull', 'Disk full'],

@@ -37,6 +37,8 @@ export const openApp = async (
       ([name, value]) => [name, String(value)],
     ),
   );
+  // Without the hot-reload socket, an edit during a run cannot restart the app.
+  await page.routeWebSocket(/./, () => undefined);
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
   await waitForApp(page);
 };
@@ -64,6 +66,9 @@ export const approvePendingPurchase = async (page: Page): Promise<void> =>
   (await getPreview(page)).evaluate((preview) =>
     preview.approvePendingPurchase(),
   );
+
+export const damageStoredData = async (page: Page): Promise<void> =>
+  (await getPreview(page)).evaluate((preview) => preview.damageStoredData());
 
 /** Adds the file at `path` to the photo library as its newest photo. */
 export const addPhoto = async (page: Page, path: string): Promise<void> =>

@@ -14,7 +14,9 @@ const FINGER_RADIUS = 60;
 const performGesture = async (
   target: Locator,
   getOffsets: (progress: number) => Point[],
+  beforeRelease?: () => Promise<void>,
 ): Promise<void> => {
+  await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
   if (!box) throw new Error(`${target} is not visible`);
   const page = target.page();
@@ -34,6 +36,7 @@ const performGesture = async (
   for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex += 1) {
     await sendTouches('touchMove', moveIndex / MOVE_COUNT);
   }
+  await beforeRelease?.();
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
@@ -48,10 +51,16 @@ const getOppositeOffsets = (radius: number, radians: number): Point[] =>
   }));
 
 /** Drags one finger from the target's center by `offset` pixels. */
-export const dragElement = (target: Locator, offset: Point): Promise<void> =>
-  performGesture(target, (progress) => [
-    { x: offset.x * progress, y: offset.y * progress },
-  ]);
+export const dragElement = (
+  target: Locator,
+  offset: Point,
+  beforeRelease?: () => Promise<void>,
+): Promise<void> =>
+  performGesture(
+    target,
+    (progress) => [{ x: offset.x * progress, y: offset.y * progress }],
+    beforeRelease,
+  );
 
 /** Multiplies the distance between two fingers by `scale`. */
 export const pinchElement = (target: Locator, scale: number): Promise<void> =>

@@ -1,0 +1,92 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Locator, Page } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+
+import type { Language } from '@/types/settings';
+
+import type { Controls } from '../../dev/browser/controls';
+import type { SampleId } from '../../dev/samples';
+import { openApp } from '../support/app';
+
+/** Longer than any transition, so that an inspection sees the final layout. */
+const SETTLE_DURATION_MS = 500;
+
+export interface TourOptions {
+  language: Language;
+  fontScale: number;
+  /** Called in each state that the tour reaches. */
+  inspectState(stateName: string): Promise<void>;
+}
+
+/** Drives the app in any language, by message key. */
+export interface Driver {
+  page: Page;
+  t: TFunction;
+  launchApp(controls?: Partial<Controls>, path?: string): Promise<void>;
+  /** The last match is on the topmost screen or dialog. */
+  getButton(label: string): Locator;
+  tapButton(label: string): Promise<void>;
+  /** Starts a project from the library, on Home. */
+  importSample(kind: 'visa' | 'passport', sampleId: SampleId): Promise<void>;
+  /** Waits for `expectedText`, then inspects the screen. */
+  inspectState(stateName: string, expectedText: string): Promise<void>;
+  /** Waits for the checks in Preview, which depend on the picture. */
+  openPreview(): Promise<void>;
+}
+
+export type Tour = (driver: Driver) => Promise<void>;
+
+const createTranslator = (language: Language): Promise<TFunction> => {
+  const path = join(__dirname, `../../src/i18n/locales/${language}.json`);
+  return createInstance().init({
+    lng: language,
+    resources: {
+      [language]: { translation: JSON.parse(readFileSync(path, 'utf8')) },
+    },
+    interpolation: { escapeValue: false },
+  });
+};
+
+export const createDriver = async (
+  page: Page,
+  { language, fontScale, inspectState }: TourOptions,
+): Promise<Driver> => {
+  const t = await createTranslator(language);
+  const getText = (text: string): Locator =>
+    page.getByText(text).filter({ visible: true }).last();
+  const getButton = (label: string): Locator =>
+    page.getByRole('button', { name: label }).last();
+  const tapButton = (label: string): Promise<void> => getButton(label).tap();
+
+  return {
+    page,
+    t,
+    getButton,
+    tapButton,
+    launchApp: (controls, path) =>
+      openApp(page, { fontScale, ...controls }, path),
+    importSample: async (kind, sampleId) => {
+      await page
+        .getByRole('button', { name: `${t(`kind.${kind}`)},` })
+        .first()
+        .tap();
+      await tapButton(t('source.chooseFromLibraryHint'));
+      await page.getByTestId(`photo-${sampleId}`).tap();
+    },
+    inspectState: async (stateName, expectedText) => {
+      await getText(expectedText).waitFor();
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await inspectState(stateName);
+    },
+    openPreview: async () => {
+      await page
+        .getByRole('button', { name: t('common.preview'), exact: true })
+        .tap();
+      await getText(t('preview.remindersTitle')).waitFor();
+      await page.getByTestId('output-image').scrollIntoViewIfNeeded();
+      await getText(t('checks.running')).waitFor({ state: 'hidden' });
+    },
+  };
+};
