@@ -13,7 +13,8 @@ export const formatDate = (
   language: Language,
 ): string => {
   const options = { locale: LANGUAGE_DEFINITIONS[language].dateLocale };
-  return Math.abs(differenceInCalendarDays(now, date)) <= 1
-    ? formatRelative(date, now, options)
-    : format(date, 'PP', options);
+  if (Math.abs(differenceInCalendarDays(now, date)) > 1)
+    return format(date, 'PP', options);
+  const text = formatRelative(date, now, options);
+  return text.charAt(0).toUpperCase() + text.slice(1);
 };

@@ -69,7 +69,7 @@ export const PassportEditorScreen = ({
         )}
       </Stage>
       <PageStatus cornerProblem={cornerProblems?.[0]} warnings={warnings} />
-      <View className="flex-row items-center gap-4 px-4 py-1">
+      <View className="flex-row items-center gap-4 px-4 pb-2">
         <IconControl
           icon="rotate-right"
           container="surface"

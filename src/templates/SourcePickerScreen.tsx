@@ -51,7 +51,7 @@ export const SourcePickerScreen = (): ReactNode => {
             tone="warning"
             message={deniedSources
               .map((source) => t(`source.${source}Denied`))
-              .join('\n')}
+              .join('\n\n')}
           >
             <OpenSettingsButton task={task} />
           </Notice>

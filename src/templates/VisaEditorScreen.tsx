@@ -62,7 +62,7 @@ export const VisaEditorScreen = ({
         sourceSize={sourceSize}
         detection={detection}
       />
-      <View className="flex-row items-end gap-3 px-4 py-1">
+      <View className="flex-row items-end gap-3 px-4 pb-2">
         <IconControl
           icon="magnify-minus-outline"
           container="surface"

@@ -33,7 +33,7 @@ export const EditorStatus = ({
   }, [isGood, hasWarning, haptics]);
 
   return (
-    <View className="min-h-[104px] justify-center gap-2 px-4 pt-2">
+    <View className="min-h-[108px] justify-center gap-1.5 px-4 pb-1 pt-2">
       <View className="flex-row flex-wrap justify-center gap-1.5">
         {pills.map((pill) => (
           <Pill key={pill.label} {...pill} />

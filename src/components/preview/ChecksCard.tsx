@@ -83,13 +83,12 @@ export const ChecksCard = ({
       <View className="gap-2 px-4">
         {selectResults('warning').map(renderResult)}
         {selectResults('skipped').map(renderResult)}
-        <View
-          className={
-            isLargeText ? 'gap-2' : 'flex-row flex-wrap gap-x-5 gap-y-2'
-          }
-        >
+        <View className={isLargeText ? 'gap-2' : 'flex-row flex-wrap gap-y-2'}>
           {selectResults('passed').map((result) => (
-            <View key={result.topic} className="max-w-full">
+            <View
+              key={result.topic}
+              className={isLargeText ? '' : 'w-1/2 pr-1'}
+            >
               {renderResult(result)}
             </View>
           ))}

@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useLanguage } from '@/hooks/useLanguage';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/useTheme';
 import { LANGUAGE_DEFINITIONS } from '@/i18n/languages';
-import { MIN_TOUCH_TARGET, RADII } from '@/theme/tokens';
+import { MIN_TOUCH_TARGET } from '@/theme/tokens';
 import { getTextStyle } from '@/theme/typography';
 
 import { AppIcon } from '../AppIcon';
@@ -29,6 +30,7 @@ export const TravelerNameField = ({
 }: TravelerNameFieldProps): ReactNode => {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLargeText = useLargeText();
   const [name, setName] = useState(initialName ?? '');
   const [isFocused, setIsFocused] = useState(false);
   // A line height shifts the text of a single-line field on iOS.
@@ -46,40 +48,34 @@ export const TravelerNameField = ({
   };
 
   return (
-    <View className="gap-2 rounded-card bg-surface p-4">
+    <View
+      className="rounded-card border bg-surface px-4 pt-3"
+      style={{ borderColor: isFocused ? palette.primary : palette.surface }}
+    >
       <AppText variant="detailLabel">{t('preview.travelerName')}</AppText>
-      <TextInput
-        aria-label={t('preview.travelerName')}
-        placeholder={t('preview.travelerNameHint')}
-        placeholderTextColor={palette.muted}
-        value={name}
-        onChangeText={changeName}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        selectionColor={palette.primary}
-        style={[
-          textStyle,
-          {
-            minHeight: MIN_TOUCH_TARGET,
-            paddingHorizontal: 12,
-            paddingVertical: 8,
-            borderRadius: RADII.image,
-            borderWidth: 1,
-            borderColor: isFocused ? palette.primary : palette.raised,
-            outlineColor: palette.primary,
-            color: palette.text,
-            backgroundColor: palette.background,
-          },
-        ]}
-      />
-
+      <View className="flex-row items-center gap-2">
+        <TextInput
+          aria-label={t('preview.travelerName')}
+          placeholder={isLargeText ? undefined : t('preview.travelerNameHint')}
+          placeholderTextColor={palette.muted}
+          value={name}
+          onChangeText={changeName}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          selectionColor={palette.primary}
+          style={[textStyle, styles.input, { color: palette.text }]}
+        />
+        <View className="pointer-events-none absolute right-0">
+          <AppIcon name="pencil-outline" size={20} color="muted" />
+        </View>
+      </View>
       {suggestions.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-2 pb-3">
           {suggestions.map((suggestion) => (
             <TouchableRipple
               key={suggestion}
@@ -106,3 +102,16 @@ export const TravelerNameField = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // The card's border shows the focus, and the right padding clears the pencil.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingLeft: 0,
+    paddingRight: 28,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -17,7 +17,12 @@ export const EmptyProjects = (): ReactNode => {
         <AppText variant="title" role="heading" isCentered>
           {t('home.emptyTitle')}
         </AppText>
-        <AppText variant="detail" color="muted" isCentered>
+        <AppText
+          variant="detail"
+          color="muted"
+          isCentered
+          style={{ paddingHorizontal: 16 }}
+        >
           {t('home.emptyBody')}
         </AppText>
         <View className="mb-1 mt-3">
