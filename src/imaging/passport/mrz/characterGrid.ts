@@ -1,0 +1,135 @@
+import type { Matrix, Point } from '@/types/geometry';
+
+import { invertMatrix } from '../../matrix';
+import { findBest, fitLine, getMedian, getRange } from '../statistics';
+import { COLUMN_COUNT } from './mrzGeometry';
+import { MIN_RIDGE_CONTRAST } from './ridges';
+import { MAX_STRETCH, NOMINAL_PITCH, type RowProfile } from './strip';
+
+/** A peak of a row's ink that lies on the grid, in strip pixels. */
+export interface Character extends Point {
+  column: number;
+}
+
+/** Maps a column, which may be fractional, to its center in strip pixels. */
+export type Grid = (column: number) => Point;
+
+/** As fractions of the pitch. */
+const MAX_GAP_CHANGE = 0.25;
+const MAX_GRID_ERROR = 0.25;
+
+const MIN_SEED_LENGTH = 6;
+
+/** The grid is extrapolated by this many columns before it is fitted again. */
+const GROWTH_STEP = 6;
+
+/** Damps the perspective term while few characters are known; negligible for a whole row. */
+const PERSPECTIVE_DAMPING = 1e5;
+
+/** A solid line has peaks from noise, flatter than this fraction of their height. */
+const MIN_PEAK_CURVATURE = 0.025;
+
+export const getPitch = (grid: Grid, column: number): number =>
+  grid(column + 0.5).x - grid(column - 0.5).x;
+
+export const findPeaks = ({ ink, centerY }: RowProfile): Point[] => {
+  const peaks: Point[] = [];
+  for (let x = 1; x < ink.length - 1; x++) {
+    const rise = ink[x]! - ink[x - 1]!;
+    const fall = ink[x]! - ink[x + 1]!;
+    if (rise <= 0 || fall < 0 || ink[x]! < MIN_RIDGE_CONTRAST) continue;
+    if (rise + fall < MIN_PEAK_CURVATURE * ink[x]!) continue;
+    // The vertex of the parabola through the three values.
+    const vertexX = x + rise / (rise + fall);
+    peaks.push({ x: vertexX, y: centerY[x]! });
+  }
+  return peaks;
+};
+
+/** Returns the run of evenly spaced peaks that begins at `startIndex`. */
+const getEvenRun = (peaks: Point[], startIndex: number): Point[] => {
+  const first = peaks[startIndex]!;
+  let lastIndex = startIndex + 1;
+  for (; lastIndex + 1 < peaks.length; lastIndex++) {
+    const pitch = (peaks[lastIndex]!.x - first.x) / (lastIndex - startIndex);
+    const gap = peaks[lastIndex + 1]!.x - peaks[lastIndex]!.x;
+    const stretch = Math.max(pitch / NOMINAL_PITCH, NOMINAL_PITCH / pitch);
+    if (stretch > MAX_STRETCH * (1 + MAX_GAP_CHANGE)) break;
+    if (Math.abs(gap / pitch - 1) > MAX_GAP_CHANGE) break;
+  }
+  return peaks.slice(startIndex, lastIndex + 1);
+};
+
+/** Fits x = (a + b·column) / (1 + c·column), an even grid in perspective, by least squares. */
+export const fitGrid = (characters: Character[]): Grid => {
+  const originX = getMedian(characters.map(({ x }) => x));
+  const normal: Matrix = [0, 0, 0, 0, 0, 0, 0, 0, PERSPECTIVE_DAMPING];
+  const moments = [0, 0, 0];
+  for (const { x, column } of characters) {
+    const terms = [1, column, -column * (x - originX)];
+    for (let row = 0; row < 3; row++) {
+      moments[row]! += terms[row]! * (x - originX);
+      for (let index = 0; index < 3; index++) {
+        normal[3 * row + index]! += terms[row]! * terms[index]!;
+      }
+    }
+  }
+  const inverse = invertMatrix(normal);
+  const solveRow = (row: number): number =>
+    moments.reduce(
+      (sum, moment, index) => sum + inverse[3 * row + index]! * moment,
+      0,
+    );
+  const [a, b, c] = [solveRow(0), solveRow(1), solveRow(2)];
+  const getY = fitLine(characters);
+  return (column) => {
+    const x = originX + (a + b * column) / (1 + c * column);
+    return { x, y: getY(x) };
+  };
+};
+
+/** Returns the peaks that lie on `grid` at one of the ascending `columns`. */
+export const matchCharacters = (
+  peaks: Point[],
+  grid: Grid,
+  columns: number[],
+): Character[] => {
+  const characters: Character[] = [];
+  let peakIndex = 0;
+  for (const column of columns) {
+    const { x, y } = grid(column);
+    const pitch = getPitch(grid, column);
+    const tolerance = MAX_GRID_ERROR * pitch;
+    while ((peaks[peakIndex]?.x ?? Infinity) < x - tolerance) peakIndex++;
+    const peak = peaks[peakIndex];
+    if (peak && peak.x <= x + tolerance && Math.abs(peak.y - y) < pitch / 2) {
+      characters.push({ x: peak.x, y: peak.y, column });
+    }
+  }
+  return characters;
+};
+
+/** Grows a grid outward from the longest evenly spaced run of `peaks`, whose middle is column 0. */
+export const findGrid = (peaks: Point[]): Grid | null => {
+  if (peaks.length < MIN_SEED_LENGTH) return null;
+  const seed = findBest(
+    peaks.map((_, index) => getEvenRun(peaks, index)),
+    (run) => run.length,
+  );
+  if (seed.length < MIN_SEED_LENGTH) return null;
+
+  const seedRadius = seed.length >> 1;
+  let grid = fitGrid(
+    seed.map((peak, index) => ({ ...peak, column: index - seedRadius })),
+  );
+  for (
+    let radius = seedRadius + GROWTH_STEP;
+    radius < COLUMN_COUNT;
+    radius += GROWTH_STEP
+  ) {
+    const characters = matchCharacters(peaks, grid, getRange(-radius, radius));
+    if (characters.length < MIN_SEED_LENGTH) return null;
+    grid = fitGrid(characters);
+  }
+  return grid;
+};

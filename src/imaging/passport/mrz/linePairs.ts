@@ -1,0 +1,156 @@
+import { clampValue } from '@/helpers/math';
+import type { Point, Size } from '@/types/geometry';
+
+import { getRange } from '../statistics';
+import { type GrayImage, interpolateValue, smoothImage } from './grayImage';
+import { ROW_LENGTH_RATIO } from './mrzGeometry';
+import { findRidges, MIN_RIDGE_CONTRAST } from './ridges';
+import { findSegments, type Segment } from './segments';
+
+/** Two parallel dark lines that may be part of the MRZ. The segment runs midway between them. */
+export interface LinePair extends Segment {
+  spacing: number;
+}
+
+interface ScoredPair extends LinePair {
+  score: number;
+}
+
+/** In pixels. At these spacings the characters of a row merge into a line while the rows stay apart. */
+const MIN_SPACING = 3.5;
+const MAX_SPACING = 7.5;
+
+const SIGNED_SPACINGS = getRange(MIN_SPACING, MAX_SPACING, 0.5).flatMap(
+  (spacing) => [spacing, -spacing],
+);
+
+/** Glare can break a row into pieces; this is about a quarter of one. */
+const MIN_SEGMENT_LENGTH = 22;
+const MAX_SEGMENT_LENGTH = ROW_LENGTH_RATIO * MAX_SPACING;
+
+/** Only this many of the longest segments are examined, which bounds the time on textured photos. */
+const MAX_SEGMENT_COUNT = 100;
+
+/** A quarter of a row, or half of one inside a paragraph. */
+const MIN_SCORE = 0.25;
+
+/** Ranks a pair with one line off the image like half of a complete pair. */
+const CUT_OFF_SCORE = 0.5;
+
+/** Reaches the paper beyond a third line. */
+const PROFILE_RADIUS = Math.ceil(2.5 * MAX_SPACING);
+const PROFILE_POSITIONS = getRange(-0.45, 0.45, 0.06);
+
+/** Returns the mean gray value at each whole-pixel offset across `segment`. */
+const measureCrossProfile = (
+  { data, width, height }: GrayImage,
+  { center, direction, length }: Segment,
+): Float32Array => {
+  const profile = new Float32Array(2 * PROFILE_RADIUS + 1);
+  for (const position of PROFILE_POSITIONS) {
+    const startX = center.x + position * length * direction.x;
+    const startY = center.y + position * length * direction.y;
+    for (let offset = -PROFILE_RADIUS; offset <= PROFILE_RADIUS; offset++) {
+      const x = clampValue(startX - offset * direction.y, 0, width - 1);
+      const y = clampValue(startY + offset * direction.x, 0, height - 1);
+      profile[offset + PROFILE_RADIUS]! +=
+        data[Math.floor(y) * width + Math.floor(x)]! / PROFILE_POSITIONS.length;
+    }
+  }
+  return profile;
+};
+
+/** Returns how much darker a line at `offset` is than the paper on both sides, as a fraction. */
+const getLineContrast = (
+  profile: Float32Array,
+  offset: number,
+  spacing: number,
+): number => {
+  const index = PROFILE_RADIUS + offset;
+  const paper = Math.min(
+    interpolateValue(profile, index - spacing / 2),
+    interpolateValue(profile, index + spacing / 2),
+  );
+  return Math.max(0, paper - interpolateValue(profile, index)) / (paper + 1);
+};
+
+const getOffsetCenter = (
+  { center, direction }: Segment,
+  offset: number,
+): Point => ({
+  x: center.x - offset * direction.y,
+  y: center.y + offset * direction.x,
+});
+
+const createPair = (segment: Segment, partnerOffset: number): LinePair => ({
+  ...segment,
+  center: getOffsetCenter(segment, partnerOffset / 2),
+  spacing: Math.abs(partnerOffset),
+});
+
+/** Looks for a second line beside `segment`. A long pair with no third line scores highest. */
+const findPartner = (image: GrayImage, segment: Segment): ScoredPair[] => {
+  const profile = measureCrossProfile(image, segment);
+  const contrasts = SIGNED_SPACINGS.map((spacing) =>
+    Math.min(
+      getLineContrast(profile, 0, spacing),
+      getLineContrast(profile, spacing, spacing),
+    ),
+  );
+  const contrast = Math.max(...contrasts);
+  if (contrast < MIN_RIDGE_CONTRAST) return [];
+
+  const spacing = SIGNED_SPACINGS[contrasts.indexOf(contrast)]!;
+  const outerContrast =
+    getLineContrast(profile, -spacing, spacing) +
+    getLineContrast(profile, 2 * spacing, spacing);
+  const lengthRatio = segment.length / Math.abs(spacing) / ROW_LENGTH_RATIO;
+  const isolation = contrast / (contrast + outerContrast);
+  const score = Math.min(lengthRatio, 1 / lengthRatio) * isolation;
+  return [{ ...createPair(segment, spacing), score }];
+};
+
+/** Pairs `segment`, taken as a whole row, with a second row that would lie beyond the image's border. */
+const findCutOffPartner = (size: Size, segment: Segment): ScoredPair[] => {
+  const spacing = segment.length / ROW_LENGTH_RATIO;
+  if (spacing < MIN_SPACING) return [];
+  return [spacing, -spacing]
+    .filter((offset) => {
+      // The ridge filter misses a line whose outer flank is off the image.
+      const { x, y } = getOffsetCenter(segment, 1.5 * offset);
+      return x < 0 || y < 0 || x > size.width || y > size.height;
+    })
+    .map((offset) => ({
+      ...createPair(segment, offset),
+      score: CUT_OFF_SCORE,
+    }));
+};
+
+const isSamePair = (first: LinePair, second: LinePair): boolean => {
+  const x = second.center.x - first.center.x;
+  const y = second.center.y - first.center.y;
+  const along = x * first.direction.x + y * first.direction.y;
+  const across = y * first.direction.x - x * first.direction.y;
+  return (
+    Math.abs(along) < first.length / 2 && Math.abs(across) < first.spacing / 4
+  );
+};
+
+/** Returns the distinct line pairs of `image`, the most MRZ-like first. */
+export const findLinePairs = (image: GrayImage): LinePair[] => {
+  const smoothed = smoothImage(image);
+  return findSegments(findRidges(smoothed), MIN_SEGMENT_LENGTH)
+    .filter(({ length }) => length <= MAX_SEGMENT_LENGTH)
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_SEGMENT_COUNT)
+    .flatMap((segment) => [
+      ...findPartner(smoothed, segment),
+      ...findCutOffPartner(smoothed, segment),
+    ])
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((first, second) => second.score - first.score)
+    .filter(
+      (pair, index, pairs) =>
+        !pairs.slice(0, index).some((better) => isSamePair(better, pair)),
+    );
+};

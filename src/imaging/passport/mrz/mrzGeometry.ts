@@ -1,0 +1,43 @@
+import type { Quad } from '@/types/geometry';
+
+import { getRectCorners, mapQuad } from '../../geometry';
+import { transformPoint } from '../../matrix';
+import { createUnitHomography } from '../homography';
+
+/** The machine-readable zone (MRZ) of a TD3 page: two rows of OCR-B characters on a fixed grid. */
+export const COLUMN_COUNT = 44;
+export const LAST_COLUMN = COLUMN_COUNT - 1;
+export const COLUMN_PITCH_MM = 2.54;
+export const ROW_SPACING_MM = 6.35;
+export const CHARACTER_HEIGHT_MM = 2.7;
+const CHARACTER_WIDTH_MM = 1.7;
+
+/** From the center of a row's first character to that of its last. */
+export const ROW_SPAN_MM = LAST_COLUMN * COLUMN_PITCH_MM;
+
+/** A row's length in units of the row spacing. */
+export const ROW_LENGTH_RATIO =
+  (COLUMN_COUNT * COLUMN_PITCH_MM) / ROW_SPACING_MM;
+
+export interface Mrz {
+  /** Centers of the four outermost characters in source pixels, clockwise from the first. */
+  characterCenters: Quad;
+  /** The last column's distance from the camera divided by the first column's. */
+  depthRatio: number;
+}
+
+/** Returns the outline of the printed characters. */
+export const getMrzOutline = ({ characterCenters }: Mrz): Quad => {
+  const homography = createUnitHomography(characterCenters);
+  const width = 1 + CHARACTER_WIDTH_MM / ROW_SPAN_MM;
+  const height = 1 + CHARACTER_HEIGHT_MM / ROW_SPACING_MM;
+  return mapQuad(
+    getRectCorners({
+      left: (1 - width) / 2,
+      top: (1 - height) / 2,
+      width,
+      height,
+    }),
+    (corner) => transformPoint(homography, corner),
+  );
+};

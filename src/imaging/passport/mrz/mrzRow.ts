@@ -1,0 +1,146 @@
+import { clampValue } from '@/helpers/math';
+import type { Point } from '@/types/geometry';
+
+import { getMean, getMedian, getRange, getSum } from '../statistics';
+import {
+  type Character,
+  findGrid,
+  findPeaks,
+  fitGrid,
+  type Grid,
+  matchCharacters,
+} from './characterGrid';
+import { interpolateValue } from './grayImage';
+import { COLUMN_COUNT, LAST_COLUMN } from './mrzGeometry';
+import { isVisible, measureRow, type RowProfile, type Strip } from './strip';
+
+/** A run of evenly spaced print whose two ends are not yet known. */
+export interface TrackedRow {
+  peaks: Point[];
+  grid: Grid;
+  /** From -1 for blank to 1 for printed; null when cut off or hidden by glare. */
+  getPrintEvidence(column: number): number | null;
+}
+
+/** A column of a tracked row at which its 44 characters may start. */
+export interface RowStart {
+  column: number;
+  score: number;
+  /** The middle of those 44 characters. */
+  middleX: number;
+}
+
+/** A verified row of 44 characters, with columns from 0. */
+export interface MrzRow {
+  grid: Grid;
+  characters: Character[];
+}
+
+/** Column 0 of a tracked row lies inside the MRZ, so the row starts at one of these. */
+const FIRST_COLUMNS = getRange(-LAST_COLUMN, 0);
+
+/** Enough alternatives to cover an end that glare hides. */
+const MAX_START_COUNT = 12;
+
+export const ROW_COLUMNS = getRange(0, LAST_COLUMN);
+
+/** The page's unprinted margins, relative to the first column. */
+const MARGIN_COLUMNS = [-2, -1, COLUMN_COUNT, COLUMN_COUNT + 1];
+
+/** Columns near enough to the seed to be typical of the row. */
+const SEED_COLUMNS = getRange(-10, 10);
+
+/** A filler has more than this fraction of the row's typical ink. */
+const FULL_INK_RATIO = 0.6;
+
+/** Paper this much brighter than the rest of the row reflects a light source. */
+const GLARE_RATIO = 1.12;
+
+export const MIN_KNOWN_COLUMN_COUNT = COLUMN_COUNT / 2;
+
+/** Rejects the rows of 30 and 36 characters on identity cards, and text with spaces. */
+const MIN_PRINTED_FRACTION = 0.88;
+
+/** Proportional text meets an even grid by chance in about half of its columns. */
+const MIN_ALIGNED_FRACTION = 0.7;
+
+const createPrintEvidence = (
+  strip: Strip,
+  { ink, paper }: RowProfile,
+  grid: Grid,
+): TrackedRow['getPrintEvidence'] => {
+  const readColumn = (values: Float32Array, column: number): number =>
+    interpolateValue(
+      values,
+      clampValue(grid(column).x - 0.5, 0, values.length - 2),
+    );
+  const getTypicalValue = (values: Float32Array): number =>
+    getMedian(SEED_COLUMNS.map((column) => readColumn(values, column)));
+  const fullInk = FULL_INK_RATIO * getTypicalValue(ink);
+  const glareLevel = GLARE_RATIO * getTypicalValue(paper);
+
+  return (column) => {
+    if (!isVisible(strip, grid(column))) return null;
+    const evidence = 2 * Math.min(1, readColumn(ink, column) / fullInk) - 1;
+    return evidence < 0 && readColumn(paper, column) > glareLevel
+      ? null
+      : evidence;
+  };
+};
+
+export const trackRow = (strip: Strip, rowIndex: number): TrackedRow | null => {
+  const profile = measureRow(strip, rowIndex);
+  const peaks = findPeaks(profile);
+  const grid = findGrid(peaks);
+  return (
+    grid && {
+      peaks,
+      grid,
+      getPrintEvidence: createPrintEvidence(strip, profile, grid),
+    }
+  );
+};
+
+/** Returns the starts with the most print in their 44 columns and the least in the margins. */
+export const findRowStarts = (row: TrackedRow): RowStart[] => {
+  const minColumn = FIRST_COLUMNS[0]! + Math.min(...MARGIN_COLUMNS);
+  const evidence = getRange(minColumn, Math.max(...MARGIN_COLUMNS)).map(
+    (column) => row.getPrintEvidence(column) ?? 0,
+  );
+  const sumEvidence = (columns: number[], firstColumn: number): number =>
+    getSum(
+      columns.map((column) => evidence[firstColumn + column - minColumn]!),
+    );
+  return FIRST_COLUMNS.map((column) => ({
+    column,
+    score:
+      sumEvidence(ROW_COLUMNS, column) - sumEvidence(MARGIN_COLUMNS, column),
+    middleX: row.grid(column + LAST_COLUMN / 2).x,
+  }))
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_START_COUNT);
+};
+
+/** Returns the 44 columns from `firstColumn` if they are printed, evenly spaced and between margins. */
+export const verifyRow = (
+  row: TrackedRow,
+  firstColumn: number,
+): MrzRow | null => {
+  const getKnownEvidence = (columns: number[]): number[] =>
+    columns.flatMap(
+      (column) => row.getPrintEvidence(firstColumn + column) ?? [],
+    );
+  const evidence = getKnownEvidence(ROW_COLUMNS);
+  const printedCount = evidence.filter((value) => value > 0).length;
+  const characters = matchCharacters(
+    row.peaks,
+    (column) => row.grid(firstColumn + column),
+    ROW_COLUMNS,
+  );
+  const isMrzRow =
+    evidence.length >= MIN_KNOWN_COLUMN_COUNT &&
+    printedCount >= MIN_PRINTED_FRACTION * evidence.length &&
+    characters.length >= MIN_ALIGNED_FRACTION * evidence.length &&
+    getMean(getKnownEvidence(MARGIN_COLUMNS)) < 0.5;
+  return isMrzRow ? { grid: fitGrid(characters), characters } : null;
+};

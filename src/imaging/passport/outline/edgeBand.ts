@@ -1,0 +1,120 @@
+import type { Matrix } from '@/types/geometry';
+
+import { composeMatrices } from '../../matrix';
+import { getPixelIndex } from '../pixelSource';
+import { getRange } from '../statistics';
+import {
+  type EdgeOffsets,
+  getEdgePoint,
+  type Line,
+  type PageEdge,
+} from './pageEdges';
+import type { PageView } from './pageView';
+
+/** Evidence of an edge, from 0 to 1, along short scan lines that cross a predicted edge. */
+export interface EdgeBand {
+  radius: number;
+  /** One array per entry of `SCAN_FRACTIONS`, by offset from `-radius`. NaN outside the photo. */
+  scans: Float32Array[];
+}
+
+export const OFFSET_STEP_MM = 0.5;
+
+/** Where the scan lines cross the edge. They avoid the page's rounded corners. */
+const SCAN_FRACTIONS = getRange(0.04, 0.96, 0.02);
+
+/** The support of a line through slightly patterned paper. A real edge has more. */
+export const MIN_EDGE_SUPPORT = 0.35;
+
+/** The color step, in gray levels, that counts as half an edge: a few times the noise of a photo. */
+const HALF_EVIDENCE_STEP = 5;
+
+/** A step this many samples farther inside marks the outer one as print or background. */
+const INNER_DISTANCE = 3;
+
+/** Returns the indices in `view.data` of evenly spaced points on a line of the page. */
+const getScanIndices = (
+  view: PageView,
+  pageToView: Matrix,
+  [start, end]: Line,
+  sampleCount: number,
+): Int32Array => {
+  const [a, b, c, d, e, f, g, h, i] = pageToView;
+  const stepX = (end.x - start.x) / (sampleCount - 1);
+  const stepY = (end.y - start.y) / (sampleCount - 1);
+  const indices = new Int32Array(sampleCount);
+  for (let sample = 0; sample < sampleCount; sample++) {
+    const x = start.x + sample * stepX;
+    const y = start.y + sample * stepY;
+    const w = g * x + h * y + i;
+    indices[sample] = getPixelIndex(
+      view,
+      (a * x + b * y + c) / w,
+      (d * x + e * y + f) / w,
+    );
+  }
+  return indices;
+};
+
+/**
+ * A page's edge is a color step with plain paper inside it. The evidence saturates, so a long
+ * faint edge outweighs a short strong one.
+ */
+const measureEvidence = (
+  { data }: PageView,
+  indices: Int32Array,
+): Float32Array => {
+  const steps = new Float32Array(indices.length);
+  const evidence = new Float32Array(indices.length).fill(NaN);
+  for (let sample = INNER_DISTANCE; sample < indices.length - 1; sample++) {
+    const inner = indices[sample - 1]!;
+    const outer = indices[sample + 1]!;
+    if (inner < 0 || outer < 0) continue;
+    const step = Math.max(
+      Math.abs(data[outer]! - data[inner]!),
+      Math.abs(data[outer + 1]! - data[inner + 1]!),
+      Math.abs(data[outer + 2]! - data[inner + 2]!),
+    );
+    steps[sample] = step;
+    evidence[sample] =
+      step / (step + steps[sample - INNER_DISTANCE]! + HALF_EVIDENCE_STEP);
+  }
+  return evidence;
+};
+
+export const measureEdgeBand = (
+  view: PageView,
+  pageToSource: Matrix,
+  edge: PageEdge,
+  radius: number,
+): EdgeBand => {
+  const pageToView = composeMatrices(pageToSource, view.fromSource);
+  const sampleCount = (2 * radius) / OFFSET_STEP_MM + 1;
+  const scans = SCAN_FRACTIONS.map((fraction) => {
+    const scanLine: Line = [
+      getEdgePoint(edge, fraction, -radius),
+      getEdgePoint(edge, fraction, radius),
+    ];
+    return measureEvidence(
+      view,
+      getScanIndices(view, pageToView, scanLine, sampleCount),
+    );
+  });
+  return { radius, scans };
+};
+
+/** Returns the mean evidence along a line. A part outside the photo counts neither for nor against it. */
+export const measureSupport = (
+  { radius, scans }: EdgeBand,
+  { startOffset, endOffset }: EdgeOffsets,
+): number => {
+  const startIndex = (radius + startOffset) / OFFSET_STEP_MM;
+  const indexChange = (endOffset - startOffset) / OFFSET_STEP_MM;
+  let sum = 0;
+  for (let scan = 0; scan < scans.length; scan++) {
+    const index = Math.round(startIndex + indexChange * SCAN_FRACTIONS[scan]!);
+    const evidence = scans[scan]![index] ?? NaN;
+    sum += evidence >= 0 ? evidence : MIN_EDGE_SUPPORT;
+  }
+  return sum / scans.length;
+};

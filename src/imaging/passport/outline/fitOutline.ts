@@ -1,0 +1,99 @@
+import type { Matrix, Point, Quad, Size } from '@/types/geometry';
+
+import { getDistance, getMidpoint, mapQuad } from '../../geometry';
+import { transformPoint } from '../../matrix';
+import type { Mrz } from '../mrz/mrzGeometry';
+import { PASSPORT_ASPECT } from '../passportTargets';
+import type { PixelSource } from '../pixelSource';
+import { getCrossProduct, getSizeCorners, shiftCorners } from '../quad';
+import { findBest } from '../statistics';
+import { MIN_EDGE_SUPPORT } from './edgeBand';
+import { fitEdge } from './edgeFit';
+import {
+  BOTTOM_EDGE,
+  LEFT_EDGE,
+  type Line,
+  type PageEdge,
+  RIGHT_EDGE,
+  TOP_EDGE,
+} from './pageEdges';
+import { predictPage } from './pagePrediction';
+import { estimateTilt } from './pageTilt';
+import { type PageView, samplePageView } from './pageView';
+import { findBorder } from './photoBorder';
+
+/** In a cropped scan, print near the border scores less than this and a real edge more. */
+const MIN_SCORE_BESIDE_BORDER = 0.6;
+
+const intersectLines = ([start, end]: Line, other: Line): Point => {
+  const startSide = getCrossProduct(...other, start);
+  const fraction = startSide / (startSide - getCrossProduct(...other, end));
+  return {
+    x: start.x + fraction * (end.x - start.x),
+    y: start.y + fraction * (end.y - start.y),
+  };
+};
+
+/** Returns the homography from page millimeters to source pixels. A scan cropped at both sides is not tilted. */
+const estimatePose = (view: PageView, mrz: Mrz, sourceSize: Size): Matrix => {
+  const { tiltDeg, scorePerSide } = estimateTilt(view, mrz, sourceSize);
+  const frontalToSource = predictPage(mrz, sourceSize, 0);
+  const isScan =
+    scorePerSide < MIN_SCORE_BESIDE_BORDER &&
+    [LEFT_EDGE, RIGHT_EDGE].every((edge) =>
+      findBorder(sourceSize, frontalToSource, edge),
+    );
+  return isScan ? frontalToSource : predictPage(mrz, sourceSize, tiltDeg);
+};
+
+/** Returns the source's own corners, starting at the one nearest the page's top-left. */
+const getWholeSource = (sourceSize: Size, pageToSource: Matrix): Quad => {
+  const corners = getSizeCorners(sourceSize);
+  const topLeft = transformPoint(pageToSource, TOP_EDGE.start);
+  const nearest = findBest(corners, (corner) => -getDistance(corner, topLeft));
+  return shiftCorners(corners, corners.indexOf(nearest));
+};
+
+/** The top edge is often a faint fold, so its prediction is refined from the fitted bottom corners. */
+const predictTopEdge = (bottomLeft: Point, bottomRight: Point): PageEdge => {
+  const height = getDistance(bottomLeft, bottomRight) / PASSPORT_ASPECT;
+  const y = getMidpoint(bottomLeft, bottomRight).y - height;
+  return {
+    ...TOP_EDGE,
+    start: { x: TOP_EDGE.start.x, y },
+    end: { x: TOP_EDGE.end.x, y },
+  };
+};
+
+/** Returns the page's corners in source pixels, clockwise from its own top-left. */
+export const fitOutline = (source: PixelSource, mrz: Mrz): Quad => {
+  const view = samplePageView(source, mrz);
+  const pageToSource = estimatePose(view, mrz, source);
+  const isCroppedScan = [TOP_EDGE, RIGHT_EDGE, BOTTOM_EDGE, LEFT_EDGE].every(
+    (edge) => findBorder(source, pageToSource, edge),
+  );
+  if (isCroppedScan) return getWholeSource(source, pageToSource);
+
+  // The visible edge, else the photo's border where that is the edge, else the prediction.
+  const findEdge = (edge: PageEdge): Line => {
+    const { line, score } = fitEdge(view, pageToSource, edge);
+    const border = findBorder(source, pageToSource, edge);
+    if (border) return score > MIN_SCORE_BESIDE_BORDER ? line : border;
+    return score > MIN_EDGE_SUPPORT ? line : [edge.start, edge.end];
+  };
+  const left = findEdge(LEFT_EDGE);
+  const right = findEdge(RIGHT_EDGE);
+  const bottom = findEdge(BOTTOM_EDGE);
+  const bottomLeft = intersectLines(bottom, left);
+  const bottomRight = intersectLines(bottom, right);
+  const top = findEdge(predictTopEdge(bottomLeft, bottomRight));
+  return mapQuad(
+    [
+      intersectLines(top, left),
+      intersectLines(top, right),
+      bottomRight,
+      bottomLeft,
+    ],
+    (corner) => transformPoint(pageToSource, corner),
+  );
+};

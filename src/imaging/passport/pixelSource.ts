@@ -1,0 +1,55 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Matrix, Size } from '@/types/geometry';
+import type { Graphics } from '@/types/graphics';
+
+import { type PixelBuffer, readPixels, withDisposal } from '../raster';
+
+/** The detector's only access to the photo, which keeps its steps free of Skia. */
+export interface PixelSource extends Size {
+  /** Returns the photo after the affine `matrix`. Pixels outside the photo are transparent. */
+  sample(matrix: Matrix, size: Size): PixelBuffer;
+}
+
+/** Returns the index in `data` of the pixel at (x, y), or -1 outside the sample or the photo. */
+export const getPixelIndex = (
+  { data, width, height }: PixelBuffer,
+  x: number,
+  y: number,
+): number => {
+  if (!(x >= 0 && y >= 0 && x < width && y < height)) return -1;
+  const index = 4 * (Math.floor(y) * width + Math.floor(x));
+  return data[index + 3] === 0 ? -1 : index;
+};
+
+export const createPixelSource = (
+  graphics: Graphics,
+  image: SkImage,
+): PixelSource => {
+  const { Skia, FilterMode, MipmapMode } = graphics;
+  const sample = (matrix: Matrix, { width, height }: Size): PixelBuffer => {
+    const surface = Skia.Surface.Make(width, height);
+    if (!surface) throw new Error(`Surface.Make failed for ${width}x${height}`);
+    return withDisposal(surface, () => {
+      const canvas = surface.getCanvas();
+      canvas.clear(Skia.Color('transparent'));
+      canvas.concat(matrix);
+      // One mipmap level is enough for detection, and three times as fast as blending two.
+      withDisposal(Skia.Paint(), (paint) => {
+        paint.setAntiAlias(false);
+        canvas.drawImageOptions(
+          image,
+          0,
+          0,
+          FilterMode.Linear,
+          MipmapMode.Nearest,
+          paint,
+        );
+      });
+      return withDisposal(surface.makeImageSnapshot(), (snapshot) =>
+        readPixels(graphics, snapshot),
+      );
+    });
+  };
+  return { width: image.width(), height: image.height(), sample };
+};
