@@ -6,7 +6,7 @@ import type { Graphics } from '@/types/graphics';
 
 import { PAGE_WIDTH_MM } from '../passport/passportTargets';
 import type { PixelBuffer } from '../raster';
-import { checkGlare } from './glare';
+import { checkGlare, PAPER_FRACTION } from './glare';
 import { getPercentile, toLumaImage } from './luma';
 import { checkResolution } from './resolution';
 import { sampleRegion, sampleSharpness } from './sampleRegion';
@@ -31,9 +31,6 @@ const PRINT_PIXELS_PER_MM = 6.4;
 
 /** A page of 640 px in the source: 130 dpi, or 13 px per MRZ character. */
 const MAX_ENLARGEMENT = 2.5;
-
-/** Print and the portrait are darker than paper, so the upper quartile is paper. */
-const PAPER_FRACTION = 0.75;
 
 /** Middle gray. A camera that meters on the page exposes paper to at least this level. */
 const MIN_PAPER_LEVEL = 118;

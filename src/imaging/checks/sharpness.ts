@@ -1,7 +1,7 @@
 import type { CheckStatus } from '@/types/checks';
 
 import type { PixelBuffer } from '../raster';
-import { getPercentile, type LumaImage, toLumaImage } from './luma';
+import { getPercentile, toLumaImage } from './luma';
 
 /** The same region at two resolutions. */
 export interface SharpnessSample {
@@ -39,7 +39,24 @@ const EDGE_TO_NOISE_RATIO = 4;
 /** In levels per coarse pixel. Below this the region is blank or black. */
 const MIN_COARSE_SLOPE = 2;
 
-const computeGradients = ({ data, width, height }: LumaImage): Gradients => {
+/** Returns a reader that converts each row to luma once, on first use. */
+const createRowReader = ({
+  data,
+  width,
+}: PixelBuffer): ((row: number) => Uint8Array) => {
+  const rows: Uint8Array[] = [];
+  return (row) =>
+    (rows[row] ??= toLumaImage({
+      data: data.subarray(row * width * 4, (row + 1) * width * 4),
+      width,
+      height: 1,
+    }).data);
+};
+
+/** Applies the Sobel operator to the luma of `pixels`. */
+const computeGradients = (pixels: PixelBuffer): Gradients => {
+  const { width, height } = pixels;
+  const readRow = createRowReader(pixels);
   const rowStep = Math.ceil((width * height) / MAX_GRADIENT_COUNT);
   const length =
     Math.max(0, width - 2) * Math.max(0, Math.ceil((height - 2) / rowStep));
@@ -47,14 +64,15 @@ const computeGradients = ({ data, width, height }: LumaImage): Gradients => {
   const y = new Int16Array(length);
   let outputIndex = 0;
   for (let row = 1; row < height - 1; row += rowStep) {
-    const rowEnd = (row + 1) * width - 1;
-    for (let index = row * width + 1; index < rowEnd; index++) {
-      const falling = data[index + width + 1]! - data[index - width - 1]!;
-      const rising = data[index - width + 1]! - data[index + width - 1]!;
+    const above = readRow(row - 1);
+    const middle = readRow(row);
+    const below = readRow(row + 1);
+    for (let column = 1; column < width - 1; column++) {
+      const falling = below[column + 1]! - above[column - 1]!;
+      const rising = above[column + 1]! - below[column - 1]!;
       x[outputIndex] =
-        falling + rising + 2 * (data[index + 1]! - data[index - 1]!);
-      y[outputIndex] =
-        falling - rising + 2 * (data[index + width]! - data[index - width]!);
+        falling + rising + 2 * (middle[column + 1]! - middle[column - 1]!);
+      y[outputIndex] = falling - rising + 2 * (below[column]! - above[column]!);
       outputIndex++;
     }
   }
@@ -104,10 +122,10 @@ const measureSlopes = ({ x, y }: Gradients, minMagnitude: number): number[] => {
 
 /** Compares edge slopes at two resolutions. The ratio does not depend on contrast or brightness. */
 export const checkBlur = ({ fine, coarse }: SharpnessSample): CheckStatus => {
-  const coarseSlopes = measureSlopes(computeGradients(toLumaImage(coarse)), 0);
+  const coarseSlopes = measureSlopes(computeGradients(coarse), 0);
   if (Math.max(...coarseSlopes) < MIN_COARSE_SLOPE) return 'skipped';
 
-  const gradients = computeGradients(toLumaImage(fine));
+  const gradients = computeGradients(fine);
   const isBlurred = measureSlopes(
     gradients,
     EDGE_TO_NOISE_RATIO * estimateNoise(gradients),
