@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/useTheme';
 import { type ColorName, MIN_TOUCH_TARGET, RADII } from '@/theme/tokens';
 
@@ -46,6 +47,7 @@ export const ActionButton = ({
   isBusy = false,
 }: ActionButtonProps): ReactNode => {
   const palette = usePalette();
+  const isLargeText = useLargeText();
   const colors = VARIANT_COLORS[variant];
   const container =
     isDisabled && colors.container ? 'raised' : colors.container;
@@ -73,7 +75,9 @@ export const ActionButton = ({
         className={`flex-row items-center justify-center gap-2 py-2 ${container ? 'px-4' : 'px-3'}`}
       >
         {isBusy && <Spinner color={content} />}
-        {!isBusy && icon && <AppIcon name={icon} size={20} color={content} />}
+        {!isBusy && !isLargeText && icon && (
+          <AppIcon name={icon} size={20} color={content} />
+        )}
         <AppText variant="label" color={content} isCentered>
           {label}
         </AppText>

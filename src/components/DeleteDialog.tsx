@@ -40,6 +40,8 @@ export const DeleteDialog = ({
         contentContainerStyle={{
           maxHeight: '100%',
           borderRadius: RADII.card,
+          borderWidth: 1,
+          borderColor: palette.raised,
           backgroundColor: palette.surface,
         }}
       >

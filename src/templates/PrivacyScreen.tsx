@@ -6,6 +6,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useLargeText } from '@/hooks/useLargeText';
 
 const TOPICS = [
   { name: 'photos', icon: 'cellphone-lock' },
@@ -18,12 +19,15 @@ const TOPICS = [
 /** Keep in step with landing/privacy.html. */
 export const PrivacyScreen = (): ReactNode => {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
   return (
     <Screen header={<ScreenHeader title={t('privacy.title')} />}>
       <View className="gap-3 px-4 pb-4 pt-1">
         {TOPICS.map(({ name, icon }) => (
           <View key={name} className="gap-2 rounded-card bg-surface p-4">
-            <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <View
+              className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}
+            >
               <AppIcon name={icon} color="primary" />
               <AppText variant="label" role="heading">
                 {t(`privacy.${name}.title`)}

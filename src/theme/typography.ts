@@ -1,7 +1,7 @@
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import type { TextStyle } from 'react-native';
+import type { ScaledSize, TextStyle } from 'react-native';
 
 export const FONT_FILES = {
   PlusJakartaSans_400Regular,
@@ -16,6 +16,7 @@ const FONT_FAMILIES = {
 } as const;
 
 const TEXT_VARIANTS = {
+  countdown: { fontSize: 44, lineHeight: 56, weight: '700' },
   display: { fontSize: 28, lineHeight: 38, weight: '700' },
   title: { fontSize: 18, lineHeight: 26, weight: '600' },
   label: { fontSize: 16, lineHeight: 22, weight: '600' },
@@ -27,12 +28,27 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/**
+ * Text follows the system's font scale up to this fraction of the window's width. Beyond it a word
+ * of twelve letters no longer fits on a line. Body text still reaches 250% on the narrowest phone.
+ */
+const MAX_FONT_SIZE_RATIO = 1 / 8;
+
 /** Each bundled weight is its own family; a `fontWeight` on top would make Android fall back. */
 export const getTextStyle = (
   variant: TextVariant,
   hasBundledFont: boolean,
+  { width, fontScale }: Pick<ScaledSize, 'width' | 'fontScale'>,
 ): TextStyle => {
-  const { weight, ...metrics } = TEXT_VARIANTS[variant];
+  const { weight, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const reduction = Math.min(
+    1,
+    (width * MAX_FONT_SIZE_RATIO) / (fontSize * fontScale),
+  );
+  const metrics = {
+    fontSize: fontSize * reduction,
+    lineHeight: lineHeight * reduction,
+  };
   return hasBundledFont
     ? { ...metrics, fontFamily: FONT_FAMILIES[weight], fontWeight: 'normal' }
     : { ...metrics, fontFamily: 'System', fontWeight: weight };

@@ -7,6 +7,7 @@ import type { ImportRequest } from '@/actions/importPhoto';
 import { switchImportScreen } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
 import type { Task } from '@/hooks/useTask';
 import { fitRect, VIEWFINDER_ASPECT } from '@/imaging/guideFrame';
@@ -44,6 +45,7 @@ export const CameraCapture = ({
   const { t } = useTranslation();
   const { camera, haptics } = useActionContext().services;
   const { kind } = request;
+  const isLargeText = useLargeText();
   const isFocused = useIsFocused();
   const viewfinder = useRef<ViewfinderHandle>(null);
   const [facing, setFacing] = useState<CameraFacing>(
@@ -77,6 +79,16 @@ export const CameraCapture = ({
     setIsReady(false);
     setFacing(facing === 'front' ? 'back' : 'front');
   };
+
+  const hint = (
+    <AppText
+      variant="detail"
+      isCentered
+      style={{ paddingHorizontal: 16, paddingVertical: 12 }}
+    >
+      {t(`camera.${kind}Hint`)}
+    </AppText>
+  );
 
   const renderViewfinder = (stageSize: Size): ReactNode => {
     const bounds = fitRect(VIEWFINDER_ASPECT, stageSize);
@@ -112,12 +124,8 @@ export const CameraCapture = ({
         toast={<FailureToast task={task} />}
       >
         <Stage>{renderViewfinder}</Stage>
-        <View className="px-4 pt-3">
-          <AppText variant="detail" isCentered>
-            {t(`camera.${kind}Hint`)}
-          </AppText>
-        </View>
-        <View className="flex-row items-center justify-between px-10 py-5">
+        {!isLargeText && hint}
+        <View className="flex-row items-center justify-between px-10 pb-5 pt-2">
           <IconControl
             icon="image-multiple-outline"
             container="raised"
@@ -148,6 +156,8 @@ export const CameraCapture = ({
             />
           )}
         </View>
+        {/* A long hint must not come between the picture and the shutter. */}
+        {isLargeText && hint}
       </Screen>
       <ImportOverlay task={task} />
     </>

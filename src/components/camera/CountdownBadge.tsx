@@ -21,9 +21,7 @@ export const CountdownBadge = ({
         className="min-h-20 min-w-20 items-center justify-center rounded-full px-3"
         style={{ backgroundColor: OVERLAY_COLORS.label }}
       >
-        <AppText variant="display" style={{ fontSize: 44, lineHeight: 56 }}>
-          {secondsLeft}
-        </AppText>
+        <AppText variant="countdown">{secondsLeft}</AppText>
       </View>
     </View>
   );

@@ -88,7 +88,9 @@ export const CornerHandle = ({
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = getCorner(stageCorners.get(), index);
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    // The other handles would otherwise show on top of the magnifier.
+    const opacity = (activeIndex.get() ?? index) === index ? 1 : 0;
+    return { opacity, transform: [{ translateX: x }, { translateY: y }] };
   });
 
   return (

@@ -10,6 +10,9 @@ import { Thumbnail } from '../projects/Thumbnail';
 /** The circle's diameter, as a fraction of the window's height. */
 const DIAMETER = 0.26;
 
+/** In a shorter window the offer itself needs the room. */
+const MIN_WINDOW_HEIGHT = 720;
+
 /** Back to front. Sizes and offsets are fractions of the diameter. */
 const PRINTS: {
   kind: ProjectKind;
@@ -25,7 +28,9 @@ const PRINTS: {
 /** The user's own latest files, as prints on a green disc. */
 export const PaywallArtwork = (): ReactNode => {
   const projects = useProjectList();
-  const diameter = useWindowDimensions().height * DIAMETER;
+  const { height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT) return null;
+  const diameter = height * DIAMETER;
   return (
     <View
       className="items-center justify-center self-center rounded-full bg-primaryContainer"

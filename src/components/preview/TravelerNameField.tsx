@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { useLanguage } from '@/hooks/useLanguage';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useTextStyle } from '@/hooks/useTextStyle';
 import { usePalette } from '@/hooks/useTheme';
-import { LANGUAGE_DEFINITIONS } from '@/i18n/languages';
 import { MIN_TOUCH_TARGET } from '@/theme/tokens';
-import { getTextStyle } from '@/theme/typography';
 
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
@@ -34,10 +32,7 @@ export const TravelerNameField = ({
   const [name, setName] = useState(initialName ?? '');
   const [isFocused, setIsFocused] = useState(false);
   // A line height shifts the text of a single-line field on iOS.
-  const { lineHeight: _lineHeight, ...textStyle } = getTextStyle(
-    'body',
-    LANGUAGE_DEFINITIONS[useLanguage()].isLatinScript,
-  );
+  const { lineHeight: _lineHeight, ...textStyle } = useTextStyle('body');
   const suggestions = earlierNames
     .filter((earlierName) => earlierName !== name.trim())
     .slice(0, MAX_SUGGESTION_COUNT);

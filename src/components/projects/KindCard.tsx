@@ -54,15 +54,15 @@ export const KindCard = ({ kind, latestProject }: KindCardProps): ReactNode => {
             path={latestProject?.thumbnailPath}
             maxSize={{ width: thumbnailSide, height: thumbnailSide }}
           />
-        </View>
-        <View className="px-2 pb-2 pt-3">
-          <AppText variant="label">{title}</AppText>
-          <View className="flex-row items-center justify-between gap-1">
-            <AppText variant="detail" color="muted">
-              {status}
-            </AppText>
+          <View className="absolute bottom-1 right-1">
             <AppIcon name="plus-circle" color="primary" />
           </View>
+        </View>
+        <View className="px-1 pb-1.5 pt-2.5">
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="detail" color="muted">
+            {status}
+          </AppText>
         </View>
       </View>
     </TouchableRipple>

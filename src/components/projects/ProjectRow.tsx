@@ -109,22 +109,30 @@ export const ProjectRow = memo(function ProjectRow({
                 maxSize={THUMBNAIL_SIZE}
               />
             </View>
-            <View className={isLargeText ? 'w-full' : 'flex-1'}>
-              <AppText variant="label">{t(`kind.${kind}`)}</AppText>
-              {travelerName && (
-                <AppText variant="detail" numberOfLines={1}>
-                  {travelerName}
+            <View className={`gap-0.5 ${isLargeText ? 'w-full' : 'flex-1'}`}>
+              <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+                <AppText variant="label">{t(`kind.${kind}`)}</AppText>
+                {status === 'saved' ? (
+                  <Pill tone="success" label={t('status.saved')} />
+                ) : (
+                  <Pill
+                    tone="neutral"
+                    icon="pencil"
+                    label={t('status.draft')}
+                  />
+                )}
+              </View>
+              <View className="flex-row flex-wrap gap-x-2">
+                {travelerName && (
+                  <AppText variant="detailLabel" numberOfLines={1}>
+                    {travelerName}
+                  </AppText>
+                )}
+                <AppText variant="detail" color="muted">
+                  {date}
                 </AppText>
-              )}
-              <AppText variant="detail" color="muted">
-                {date}
-              </AppText>
+              </View>
             </View>
-            {status === 'saved' ? (
-              <Pill tone="success" label={t('status.saved')} />
-            ) : (
-              <Pill tone="neutral" icon="pencil" label={t('status.draft')} />
-            )}
           </View>
         </TouchableRipple>
       </Swipeable>

@@ -20,7 +20,7 @@ export const ImportOverlay = ({ task }: ImportOverlayProps): ReactNode => {
         className="absolute inset-0 items-center justify-center p-4"
         style={{ backgroundColor: OVERLAY_COLORS.scrim }}
       >
-        <View className="max-w-full rounded-card bg-surface">
+        <View className="max-w-full rounded-card border border-raised bg-surface">
           <LoadingState message={t('source.importing')} />
         </View>
       </View>
