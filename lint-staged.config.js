@@ -1,0 +1,4 @@
+module.exports = {
+  '*.{js,mjs,ts,tsx}': 'eslint --fix',
+  '*.{json,md,html,css}': 'prettier --write',
+};
