@@ -87,7 +87,7 @@ export const PageCanvas = ({
 
   return (
     <View className="flex-1" style={{ backgroundColor: OVERLAY_COLORS.label }}>
-      <Canvas style={StyleSheet.absoluteFill}>
+      <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
         {/* Where the outline leaves the photo, the output is white. */}
         <Path path={outlinePath} color={OVERLAY_COLORS.paper} />
         {photo}

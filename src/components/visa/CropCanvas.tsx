@@ -104,7 +104,7 @@ export const CropCanvas = ({
         className="flex-1"
         style={{ backgroundColor: OVERLAY_COLORS.label }}
       >
-        <Canvas style={StyleSheet.absoluteFill}>
+        <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
           <SourceLayer image={image} matrix={matrix} />
           <FrameScrim frame={frame} color={OVERLAY_COLORS.scrim} />
           <Rect
