@@ -10,6 +10,8 @@ import {
 import type { Project } from '@/types/project';
 import type { Services } from '@/types/services';
 
+import type { ExportResult } from './exportResult';
+import { createProjectQueue, type ProjectQueue } from './projectQueue';
 import {
   createSourceImageCache,
   type SourceImageCache,
@@ -22,6 +24,9 @@ export interface ActionContext {
   settings: SettingsStore;
   entitlement: EntitlementStore;
   sourceImages: SourceImageCache;
+  projectQueue: ProjectQueue;
+  /** The exports in progress, by project id and target type. */
+  pendingExports: Map<string, Promise<ExportResult>>;
 }
 
 export const createActionContext = (services: Services): ActionContext => ({
@@ -30,6 +35,8 @@ export const createActionContext = (services: Services): ActionContext => ({
   settings: createSettingsStore(services.storage),
   entitlement: createEntitlementStore(services.storage),
   sourceImages: createSourceImageCache(services),
+  projectQueue: createProjectQueue(),
+  pendingExports: new Map(),
 });
 
 export const getProject = (

@@ -1,24 +1,43 @@
 import type { ActionContext } from './context';
-import { deleteOrphanFiles } from './projectFiles';
+import { storeFreeExportsUsed } from './freeExports';
+import { deleteOrphanFiles, getProjectPaths } from './projectFiles';
 
-// Records go first: an interruption then leaves orphan files, which the next start deletes,
-// rather than a project without its image.
-const deleteUnusedImages = async (context: ActionContext): Promise<void> => {
-  await deleteOrphanFiles(context);
-  await context.services.fileSystem.clearTemporaryFiles();
+/** A record may hold the only copy of the count. A full disk must not block the deletion. */
+const preserveFreeExportsUsed = async (
+  context: ActionContext,
+): Promise<void> => {
+  await Promise.allSettled([storeFreeExportsUsed(context)]);
 };
 
-export const deleteProject = async (
+/**
+ * The record goes first: an interruption then leaves orphan files, which the next start deletes,
+ * rather than a project without its image.
+ */
+export const deleteProject = (
   context: ActionContext,
   projectId: string,
-): Promise<void> => {
-  await context.projects.removeProject(projectId);
-  await deleteUnusedImages(context);
-};
+): Promise<void> =>
+  context.projectQueue.runTask(projectId, async () => {
+    const { projects, services } = context;
+    const paths = getProjectPaths(projects.getState()[projectId]);
+    await preserveFreeExportsUsed(context);
+    await projects.removeProject(projectId);
+    await Promise.all(
+      paths.map((path) => services.fileSystem.deleteFile(path)),
+    );
+    await services.fileSystem.clearTemporaryFiles();
+  });
 
 export const deleteAllProjects = async (
   context: ActionContext,
 ): Promise<void> => {
-  await context.projects.removeAllProjects();
-  await deleteUnusedImages(context);
+  await context.projectQueue.waitForTasks();
+  await preserveFreeExportsUsed(context);
+  try {
+    await context.projects.removeAllProjects();
+  } finally {
+    // Also after a failure, since some of the records may be gone.
+    await deleteOrphanFiles(context);
+  }
+  await context.services.fileSystem.clearTemporaryFiles();
 };

@@ -36,19 +36,23 @@ export const saveEdit = (
   { id, sourcePath }: Pick<Project, 'id' | 'sourcePath'>,
   edit: ProjectEdit,
 ): Promise<void> =>
-  withFileCleanup(context, { projectId: id }, () =>
-    context.projects.updateProject(id, (project) =>
-      project.sourcePath === sourcePath ? applyEdit(project, edit) : project,
+  context.projectQueue.runTask(id, () =>
+    withFileCleanup(context, { projectId: id }, () =>
+      context.projects.updateProject(id, (project) =>
+        project.sourcePath === sourcePath ? applyEdit(project, edit) : project,
+      ),
     ),
   );
 
 export const setTravelerName = (
-  { projects }: ActionContext,
+  { projects, projectQueue }: ActionContext,
   projectId: string,
   name: string,
 ): Promise<void> =>
-  projects.updateProject(projectId, (project) => ({
-    ...project,
-    travelerName: name.trim() || null,
-    updatedAt: new Date().toISOString(),
-  }));
+  projectQueue.runTask(projectId, () =>
+    projects.updateProject(projectId, (project) => ({
+      ...project,
+      travelerName: name.trim() || null,
+      updatedAt: new Date().toISOString(),
+    })),
+  );

@@ -6,20 +6,20 @@ import { createPdf } from '@/imaging/pdf';
 import type { Project, ProjectKind } from '@/types/project';
 
 import { type ActionContext, getProject } from './context';
-import { getExportCost } from './freeExports';
+import type { ExportResult } from './exportResult';
+import {
+  type ExportCost,
+  getExportCost,
+  getFreeExportsUsed,
+  storeFreeExportsUsed,
+} from './freeExports';
 import { renderProject } from './renderProject';
 
 export type ExportTarget =
   | { type: 'library' | 'shareJpg' | 'sharePdf' }
   | { type: 'sharePrint'; view: RefObject<View | null> };
 
-export type ExportResult =
-  | { outcome: 'locked' }
-  | {
-      outcome: 'saved' | 'shared';
-      /** False when the file has left the app but the project's record could not be updated. */
-      isRecorded: boolean;
-    };
+export type { ExportResult };
 
 const FILE_NAME_PREFIXES: Record<ProjectKind, string> = {
   visa: 'visa-photo',
@@ -41,8 +41,9 @@ const getExportBytes = async (
 /** Hands the file to the system and returns its asset id, or null when it was shared. */
 const deliverFile = async (
   context: ActionContext,
-  { id, kind, travelerName }: Project,
+  { kind, travelerName }: Project,
   target: ExportTarget,
+  bytes: Uint8Array,
 ): Promise<string | null> => {
   const { fileSystem, photoLibrary, sharing } = context.services;
   const isPdf = target.type === 'sharePdf';
@@ -53,10 +54,7 @@ const deliverFile = async (
     date: new Date(),
     extension: isPdf ? 'pdf' : 'jpg',
   });
-  const uri = await fileSystem.writeTemporaryFile(
-    fileName,
-    await getExportBytes(context, id, target),
-  );
+  const uri = await fileSystem.writeTemporaryFile(fileName, bytes);
   if (
     target.type === 'library' &&
     (await photoLibrary.requestAddPermission())
@@ -67,37 +65,82 @@ const deliverFile = async (
   return null;
 };
 
-/**
- * The one way out of the app for every target. The file goes first, then `firstExportedAt`, then
- * the count, so an interruption at any point can only leave an export uncounted.
- */
-export const exportProject = async (
+const getCurrentCost = (context: ActionContext, project: Project): ExportCost =>
+  getExportCost(
+    project,
+    {
+      ...context.settings.getState(),
+      freeExportsUsed: getFreeExportsUsed(context),
+    },
+    context.entitlement.getState().unlock,
+  );
+
+/** One write marks the project and uses the free export, so no restart separates the two. */
+const recordExport = async (
+  context: ActionContext,
+  { id, revision }: Project,
+  target: ExportTarget,
+  assetId: string | null,
+): Promise<void> => {
+  const now = new Date().toISOString();
+  await context.projects.updateProject(id, (current) => {
+    const isCurrentOutput =
+      target.type !== 'sharePrint' && current.revision === revision;
+    return {
+      ...current,
+      status: isCurrentOutput ? 'saved' : current.status,
+      savedAssetId: assetId ?? current.savedAssetId,
+      firstExportedAt: current.firstExportedAt ?? now,
+      freeExportNumber:
+        getCurrentCost(context, current) === 'freeExport'
+          ? getFreeExportsUsed(context) + 1
+          : current.freeExportNumber,
+      updatedAt: now,
+    };
+  });
+  await storeFreeExportsUsed(context);
+};
+
+const runExport = async (
   context: ActionContext,
   projectId: string,
   target: ExportTarget,
 ): Promise<ExportResult> => {
-  const project = getProject(context, projectId);
-  const cost = getExportCost(
-    project,
-    context.settings.getState(),
-    context.entitlement.getState().unlock,
-  );
-  if (cost === 'locked') return { outcome: 'locked' };
+  if (getCurrentCost(context, getProject(context, projectId)) === 'locked')
+    return { outcome: 'locked' };
 
-  const assetId = await deliverFile(context, project, target);
+  const bytes = await getExportBytes(context, projectId, target);
+  // Rendering waits for the project's queued edits, which include the traveler name.
+  const project = getProject(context, projectId);
+  const assetId = await deliverFile(context, project, target, bytes);
   const outcome = assetId === null ? 'shared' : 'saved';
-  const now = new Date().toISOString();
   try {
-    await context.projects.updateProject(projectId, (current) => ({
-      ...current,
-      status: target.type === 'sharePrint' ? current.status : 'saved',
-      savedAssetId: assetId ?? current.savedAssetId,
-      firstExportedAt: current.firstExportedAt ?? now,
-      updatedAt: now,
-    }));
-    if (cost === 'freeExport') await context.settings.countFreeExport();
+    await context.projectQueue.runTask(projectId, () =>
+      recordExport(context, project, target, assetId),
+    );
     return { outcome, isRecorded: true };
   } catch {
     return { outcome, isRecorded: false };
   }
+};
+
+/**
+ * The one way out of the app for every target. The file goes before the record, so an interruption
+ * never counts an export that did not happen. A repeated call, as from a double tap, shares the
+ * result of the one in progress.
+ */
+export const exportProject = (
+  context: ActionContext,
+  projectId: string,
+  target: ExportTarget,
+): Promise<ExportResult> => {
+  const { pendingExports } = context;
+  const key = `${projectId}/${target.type}`;
+  const result =
+    pendingExports.get(key) ??
+    runExport(context, projectId, target).finally(() =>
+      pendingExports.delete(key),
+    );
+  pendingExports.set(key, result);
+  return result;
 };

@@ -1,6 +1,8 @@
 import type { Project } from '@/types/project';
 import type { Entitlement, Settings } from '@/types/settings';
 
+import type { ActionContext } from './context';
+
 const FREE_EXPORT_LIMIT = 2;
 
 export type ExportCost =
@@ -18,3 +20,17 @@ export const getExportCost = (
   if (firstExportedAt !== null) return 'alreadyCounted';
   return getFreeExportsLeft(settings) > 0 ? 'freeExport' : 'locked';
 };
+
+/** Includes an export that its project has recorded but whose count is not stored yet. */
+export const getFreeExportsUsed = ({
+  projects,
+  settings,
+}: ActionContext): number =>
+  Object.values(projects.getState()).reduce(
+    (count, { freeExportNumber = 0 }) => Math.max(count, freeExportNumber),
+    settings.getState().freeExportsUsed,
+  );
+
+/** Copies the count into the settings, where it outlives the projects. It is safe to repeat. */
+export const storeFreeExportsUsed = (context: ActionContext): Promise<void> =>
+  context.settings.raiseFreeExportsUsed(getFreeExportsUsed(context));

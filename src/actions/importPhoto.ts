@@ -11,7 +11,7 @@ export interface ImportRequest {
   kind: ProjectKind;
   /**
    * The project that the user came from. The result takes its traveler name and, for a retake of
-   * a project that was never exported, its place.
+   * a project that was never exported, its id.
    */
   previousId?: string;
 }
@@ -60,8 +60,9 @@ const createProject = (
 };
 
 const getIdentity = (
-  { projects, services }: ActionContext,
+  { projects }: ActionContext,
   { kind, previousId }: ImportRequest,
+  newId: string,
 ): ProjectIdentity => {
   const previous = previousId ? projects.getState()[previousId] : undefined;
   const travelerName = previous?.travelerName ?? null;
@@ -70,20 +71,20 @@ const getIdentity = (
     return { id, revision: revision + 1, createdAt, travelerName };
   }
   return {
-    id: services.device.createId(),
+    id: newId,
     revision: 0,
     createdAt: new Date().toISOString(),
     travelerName,
   };
 };
 
-/** Copies a photo into a project and returns the project's id. A failure changes nothing. */
-export const importPhoto = async (
+const storePhoto = async (
   context: ActionContext,
   source: PhotoSource,
   request: ImportRequest,
+  newId: string,
 ): Promise<string> => {
-  const identity = getIdentity(context, request);
+  const identity = getIdentity(context, request, newId);
   const image = await context.services.imageImport.importImage(
     source,
     getPathStem(identity, 'source'),
@@ -97,4 +98,16 @@ export const importPhoto = async (
       ),
   );
   return identity.id;
+};
+
+/** Copies a photo into a project and returns the project's id. A failure changes nothing. */
+export const importPhoto = (
+  context: ActionContext,
+  source: PhotoSource,
+  request: ImportRequest,
+): Promise<string> => {
+  const newId = context.services.device.createId();
+  return context.projectQueue.runTask(request.previousId ?? newId, () =>
+    storePhoto(context, source, request, newId),
+  );
 };

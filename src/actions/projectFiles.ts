@@ -22,6 +22,7 @@ export const getProjectPaths = (project: Project | undefined): string[] =>
 /**
  * Runs `write`, which changes a project's record and may create `newPath`, then deletes whichever
  * of the project's old and new files the record does not refer to. That covers success and failure.
+ * Call it only in a task of `projectQueue`.
  */
 export const withFileCleanup = async (
   { projects, services }: ActionContext,

@@ -1,4 +1,5 @@
 import { UNLOCK_PRODUCT_ID } from '@/stores/entitlement.store';
+import { AppError } from '@/types/errors';
 import type { BillingFailure, Unsubscribe } from '@/types/services';
 
 import type { ActionContext } from './context';
@@ -32,7 +33,8 @@ export const restoreUnlock = async ({
     return productIds.includes(UNLOCK_PRODUCT_ID)
       ? 'unlocked'
       : 'nothingToRestore';
-  } catch {
-    return 'unavailable';
+  } catch (error) {
+    // An AppError comes from storing the purchase, so going online would not help.
+    return error instanceof AppError ? 'error' : 'unavailable';
   }
 };

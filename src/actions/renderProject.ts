@@ -41,18 +41,19 @@ const renderJpeg = (
     }));
   });
 
-/** Writes a rendered file and records `fields`, unless the project was edited meanwhile. */
+/** Writes a rendered file and records `fields`. */
 const storeFile = (
   context: ActionContext,
-  { id, revision }: Project,
+  { id }: Project,
   { path, bytes }: { path: string; bytes: Uint8Array },
   fields: Partial<Omit<Project, 'kind' | 'adjust' | 'detection'>>,
 ): Promise<void> =>
   withFileCleanup(context, { projectId: id, newPath: path }, async () => {
     await context.services.fileSystem.writeFile(path, bytes);
-    await context.projects.updateProject(id, (project) =>
-      project.revision === revision ? { ...project, ...fields } : project,
-    );
+    await context.projects.updateProject(id, (project) => ({
+      ...project,
+      ...fields,
+    }));
   });
 
 const getStoredOutput = ({
@@ -70,8 +71,7 @@ const getStoredOutput = ({
       }
     : null;
 
-/** Returns the JPG that Preview shows and every export copies. It is rendered once per revision. */
-export const renderProject = async (
+const ensureOutput = async (
   context: ActionContext,
   projectId: string,
 ): Promise<RenderedOutput> => {
@@ -99,8 +99,7 @@ export const renderProject = async (
   return { path, width, height, byteCount: bytes.length };
 };
 
-/** Brings the thumbnail up to date. Corners that form no page keep the previous thumbnail. */
-export const refreshThumbnail = async (
+const ensureThumbnail = async (
   context: ActionContext,
   projectId: string,
 ): Promise<void> => {
@@ -112,3 +111,21 @@ export const refreshThumbnail = async (
   const { bytes } = await renderJpeg(context, project, THUMBNAIL_LONG_SIDE);
   await storeFile(context, project, { path, bytes }, { thumbnailPath: path });
 };
+
+/** Returns the JPG that Preview shows and every export copies. It is rendered once per revision. */
+export const renderProject = (
+  context: ActionContext,
+  projectId: string,
+): Promise<RenderedOutput> =>
+  context.projectQueue.runTask(projectId, () =>
+    ensureOutput(context, projectId),
+  );
+
+/** Brings the thumbnail up to date. Corners that form no page keep the previous thumbnail. */
+export const refreshThumbnail = (
+  context: ActionContext,
+  projectId: string,
+): Promise<void> =>
+  context.projectQueue.runTask(projectId, () =>
+    ensureThumbnail(context, projectId),
+  );

@@ -1,4 +1,5 @@
 import type { ActionContext } from './context';
+import { storeFreeExportsUsed } from './freeExports';
 import { deleteOrphanFiles } from './projectFiles';
 
 /** Loads the stores. When that rejects, nothing has been written or deleted. */
@@ -8,8 +9,12 @@ export const startApp = async (context: ActionContext): Promise<void> => {
     context.settings.load(),
     context.entitlement.load(),
   ]);
-  // The first screen does not wait for this, and the next start repeats it after a failure.
-  void Promise.allSettled([deleteOrphanFiles(context)]);
+  // The first screen does not wait for these, and the next start repeats them after a failure.
+  void Promise.allSettled([
+    storeFreeExportsUsed(context),
+    deleteOrphanFiles(context),
+    context.services.fileSystem.clearTemporaryFiles(),
+  ]);
 };
 
 /** Deletes captures, shared copies and image caches. Call it only outside an import or export. */

@@ -19,7 +19,10 @@ export interface ReadableStore<State> extends Pick<
 interface PersistedStore<State> {
   store: ReadableStore<State>;
   recordStorage: RecordStorage<State>;
-  /** Applies and stores an update. When the write fails, restores the state and rejects. */
+  /**
+   * Stores an update and only then applies it, so the state never differs from storage. Actions
+   * rely on that when they delete the files that the state no longer refers to.
+   */
   commitUpdate(update: (state: State) => State): Promise<void>;
 }
 
@@ -40,12 +43,13 @@ export const createPersistedStore = <State extends object>(
   const applyUpdate = async (
     update: (state: State) => State,
   ): Promise<void> => {
-    const previousState = api.getState();
+    const nextState = update(api.getState());
+    if (nextState === api.getState()) return;
     try {
-      await api.setState(update(previousState), true);
-    } catch (error) {
-      await api.setState(previousState, true);
-      throw error;
+      await recordStorage.setItem(name, { state: nextState });
+    } finally {
+      // After a failure, these are the previous records with the changes that were written.
+      await api.setState(recordStorage.getStoredRecords(), true);
     }
   };
 
@@ -62,7 +66,7 @@ export const createPersistedStore = <State extends object>(
       },
     },
     commitUpdate: (update) => {
-      // Commits run one at a time, so a rollback never discards a later update.
+      // Commits run one at a time, so each update sees the result of the previous one.
       const commit = previousCommit.then(() => applyUpdate(update));
       previousCommit = Promise.allSettled([commit]);
       return commit;

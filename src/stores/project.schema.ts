@@ -2,6 +2,14 @@ import * as z from 'zod/mini';
 
 import type { Project } from '@/types/project';
 
+export type ProjectRecord = Project & {
+  /**
+   * Which free export the project used: 1 for the first. It is stored in the same write as
+   * `firstExportedAt`, so the count in the settings can be recovered from it.
+   */
+  freeExportNumber?: number;
+};
+
 const pointSchema = z.object({ x: z.number(), y: z.number() });
 const quadSchema = z.tuple([
   pointSchema,
@@ -38,6 +46,7 @@ const commonFields = {
   savedAssetId: z.nullable(z.string()),
   travelerName: z._default(z.nullable(z.string()), null),
   firstExportedAt: z.nullable(z.iso.datetime()),
+  freeExportNumber: z.optional(z.int().check(z.positive())),
 };
 
 const visaProjectSchema = z.object({
@@ -86,7 +95,7 @@ const passportProjectSchema = z.object({
   ),
 });
 
-export const projectSchema: z.ZodMiniType<Project> = z.discriminatedUnion(
+export const projectSchema: z.ZodMiniType<ProjectRecord> = z.discriminatedUnion(
   'kind',
   [visaProjectSchema, passportProjectSchema],
 );

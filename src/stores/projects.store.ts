@@ -2,9 +2,9 @@ import type { Project } from '@/types/project';
 import type { StorageService } from '@/types/services';
 
 import { createPersistedStore, type ReadableStore } from './persistedStore';
-import { projectSchema } from './project.schema';
+import { type ProjectRecord, projectSchema } from './project.schema';
 
-export type ProjectsById = Record<string, Project>;
+export type ProjectsById = Record<string, ProjectRecord>;
 
 export interface ProjectStore extends ReadableStore<ProjectsById> {
   /** Adds the project, or replaces the one with its id. */
@@ -12,7 +12,7 @@ export interface ProjectStore extends ReadableStore<ProjectsById> {
   /** Does nothing when the project has been deleted. */
   updateProject(
     id: string,
-    update: (project: Project) => Project,
+    update: (project: ProjectRecord) => ProjectRecord,
   ): Promise<void>;
   removeProject(id: string): Promise<void>;
   /** Also removes the unreadable records. */
@@ -22,8 +22,15 @@ export interface ProjectStore extends ReadableStore<ProjectsById> {
 
 /** Validates before storing, since a record that holds NaN would never load again. */
 const putProject = (projects: ProjectsById, project: Project): ProjectsById => {
+  if (project === projects[project.id]) return projects;
   projectSchema.parse(project);
   return { ...projects, [project.id]: project };
+};
+
+const parseProject = (id: string, value: unknown): ProjectRecord => {
+  const project = projectSchema.parse(value);
+  if (project.id !== id) throw new Error(`Record ${id} has id ${project.id}`);
+  return project;
 };
 
 export const createProjectStore = (storage: StorageService): ProjectStore => {
@@ -32,7 +39,7 @@ export const createProjectStore = (storage: StorageService): ProjectStore => {
       storage,
       name: 'projects',
       defaults: {},
-      parseRecord: (_id, value) => projectSchema.parse(value),
+      parseRecord: parseProject,
     });
 
   return {

@@ -18,6 +18,8 @@ export interface RecordStorage<Records> extends PersistStorage<
   Records,
   Promise<void>
 > {
+  /** Throws before the first successful read. */
+  getStoredRecords(): Records;
   /** Ids of the stored records that are damaged or in an unknown format. */
   getUnreadableIds(): string[];
   removeUnreadableRecords(): Promise<void>;
@@ -34,7 +36,7 @@ export const createRecordStorage = <Records extends object>({
   parseRecord,
 }: RecordStorageOptions<Records>): RecordStorage<Records> => {
   const prefix = `${name}/`;
-  let storedRecords: Map<string, unknown> | null = null;
+  let loadedRecords: Map<string, unknown> | null = null;
   let unreadableIds: string[] = [];
 
   const deserializeRecord = (id: string, text: string): unknown => {
@@ -47,9 +49,14 @@ export const createRecordStorage = <Records extends object>({
     return parseRecord(id, value);
   };
 
-  const writeChangedRecords = async (records: object): Promise<void> => {
-    if (!storedRecords)
+  const getLoadedRecords = (): Map<string, unknown> => {
+    if (!loadedRecords)
       throw new Error(`Store "${name}" was written before it loaded`);
+    return loadedRecords;
+  };
+
+  const writeChangedRecords = async (records: object): Promise<void> => {
+    const storedRecords = getLoadedRecords();
     for (const id of [...storedRecords.keys()]) {
       if (id in records) continue;
       await storage.removeItem(prefix + id);
@@ -78,11 +85,12 @@ export const createRecordStorage = <Records extends object>({
           unreadableIds.push(id);
         }
       }
-      storedRecords = records;
+      loadedRecords = records;
       return { state: Object.fromEntries(records) as Records };
     },
     setItem: (_name, { state }) => writeChangedRecords(state),
     removeItem: () => writeChangedRecords({}),
+    getStoredRecords: () => Object.fromEntries(getLoadedRecords()) as Records,
     getUnreadableIds: () => unreadableIds,
     removeUnreadableRecords: async () => {
       await Promise.all(

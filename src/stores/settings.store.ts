@@ -13,7 +13,8 @@ export interface SettingsStore extends ReadableStore<Settings> {
   setLanguage(language: LanguagePreference): Promise<void>;
   setTheme(theme: ThemePreference): Promise<void>;
   setDisclaimerDismissed(disclaimerDismissed: boolean): Promise<void>;
-  countFreeExport(): Promise<void>;
+  /** Never lowers the count, so repeating a call changes nothing. */
+  raiseFreeExportsUsed(count: number): Promise<void>;
 }
 
 const settingsSchema = z.object({
@@ -44,10 +45,11 @@ export const createSettingsStore = (storage: StorageService): SettingsStore => {
     setTheme: (theme) => commitUpdate((settings) => ({ ...settings, theme })),
     setDisclaimerDismissed: (disclaimerDismissed) =>
       commitUpdate((settings) => ({ ...settings, disclaimerDismissed })),
-    countFreeExport: () =>
-      commitUpdate((settings) => ({
-        ...settings,
-        freeExportsUsed: settings.freeExportsUsed + 1,
-      })),
+    raiseFreeExportsUsed: (count) =>
+      commitUpdate((settings) =>
+        count > settings.freeExportsUsed
+          ? { ...settings, freeExportsUsed: count }
+          : settings,
+      ),
   };
 };
