@@ -1,0 +1,112 @@
+import type { View } from 'react-native';
+
+import {
+  type ActionContext,
+  createActionContext,
+  getProject,
+} from '@/actions/context';
+import { saveEdit } from '@/actions/editProject';
+import type { ExportTarget } from '@/actions/exportProject';
+import { importPhoto } from '@/actions/importPhoto';
+import { getProjectPaths } from '@/actions/projectFiles';
+import { observePurchases } from '@/actions/purchaseUnlock';
+import { startApp } from '@/actions/startApp';
+import { yieldToEventLoop } from '@/helpers/scheduling';
+import { withDisposal } from '@/imaging/raster';
+import type { Size } from '@/types/geometry';
+import type { ProjectKind } from '@/types/project';
+import type { PhotoSource, Services } from '@/types/services';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { createPaint, drawImage } from './drawImage';
+import { graphics } from './graphics';
+
+/** An action context whose services are the fakes. */
+export interface TestContext extends ActionContext {
+  services: TestServices;
+}
+
+export const SMALL_PHOTO_SIZE = { width: 240, height: 320 };
+
+export const EXPORT_TARGETS: ExportTarget[] = [
+  { type: 'library' },
+  { type: 'shareJpg' },
+  { type: 'sharePdf' },
+  // The fake capture only checks that a view is mounted.
+  { type: 'sharePrint', view: { current: {} as View } },
+];
+
+/** Starts the app as `AppProviders` does and waits for its background work. */
+export const startContext = async <AppServices extends Services>(
+  services: AppServices,
+): Promise<ActionContext & { services: AppServices }> => {
+  const context = { ...createActionContext(services), services };
+  await startApp(context);
+  observePurchases(context);
+  await yieldToEventLoop();
+  return context;
+};
+
+export const createTestContext = (
+  ...options: Parameters<typeof createTestServices>
+): Promise<TestContext> => startContext(createTestServices(...options));
+
+/** Only what the services hold survives. */
+export const restartContext = ({
+  services,
+}: TestContext): Promise<TestContext> => startContext(services);
+
+/** Returns a JPEG with an off-center disc, so that different crops give different bytes. */
+export const drawJpeg = (size: Size = SMALL_PHOTO_SIZE): Uint8Array =>
+  withDisposal(
+    drawImage(size, 'lightgray', (canvas) =>
+      canvas.drawCircle(100, 120, 50, createPaint('teal')),
+    ),
+    (image) => image.encodeToBytes(graphics.ImageFormat.JPEG),
+  );
+
+export const addLibraryPhoto = (
+  { services }: TestContext,
+  bytes: Uint8Array = drawJpeg(),
+): PhotoSource => services.photoLibrary.addPhoto({ name: 'photo.jpg', bytes });
+
+/** Imports a small photo without a face or a page, and returns the project's id. */
+export const addProject = (
+  context: TestContext,
+  kind: ProjectKind = 'visa',
+): Promise<string> => importPhoto(context, addLibraryPhoto(context), { kind });
+
+/** Saves an edit that changes the output: a larger scale, or more brightness. */
+export const changeAdjust = (
+  context: ActionContext,
+  projectId: string,
+): Promise<void> => {
+  const project = getProject(context, projectId);
+  const adjust =
+    project.kind === 'visa'
+      ? { ...project.adjust, scale: project.adjust.scale + 0.5 }
+      : { ...project.adjust, brightness: project.adjust.brightness + 5 };
+  return saveEdit(context, project, { adjust, detection: project.detection });
+};
+
+export const getStoredPaths = ({ services }: TestContext): string[] =>
+  [...services.fileSystem.files.keys()].sort();
+
+export const getReferencedPaths = ({ projects }: ActionContext): string[] =>
+  Object.values(projects.getState()).flatMap(getProjectPaths).sort();
+
+/** The number of files that have left the app. */
+export const getDeliveredCount = ({ services }: TestContext): number =>
+  services.photoLibrary.savedPhotos.length +
+  services.sharing.sharedFiles.length;
+
+export const createDeferred = (): {
+  promise: Promise<void>;
+  resolve: () => void;
+} => {
+  let resolve = (): void => undefined;
+  const promise = new Promise<void>((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+};

@@ -1,0 +1,259 @@
+import { yieldToEventLoop } from '@/helpers/scheduling';
+import { decodeImage } from '@/imaging/decode';
+import { withDisposal } from '@/imaging/raster';
+import type { PassportProject } from '@/types/project';
+
+import {
+  addProject,
+  changeAdjust,
+  getReferencedPaths,
+  getStoredPaths,
+  startContext,
+  type TestContext,
+} from '../../dev/testing/actionHarness';
+import { createTestServices } from '../../dev/testing/createTestServices';
+import { graphics } from '../../dev/testing/graphics';
+import {
+  type GraphicsTracker,
+  trackGraphics,
+} from '../../dev/testing/trackGraphics';
+import { checkQuality } from './checkProject';
+import { getProject } from './context';
+import { passportDetector, visaDetector } from './detectSubject';
+import { saveEdit } from './editProject';
+import { exportProject } from './exportProject';
+import { refreshThumbnail, renderProject } from './renderProject';
+
+let context: TestContext;
+let tracker: GraphicsTracker;
+
+// The import fake keeps the untracked graphics, so the counts cover the actions alone.
+beforeEach(async () => {
+  tracker = trackGraphics(graphics);
+  context = await startContext({
+    ...createTestServices(),
+    graphics: { ...graphics, ...tracker.graphics },
+  });
+});
+
+const getDecodeCount = (): number =>
+  tracker.getCallCount('MakeImageFromEncoded');
+const getEncodeCount = (): number => tracker.getCallCount('encodeToBytes');
+
+const readLongSide = async (path: string): Promise<number> =>
+  withDisposal(
+    decodeImage(
+      graphics,
+      await context.services.fileSystem.readFile(path),
+      'srgb',
+    ),
+    (image) => Math.max(image.width(), image.height()),
+  );
+
+describe('renderProject', () => {
+  it('writes and records a visa photo of 400 × 600', async () => {
+    const id = await addProject(context);
+
+    const { path } = await renderProject(context, id);
+
+    expect(await readLongSide(path)).toBe(600);
+    expect(getProject(context, id)).toMatchObject({
+      outputPath: path,
+      outputWidth: 400,
+      outputHeight: 600,
+      outputBytes: context.services.fileSystem.files.get(path)?.length,
+    });
+  });
+
+  it('writes a passport page with a long side of 1,600', async () => {
+    const { path } = await renderProject(
+      context,
+      await addProject(context, 'passport'),
+    );
+
+    expect(await readLongSide(path)).toBe(1600);
+  });
+
+  it('renders a revision once, also across a restart', async () => {
+    const id = await addProject(context);
+    const output = await renderProject(context, id);
+
+    expect(
+      await renderProject(await startContext(context.services), id),
+    ).toEqual(output);
+    expect(getEncodeCount()).toBe(1);
+  });
+
+  it('renders once for concurrent calls', async () => {
+    const id = await addProject(context);
+
+    await Promise.all([renderProject(context, id), renderProject(context, id)]);
+
+    expect(getEncodeCount()).toBe(1);
+  });
+
+  it('includes an edit whose autosave is still in progress', async () => {
+    const id = await addProject(context);
+
+    const [, output] = await Promise.all([
+      changeAdjust(context, id),
+      renderProject(context, id),
+    ]);
+
+    expect(getProject(context, id)).toMatchObject({
+      revision: 1,
+      outputPath: output.path,
+    });
+  });
+
+  it('gives each revision its own path, so no image cache shows an earlier one', async () => {
+    const id = await addProject(context);
+    const { path } = await renderProject(context, id);
+    await changeAdjust(context, id);
+
+    expect((await renderProject(context, id)).path).not.toBe(path);
+  });
+
+  it('renders again when the output file is missing', async () => {
+    const id = await addProject(context);
+    const { path } = await renderProject(context, id);
+    context.services.fileSystem.files.delete(path);
+
+    await renderProject(context, id);
+
+    expect(getStoredPaths(context)).toContain(path);
+  });
+
+  it('rejects with sourceMissing when the source file is missing', async () => {
+    const id = await addProject(context);
+    context.services.fileSystem.files.clear();
+
+    await expect(renderProject(context, id)).rejects.toMatchObject({
+      code: 'sourceMissing',
+    });
+  });
+
+  it('rejects with unreadableImage when the source file is damaged', async () => {
+    const id = await addProject(context);
+    context.services.fileSystem.files.set(
+      getProject(context, id).sourcePath,
+      new Uint8Array(10),
+    );
+
+    await expect(renderProject(context, id)).rejects.toMatchObject({
+      code: 'unreadableImage',
+    });
+  });
+});
+
+describe('refreshThumbnail', () => {
+  it('renders a small image once per revision', async () => {
+    const id = await addProject(context);
+
+    await Promise.all([
+      refreshThumbnail(context, id),
+      refreshThumbnail(context, id),
+    ]);
+
+    expect(getEncodeCount()).toBe(1);
+    expect(await readLongSide(getProject(context, id).thumbnailPath!)).toBe(
+      420,
+    );
+  });
+
+  it('replaces the file of the previous revision', async () => {
+    const id = await addProject(context);
+    await refreshThumbnail(context, id);
+    const previousPath = getProject(context, id).thumbnailPath;
+    await changeAdjust(context, id);
+
+    await refreshThumbnail(context, id);
+
+    expect(getStoredPaths(context)).not.toContain(previousPath);
+    expect(getStoredPaths(context)).toEqual(getReferencedPaths(context));
+  });
+
+  it('keeps the previous thumbnail while the corners cross', async () => {
+    const id = await addProject(context, 'passport');
+    await refreshThumbnail(context, id);
+    const project = getProject(context, id) as PassportProject;
+    const [topLeft, topRight, bottomRight, bottomLeft] = project.adjust.corners;
+    await saveEdit(context, project, {
+      adjust: {
+        ...project.adjust,
+        corners: [topRight, topLeft, bottomRight, bottomLeft],
+      },
+      detection: null,
+    });
+
+    await refreshThumbnail(context, id);
+
+    expect(getProject(context, id).thumbnailPath).toBe(project.thumbnailPath);
+  });
+});
+
+describe.each([
+  ['visa', visaDetector],
+  ['passport', passportDetector],
+] as const)('a %s editing session', (kind, detector) => {
+  const runSession = async (): Promise<string> => {
+    const project = getProject(context, await addProject(context, kind));
+    const lease = context.sourceImages.retainImage(project);
+    await detector.detectSubject(context, project);
+    await refreshThumbnail(context, project.id);
+    await changeAdjust(context, project.id);
+    await renderProject(context, project.id);
+    await exportProject(context, project.id, { type: 'library' });
+    lease.release();
+    return project.id;
+  };
+
+  it('decodes the source once', async () => {
+    await runSession();
+
+    expect(getDecodeCount()).toBe(1);
+  });
+
+  it('disposes every Skia object', async () => {
+    const project = getProject(context, await runSession());
+    await checkQuality(context, project, project.outputPath!);
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual([]);
+  });
+});
+
+describe('the source image', () => {
+  it('stays alive until the last lease is released', async () => {
+    const project = getProject(context, await addProject(context));
+    const lease = context.sourceImages.retainImage(project);
+
+    await renderProject(context, project.id);
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual(['Image']);
+    lease.release();
+  });
+
+  it('is disposed when it is released during the decode', async () => {
+    const lease = context.sourceImages.retainImage(
+      getProject(context, await addProject(context)),
+    );
+
+    lease.release();
+    await lease.image;
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual([]);
+  });
+
+  it('is disposed when the output cannot be written', async () => {
+    const id = await addProject(context);
+    context.services.fileSystem.isDiskFull = true;
+
+    await expect(renderProject(context, id)).rejects.toThrow();
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual([]);
+  });
+});

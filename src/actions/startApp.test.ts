@@ -1,0 +1,166 @@
+import { yieldToEventLoop } from '@/helpers/scheduling';
+
+import {
+  addProject,
+  changeAdjust,
+  createTestContext,
+  getStoredPaths,
+  restartContext,
+  type TestContext,
+} from '../../dev/testing/actionHarness';
+import { createActionContext, getProject } from './context';
+import { clearTemporaryFiles, startApp } from './startApp';
+
+const ORPHAN_PATH = 'projects/orphan-source-0.jpg';
+
+let context: TestContext;
+let id: string;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  id = await addProject(context);
+});
+
+describe('startApp', () => {
+  it('deletes a file that no record refers to', async () => {
+    context.services.fileSystem.files.set(ORPHAN_PATH, new Uint8Array(1));
+
+    await restartContext(context);
+
+    expect(getStoredPaths(context)).toEqual([
+      getProject(context, id).sourcePath,
+    ]);
+  });
+
+  it('deletes temporary files', async () => {
+    await context.services.fileSystem.writeTemporaryFile(
+      'capture.jpg',
+      new Uint8Array(1),
+    );
+
+    await restartContext(context);
+
+    expect(context.services.fileSystem.temporaryFiles.size).toBe(0);
+  });
+
+  it('writes nothing after a clean shutdown', async () => {
+    const setItem = jest.spyOn(context.services.storage, 'setItem');
+
+    await restartContext(context);
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  it('starts when the files cannot be listed', async () => {
+    jest
+      .spyOn(context.services.fileSystem, 'listFiles')
+      .mockRejectedValue(new Error('listFiles failed'));
+
+    expect((await restartContext(context)).projects.getState()).toHaveProperty([
+      id,
+    ]);
+  });
+
+  it('keeps a project whose image is missing', async () => {
+    context.services.fileSystem.files.clear();
+
+    expect((await restartContext(context)).projects.getState()).toHaveProperty([
+      id,
+    ]);
+  });
+});
+
+describe.each([
+  ['invalid JSON', (text: string) => text.slice(0, -10)],
+  ['null', () => 'null'],
+  ['an invalid field', (text: string) => text.replace('"visa"', '"ticket"')],
+  [
+    'an unknown format version',
+    (text: string) => text.replace('"version":1', '"version":2'),
+  ],
+  [
+    'the id of another project',
+    (text: string) => text.replace('"id":"', '"id":"other-'),
+  ],
+])('a record with %s', (_description, damageRecord) => {
+  let damagedText: string;
+  let sourcePath: string;
+  let otherId: string;
+
+  beforeEach(async () => {
+    const { entries } = context.services.storage;
+    ({ sourcePath } = getProject(context, id));
+    otherId = await addProject(context);
+    damagedText = damageRecord(entries.get(`projects/${id}`)!);
+    entries.set(`projects/${id}`, damagedText);
+    context = await restartContext(context);
+  });
+
+  it('is reported and takes no other project with it', () => {
+    expect(context.projects.getUnreadableIds()).toEqual([id]);
+    expect(Object.keys(context.projects.getState())).toEqual([otherId]);
+  });
+
+  it('stays in storage with its files while other projects change', async () => {
+    await changeAdjust(context, otherId);
+
+    expect(context.services.storage.entries.get(`projects/${id}`)).toBe(
+      damagedText,
+    );
+    expect(getStoredPaths(context)).toContain(sourcePath);
+  });
+});
+
+describe.each(['projects/', 'settings/', 'entitlement/'])(
+  'a failed read of %s',
+  (failingPrefix) => {
+    const failReads = (): jest.SpyInstance => {
+      const { storage } = context.services;
+      const { readEntries } = storage;
+      return jest
+        .spyOn(storage, 'readEntries')
+        .mockImplementation(async (prefix) => {
+          if (prefix === failingPrefix)
+            throw new Error(`readEntries failed for ${prefix}`);
+          return readEntries(prefix);
+        });
+    };
+
+    it('rejects, and neither writes nor deletes', async () => {
+      const { storage, fileSystem } = context.services;
+      fileSystem.files.set(ORPHAN_PATH, new Uint8Array(1));
+      const expectedEntries = new Map(storage.entries);
+      const expectedPaths = getStoredPaths(context);
+      failReads();
+
+      await expect(restartContext(context)).rejects.toThrow('failed to load');
+      await yieldToEventLoop();
+
+      expect(storage.entries).toEqual(expectedEntries);
+      expect(getStoredPaths(context)).toEqual(expectedPaths);
+    });
+
+    it('can be retried', async () => {
+      const restarted = createActionContext(context.services);
+      const spy = failReads();
+      await expect(startApp(restarted)).rejects.toThrow();
+      spy.mockRestore();
+
+      await startApp(restarted);
+
+      expect(restarted.projects.getState()).toEqual(
+        context.projects.getState(),
+      );
+    });
+  },
+);
+
+describe('clearTemporaryFiles', () => {
+  it('resolves after a failure', async () => {
+    jest
+      .spyOn(context.services.fileSystem, 'clearTemporaryFiles')
+      .mockRejectedValue(new Error('clearTemporaryFiles failed'));
+
+    await expect(clearTemporaryFiles(context)).resolves.toBeUndefined();
+  });
+});

@@ -1,0 +1,93 @@
+import { createFakeStorage, type FakeStorage } from '../../dev/storage.fake';
+import { createProjectRecord } from '../../dev/testing/createProjectRecord';
+import { createProjectStore, type ProjectStore } from './projects.store';
+
+const project = createProjectRecord();
+
+let storage: FakeStorage;
+let store: ProjectStore;
+
+beforeEach(async () => {
+  storage = createFakeStorage();
+  store = createProjectStore(storage);
+  await store.load();
+  await store.saveProject(project);
+});
+
+const renameProject = (travelerName: string): Promise<void> =>
+  store.updateProject(project.id, (current) => ({ ...current, travelerName }));
+
+describe('the project store', () => {
+  it('refuses a write before it has loaded', async () => {
+    const expectedEntries = new Map(storage.entries);
+    const unloadedStore = createProjectStore(storage);
+
+    await expect(
+      unloadedStore.saveProject({ ...project, revision: 9 }),
+    ).rejects.toThrow('before it loaded');
+    expect(storage.entries).toEqual(expectedEntries);
+    expect(unloadedStore.getState()).toEqual({});
+  });
+
+  it('writes only the record that changed, once', async () => {
+    await store.saveProject(createProjectRecord({ id: 'other' }));
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await renameProject('Alex');
+
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual([
+      `projects/${project.id}`,
+    ]);
+  });
+
+  it('keeps the identity of the other records', async () => {
+    await store.saveProject(createProjectRecord({ id: 'other' }));
+
+    expect(store.getState()[project.id]).toBe(project);
+  });
+
+  it('never shows a removal that fails', async () => {
+    const projectCounts: number[] = [];
+    store.subscribe((projects) =>
+      projectCounts.push(Object.keys(projects).length),
+    );
+    jest
+      .spyOn(storage, 'removeItem')
+      .mockRejectedValue(new Error('removeItem failed'));
+
+    await expect(store.removeProject(project.id)).rejects.toThrow();
+    expect(projectCounts).not.toContain(0);
+  });
+
+  it('applies an update that is queued behind a failed one', async () => {
+    jest
+      .spyOn(storage, 'setItem')
+      .mockRejectedValueOnce(new Error('setItem failed'));
+
+    await Promise.allSettled([
+      renameProject('Alex'),
+      store.saveProject(createProjectRecord({ id: 'other' })),
+    ]);
+
+    expect(Object.values(store.getState())).toMatchObject([
+      { travelerName: null },
+      { id: 'other' },
+    ]);
+  });
+
+  it('opens a record without travelerName', async () => {
+    const { travelerName: _travelerName, ...value } = project;
+    storage.entries.set(
+      `projects/${project.id}`,
+      JSON.stringify({ version: 1, value }),
+    );
+    const restartedStore = createProjectStore(storage);
+
+    await restartedStore.load();
+
+    expect(restartedStore.getState()[project.id]).toEqual({
+      ...project,
+      travelerName: null,
+    });
+  });
+});
