@@ -1,3 +1,5 @@
+const GESTURE_HANDLER_SOURCE = 'react-native-gesture-handler/src';
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -8,6 +10,12 @@ const createProject = (platform) => ({
     'react-native-gesture-handler/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+  // Metro bundles this library's source. In its CommonJS build, Babel finds no gesture worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index`,
+    '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+    '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|tinypdf))',
     '/node_modules/react-native-reanimated/plugin/',
