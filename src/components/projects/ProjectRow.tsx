@@ -87,9 +87,9 @@ export const ProjectRow = memo(function ProjectRow({
           role="button"
           aria-label={[
             t(`kind.${kind}`),
+            t(`status.${status}`),
             travelerName,
             date,
-            t(`status.${status}`),
           ]
             .filter(Boolean)
             .join(', ')}
