@@ -2,7 +2,7 @@ import type { Point } from '@/types/geometry';
 
 import { getMean } from '../statistics';
 import { getPitch } from './characterGrid';
-import type { GrayImage } from './grayImage';
+import { type GrayImage, WHITE } from './grayImage';
 import type { MrzRow } from './mrzRow';
 
 interface WeightedPoint extends Point {
@@ -25,7 +25,7 @@ const getInkPoints = (
   const cell: (Point & { value: number })[] = [];
   for (let y = Math.round(top); y < Math.round(bottom); y++) {
     for (let x = Math.round(left); x < Math.round(right); x++) {
-      cell.push({ x, y, value: data[y * width + x] ?? 255 });
+      cell.push({ x, y, value: data[y * width + x] ?? WHITE });
     }
   }
   const mean = getMean(cell.map(({ value }) => value));

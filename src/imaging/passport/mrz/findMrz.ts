@@ -1,8 +1,13 @@
 import { yieldToEventLoop } from '@/helpers/scheduling';
 
-import { createScaleMatrix } from '../../matrix';
+import {
+  composeMatrices,
+  createScaleMatrix,
+  createTranslationMatrix,
+  invertMatrix,
+  transformPoint,
+} from '../../matrix';
 import type { PixelSource } from '../pixelSource';
-import { toGrayImage } from './grayImage';
 import { findLinePairs, type LinePair } from './linePairs';
 import type { Mrz } from './mrzGeometry';
 import { readStrip } from './readStrip';
@@ -14,19 +19,26 @@ import { sampleStrip } from './strip';
  */
 const LEVEL_LONG_SIDES = [90, 128, 181, 256, 362, 512];
 
+/** Blank pixels around each level, so that a row at the photo's border has two flanks. */
+const LEVEL_PADDING = 3;
+
 const MAX_CANDIDATES_PER_LEVEL = 3;
 
 /** Returns the best line pairs of one pyramid level, in source pixels. */
 const findCandidates = (source: PixelSource, longSide: number): LinePair[] => {
   const scale = longSide / Math.max(source.width, source.height);
-  const pixels = source.sample(createScaleMatrix(scale, scale), {
-    width: Math.ceil(source.width * scale),
-    height: Math.ceil(source.height * scale),
+  const matrix = composeMatrices(
+    createScaleMatrix(scale, scale),
+    createTranslationMatrix(LEVEL_PADDING, LEVEL_PADDING),
+  );
+  const pixels = source.sample(matrix, {
+    width: Math.ceil(source.width * scale) + 2 * LEVEL_PADDING,
+    height: Math.ceil(source.height * scale) + 2 * LEVEL_PADDING,
   });
-  return findLinePairs(toGrayImage(pixels))
+  return findLinePairs(pixels)
     .slice(0, MAX_CANDIDATES_PER_LEVEL)
     .map(({ center, direction, length, spacing }) => ({
-      center: { x: center.x / scale, y: center.y / scale },
+      center: transformPoint(invertMatrix(matrix), center),
       direction,
       length: length / scale,
       spacing: spacing / scale,
@@ -38,6 +50,7 @@ export const findMrz = async (source: PixelSource): Promise<Mrz | null> => {
   for (const longSide of LEVEL_LONG_SIDES) {
     await yieldToEventLoop();
     for (const candidate of findCandidates(source, longSide)) {
+      await yieldToEventLoop();
       const mrz = readStrip(sampleStrip(source, candidate));
       if (mrz) return mrz;
     }

@@ -2,56 +2,44 @@ import type { Size } from '@/types/geometry';
 
 import type { PixelBuffer } from '../../raster';
 
-/** One value from 0 to 255 per pixel, row by row. */
+/** One brightness value per pixel, row by row. Integers keep the loops fast without a JIT. */
 export interface GrayImage extends Size {
-  data: Float32Array;
+  data: Uint16Array;
 }
+
+export const WHITE = 255;
 
 /**
  * Keeps each pixel's brightest channel: black print is dark in all three, security printing is
  * not. Transparent pixels become white.
  */
-export const toGrayImage = ({
-  data,
-  width,
-  height,
-}: PixelBuffer): GrayImage => {
-  const gray = new Float32Array(width * height);
-  for (let index = 0, offset = 0; offset < data.length; index++, offset += 4) {
-    let value = data[offset + 3] === 0 ? 255 : data[offset]!;
-    if (data[offset + 1]! > value) value = data[offset + 1]!;
-    if (data[offset + 2]! > value) value = data[offset + 2]!;
-    gray[index] = value;
+export const toGrayImage = (pixels: PixelBuffer): GrayImage => {
+  const { data, width, height } = pixels;
+  const pixelCount = width * height;
+  const gray = new Uint16Array(pixelCount);
+  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
+    const green = data[offset + 1]!;
+    const blue = data[offset + 2]!;
+    let value = data[offset + 3] === 0 ? WHITE : data[offset]!;
+    if (green > value) value = green;
+    gray[index] = blue > value ? blue : value;
   }
   return { data: gray, width, height };
 };
 
-/** Applies the kernel [1 2 1] / 4 to elements `stride` apart. The ends keep their values. */
-export const smoothValues = (
-  values: Float32Array,
-  stride = 1,
-): Float32Array => {
-  const smoothed = values.slice();
+/** Applies the kernel [1 2 1] to the elements that are `stride` apart. */
+const sumNeighbors = (values: Uint16Array, stride: number): Uint16Array => {
+  const sums = new Uint16Array(values.length).fill(4 * values[0]!);
   const endIndex = values.length - stride;
   for (let index = stride; index < endIndex; index++) {
-    smoothed[index] =
-      (values[index - stride]! + 2 * values[index]! + values[index + stride]!) /
-      4;
+    sums[index] =
+      values[index - stride]! + 2 * values[index]! + values[index + stride]!;
   }
-  return smoothed;
+  return sums;
 };
 
+/** Blurs with a 3 × 3 binomial kernel, which multiplies the values by 16. The border is not meaningful. */
 export const smoothImage = (image: GrayImage): GrayImage => ({
   ...image,
-  data: smoothValues(smoothValues(image.data), image.width),
+  data: sumNeighbors(sumNeighbors(image.data, 1), image.width),
 });
-
-/** Interpolates linearly at a fractional `index`, which must be below the last one. */
-export const interpolateValue = (
-  values: Float32Array,
-  index: number,
-): number => {
-  const lowerIndex = Math.floor(index);
-  const lower = values[lowerIndex]!;
-  return lower + (values[lowerIndex + 1]! - lower) * (index - lowerIndex);
-};

@@ -1,9 +1,11 @@
-import { clampValue } from '@/helpers/math';
-import type { Point, Size } from '@/types/geometry';
+import type { Point } from '@/types/geometry';
 
+import type { PixelBuffer } from '../../raster';
+import { getPixelIndex } from '../pixelSource';
 import { getRange } from '../statistics';
-import { type GrayImage, interpolateValue, smoothImage } from './grayImage';
+import { type GrayImage, smoothImage, toGrayImage } from './grayImage';
 import { ROW_LENGTH_RATIO } from './mrzGeometry';
+import { interpolateValue } from './profile';
 import { findRidges, MIN_RIDGE_CONTRAST } from './ridges';
 import { findSegments, type Segment } from './segments';
 
@@ -29,7 +31,7 @@ const MIN_SEGMENT_LENGTH = 22;
 const MAX_SEGMENT_LENGTH = ROW_LENGTH_RATIO * MAX_SPACING;
 
 /** Only this many of the longest segments are examined, which bounds the time on textured photos. */
-const MAX_SEGMENT_COUNT = 100;
+const MAX_SEGMENT_COUNT = 60;
 
 /** A quarter of a row, or half of one inside a paragraph. */
 const MIN_SCORE = 0.25;
@@ -37,11 +39,14 @@ const MIN_SCORE = 0.25;
 /** Ranks a pair with one line off the image like half of a complete pair. */
 const CUT_OFF_SCORE = 0.5;
 
+/** From one row to the paper beyond the other, in row spacings. */
+const OUTER_FLANK_RATIO = 1.5;
+
 /** Reaches the paper beyond a third line. */
 const PROFILE_RADIUS = Math.ceil(2.5 * MAX_SPACING);
-const PROFILE_POSITIONS = getRange(-0.45, 0.45, 0.06);
+const PROFILE_POSITIONS = getRange(-0.44, 0.44, 0.08);
 
-/** Returns the mean gray value at each whole-pixel offset across `segment`. */
+/** Returns the summed gray value at each whole-pixel offset across `segment`. */
 const measureCrossProfile = (
   { data, width, height }: GrayImage,
   { center, direction, length }: Segment,
@@ -51,10 +56,11 @@ const measureCrossProfile = (
     const startX = center.x + position * length * direction.x;
     const startY = center.y + position * length * direction.y;
     for (let offset = -PROFILE_RADIUS; offset <= PROFILE_RADIUS; offset++) {
-      const x = clampValue(startX - offset * direction.y, 0, width - 1);
-      const y = clampValue(startY + offset * direction.x, 0, height - 1);
-      profile[offset + PROFILE_RADIUS]! +=
-        data[Math.floor(y) * width + Math.floor(x)]! / PROFILE_POSITIONS.length;
+      const x = Math.floor(startX - offset * direction.y);
+      const y = Math.floor(startY + offset * direction.x);
+      const isInside = x >= 0 && y >= 0 && x < width && y < height;
+      // The first pixel is padding, so it stands for everything beyond the image.
+      profile[offset + PROFILE_RADIUS]! += data[isInside ? y * width + x : 0]!;
     }
   }
   return profile;
@@ -111,14 +117,16 @@ const findPartner = (image: GrayImage, segment: Segment): ScoredPair[] => {
 };
 
 /** Pairs `segment`, taken as a whole row, with a second row that would lie beyond the image's border. */
-const findCutOffPartner = (size: Size, segment: Segment): ScoredPair[] => {
+const findCutOffPartner = (
+  pixels: PixelBuffer,
+  segment: Segment,
+): ScoredPair[] => {
   const spacing = segment.length / ROW_LENGTH_RATIO;
   if (spacing < MIN_SPACING) return [];
   return [spacing, -spacing]
     .filter((offset) => {
-      // The ridge filter misses a line whose outer flank is off the image.
-      const { x, y } = getOffsetCenter(segment, 1.5 * offset);
-      return x < 0 || y < 0 || x > size.width || y > size.height;
+      const { x, y } = getOffsetCenter(segment, offset * OUTER_FLANK_RATIO);
+      return getPixelIndex(pixels, x, y) < 0;
     })
     .map((offset) => ({
       ...createPair(segment, offset),
@@ -136,16 +144,16 @@ const isSamePair = (first: LinePair, second: LinePair): boolean => {
   );
 };
 
-/** Returns the distinct line pairs of `image`, the most MRZ-like first. */
-export const findLinePairs = (image: GrayImage): LinePair[] => {
-  const smoothed = smoothImage(image);
+/** Returns the distinct line pairs of `pixels`, the most MRZ-like first. */
+export const findLinePairs = (pixels: PixelBuffer): LinePair[] => {
+  const smoothed = smoothImage(toGrayImage(pixels));
   return findSegments(findRidges(smoothed), MIN_SEGMENT_LENGTH)
     .filter(({ length }) => length <= MAX_SEGMENT_LENGTH)
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_SEGMENT_COUNT)
     .flatMap((segment) => [
       ...findPartner(smoothed, segment),
-      ...findCutOffPartner(smoothed, segment),
+      ...findCutOffPartner(pixels, segment),
     ])
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score)

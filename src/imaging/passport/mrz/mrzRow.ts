@@ -10,16 +10,20 @@ import {
   type Grid,
   matchCharacters,
 } from './characterGrid';
-import { interpolateValue } from './grayImage';
+import { interpolateValue } from './profile';
 import { COLUMN_COUNT, LAST_COLUMN } from './mrzGeometry';
 import { isVisible, measureRow, type RowProfile, type Strip } from './strip';
+
+/** From -1 for a blank column to 1 for a printed one; null when it is cut off or hidden by glare. */
+type PrintEvidence = (column: number) => number | null;
 
 /** A run of evenly spaced print whose two ends are not yet known. */
 export interface TrackedRow {
   peaks: Point[];
   grid: Grid;
-  /** From -1 for blank to 1 for printed; null when cut off or hidden by glare. */
-  getPrintEvidence(column: number): number | null;
+  getPrintEvidence: PrintEvidence;
+  /** The likeliest first. */
+  starts: RowStart[];
 }
 
 /** A column of a tracked row at which its 44 characters may start. */
@@ -53,8 +57,9 @@ const SEED_COLUMNS = getRange(-10, 10);
 /** A filler has more than this fraction of the row's typical ink. */
 const FULL_INK_RATIO = 0.6;
 
-/** Paper this much brighter than the rest of the row reflects a light source. */
-const GLARE_RATIO = 1.12;
+/** Glare is brighter than the rest of the row and nearly clipped, unlike the lit side of a shadow. */
+const GLARE_RATIO = 1.1;
+const MIN_GLARE_LEVEL = 230;
 
 export const MIN_KNOWN_COLUMN_COUNT = COLUMN_COUNT / 2;
 
@@ -68,7 +73,7 @@ const createPrintEvidence = (
   strip: Strip,
   { ink, paper }: RowProfile,
   grid: Grid,
-): TrackedRow['getPrintEvidence'] => {
+): PrintEvidence => {
   const readColumn = (values: Float32Array, column: number): number =>
     interpolateValue(
       values,
@@ -77,7 +82,10 @@ const createPrintEvidence = (
   const getTypicalValue = (values: Float32Array): number =>
     getMedian(SEED_COLUMNS.map((column) => readColumn(values, column)));
   const fullInk = FULL_INK_RATIO * getTypicalValue(ink);
-  const glareLevel = GLARE_RATIO * getTypicalValue(paper);
+  const glareLevel = Math.max(
+    MIN_GLARE_LEVEL,
+    GLARE_RATIO * getTypicalValue(paper),
+  );
 
   return (column) => {
     if (!isVisible(strip, grid(column))) return null;
@@ -88,24 +96,14 @@ const createPrintEvidence = (
   };
 };
 
-export const trackRow = (strip: Strip, rowIndex: number): TrackedRow | null => {
-  const profile = measureRow(strip, rowIndex);
-  const peaks = findPeaks(profile);
-  const grid = findGrid(peaks);
-  return (
-    grid && {
-      peaks,
-      grid,
-      getPrintEvidence: createPrintEvidence(strip, profile, grid),
-    }
-  );
-};
-
 /** Returns the starts with the most print in their 44 columns and the least in the margins. */
-export const findRowStarts = (row: TrackedRow): RowStart[] => {
+const findRowStarts = (
+  grid: Grid,
+  getPrintEvidence: PrintEvidence,
+): RowStart[] => {
   const minColumn = FIRST_COLUMNS[0]! + Math.min(...MARGIN_COLUMNS);
   const evidence = getRange(minColumn, Math.max(...MARGIN_COLUMNS)).map(
-    (column) => row.getPrintEvidence(column) ?? 0,
+    (column) => getPrintEvidence(column) ?? 0,
   );
   const sumEvidence = (columns: number[], firstColumn: number): number =>
     getSum(
@@ -115,10 +113,21 @@ export const findRowStarts = (row: TrackedRow): RowStart[] => {
     column,
     score:
       sumEvidence(ROW_COLUMNS, column) - sumEvidence(MARGIN_COLUMNS, column),
-    middleX: row.grid(column + LAST_COLUMN / 2).x,
+    middleX: grid(column + LAST_COLUMN / 2).x,
   }))
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_START_COUNT);
+};
+
+/** Returns null when row `rowIndex` of `strip` has no evenly spaced characters. */
+export const trackRow = (strip: Strip, rowIndex: number): TrackedRow | null => {
+  const profile = measureRow(strip, rowIndex);
+  const peaks = findPeaks(profile);
+  const grid = findGrid(peaks);
+  if (!grid) return null;
+  const getPrintEvidence = createPrintEvidence(strip, profile, grid);
+  const starts = findRowStarts(grid, getPrintEvidence);
+  return { peaks, grid, getPrintEvidence, starts };
 };
 
 /** Returns the 44 columns from `firstColumn` if they are printed, evenly spaced and between margins. */

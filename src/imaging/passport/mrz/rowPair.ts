@@ -1,8 +1,12 @@
 import { findBest } from '../statistics';
 import { getPitch, type Grid } from './characterGrid';
-import { COLUMN_PITCH_MM, LAST_COLUMN, ROW_SPACING_MM } from './mrzGeometry';
 import {
-  findRowStarts,
+  CHARACTER_HEIGHT_MM,
+  COLUMN_PITCH_MM,
+  LAST_COLUMN,
+  ROW_SPACING_MM,
+} from './mrzGeometry';
+import {
   MIN_KNOWN_COLUMN_COUNT,
   type MrzRow,
   ROW_COLUMNS,
@@ -23,6 +27,9 @@ export type RowPair = [upper: MrzRow, lower: MrzRow];
 /** The most that perspective shifts one row's end against the other's: a shear of 30°. */
 const MAX_ROW_SHIFT = STRIP_ROW_SPACING * Math.tan(Math.PI / 6);
 
+/** From one row's center to the far side of the other's characters, in row spacings. */
+const FAR_SIDE_OFFSET = 1 + CHARACTER_HEIGHT_MM / 2 / ROW_SPACING_MM;
+
 /** Chooses both rows' starts together, so that one row settles an end that glare hides in the other. */
 const findAlignedStarts = (
   upper: TrackedRow,
@@ -32,10 +39,9 @@ const findAlignedStarts = (
     first.score +
     second.score -
     ((first.middleX - second.middleX) / NOMINAL_PITCH) ** 2;
-  const lowerStarts = findRowStarts(lower);
   return findBest(
-    findRowStarts(upper).flatMap((first) =>
-      lowerStarts.map((second): [RowStart, RowStart] => [first, second]),
+    upper.starts.flatMap((first) =>
+      lower.starts.map((second): [RowStart, RowStart] => [first, second]),
     ),
     scoreStarts,
   );
@@ -56,26 +62,31 @@ const verifyBothRows = (
   return areAligned ? [upper, lower] : null;
 };
 
+/** Returns the grid of the row that lies `rowOffset` rows below `grid`. */
+const shiftGrid =
+  (grid: Grid, rowOffset: number): Grid =>
+  (column) => {
+    const { x, y } = grid(column);
+    const spacing = (getPitch(grid, column) * ROW_SPACING_MM) / COLUMN_PITCH_MM;
+    return { x, y: y + rowOffset * spacing };
+  };
+
 /** Accepts one row when the photo's border cuts off the other, which lies `rowOffset` rows below it. */
 const verifyLoneRow = (
   strip: Strip,
   track: TrackedRow,
   rowOffset: 1 | -1,
 ): RowPair | null => {
-  const start = findBest(findRowStarts(track), ({ score }) => score);
-  const row = verifyRow(track, start.column);
-  if (!row) return null;
-  const grid: Grid = (column) => {
-    const { x, y } = row.grid(column);
-    const spacing =
-      (getPitch(row.grid, column) * ROW_SPACING_MM) / COLUMN_PITCH_MM;
-    return { x, y: y + rowOffset * spacing };
-  };
+  const farSide = shiftGrid(track.grid, rowOffset * FAR_SIDE_OFFSET);
+  const firstColumn = track.starts[0]!.column;
   const visibleCount = ROW_COLUMNS.filter((column) =>
-    isVisible(strip, grid(column)),
+    isVisible(strip, farSide(firstColumn + column)),
   ).length;
   if (visibleCount >= MIN_KNOWN_COLUMN_COUNT) return null;
-  const hiddenRow = { grid, characters: [] };
+
+  const row = verifyRow(track, firstColumn);
+  if (!row) return null;
+  const hiddenRow = { grid: shiftGrid(row.grid, rowOffset), characters: [] };
   return rowOffset > 0 ? [row, hiddenRow] : [hiddenRow, row];
 };
 
@@ -83,9 +94,10 @@ const verifyLoneRow = (
 export const findRowPair = (strip: Strip): RowPair | null => {
   const upper = trackRow(strip, 0);
   const lower = trackRow(strip, 1);
+  // A lone row comes first, since half of a cut row would be fitted too far inside the photo.
   return (
-    (upper && lower && verifyBothRows(upper, lower)) ??
     (upper && verifyLoneRow(strip, upper, 1)) ??
-    (lower && verifyLoneRow(strip, lower, -1))
+    (lower && verifyLoneRow(strip, lower, -1)) ??
+    (upper && lower && verifyBothRows(upper, lower))
   );
 };

@@ -3,7 +3,8 @@ import type { Matrix, Point } from '@/types/geometry';
 import { invertMatrix } from '../../matrix';
 import type { PixelBuffer } from '../../raster';
 import { getPixelIndex, type PixelSource } from '../pixelSource';
-import { type GrayImage, smoothValues, toGrayImage } from './grayImage';
+import { type GrayImage, toGrayImage, WHITE } from './grayImage';
+import { smoothProfile } from './profile';
 import type { LinePair } from './linePairs';
 import {
   COLUMN_PITCH_MM,
@@ -34,15 +35,17 @@ export const NOMINAL_PITCH =
 /** A tilt of 45° stretches one axis by this factor relative to the other. */
 export const MAX_STRETCH = Math.SQRT2;
 
-/** A character and the paper between two rows, as radii around their center pixels. */
+/** In strip pixels from a row's center: the character, then the paper between two rows. */
 const CHARACTER_RADIUS = 3;
-const GAP_RADIUS = 1;
-const GAP_DISTANCE = STRIP_ROW_SPACING / 2;
+const GAP_START = STRIP_ROW_SPACING / 2 - 1;
+const GAP_END = STRIP_ROW_SPACING / 2 + 1;
+const CHARACTER_HEIGHT = 2 * CHARACTER_RADIUS + 1;
+const GAP_HEIGHT = GAP_END - GAP_START + 1;
 
 /** How far a row may stray from its nominal y, by a bent page or an inexact direction. */
 const MAX_DRIFT = 5;
 
-const FIRST_ROW_Y = MAX_DRIFT + GAP_DISTANCE + GAP_RADIUS;
+const FIRST_ROW_Y = MAX_DRIFT + GAP_END;
 const STRIP_HEIGHT = 2 * FIRST_ROW_Y + STRIP_ROW_SPACING + 1;
 
 /** Samples far enough along `pair` to cover the MRZ, whichever part of it `pair` is. */
@@ -67,9 +70,9 @@ export const sampleStrip = (source: PixelSource, pair: LinePair): Strip => {
   return { ...toGrayImage(pixels), toSource, pixels };
 };
 
-/** Returns whether the photo covers `point` of `strip`. */
-export const isVisible = ({ pixels }: Strip, point: Point): boolean =>
-  getPixelIndex(pixels, point.x, point.y) >= 0;
+/** Returns whether the photo covers the pixel at `point` of `strip`. */
+export const isVisible = ({ pixels }: Strip, { x, y }: Point): boolean =>
+  getPixelIndex(pixels, x, y) >= 0;
 
 /** Follows row 0 or 1 through `strip`: at each x, the darkest character-high window near it. */
 export const measureRow = (
@@ -80,35 +83,40 @@ export const measureRow = (
   const paper = new Float32Array(width);
   const centerY = new Float32Array(width);
   const nominalY = FIRST_ROW_Y + rowIndex * STRIP_ROW_SPACING;
-  const sums = new Float32Array(height + 1);
-  const getWindowMean = (y: number, radius: number): number =>
-    (sums[y + radius + 1]! - sums[y - radius]!) / (2 * radius + 1);
+  const top = nominalY - FIRST_ROW_Y;
+  // sums[y] is the column's total from `top` down to the pixel above y.
+  const sums = new Int32Array(height + 1);
 
   for (let x = 0; x < width; x++) {
-    for (let y = 0; y < height; y++) {
-      sums[y + 1] = sums[y]! + data[y * width + x]!;
+    for (let y = top, sum = 0; y <= nominalY + FIRST_ROW_Y; y++) {
+      sum += data[y * width + x]!;
+      sums[y + 1] = sum;
     }
     let maxDepth = -Infinity;
     let bestY = nominalY;
+    let bestGapSum = 0;
     for (let y = nominalY - MAX_DRIFT; y <= nominalY + MAX_DRIFT; y++) {
-      const flank = Math.min(
-        getWindowMean(y - GAP_DISTANCE, GAP_RADIUS),
-        getWindowMean(y + GAP_DISTANCE, GAP_RADIUS),
-      );
-      const depth = flank - getWindowMean(y, CHARACTER_RADIUS);
+      const above = sums[y - GAP_START + 1]! - sums[y - GAP_END]!;
+      const below = sums[y + GAP_END + 1]! - sums[y + GAP_START]!;
+      const gapSum = above < below ? above : below;
+      const characterSum =
+        sums[y + CHARACTER_RADIUS + 1]! - sums[y - CHARACTER_RADIUS]!;
+      const depth = gapSum * CHARACTER_HEIGHT - characterSum * GAP_HEIGHT;
       if (depth <= maxDepth) continue;
       maxDepth = depth;
-      paper[x] = flank;
       bestY = y;
+      bestGapSum = gapSum;
     }
     // The darkest pixel, not the mean, so that the hollow of a `0` does not read as a gap.
-    let darkest = paper[x]!;
+    let darkest = WHITE;
     for (let y = bestY - CHARACTER_RADIUS; y <= bestY + CHARACTER_RADIUS; y++) {
-      darkest = Math.min(darkest, data[y * width + x]!);
+      const value = data[y * width + x]!;
+      if (value < darkest) darkest = value;
     }
-    ink[x] = (paper[x]! - darkest) / (paper[x]! + 1);
+    paper[x] = bestGapSum / GAP_HEIGHT;
+    ink[x] = Math.max(0, paper[x]! - darkest) / (paper[x]! + 1);
     centerY[x] = bestY + 0.5;
   }
   // Two passes merge the strokes of a character into one peak.
-  return { ink: smoothValues(smoothValues(ink)), paper, centerY };
+  return { ink: smoothProfile(smoothProfile(ink)), paper, centerY };
 };
