@@ -12,10 +12,10 @@ interface Corner {
 }
 
 /**
- * The legs of the two top corner triangles, as fractions of the frame. A head with 8% of top margin
- * stays clear of them even when its hair is as wide as the frame.
+ * The legs of the two top corner triangles, as fractions of the frame. With the `TEXTURE_DISTANCE`
+ * that is read beyond them, they stay clear of hair as wide as the frame and of a bun at the top edge.
  */
-const CORNER_SIZE = { width: 0.3, height: 0.2 };
+const CORNER_SIZE = { width: 0.22, height: 0.18 };
 
 /** A white wall underexposed by 1.5 stops. Darker walls look gray. */
 export const MIN_WALL_LEVEL = 160;

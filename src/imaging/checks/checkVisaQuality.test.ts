@@ -230,6 +230,12 @@ describe('checkVisaQuality', () => {
       expect(checkWall({ drawBackground })).toBe('passed');
     });
 
+    it('passes a bun that reaches the top edge', () => {
+      const drawBackground = (canvas) =>
+        canvas.drawCircle(240, 90, 90, createPaint('#1c1410'));
+      expect(checkWall({ drawBackground })).toBe('passed');
+    });
+
     it('passes a colored head covering that falls to the shoulders', () => {
       const drawBackground = (canvas) =>
         canvas.drawOval(
