@@ -3,5 +3,9 @@ module.exports = {
     ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
     'nativewind/babel',
   ],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, which has no `import()`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

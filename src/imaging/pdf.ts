@@ -1,5 +1,3 @@
-import type * as TinyPdf from 'tinypdf';
-
 import type { Size } from '@/types/geometry';
 
 import { scaleToLongSide } from './geometry';
@@ -12,8 +10,8 @@ export const createPdf = async (
   jpegBytes: Uint8Array,
   size: Size,
 ): Promise<Uint8Array> => {
-  // Evaluated on the first call, not at launch. Jest cannot run `import()` without a transform.
-  const { pdf }: typeof TinyPdf = require('tinypdf');
+  // Evaluated on the first call, not at launch.
+  const { pdf } = await import('tinypdf');
   const { width, height } = scaleToLongSide(size, PAGE_LONG_SIDE);
   const builder = pdf();
   builder.page(width, height, (page) =>
