@@ -48,7 +48,7 @@ const SourceLoader = ({ projectId, task }: SourceLoaderProps): ReactNode => {
         <UnreadableSource
           error={image.error}
           onDelete={() =>
-            task.runTask('delete', () =>
+            task.runExclusive('delete', () =>
               deleteProject(context, projectId).then(goHome),
             )
           }
@@ -66,6 +66,8 @@ export const EditorScreen = (): ReactNode => {
     useActionContext().projects,
     (projects) => projects[projectId]?.sourcePath,
   );
+  // The record goes before its files, and "not found" must not flash in between.
+  if (!sourcePath && task.busyOperation === 'delete') return null;
   return sourcePath ? (
     <SourceLoader key={sourcePath} projectId={projectId} task={task} />
   ) : (
