@@ -4,7 +4,7 @@ import {
   useAnimatedReaction,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 const AUTOSAVE_DELAY_MS = 500;
 
@@ -20,10 +20,17 @@ export const useAutosave = <Value>(
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const scheduleSave = useCallback(() => {
-    timeout.current = setTimeout(() => {
+    // A write from JavaScript reaches the UI thread later. A change between an earlier `save` and
+    // that write would schedule no save of its own.
+    const finishDelay = (): void => {
+      'worklet';
       isScheduled.set(false);
-      save();
-    }, AUTOSAVE_DELAY_MS);
+      scheduleOnRN(save);
+    };
+    timeout.current = setTimeout(
+      () => scheduleOnUI(finishDelay),
+      AUTOSAVE_DELAY_MS,
+    );
   }, [isScheduled, save]);
 
   useAnimatedReaction(

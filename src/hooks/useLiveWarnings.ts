@@ -9,7 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 export const useLiveWarnings = <Id extends string>(
   getWarnings: () => Id[] | null,
 ): Id[] | null => {
-  const [warnings, setWarnings] = useState<Id[] | null>(null);
+  const [warnings, setWarnings] = useState(getWarnings);
   useAnimatedReaction(getWarnings, (current, previous) => {
     if (current?.join() !== previous?.join())
       scheduleOnRN(setWarnings, current);
