@@ -1,6 +1,6 @@
 import './realReanimated';
 
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
@@ -26,12 +26,21 @@ let isAppRunning = false;
 const stopApp = async (): Promise<void> => {
   if (!isAppRunning) return;
   isAppRunning = false;
-  cleanup();
+  await cleanupAsync();
   await advanceTime(SHUTDOWN_DURATION_MS);
   jest.useRealTimers();
 };
 
-afterEach(stopApp);
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
+});
+
+afterEach(async () => {
+  await stopApp();
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});
 
 /**
  * Starts the real routes over `services`, under fake timers, and waits for the first screen.

@@ -8,6 +8,8 @@ const FRAME_MS = 17;
 /** Enough for a chain of effects, timers and reactions, and well under the autosave delay. */
 const SETTLE_FRAME_COUNT = 10;
 
+export const SETTLE_DURATION_MS = SETTLE_FRAME_COUNT * FRAME_MS;
+
 const measuredStages = new WeakSet<object>();
 
 /** Jest has no layout engine, and a stage draws nothing before its first layout event. */
@@ -18,8 +20,9 @@ const measureStages = (): void =>
     fireEvent(stage, 'layout', { nativeEvent: { layout: STAGE_SIZE } });
   });
 
-export const advanceTime = (durationMs: number): Promise<void> =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
+export const advanceTime = async (durationMs: number): Promise<void> => {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+};
 
 /** Runs the pending work frame by frame, since React commits only at the end of an `act`. */
 export const settleApp = async (): Promise<void> => {

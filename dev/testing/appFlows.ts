@@ -1,0 +1,77 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { decodeImage } from '@/imaging/decode';
+import type { ProjectKind } from '@/types/project';
+
+import { SAMPLE_IDS, type SampleId } from '../samples';
+import { createTestServices, type TestServices } from './createTestServices';
+import { graphics } from './graphics';
+import { renderApp, type RenderOptions } from './renderApp';
+import { type SeedOptions, seedProject } from './seedProjects';
+import { advanceTime, pressButton, settleApp } from './userActions';
+
+interface OpenOptions extends SeedOptions, Omit<RenderOptions, 'initialUrl'> {
+  services?: TestServices;
+}
+
+const KIND_CARD_NAMES: Record<ProjectKind, RegExp> = {
+  visa: /^Visa photo, (Not created yet|Draft|Saved)$/,
+  passport: /^Passport page, (Not created yet|Draft|Saved)$/,
+};
+
+/** A row's name continues after the status, and a card's name ends there. */
+export const PROJECT_ROW_NAME = /^(Visa photo|Passport page), (Draft|Saved), /;
+
+export const openSourcePicker = (kind: ProjectKind): Promise<void> =>
+  pressButton(KIND_CARD_NAMES[kind]);
+
+/** Goes from the source picker to the editor. */
+export const chooseSample = async (sampleId: SampleId): Promise<void> => {
+  await pressButton(/^Choose from library/);
+  await pressButton(`Photo ${SAMPLE_IDS.indexOf(sampleId) + 1}`);
+};
+
+/** Goes from Home to the editor of a new project. */
+export const importSample = async (
+  kind: ProjectKind,
+  sampleId: SampleId,
+): Promise<void> => {
+  await openSourcePicker(kind);
+  await chooseSample(sampleId);
+};
+
+/** Seeds a project and starts the app on its editor, above Home. */
+export const renderEditor = async ({
+  services = createTestServices(),
+  ...options
+}: OpenOptions = {}): Promise<TestServices> => {
+  const { id } = await seedProject(services, options);
+  return renderApp(services, { ...options, initialUrl: `/editor/${id}` });
+};
+
+export const renderPreview = async (
+  options?: OpenOptions,
+): Promise<TestServices> => {
+  const services = await renderEditor(options);
+  await pressButton('Preview');
+  return services;
+};
+
+/** Reports that the native image view has drawn the rendered file. */
+export const finishOutputLoad = async (): Promise<void> => {
+  fireEvent(screen.getByTestId('output-image'), 'loadEnd');
+  await settleApp();
+};
+
+/** Waits for the 500 ms delay and for the frames on either side of it. */
+export const waitForAutosave = (): Promise<void> => advanceTime(550);
+
+/** The paywall shows its confirmation and then closes by itself. */
+export const waitForPaywallClose = async (): Promise<void> => {
+  await advanceTime(1400);
+  await settleApp();
+};
+
+export const decodeSavedPhoto = ({ photoLibrary }: TestServices): SkImage =>
+  decodeImage(graphics, photoLibrary.savedPhotos.at(-1)!.bytes, 'srgb');

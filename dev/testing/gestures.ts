@@ -1,0 +1,67 @@
+import { act } from '@testing-library/react-native';
+import {
+  type PanGesture,
+  type PinchGesture,
+  type RotationGesture,
+  State,
+} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import type { Point } from '@/types/geometry';
+
+import { settleApp, STAGE_SIZE } from './userActions';
+
+const STAGE_CENTER = { x: STAGE_SIZE.width / 2, y: STAGE_SIZE.height / 2 };
+
+/** Only the events between activation and the end reach `onUpdate` and `onChange`. */
+const createEvents = <Payload>(start: Payload, end: Payload) => [
+  { ...start, state: State.BEGAN },
+  { ...start, state: State.ACTIVE },
+  { ...end, state: State.ACTIVE },
+  { ...end, state: State.END },
+];
+
+/** Drags by `x` and `y` points from the origin of the gesture's view. */
+export const performDrag = async (
+  gestureTestId: string,
+  { x = 0, y = 0 }: Partial<Point>,
+): Promise<void> => {
+  act(() =>
+    fireGestureHandler<PanGesture>(
+      getByGestureTestId(gestureTestId),
+      createEvents(
+        { x: 0, y: 0, translationX: 0, translationY: 0 },
+        { x, y, translationX: x, translationY: y },
+      ),
+    ),
+  );
+  await settleApp();
+};
+
+export const pinchPhoto = async (scale: number): Promise<void> => {
+  const focalPoint = { focalX: STAGE_CENTER.x, focalY: STAGE_CENTER.y };
+  act(() =>
+    fireGestureHandler<PinchGesture>(
+      getByGestureTestId('crop-pinch'),
+      createEvents({ ...focalPoint, scale: 1 }, { ...focalPoint, scale }),
+    ),
+  );
+  await settleApp();
+};
+
+export const twistPhoto = async (degrees: number): Promise<void> => {
+  const anchor = { anchorX: STAGE_CENTER.x, anchorY: STAGE_CENTER.y };
+  act(() =>
+    fireGestureHandler<RotationGesture>(
+      getByGestureTestId('crop-rotation'),
+      createEvents(
+        { ...anchor, rotation: 0 },
+        { ...anchor, rotation: (degrees * Math.PI) / 180 },
+      ),
+    ),
+  );
+  await settleApp();
+};

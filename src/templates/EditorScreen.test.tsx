@@ -1,0 +1,255 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  chooseSample,
+  finishOutputLoad,
+  importSample,
+  PROJECT_ROW_NAME,
+  renderEditor,
+  waitForAutosave,
+} from '../../dev/testing/appFlows';
+import { createTestServices } from '../../dev/testing/createTestServices';
+import { pinchPhoto } from '../../dev/testing/gestures';
+import { renderApp } from '../../dev/testing/renderApp';
+import {
+  getStoredProjects,
+  getStoredVisa,
+  seedProject,
+} from '../../dev/testing/seedProjects';
+import { changeAppState } from '../../dev/testing/systemEvents';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  SETTLE_DURATION_MS,
+} from '../../dev/testing/userActions';
+
+const EXPORTED_FIELDS = {
+  status: 'saved',
+  firstExportedAt: '2026-03-05T12:00:00.000Z',
+} as const;
+
+/** Opens a project whose source file holds `bytes`, or is absent when they are null. */
+const renderEditorWithSource = async (bytes: Uint8Array | null) => {
+  const services = createTestServices();
+  const { id, sourcePath } = await seedProject(services);
+  if (bytes) services.fileSystem.files.set(sourcePath, bytes);
+  else services.fileSystem.files.delete(sourcePath);
+  return renderApp(services, { initialUrl: `/editor/${id}` });
+};
+
+describe('autosave', () => {
+  it('stores a change after 500 ms', async () => {
+    const services = await renderEditor();
+    await pinchPhoto(1.4);
+
+    await advanceTime(450 - SETTLE_DURATION_MS);
+    expect(getStoredVisa(services).revision).toBe(0);
+
+    await advanceTime(100);
+    expect(getStoredVisa(services).revision).toBe(1);
+  });
+
+  it('stores a later change too', async () => {
+    const services = await renderEditor();
+    const { scale } = getStoredVisa(services).adjust;
+    await pinchPhoto(1.5);
+    await waitForAutosave();
+
+    await pinchPhoto(2);
+    await waitForAutosave();
+
+    expect(getStoredVisa(services).adjust.scale).toBeCloseTo(3 * scale);
+  });
+
+  it.each([
+    ['leaving', () => pressButton('Back')],
+    ['backgrounding', () => changeAppState('background')],
+  ])('stores a change at once on %s', async (_name, interrupt) => {
+    const services = await renderEditor();
+    const { scale } = getStoredVisa(services).adjust;
+    await pinchPhoto(1.4);
+
+    await interrupt();
+
+    expect(getStoredVisa(services).adjust.scale).toBeCloseTo(1.4 * scale);
+  });
+
+  it('reports a full disk and keeps the change on screen', async () => {
+    const { storage } = await renderEditor();
+    storage.isDiskFull = true;
+
+    await pinchPhoto(1.4);
+    await waitForAutosave();
+
+    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+    expect(screen.getByText('Head too large')).toBeVisible();
+  });
+
+  it('opens no Preview of an older crop when storing fails', async () => {
+    const { storage } = await renderEditor();
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('I/O error'));
+    await pinchPhoto(1.4);
+
+    await pressButton('Preview');
+
+    expect(
+      screen.getByText(/Couldn’t keep your latest change/),
+    ).toBeOnTheScreen();
+    expect(getButton('Reset')).toBeVisible();
+  });
+
+  it('clears the failure once a later autosave succeeds', async () => {
+    const { storage } = await renderEditor();
+    jest
+      .spyOn(storage, 'setItem')
+      .mockRejectedValueOnce(new Error('I/O error'));
+    await pinchPhoto(1.4);
+    await waitForAutosave();
+
+    await pinchPhoto(1.1);
+    await waitForAutosave();
+
+    expect(screen.queryByText(/Couldn’t keep your latest change/)).toBeNull();
+  });
+});
+
+describe('reopening', () => {
+  it('keeps the adjustment after a restart and does not detect again', async () => {
+    const services = await renderApp();
+    await importSample('visa', 'portrait');
+    await pinchPhoto(1.4);
+    await waitForAutosave();
+
+    await renderApp(services);
+    await pressButton(PROJECT_ROW_NAME);
+
+    expect(screen.getByText('Head too large')).toBeVisible();
+    expect(services.faceDetection.requestedPaths).toHaveLength(1);
+  });
+
+  it('leaves a saved project unchanged when nothing is edited', async () => {
+    const services = await renderEditor({ fields: EXPORTED_FIELDS });
+    const project = getStoredVisa(services);
+
+    await pressButton('Back');
+
+    expect(getStoredVisa(services)).toEqual(project);
+  });
+
+  it('shows an edited project as a draft again on Home', async () => {
+    await renderEditor({ fields: EXPORTED_FIELDS });
+    await pinchPhoto(1.4);
+
+    await pressButton('Back');
+
+    expect(getButton(PROJECT_ROW_NAME)).toHaveAccessibleName(
+      /^Visa photo, Draft/,
+    );
+  });
+});
+
+describe('source image', () => {
+  it('is decoded once from the editor to the save and back to Home', async () => {
+    const services = await renderApp();
+    const readFile = jest.spyOn(services.fileSystem, 'readFile');
+
+    await importSample('visa', 'portrait');
+    await pinchPhoto(1.05);
+    await pressButton('Preview');
+    await finishOutputLoad();
+    await pressButton('Save JPG');
+    await pressButton('Done');
+
+    // Decoding needs the file's bytes, so reads count decodes.
+    const { sourcePath } = getStoredVisa(services);
+    expect(
+      readFile.mock.calls.filter(([path]) => path === sourcePath),
+    ).toHaveLength(1);
+  });
+
+  it('shows a loading state while it is read', async () => {
+    const services = createTestServices();
+    jest
+      .spyOn(services.fileSystem, 'readFile')
+      .mockReturnValue(new Promise(() => {}));
+
+    await renderEditor({ services });
+
+    expect(screen.getByText('Opening your photo…')).toBeVisible();
+  });
+
+  it('reports a damaged file', async () => {
+    await renderEditorWithSource(new Uint8Array([1, 2, 3]));
+
+    expect(screen.getByText('Can’t open this project')).toBeVisible();
+    expect(getButton('Delete project')).toBeEnabled();
+  });
+
+  it('reports a missing file and deletes its project', async () => {
+    const services = await renderEditorWithSource(null);
+    expect(screen.getByText(/no longer on this phone/)).toBeVisible();
+
+    await pressButton('Delete project');
+    await pressButton('Delete');
+
+    expect(screen).toHavePathname('/');
+    expect(getStoredProjects(services)).toEqual([]);
+  });
+
+  it('does not report the project as missing while its files are deleted', async () => {
+    const { fileSystem } = await renderEditorWithSource(null);
+    jest.spyOn(fileSystem, 'deleteFile').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Delete project');
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Nothing here')).toBeNull();
+  });
+});
+
+describe('Retake', () => {
+  it('replaces the photo of a draft in the same editor', async () => {
+    const services = await renderEditor();
+    const { id } = getStoredVisa(services);
+
+    await pressButton('Retake');
+    await chooseSample('landscape');
+
+    expect(screen.getByText('Face not found – align manually')).toBeVisible();
+    expect(getStoredVisa(services)).toMatchObject({ id, sourceWidth: 1600 });
+  });
+
+  it('starts a new project when the first was exported', async () => {
+    const services = await renderEditor({ fields: EXPORTED_FIELDS });
+    const exportedProject = getStoredVisa(services);
+
+    await pressButton('Retake');
+    await chooseSample('landscape');
+
+    expect(screen.getByText('Face not found – align manually')).toBeVisible();
+    expect(getStoredProjects(services)).toEqual([
+      exportedProject,
+      expect.objectContaining({ sourceWidth: 1600 }),
+    ]);
+  });
+
+  it('leaves one editor above Home', async () => {
+    await renderEditor({ fields: EXPORTED_FIELDS });
+    await pressButton('Retake');
+    await chooseSample('landscape');
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('keeps the photo when the picker is closed', async () => {
+    await renderEditor();
+    await pressButton('Retake');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Head size OK')).toBeVisible();
+  });
+});
