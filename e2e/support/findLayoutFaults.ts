@@ -18,6 +18,11 @@ const collectLayoutFaults = (): string[] => {
       const style = getComputedStyle(parent);
       // A traveler's name is shortened on purpose.
       if (style.textOverflow === 'ellipsis') return null;
+      // A swiped row leaves its card on purpose.
+      const isSwiped =
+        parent.matches(':has(> [data-testid="project-row"])') &&
+        new DOMMatrix(style.transform).e < 0;
+      if (isSwiped) return null;
       if (style.overflowX === 'visible') continue;
       const bounds = parent.getBoundingClientRect();
       if (
