@@ -1,4 +1,3 @@
-import { yieldToEventLoop } from '@/helpers/scheduling';
 import { decodeImage } from '@/imaging/decode';
 import { withDisposal } from '@/imaging/raster';
 import type { PassportProject } from '@/types/project';
@@ -17,11 +16,8 @@ import {
   type GraphicsTracker,
   trackGraphics,
 } from '../../dev/testing/trackGraphics';
-import { checkQuality } from './checkProject';
 import { getProject } from './context';
-import { passportDetector, visaDetector } from './detectSubject';
 import { saveEdit } from './editProject';
-import { exportProject } from './exportProject';
 import { refreshThumbnail, renderProject } from './renderProject';
 
 let context: TestContext;
@@ -36,8 +32,6 @@ beforeEach(async () => {
   });
 });
 
-const getDecodeCount = (): number =>
-  tracker.getCallCount('MakeImageFromEncoded');
 const getEncodeCount = (): number => tracker.getCallCount('encodeToBytes');
 
 const readLongSide = async (path: string): Promise<number> =>
@@ -161,6 +155,20 @@ describe('refreshThumbnail', () => {
     );
   });
 
+  it('shrinks the output of a rendered revision without reading the source', async () => {
+    const id = await addProject(context);
+    await renderProject(context, id);
+    context.services.fileSystem.files.delete(
+      getProject(context, id).sourcePath,
+    );
+
+    await refreshThumbnail(context, id);
+
+    expect(await readLongSide(getProject(context, id).thumbnailPath!)).toBe(
+      420,
+    );
+  });
+
   it('replaces the file of the previous revision', async () => {
     const id = await addProject(context);
     await refreshThumbnail(context, id);
@@ -189,71 +197,5 @@ describe('refreshThumbnail', () => {
     await refreshThumbnail(context, id);
 
     expect(getProject(context, id).thumbnailPath).toBe(project.thumbnailPath);
-  });
-});
-
-describe.each([
-  ['visa', visaDetector],
-  ['passport', passportDetector],
-] as const)('a %s editing session', (kind, detector) => {
-  const runSession = async (): Promise<string> => {
-    const project = getProject(context, await addProject(context, kind));
-    const lease = context.sourceImages.retainImage(project);
-    await detector.detectSubject(context, project);
-    await refreshThumbnail(context, project.id);
-    await changeAdjust(context, project.id);
-    await renderProject(context, project.id);
-    await exportProject(context, project.id, { type: 'library' });
-    lease.release();
-    return project.id;
-  };
-
-  it('decodes the source once', async () => {
-    await runSession();
-
-    expect(getDecodeCount()).toBe(1);
-  });
-
-  it('disposes every Skia object', async () => {
-    const project = getProject(context, await runSession());
-    await checkQuality(context, project, project.outputPath!);
-    await yieldToEventLoop();
-
-    expect(tracker.getLiveObjects()).toEqual([]);
-  });
-});
-
-describe('the source image', () => {
-  it('stays alive until the last lease is released', async () => {
-    const project = getProject(context, await addProject(context));
-    const lease = context.sourceImages.retainImage(project);
-
-    await renderProject(context, project.id);
-    await yieldToEventLoop();
-
-    expect(tracker.getLiveObjects()).toEqual(['Image']);
-    lease.release();
-  });
-
-  it('is disposed when it is released during the decode', async () => {
-    const lease = context.sourceImages.retainImage(
-      getProject(context, await addProject(context)),
-    );
-
-    lease.release();
-    await lease.image;
-    await yieldToEventLoop();
-
-    expect(tracker.getLiveObjects()).toEqual([]);
-  });
-
-  it('is disposed when the output cannot be written', async () => {
-    const id = await addProject(context);
-    context.services.fileSystem.isDiskFull = true;
-
-    await expect(renderProject(context, id)).rejects.toThrow();
-    await yieldToEventLoop();
-
-    expect(tracker.getLiveObjects()).toEqual([]);
   });
 });

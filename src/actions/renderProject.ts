@@ -1,10 +1,16 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import { yieldToEventLoop } from '@/helpers/scheduling';
+import { decodeImage } from '@/imaging/decode';
 import { encodeJpeg } from '@/imaging/encode';
+import { scaleToLongSide } from '@/imaging/geometry';
+import { createScaleMatrix } from '@/imaging/matrix';
 import { getCornerProblem } from '@/imaging/passport/corners';
 import { renderPassport } from '@/imaging/passport/renderPassport';
-import { withDisposal } from '@/imaging/raster';
+import { transformImage, withDisposal } from '@/imaging/raster';
 import { renderVisa } from '@/imaging/visa/renderVisa';
 import type { Size } from '@/types/geometry';
+import type { Graphics } from '@/types/graphics';
 import type { Project } from '@/types/project';
 
 import { type ActionContext, getProject } from './context';
@@ -22,6 +28,13 @@ export interface RenderedOutput extends Size {
   byteCount: number;
 }
 
+const encodeAndDispose = (graphics: Graphics, rendered: SkImage): Jpeg =>
+  withDisposal(rendered, (image) => ({
+    bytes: encodeJpeg(graphics, image),
+    width: image.width(),
+    height: image.height(),
+  }));
+
 const renderJpeg = (
   { services: { graphics }, sourceImages }: ActionContext,
   project: Project,
@@ -34,12 +47,28 @@ const renderJpeg = (
       project.kind === 'visa'
         ? renderVisa(graphics, source, project.adjust, longSide)
         : renderPassport(graphics, source, project.adjust, longSide);
-    return withDisposal(rendered, (image) => ({
-      bytes: encodeJpeg(graphics, image),
-      width: image.width(),
-      height: image.height(),
-    }));
+    return encodeAndDispose(graphics, rendered);
   });
+
+/** Far faster than rendering from a large source, most of all for a passport page. */
+const shrinkOutput = async (
+  { services: { fileSystem, graphics } }: ActionContext,
+  output: RenderedOutput,
+): Promise<Jpeg> => {
+  const bytes = await fileSystem.readFile(output.path);
+  await yieldToEventLoop();
+  const size = scaleToLongSide(output, THUMBNAIL_LONG_SIDE);
+  const matrix = createScaleMatrix(
+    size.width / output.width,
+    size.height / output.height,
+  );
+  return withDisposal(decodeImage(graphics, bytes, 'srgb'), (image) =>
+    encodeAndDispose(
+      graphics,
+      transformImage(graphics, image, { matrix, size }),
+    ),
+  );
+};
 
 /** Writes a rendered file and records `fields`. */
 const storeFile = (
@@ -56,19 +85,21 @@ const storeFile = (
     }));
   });
 
-const getStoredOutput = ({
-  outputPath,
-  outputWidth,
-  outputHeight,
-  outputBytes,
-}: Project): RenderedOutput | null =>
-  outputPath && outputWidth && outputHeight && outputBytes
-    ? {
-        path: outputPath,
-        width: outputWidth,
-        height: outputHeight,
-        byteCount: outputBytes,
-      }
+const findStoredOutput = async (
+  { services }: ActionContext,
+  {
+    outputPath: path,
+    outputWidth: width,
+    outputHeight: height,
+    outputBytes: byteCount,
+  }: Project,
+): Promise<RenderedOutput | null> =>
+  path &&
+  width &&
+  height &&
+  byteCount &&
+  (await services.fileSystem.hasFile(path))
+    ? { path, width, height, byteCount }
     : null;
 
 const ensureOutput = async (
@@ -76,13 +107,8 @@ const ensureOutput = async (
   projectId: string,
 ): Promise<RenderedOutput> => {
   const project = getProject(context, projectId);
-  const storedOutput = getStoredOutput(project);
-  if (
-    storedOutput &&
-    (await context.services.fileSystem.hasFile(storedOutput.path))
-  ) {
-    return storedOutput;
-  }
+  const storedOutput = await findStoredOutput(context, project);
+  if (storedOutput) return storedOutput;
   const { bytes, width, height } = await renderJpeg(context, project);
   const path = `${getPathStem(project, 'output')}.jpg`;
   await storeFile(
@@ -108,7 +134,10 @@ const ensureThumbnail = async (
   if (project.thumbnailPath === path) return;
   if (project.kind === 'passport' && getCornerProblem(project.adjust.corners))
     return;
-  const { bytes } = await renderJpeg(context, project, THUMBNAIL_LONG_SIDE);
+  const output = await findStoredOutput(context, project);
+  const { bytes } = output
+    ? await shrinkOutput(context, output)
+    : await renderJpeg(context, project, THUMBNAIL_LONG_SIDE);
   await storeFile(context, project, { path, bytes }, { thumbnailPath: path });
 };
 

@@ -1,0 +1,101 @@
+import { yieldToEventLoop } from '@/helpers/scheduling';
+
+import {
+  addProject,
+  changeAdjust,
+  startContext,
+  type TestContext,
+} from '../../dev/testing/actionHarness';
+import { createTestServices } from '../../dev/testing/createTestServices';
+import { graphics } from '../../dev/testing/graphics';
+import {
+  type GraphicsTracker,
+  trackGraphics,
+} from '../../dev/testing/trackGraphics';
+import { checkQuality } from './checkProject';
+import { getProject } from './context';
+import { passportDetector, visaDetector } from './detectSubject';
+import { exportProject } from './exportProject';
+import { refreshThumbnail, renderProject } from './renderProject';
+
+let context: TestContext;
+let tracker: GraphicsTracker;
+
+// The import fake keeps the untracked graphics, so the counts cover the actions alone.
+beforeEach(async () => {
+  tracker = trackGraphics(graphics);
+  context = await startContext({
+    ...createTestServices(),
+    graphics: { ...graphics, ...tracker.graphics },
+  });
+});
+
+const getDecodeCount = (): number =>
+  tracker.getCallCount('MakeImageFromEncoded');
+
+describe.each([
+  ['visa', visaDetector],
+  ['passport', passportDetector],
+] as const)('a %s editing session', (kind, detector) => {
+  const runSession = async (): Promise<string> => {
+    const project = getProject(context, await addProject(context, kind));
+    const lease = context.sourceImages.retainImage(project);
+    await detector.detectSubject(context, project);
+    await refreshThumbnail(context, project.id);
+    await changeAdjust(context, project.id);
+    await renderProject(context, project.id);
+    await exportProject(context, project.id, { type: 'library' });
+    lease.release();
+    return project.id;
+  };
+
+  it('decodes the source once', async () => {
+    await runSession();
+
+    expect(getDecodeCount()).toBe(1);
+  });
+
+  it('disposes every Skia object', async () => {
+    const project = getProject(context, await runSession());
+    await checkQuality(context, project, project.outputPath!);
+    await refreshThumbnail(context, project.id);
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual([]);
+  });
+});
+
+describe('the source image', () => {
+  it('stays alive until the last lease is released', async () => {
+    const project = getProject(context, await addProject(context));
+    const lease = context.sourceImages.retainImage(project);
+
+    await renderProject(context, project.id);
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual(['Image']);
+    lease.release();
+  });
+
+  it('is disposed when it is released during the decode', async () => {
+    const lease = context.sourceImages.retainImage(
+      getProject(context, await addProject(context)),
+    );
+
+    lease.release();
+    await lease.image;
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual([]);
+  });
+
+  it('is disposed when the output cannot be written', async () => {
+    const id = await addProject(context);
+    context.services.fileSystem.isDiskFull = true;
+
+    await expect(renderProject(context, id)).rejects.toThrow();
+    await yieldToEventLoop();
+
+    expect(tracker.getLiveObjects()).toEqual([]);
+  });
+});
