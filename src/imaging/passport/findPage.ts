@@ -4,6 +4,7 @@ import type { DetectedPage, QuarterTurns } from '@/types/project';
 import { findMrz } from './mrz/findMrz';
 import { getMrzOutline } from './mrz/mrzGeometry';
 import { fitOutline } from './outline/fitOutline';
+import { orientMrz } from './outline/orientMrz';
 import type { PixelSource } from './pixelSource';
 import { findTopLeftIndex, shiftCorners } from './quad';
 
@@ -11,8 +12,9 @@ import { findTopLeftIndex, shiftCorners } from './quad';
 export const findPage = async (
   source: PixelSource,
 ): Promise<DetectedPage | null> => {
-  const mrz = await findMrz(source);
-  if (!mrz) return null;
+  const foundMrz = await findMrz(source);
+  if (!foundMrz) return null;
+  const mrz = await orientMrz(source, foundMrz);
   await yieldToEventLoop();
   const uprightCorners = fitOutline(source, mrz);
   const topLeftIndex = findTopLeftIndex(uprightCorners);

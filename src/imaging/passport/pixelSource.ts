@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Matrix, Size } from '@/types/geometry';
+import type { Matrix, Point, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
 import { type PixelBuffer, readPixels, withDisposal } from '../raster';
@@ -10,6 +10,9 @@ export interface PixelSource extends Size {
   /** Returns the photo after the affine `matrix`. Pixels outside the photo are transparent. */
   sample(matrix: Matrix, size: Size): PixelBuffer;
 }
+
+export const isInside = ({ x, y }: Point, { width, height }: Size): boolean =>
+  x >= 0 && y >= 0 && x <= width && y <= height;
 
 /** Returns the index in `data` of the pixel at (x, y), or -1 outside the sample or the photo. */
 export const getPixelIndex = (

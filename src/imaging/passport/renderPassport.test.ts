@@ -1,5 +1,6 @@
 import { createPageProjection } from '../../../bench/passport/projection';
 import { graphics } from '../../../dev/testing/graphics';
+import { trackGraphics } from '../../../dev/testing/trackGraphics';
 import { getRectCorners } from '../geometry';
 import { transformPoint } from '../matrix';
 import { readPixels } from '../raster';
@@ -63,7 +64,10 @@ describe('renderPassport on a tilted checkerboard', () => {
   const pose = { width: 1100, rollDeg: 12, pitchDeg: 35, yawDeg: -15 };
   const { projection, corners } = projectPage(size, pose);
   const cells = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => {
-    const [column, row] = [index % COLUMN_COUNT, Math.floor(index / 10)];
+    const [column, row] = [
+      index % COLUMN_COUNT,
+      Math.floor(index / COLUMN_COUNT),
+    ];
     return { column, row, isBlack: (column + row) % 2 === 0 };
   });
 
@@ -151,6 +155,13 @@ describe('renderPassport on a uniform source', () => {
       expect(getValueRange(output)).toEqual({ min: 100, max: 100 });
     },
   );
+
+  it('leaves only its result undisposed', () => {
+    const tracker = trackGraphics(graphics);
+    const adjust = { corners, quarterTurns: 0, brightness: 0 };
+    renderPassport(tracker.graphics, image, adjust, 160);
+    expect(tracker.getLiveObjects()).toEqual(['Image']);
+  });
 
   it.each([
     [30, 130],

@@ -6,8 +6,14 @@ import { COLUMN_COUNT } from './mrzGeometry';
 import { MIN_RIDGE_CONTRAST } from './ridges';
 import { MAX_STRETCH, NOMINAL_PITCH, type RowProfile } from './strip';
 
-/** A peak of a row's ink that lies on the grid, in strip pixels. */
-export interface Character extends Point {
+/** A local maximum of a row's ink, in strip pixels. */
+export interface Peak extends Point {
+  /** The fall to its two neighbors, as a fraction of its height. */
+  sharpness: number;
+}
+
+/** A peak that lies on the grid. */
+export interface Character extends Peak {
   column: number;
 }
 
@@ -26,28 +32,29 @@ const GROWTH_STEP = 6;
 /** Damps the perspective term while few characters are known; negligible for a whole row. */
 const PERSPECTIVE_DAMPING = 1e5;
 
-/** A solid line has peaks from noise, flatter than this fraction of their height. */
-const MIN_PEAK_CURVATURE = 0.025;
+/** Flatter peaks are noise. */
+const MIN_PEAK_SHARPNESS = 0.025;
 
 export const getPitch = (grid: Grid, column: number): number =>
   grid(column + 0.5).x - grid(column - 0.5).x;
 
-export const findPeaks = ({ ink, centerY }: RowProfile): Point[] => {
-  const peaks: Point[] = [];
+export const findPeaks = ({ ink, centerY }: RowProfile): Peak[] => {
+  const peaks: Peak[] = [];
   for (let x = 1; x < ink.length - 1; x++) {
     const rise = ink[x]! - ink[x - 1]!;
     const fall = ink[x]! - ink[x + 1]!;
     if (rise <= 0 || fall < 0 || ink[x]! < MIN_RIDGE_CONTRAST) continue;
-    if (rise + fall < MIN_PEAK_CURVATURE * ink[x]!) continue;
+    const sharpness = (rise + fall) / ink[x]!;
+    if (sharpness < MIN_PEAK_SHARPNESS) continue;
     // The vertex of the parabola through the three values.
     const vertexX = x + rise / (rise + fall);
-    peaks.push({ x: vertexX, y: centerY[x]! });
+    peaks.push({ x: vertexX, y: centerY[x]!, sharpness });
   }
   return peaks;
 };
 
 /** Returns the run of evenly spaced peaks that begins at `startIndex`. */
-const getEvenRun = (peaks: Point[], startIndex: number): Point[] => {
+const getEvenRun = (peaks: Peak[], startIndex: number): Peak[] => {
   const first = peaks[startIndex]!;
   let lastIndex = startIndex + 1;
   for (; lastIndex + 1 < peaks.length; lastIndex++) {
@@ -90,7 +97,7 @@ export const fitGrid = (characters: Character[]): Grid => {
 
 /** Returns the peaks that lie on `grid` at one of the ascending `columns`. */
 export const matchCharacters = (
-  peaks: Point[],
+  peaks: Peak[],
   grid: Grid,
   columns: number[],
 ): Character[] => {
@@ -103,14 +110,14 @@ export const matchCharacters = (
     while ((peaks[peakIndex]?.x ?? Infinity) < x - tolerance) peakIndex++;
     const peak = peaks[peakIndex];
     if (peak && peak.x <= x + tolerance && Math.abs(peak.y - y) < pitch / 2) {
-      characters.push({ x: peak.x, y: peak.y, column });
+      characters.push({ ...peak, column });
     }
   }
   return characters;
 };
 
 /** Grows a grid outward from the longest evenly spaced run of `peaks`, whose middle is column 0. */
-export const findGrid = (peaks: Point[]): Grid | null => {
+export const findGrid = (peaks: Peak[]): Grid | null => {
   if (peaks.length < MIN_SEED_LENGTH) return null;
   const seed = findBest(
     peaks.map((_, index) => getEvenRun(peaks, index)),

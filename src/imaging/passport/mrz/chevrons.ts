@@ -3,7 +3,7 @@ import type { Point } from '@/types/geometry';
 import { getMean } from '../statistics';
 import { getPitch } from './characterGrid';
 import { type GrayImage, WHITE } from './grayImage';
-import type { MrzRow } from './mrzRow';
+import type { MrzRow } from './verifyRow';
 
 interface WeightedPoint extends Point {
   weight: number;
@@ -52,10 +52,10 @@ const measureChevron = (points: WeightedPoint[]): number => {
 };
 
 /**
- * Returns whether the `<` fillers of `rows` point right. Letters and digits are symmetric on
- * average, so the fillers decide the sign of the mean.
+ * Positive when the `<` fillers of `rows` point left, as on an upright page. Letters and digits
+ * are less asymmetric, so the fillers decide the sign unless there are few of them.
  */
-export const isUpsideDown = (strip: GrayImage, rows: MrzRow[]): boolean => {
+export const measureChevrons = (strip: GrayImage, rows: MrzRow[]): number => {
   const chevrons = rows.flatMap(({ grid, characters }) =>
     characters.map(({ column, x }) =>
       measureChevron(
@@ -63,5 +63,5 @@ export const isUpsideDown = (strip: GrayImage, rows: MrzRow[]): boolean => {
       ),
     ),
   );
-  return getMean(chevrons) < 0;
+  return getMean(chevrons);
 };

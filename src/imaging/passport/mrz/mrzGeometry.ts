@@ -3,6 +3,7 @@ import type { Quad } from '@/types/geometry';
 import { getRectCorners, mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
 import { createUnitHomography } from '../homography';
+import { shiftCorners } from '../quad';
 
 /** The machine-readable zone (MRZ) of a TD3 page: two rows of OCR-B characters on a fixed grid. */
 export const COLUMN_COUNT = 44;
@@ -24,7 +25,16 @@ export interface Mrz {
   characterCenters: Quad;
   /** The last column's distance from the camera divided by the first column's. */
   depthRatio: number;
+  /** False when there are too few `<` fillers to tell the first column from the last. */
+  isDirectionCertain: boolean;
 }
+
+/** Returns `mrz` read from its other end. */
+export const reverseMrz = (mrz: Mrz): Mrz => ({
+  ...mrz,
+  characterCenters: shiftCorners(mrz.characterCenters, 2),
+  depthRatio: 1 / mrz.depthRatio,
+});
 
 /** Returns the outline of the printed characters. */
 export const getMrzOutline = ({ characterCenters }: Mrz): Quad => {

@@ -2,13 +2,15 @@ import type { Quad } from '@/types/geometry';
 
 import { mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
-import { shiftCorners } from '../quad';
 import { getMean } from '../statistics';
-import { isUpsideDown } from './chevrons';
-import { LAST_COLUMN, type Mrz } from './mrzGeometry';
-import type { MrzRow } from './mrzRow';
+import { measureChevrons } from './chevrons';
+import { LAST_COLUMN, type Mrz, reverseMrz } from './mrzGeometry';
 import { findRowPair } from './rowPair';
 import type { Strip } from './strip';
+import type { MrzRow } from './verifyRow';
+
+/** Digits alone take `measureChevrons` to about 0.002; the fillers of a typical MRZ to 0.004. */
+const MIN_CERTAIN_CHEVRONS = 0.0025;
 
 /** Columns farther from the camera are closer together, which moves the middle one toward them. */
 const getDepthRatio = ({ grid }: MrzRow): number => {
@@ -28,11 +30,13 @@ export const readStrip = (strip: Strip): Mrz | null => {
     lower.grid(LAST_COLUMN),
     lower.grid(0),
   ];
-  const centers = mapQuad(stripCenters, (center) =>
-    transformPoint(strip.toSource, center),
-  );
-  const depthRatio = getMean(rows.map(getDepthRatio));
-  return isUpsideDown(strip, rows)
-    ? { characterCenters: shiftCorners(centers, 2), depthRatio: 1 / depthRatio }
-    : { characterCenters: centers, depthRatio };
+  const chevrons = measureChevrons(strip, rows);
+  const mrz = {
+    characterCenters: mapQuad(stripCenters, (center) =>
+      transformPoint(strip.toSource, center),
+    ),
+    depthRatio: getMean(rows.map(getDepthRatio)),
+    isDirectionCertain: Math.abs(chevrons) >= MIN_CERTAIN_CHEVRONS,
+  };
+  return chevrons < 0 ? reverseMrz(mrz) : mrz;
 };

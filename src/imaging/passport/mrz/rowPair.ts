@@ -7,20 +7,18 @@ import {
   ROW_SPACING_MM,
 } from './mrzGeometry';
 import {
-  MIN_KNOWN_COLUMN_COUNT,
-  type MrzRow,
-  ROW_COLUMNS,
-  type RowStart,
-  type TrackedRow,
-  trackRow,
-  verifyRow,
-} from './mrzRow';
-import {
   isVisible,
   NOMINAL_PITCH,
   type Strip,
   STRIP_ROW_SPACING,
 } from './strip';
+import {
+  ROW_COLUMNS,
+  type RowStart,
+  type TrackedRow,
+  trackRow,
+} from './trackRow';
+import { MIN_KNOWN_COLUMN_COUNT, type MrzRow, verifyRow } from './verifyRow';
 
 export type RowPair = [upper: MrzRow, lower: MrzRow];
 

@@ -1,21 +1,20 @@
-import type { Matrix, Point } from '@/types/geometry';
+import type { Matrix, Point, Size } from '@/types/geometry';
 
-import { invertMatrix } from '../../matrix';
-import type { PixelBuffer } from '../../raster';
-import { getPixelIndex, type PixelSource } from '../pixelSource';
+import { invertMatrix, transformPoint } from '../../matrix';
+import { isInside, type PixelSource } from '../pixelSource';
 import { type GrayImage, toGrayImage, WHITE } from './grayImage';
-import { smoothProfile } from './profile';
 import type { LinePair } from './linePairs';
 import {
   COLUMN_PITCH_MM,
   ROW_LENGTH_RATIO,
   ROW_SPACING_MM,
 } from './mrzGeometry';
+import { smoothProfile } from './profile';
 
 /** A line pair resampled to a fixed scale, with its lines horizontal. */
 export interface Strip extends GrayImage {
   toSource: Matrix;
-  pixels: PixelBuffer;
+  sourceSize: Size;
 }
 
 /** One row of a strip, by x. */
@@ -67,12 +66,12 @@ export const sampleStrip = (source: PixelSource, pair: LinePair): Strip => {
     width,
     height: STRIP_HEIGHT,
   });
-  return { ...toGrayImage(pixels), toSource, pixels };
+  return { ...toGrayImage(pixels), toSource, sourceSize: source };
 };
 
-/** Returns whether the photo covers the pixel at `point` of `strip`. */
-export const isVisible = ({ pixels }: Strip, { x, y }: Point): boolean =>
-  getPixelIndex(pixels, x, y) >= 0;
+/** Returns whether the photo covers `point` of `strip`. */
+export const isVisible = (strip: Strip, point: Point): boolean =>
+  isInside(transformPoint(strip.toSource, point), strip.sourceSize);
 
 /** Follows row 0 or 1 through `strip`: at each x, the darkest character-high window near it. */
 export const measureRow = (

@@ -1,17 +1,9 @@
 import { clampValue } from '@/helpers/math';
-import type { Point } from '@/types/geometry';
 
-import { getMean, getMedian, getRange, getSum } from '../statistics';
-import {
-  type Character,
-  findGrid,
-  findPeaks,
-  fitGrid,
-  type Grid,
-  matchCharacters,
-} from './characterGrid';
-import { interpolateValue } from './profile';
+import { getMedian, getRange, getSum } from '../statistics';
+import { findGrid, findPeaks, type Grid, type Peak } from './characterGrid';
 import { COLUMN_COUNT, LAST_COLUMN } from './mrzGeometry';
+import { interpolateValue } from './profile';
 import { isVisible, measureRow, type RowProfile, type Strip } from './strip';
 
 /** From -1 for a blank column to 1 for a printed one; null when it is cut off or hidden by glare. */
@@ -19,7 +11,7 @@ type PrintEvidence = (column: number) => number | null;
 
 /** A run of evenly spaced print whose two ends are not yet known. */
 export interface TrackedRow {
-  peaks: Point[];
+  peaks: Peak[];
   grid: Grid;
   getPrintEvidence: PrintEvidence;
   /** The likeliest first. */
@@ -34,12 +26,6 @@ export interface RowStart {
   middleX: number;
 }
 
-/** A verified row of 44 characters, with columns from 0. */
-export interface MrzRow {
-  grid: Grid;
-  characters: Character[];
-}
-
 /** Column 0 of a tracked row lies inside the MRZ, so the row starts at one of these. */
 const FIRST_COLUMNS = getRange(-LAST_COLUMN, 0);
 
@@ -49,7 +35,7 @@ const MAX_START_COUNT = 12;
 export const ROW_COLUMNS = getRange(0, LAST_COLUMN);
 
 /** The page's unprinted margins, relative to the first column. */
-const MARGIN_COLUMNS = [-2, -1, COLUMN_COUNT, COLUMN_COUNT + 1];
+export const MARGIN_COLUMNS = [-2, -1, COLUMN_COUNT, COLUMN_COUNT + 1];
 
 /** Columns near enough to the seed to be typical of the row. */
 const SEED_COLUMNS = getRange(-10, 10);
@@ -60,14 +46,6 @@ const FULL_INK_RATIO = 0.6;
 /** Glare is brighter than the rest of the row and nearly clipped, unlike the lit side of a shadow. */
 const GLARE_RATIO = 1.1;
 const MIN_GLARE_LEVEL = 230;
-
-export const MIN_KNOWN_COLUMN_COUNT = COLUMN_COUNT / 2;
-
-/** Rejects the rows of 30 and 36 characters on identity cards, and text with spaces. */
-const MIN_PRINTED_FRACTION = 0.88;
-
-/** Proportional text meets an even grid by chance in about half of its columns. */
-const MIN_ALIGNED_FRACTION = 0.7;
 
 const createPrintEvidence = (
   strip: Strip,
@@ -128,28 +106,4 @@ export const trackRow = (strip: Strip, rowIndex: number): TrackedRow | null => {
   const getPrintEvidence = createPrintEvidence(strip, profile, grid);
   const starts = findRowStarts(grid, getPrintEvidence);
   return { peaks, grid, getPrintEvidence, starts };
-};
-
-/** Returns the 44 columns from `firstColumn` if they are printed, evenly spaced and between margins. */
-export const verifyRow = (
-  row: TrackedRow,
-  firstColumn: number,
-): MrzRow | null => {
-  const getKnownEvidence = (columns: number[]): number[] =>
-    columns.flatMap(
-      (column) => row.getPrintEvidence(firstColumn + column) ?? [],
-    );
-  const evidence = getKnownEvidence(ROW_COLUMNS);
-  const printedCount = evidence.filter((value) => value > 0).length;
-  const characters = matchCharacters(
-    row.peaks,
-    (column) => row.grid(firstColumn + column),
-    ROW_COLUMNS,
-  );
-  const isMrzRow =
-    evidence.length >= MIN_KNOWN_COLUMN_COUNT &&
-    printedCount >= MIN_PRINTED_FRACTION * evidence.length &&
-    characters.length >= MIN_ALIGNED_FRACTION * evidence.length &&
-    getMean(getKnownEvidence(MARGIN_COLUMNS)) < 0.5;
-  return isMrzRow ? { grid: fitGrid(characters), characters } : null;
 };

@@ -1,0 +1,55 @@
+import { getMean, getMedian } from '../statistics';
+import {
+  type Character,
+  fitGrid,
+  type Grid,
+  matchCharacters,
+} from './characterGrid';
+import { COLUMN_COUNT } from './mrzGeometry';
+import { MARGIN_COLUMNS, ROW_COLUMNS, type TrackedRow } from './trackRow';
+
+/** A verified row of 44 characters, with columns from 0. */
+export interface MrzRow {
+  grid: Grid;
+  characters: Character[];
+}
+
+export const MIN_KNOWN_COLUMN_COUNT = COLUMN_COUNT / 2;
+
+/** Rejects the rows of 30 and 36 characters on identity cards, and text with spaces. */
+const MIN_PRINTED_FRACTION = 0.88;
+
+/** Proportional text meets an even grid by chance in about half of its columns. */
+const MIN_ALIGNED_FRACTION = 0.7;
+
+/** Characters have gaps between them. A solid line's periodic aliasing is shallower than this. */
+const MIN_MEDIAN_SHARPNESS = 0.07;
+
+/** Rejects a row that continues at both ends, but allows the page's edge to read as print. */
+const MAX_MARGIN_EVIDENCE = 0.5;
+
+/** Returns the 44 columns from `firstColumn` if they are printed, evenly spaced and between margins. */
+export const verifyRow = (
+  row: TrackedRow,
+  firstColumn: number,
+): MrzRow | null => {
+  const getKnownEvidence = (columns: number[]): number[] =>
+    columns.flatMap(
+      (column) => row.getPrintEvidence(firstColumn + column) ?? [],
+    );
+  const evidence = getKnownEvidence(ROW_COLUMNS);
+  const printedCount = evidence.filter((value) => value > 0).length;
+  const characters = matchCharacters(
+    row.peaks,
+    (column) => row.grid(firstColumn + column),
+    ROW_COLUMNS,
+  );
+  const isMrzRow =
+    evidence.length >= MIN_KNOWN_COLUMN_COUNT &&
+    printedCount >= MIN_PRINTED_FRACTION * evidence.length &&
+    characters.length >= MIN_ALIGNED_FRACTION * evidence.length &&
+    getMean(getKnownEvidence(MARGIN_COLUMNS)) < MAX_MARGIN_EVIDENCE &&
+    getMedian(characters.map(({ sharpness }) => sharpness)) >=
+      MIN_MEDIAN_SHARPNESS;
+  return isMrzRow ? { grid: fitGrid(characters), characters } : null;
+};
