@@ -5,11 +5,16 @@ import {
   finishOutputLoad,
   renderEditor,
   renderPreview,
+  waitForAutosave,
 } from '../../dev/testing/appFlows';
 import { pinchPhoto } from '../../dev/testing/gestures';
 import { getStoredVisa } from '../../dev/testing/seedProjects';
 import { getAnnouncements } from '../../dev/testing/systemEvents';
-import { getButton, pressButton } from '../../dev/testing/userActions';
+import {
+  getButton,
+  pressButton,
+  settleApp,
+} from '../../dev/testing/userActions';
 
 describe('output', () => {
   it('shows the rendered visa file with its measurements and the print mock', async () => {
@@ -24,6 +29,19 @@ describe('output', () => {
       screen.getByText(`${Math.ceil(outputBytes! / 1000)} KB`),
     ).toBeVisible();
     expect(screen.getByText('4 × 6 cm')).toBeVisible();
+  });
+
+  it('shows the new file when a gesture ends after Preview has opened', async () => {
+    const services = await renderPreview();
+
+    await pinchPhoto(1.5);
+    await waitForAutosave();
+    await settleApp();
+
+    const { outputPath } = getStoredVisa(services);
+    expect(screen.getByTestId('output-image')).toHaveProp('source', [
+      expect.objectContaining({ uri: services.fileSystem.getUri(outputPath!) }),
+    ]);
   });
 
   it('shows a passport page at 1,600 px without a print mock', async () => {

@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { renderProject } from '@/actions/renderProject';
@@ -59,5 +60,15 @@ const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
 
 export const PreviewScreen = (): ReactNode => {
   const project = useProject(useProjectId());
-  return project ? <OutputLoader project={project} /> : <NotFoundScreen />;
+  const isFocused = useIsFocused();
+  // A late autosave replaces the file on screen. A retake does too, but never returns here.
+  const [shownRevision, setShownRevision] = useState(project?.revision);
+  if (isFocused && shownRevision !== project?.revision)
+    setShownRevision(project?.revision);
+
+  return project ? (
+    <OutputLoader key={shownRevision} project={project} />
+  ) : (
+    <NotFoundScreen />
+  );
 };
