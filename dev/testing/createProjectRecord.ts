@@ -24,6 +24,7 @@ export const createProjectRecord = ({
   savedAssetId: null,
   travelerName: null,
   firstExportedAt: null,
+  freeExportNumber: null,
   adjust: {
     scale: 1.5,
     offsetX: 0,

@@ -7,10 +7,10 @@ import {
   createSettingsStore,
   type SettingsStore,
 } from '@/stores/settings.store';
+import type { ExportResult } from '@/types/export';
 import type { Project } from '@/types/project';
 import type { Services } from '@/types/services';
 
-import type { ExportResult } from './exportResult';
 import { createProjectQueue, type ProjectQueue } from './projectQueue';
 import {
   createSourceImageCache,

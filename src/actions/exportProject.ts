@@ -3,10 +3,10 @@ import type { View } from 'react-native';
 
 import { createFileName } from '@/helpers/fileName';
 import { createPdf } from '@/imaging/pdf';
+import type { ExportResult } from '@/types/export';
 import type { Project, ProjectKind } from '@/types/project';
 
 import { type ActionContext, getProject } from './context';
-import type { ExportResult } from './exportResult';
 import {
   type ExportCost,
   getExportCost,
@@ -18,8 +18,6 @@ import { renderProject } from './renderProject';
 export type ExportTarget =
   | { type: 'library' | 'shareJpg' | 'sharePdf' }
   | { type: 'sharePrint'; view: RefObject<View | null> };
-
-export type { ExportResult };
 
 const FILE_NAME_PREFIXES: Record<ProjectKind, string> = {
   visa: 'visa-photo',

@@ -27,7 +27,7 @@ export const getFreeExportsUsed = ({
   settings,
 }: ActionContext): number =>
   Object.values(projects.getState()).reduce(
-    (count, { freeExportNumber = 0 }) => Math.max(count, freeExportNumber),
+    (count, { freeExportNumber }) => Math.max(count, freeExportNumber ?? 0),
     settings.getState().freeExportsUsed,
   );
 

@@ -45,6 +45,7 @@ const createProject = (
     outputBytes: null,
     savedAssetId: null,
     firstExportedAt: null,
+    freeExportNumber: null,
   };
   return kind === 'visa'
     ? {

@@ -1,11 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
-import {
-  exportProject,
-  type ExportResult,
-  type ExportTarget,
-} from '@/actions/exportProject';
+import { exportProject, type ExportTarget } from '@/actions/exportProject';
+import type { ExportResult } from '@/types/export';
 
 import { useActionContext } from './useActionContext';
 import type { Task } from './useTask';

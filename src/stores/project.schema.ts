@@ -2,14 +2,6 @@ import * as z from 'zod/mini';
 
 import type { Project } from '@/types/project';
 
-export type ProjectRecord = Project & {
-  /**
-   * Which free export the project used: 1 for the first. It is stored in the same write as
-   * `firstExportedAt`, so the count in the settings can be recovered from it.
-   */
-  freeExportNumber?: number;
-};
-
 const pointSchema = z.object({ x: z.number(), y: z.number() });
 const quadSchema = z.tuple([
   pointSchema,
@@ -46,7 +38,7 @@ const commonFields = {
   savedAssetId: z.nullable(z.string()),
   travelerName: z._default(z.nullable(z.string()), null),
   firstExportedAt: z.nullable(z.iso.datetime()),
-  freeExportNumber: z.optional(z.int().check(z.positive())),
+  freeExportNumber: z.nullable(z.int().check(z.positive())),
 };
 
 const visaProjectSchema = z.object({
@@ -95,7 +87,7 @@ const passportProjectSchema = z.object({
   ),
 });
 
-export const projectSchema: z.ZodMiniType<ProjectRecord> = z.discriminatedUnion(
+export const projectSchema: z.ZodMiniType<Project> = z.discriminatedUnion(
   'kind',
   [visaProjectSchema, passportProjectSchema],
 );

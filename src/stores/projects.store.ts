@@ -2,9 +2,9 @@ import type { Project } from '@/types/project';
 import type { StorageService } from '@/types/services';
 
 import { createPersistedStore, type ReadableStore } from './persistedStore';
-import { type ProjectRecord, projectSchema } from './project.schema';
+import { projectSchema } from './project.schema';
 
-export type ProjectsById = Record<string, ProjectRecord>;
+export type ProjectsById = Record<string, Project>;
 
 export interface ProjectStore extends ReadableStore<ProjectsById> {
   /** Adds the project, or replaces the one with its id. */
@@ -12,7 +12,7 @@ export interface ProjectStore extends ReadableStore<ProjectsById> {
   /** Does nothing when the project has been deleted. */
   updateProject(
     id: string,
-    update: (project: ProjectRecord) => ProjectRecord,
+    update: (project: Project) => Project,
   ): Promise<void>;
   removeProject(id: string): Promise<void>;
   /** Also removes the unreadable records. */
@@ -27,7 +27,7 @@ const putProject = (projects: ProjectsById, project: Project): ProjectsById => {
   return { ...projects, [project.id]: project };
 };
 
-const parseProject = (id: string, value: unknown): ProjectRecord => {
+const parseProject = (id: string, value: unknown): Project => {
   const project = projectSchema.parse(value);
   if (project.id !== id) throw new Error(`Record ${id} has id ${project.id}`);
   return project;

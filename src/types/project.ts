@@ -87,6 +87,11 @@ interface ProjectBase extends ProjectSource {
   travelerName: string | null;
   /** Set by the first export and never cleared, so a project uses at most one free save. */
   firstExportedAt: string | null;
+  /**
+   * Which free export the project used: 1 for the first. It is stored in the same write as
+   * `firstExportedAt`, so the count in the settings can be recovered from it.
+   */
+  freeExportNumber: number | null;
 }
 
 export interface VisaProject extends ProjectBase {
