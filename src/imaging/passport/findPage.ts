@@ -1,10 +1,9 @@
-import { yieldToEventLoop } from '@/helpers/scheduling';
 import type { DetectedPage, QuarterTurns } from '@/types/project';
 
 import { findMrz } from './mrz/findMrz';
 import { getMrzOutline } from './mrz/mrzGeometry';
 import { fitOutline } from './outline/fitOutline';
-import { orientMrz } from './outline/orientMrz';
+import { findPose } from './outline/pagePose';
 import type { PixelSource } from './pixelSource';
 import { findTopLeftIndex, shiftCorners } from './quad';
 
@@ -12,15 +11,14 @@ import { findTopLeftIndex, shiftCorners } from './quad';
 export const findPage = async (
   source: PixelSource,
 ): Promise<DetectedPage | null> => {
-  const foundMrz = await findMrz(source);
-  if (!foundMrz) return null;
-  const mrz = await orientMrz(source, foundMrz);
-  await yieldToEventLoop();
-  const uprightCorners = fitOutline(source, mrz);
+  const mrz = await findMrz(source);
+  if (!mrz) return null;
+  const pose = await findPose(source, mrz);
+  const uprightCorners = fitOutline(source, pose);
   const topLeftIndex = findTopLeftIndex(uprightCorners);
   return {
     corners: shiftCorners(uprightCorners, topLeftIndex),
     quarterTurns: topLeftIndex as QuarterTurns,
-    mrzCorners: getMrzOutline(mrz),
+    mrzCorners: getMrzOutline(pose.mrz),
   };
 };

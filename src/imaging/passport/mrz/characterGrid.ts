@@ -20,10 +20,11 @@ export interface Character extends Peak {
 /** Maps a column, which may be fractional, to its center in strip pixels. */
 export type Grid = (column: number) => Point;
 
-/** As fractions of the pitch. */
+/** As fractions of the pitch: how much a gap may differ from it, and a peak from its column. */
 const MAX_GAP_CHANGE = 0.25;
 const MAX_GRID_ERROR = 0.25;
 
+/** Enough peaks to fix the pitch for the first extrapolation. */
 const MIN_SEED_LENGTH = 6;
 
 /** The grid is extrapolated by this many columns before it is fitted again. */

@@ -14,14 +14,15 @@ import { readStrip } from './readStrip';
 import { sampleStrip } from './strip';
 
 /**
- * Long sides of the image pyramid, in steps of √2. The first level finds a page that overfills
+ * Long sides of the image pyramid, in steps of √2. The first level finds a page that fills
  * the photo, the last one a page of a sixth of its long side.
  */
-const LEVEL_LONG_SIDES = [90, 128, 181, 256, 362, 512];
+const LEVEL_LONG_SIDES = [128, 181, 256, 362, 512];
 
 /** Blank pixels around each level, so that a row at the photo's border has two flanks. */
 const LEVEL_PADDING = 3;
 
+/** Bounds the time on a photo without a passport. */
 const MAX_CANDIDATES_PER_LEVEL = 3;
 
 /** Returns the best line pairs of one pyramid level, in source pixels. */

@@ -25,8 +25,8 @@ export interface Mrz {
   characterCenters: Quad;
   /** The last column's distance from the camera divided by the first column's. */
   depthRatio: number;
-  /** False when there are too few `<` fillers to tell the first column from the last. */
-  isDirectionCertain: boolean;
+  /** How clearly the `<` fillers tell the first column from the last; typically 1. */
+  directionConfidence: number;
 }
 
 /** Returns `mrz` read from its other end. */

@@ -9,8 +9,8 @@ import { findRowPair } from './rowPair';
 import type { Strip } from './strip';
 import type { MrzRow } from './verifyRow';
 
-/** Digits alone take `measureChevrons` to about 0.002; the fillers of a typical MRZ to 0.004. */
-const MIN_CERTAIN_CHEVRONS = 0.0025;
+/** What `measureChevrons` returns for a typical MRZ. Digits alone reach about half of it, with either sign. */
+const TYPICAL_CHEVRONS = 0.004;
 
 /** Columns farther from the camera are closer together, which moves the middle one toward them. */
 const getDepthRatio = ({ grid }: MrzRow): number => {
@@ -36,7 +36,7 @@ export const readStrip = (strip: Strip): Mrz | null => {
       transformPoint(strip.toSource, center),
     ),
     depthRatio: getMean(rows.map(getDepthRatio)),
-    isDirectionCertain: Math.abs(chevrons) >= MIN_CERTAIN_CHEVRONS,
+    directionConfidence: Math.abs(chevrons) / TYPICAL_CHEVRONS,
   };
   return chevrons < 0 ? reverseMrz(mrz) : mrz;
 };

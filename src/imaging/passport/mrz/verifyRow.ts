@@ -14,6 +14,7 @@ export interface MrzRow {
   characters: Character[];
 }
 
+/** At least half of a row must be inside the photo and free of glare. */
 export const MIN_KNOWN_COLUMN_COUNT = COLUMN_COUNT / 2;
 
 /** Rejects the rows of 30 and 36 characters on identity cards, and text with spaces. */

@@ -21,7 +21,7 @@ export interface EdgeBand {
 export const OFFSET_STEP_MM = 0.5;
 
 /** Where the scan lines cross the edge. They avoid the page's rounded corners. */
-const SCAN_FRACTIONS = getRange(0.04, 0.96, 0.02);
+const SCAN_FRACTIONS = getRange(0.05, 0.95, 0.03);
 
 /** The support of a line through slightly patterned paper. A real edge has more. */
 export const MIN_EDGE_SUPPORT = 0.35;

@@ -20,11 +20,12 @@ export interface EdgeMatch {
 /** The support that a line forfeits at one standard deviation from its prediction. */
 export const DEVIATION_COST = 0.05;
 
+/** About three standard deviations of an edge's prediction. */
 const MAX_OUTSET_MM = 10;
 
 /** The difference between a line's two offsets, from a bent page or an inexact prediction. */
 const SLANT_UNCERTAINTY_MM = 2.5;
-const SLANTS_MM = getRange(-5, 5, OFFSET_STEP_MM);
+const SLANTS_MM = getRange(-5, 5, 2 * OFFSET_STEP_MM);
 
 /** Covers the outermost line and the samples that its evidence needs. */
 const BAND_RADIUS_MM = 13;

@@ -2,9 +2,7 @@ import type { Matrix, Point, Quad, Size } from '@/types/geometry';
 
 import { getDistance, getMidpoint, mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
-import type { Mrz } from '../mrz/mrzGeometry';
 import { PASSPORT_ASPECT } from '../passportTargets';
-import type { PixelSource } from '../pixelSource';
 import { getCrossProduct, getSizeCorners, shiftCorners } from '../quad';
 import { findBest } from '../statistics';
 import { MIN_EDGE_SUPPORT } from './edgeBand';
@@ -18,8 +16,7 @@ import {
   TOP_EDGE,
 } from './pageEdges';
 import { predictPage } from './pagePrediction';
-import { estimateTilt } from './pageTilt';
-import { type PageView, samplePageView } from './pageView';
+import type { PagePose } from './pagePose';
 import { findBorder } from './photoBorder';
 
 /** In a cropped scan, print near the border scores less than this and a real edge more. */
@@ -35,8 +32,10 @@ const intersectLines = ([start, end]: Line, other: Line): Point => {
 };
 
 /** Returns the homography from page millimeters to source pixels. A scan cropped at both sides is not tilted. */
-const estimatePose = (view: PageView, mrz: Mrz, sourceSize: Size): Matrix => {
-  const { tiltDeg, scorePerSide } = estimateTilt(view, mrz, sourceSize);
+const getPageToSource = (
+  sourceSize: Size,
+  { mrz, tiltDeg, scorePerSide }: PagePose,
+): Matrix => {
   const frontalToSource = predictPage(mrz, sourceSize, 0);
   const isScan =
     scorePerSide < MIN_SCORE_BESIDE_BORDER &&
@@ -66,18 +65,17 @@ const predictTopEdge = (bottomLeft: Point, bottomRight: Point): PageEdge => {
 };
 
 /** Returns the page's corners in source pixels, clockwise from its own top-left. */
-export const fitOutline = (source: PixelSource, mrz: Mrz): Quad => {
-  const view = samplePageView(source, mrz);
-  const pageToSource = estimatePose(view, mrz, source);
+export const fitOutline = (sourceSize: Size, pose: PagePose): Quad => {
+  const pageToSource = getPageToSource(sourceSize, pose);
   const isCroppedScan = [TOP_EDGE, RIGHT_EDGE, BOTTOM_EDGE, LEFT_EDGE].every(
-    (edge) => findBorder(source, pageToSource, edge),
+    (edge) => findBorder(sourceSize, pageToSource, edge),
   );
-  if (isCroppedScan) return getWholeSource(source, pageToSource);
+  if (isCroppedScan) return getWholeSource(sourceSize, pageToSource);
 
   // The visible edge, else the photo's border where that is the edge, else the prediction.
   const findEdge = (edge: PageEdge): Line => {
-    const { line, score } = fitEdge(view, pageToSource, edge);
-    const border = findBorder(source, pageToSource, edge);
+    const { line, score } = fitEdge(pose.view, pageToSource, edge);
+    const border = findBorder(sourceSize, pageToSource, edge);
     if (border) return score > MIN_SCORE_BESIDE_BORDER ? line : border;
     return score > MIN_EDGE_SUPPORT ? line : [edge.start, edge.end];
   };

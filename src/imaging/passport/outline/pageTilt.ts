@@ -28,14 +28,14 @@ export interface TiltEstimate {
 }
 
 /** People hold the phone nearer the page's bottom more often than its top. */
-const TILTS_DEG = getRange(-36, 45, 1.5);
+const TILTS_DEG = getRange(-36, 44, 2);
 const TILT_UNCERTAINTY_DEG = 20;
 
 /** Issuers' row spacings differ from the standard by about this much. */
 const ROW_SPACING_UNCERTAINTY_MM = 0.3;
 
 /** Covers a side edge at any of `TILTS_DEG`. */
-const BAND_RADIUS_MM = 26;
+const BAND_RADIUS_MM = 24;
 
 /** Returns where the vertical `edge` of a tilted page runs, relative to that of the frontal page. */
 const getTiltedOffsets = (

@@ -18,10 +18,11 @@ export interface PageView extends PixelBuffer {
   fromSource: Matrix;
 }
 
-const PIXELS_PER_MM = 2;
+/** Places an edge to about a third of a millimeter. */
+const PIXELS_PER_MM = 1.5;
 
 /** Covers the page's far corners under perspective, and the search around them. */
-const MARGIN_MM = { side: 28, top: 32, bottom: 14 };
+const MARGIN_MM = { side: 24, top: 28, bottom: 12 };
 
 /** Samples the area where `mrz` puts the page, upright and at a fixed scale. */
 export const samplePageView = (source: PixelSource, mrz: Mrz): PageView => {
@@ -39,8 +40,10 @@ export const samplePageView = (source: PixelSource, mrz: Mrz): PageView => {
   );
   const fromSource = invertMatrix(toSource);
   const size = {
-    width: (PAGE_WIDTH_MM + 2 * MARGIN_MM.side) * PIXELS_PER_MM,
-    height: (PAGE_HEIGHT_MM + MARGIN_MM.top + MARGIN_MM.bottom) * PIXELS_PER_MM,
+    width: Math.ceil((PAGE_WIDTH_MM + 2 * MARGIN_MM.side) * PIXELS_PER_MM),
+    height: Math.ceil(
+      (PAGE_HEIGHT_MM + MARGIN_MM.top + MARGIN_MM.bottom) * PIXELS_PER_MM,
+    ),
   };
   return { ...source.sample(fromSource, size), fromSource };
 };
