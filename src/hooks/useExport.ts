@@ -41,7 +41,12 @@ export const useExport = (
         }
         if (result.outcome === 'saved')
           context.services.haptics.playFeedback('success');
-        setCompletedExport({ ...result, targetType: target.type });
+        // Sharing after a save keeps the save's "Done" and next step on screen.
+        setCompletedExport((previous) =>
+          previous?.outcome === 'saved' && result.isRecorded
+            ? previous
+            : { ...result, targetType: target.type },
+        );
       }),
     [context, projectId, runExclusive],
   );

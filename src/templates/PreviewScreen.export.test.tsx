@@ -194,6 +194,15 @@ describe('sharing', () => {
     expect(sharing.sharedFiles[0]?.name).toMatch(/^passport-page-.*\.pdf$/);
   });
 
+  it('keeps Done on screen when a saved page is also shared', async () => {
+    await renderPreview({ kind: 'passport' });
+    await pressButton('Save JPG');
+
+    await pressButton(/^Share as PDF/);
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeVisible();
+  });
+
   it('says beforehand that sharing uses a free save', async () => {
     await renderPreview();
 

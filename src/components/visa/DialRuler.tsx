@@ -1,7 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 
 import { formatSigned } from '@/helpers/formatSigned';
+import { clampValue } from '@/helpers/math';
 import { useLargeText } from '@/hooks/useLargeText';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 
@@ -11,24 +16,70 @@ export const POINTS_PER_DEGREE = 10;
 
 const MAJOR_TICK_DEGREES = 5;
 
+/** A number is invisible while its center is this near the dial's edge, and fades in over as much again. */
+const FADE_DISTANCE = 10;
+
 const listDegrees = (step: number): number[] =>
   Array.from(
     { length: (2 * MAX_ROTATION_DEG) / step + 1 },
     (_, index) => index * step - MAX_ROTATION_DEG,
   );
 
-/** The dial's ticks and numbers, centered on 0°. Large text leaves room for fewer numbers. */
-export const DialRuler = memo(function DialRuler(): ReactNode {
-  const labelStep = useLargeText() ? MAX_ROTATION_DEG : MAJOR_TICK_DEGREES;
+interface DialRulerProps {
+  /** The angle under the needle. */
+  shownDegrees: DerivedValue<number>;
+  dialWidth: number;
+}
+
+interface DialNumberProps extends DialRulerProps {
+  degrees: number;
+  width: number;
+}
+
+const DialNumber = ({
+  degrees,
+  width,
+  shownDegrees,
+  dialWidth,
+}: DialNumberProps): ReactNode => {
+  const fadeStyle = useAnimatedStyle(() => {
+    const edgeDistance =
+      dialWidth / 2 -
+      Math.abs(degrees - shownDegrees.get()) * POINTS_PER_DEGREE;
+    return { opacity: clampValue(edgeDistance / FADE_DISTANCE - 1, 0, 1) };
+  });
   return (
-    <View aria-hidden className="items-center gap-2">
+    <Animated.View style={[{ width }, fadeStyle]}>
+      <AppText variant="caption" color="muted" isCentered>
+        {`${formatSigned(degrees)}°`}
+      </AppText>
+    </Animated.View>
+  );
+};
+
+/** The dial's ticks and numbers. Large text leaves room for fewer numbers. */
+export const DialRuler = memo(function DialRuler({
+  shownDegrees,
+  dialWidth,
+}: DialRulerProps): ReactNode {
+  const numberStep = useLargeText() ? MAX_ROTATION_DEG : MAJOR_TICK_DEGREES;
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -shownDegrees.get() * POINTS_PER_DEGREE }],
+  }));
+  return (
+    <Animated.View
+      aria-hidden
+      style={[{ alignItems: 'center', gap: 8 }, slideStyle]}
+    >
       <View className="flex-row">
-        {listDegrees(labelStep).map((degrees) => (
-          <View key={degrees} style={{ width: labelStep * POINTS_PER_DEGREE }}>
-            <AppText variant="caption" color="muted" isCentered>
-              {`${formatSigned(degrees)}°`}
-            </AppText>
-          </View>
+        {listDegrees(numberStep).map((degrees) => (
+          <DialNumber
+            key={degrees}
+            degrees={degrees}
+            width={numberStep * POINTS_PER_DEGREE}
+            shownDegrees={shownDegrees}
+            dialWidth={dialWidth}
+          />
         ))}
       </View>
       <View className="flex-row items-end pb-1">
@@ -44,6 +95,6 @@ export const DialRuler = memo(function DialRuler(): ReactNode {
           </View>
         ))}
       </View>
-    </View>
+    </Animated.View>
   );
 });

@@ -2,14 +2,12 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { interpolateValue } from '@/helpers/math';
 import type { AnimatedAdjust } from '@/hooks/useAnimatedAdjust';
 import { NEUTRAL_STEP } from '@/hooks/useCropGesture';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { applyVisaGesture } from '@/imaging/visa/visaCrop';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 import type { Size } from '@/types/geometry';
@@ -31,6 +29,7 @@ export const RotationDial = ({
   const { adjust, previousAdjust, progress, settledAdjust, animateTo } =
     animatedAdjust;
   const startAdjust = useSharedValue(settledAdjust);
+  const [dialSize, handleLayout] = useLayoutSize();
   const settledDegrees = Math.round(settledAdjust.rotationDeg);
 
   // Rotating zooms in to keep the window covered. Measuring from the start undoes that on return.
@@ -52,14 +51,13 @@ export const RotationDial = ({
     [adjust, startAdjust, sourceSize],
   );
 
-  const rulerStyle = useAnimatedStyle(() => {
-    const degrees = interpolateValue(
+  const shownDegrees = useDerivedValue(() =>
+    interpolateValue(
       previousAdjust.get().rotationDeg,
       adjust.get().rotationDeg,
       progress.get(),
-    );
-    return { transform: [{ translateX: -degrees * POINTS_PER_DEGREE }] };
-  });
+    ),
+  );
 
   const rotateBy = (rotationDeg: number): void =>
     animateTo(
@@ -84,11 +82,13 @@ export const RotationDial = ({
         onAccessibilityAction={({ nativeEvent }) =>
           rotateBy(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
+        onLayout={handleLayout}
         className="min-h-12 flex-1 items-center justify-end overflow-hidden"
       >
-        <Animated.View style={rulerStyle}>
-          <DialRuler />
-        </Animated.View>
+        <DialRuler
+          shownDegrees={shownDegrees}
+          dialWidth={dialSize?.width ?? 0}
+        />
         <View className="absolute bottom-0 h-6 w-[3px] rounded-full bg-primary" />
       </View>
     </GestureDetector>
