@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
 import type { ProjectKind } from '@/types/project';
 
@@ -72,7 +71,8 @@ describe('capture', () => {
 
   it('disables the shutter until the camera is ready', async () => {
     const services = createTestServices();
-    jest.spyOn(services.camera, 'Viewfinder').mockReturnValue(<View />);
+    const IdleViewfinder = () => null;
+    services.camera.Viewfinder = IdleViewfinder;
 
     await renderApp(services, { initialUrl: '/camera?kind=visa' });
 
