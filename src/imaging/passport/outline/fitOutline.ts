@@ -15,8 +15,8 @@ import {
   RIGHT_EDGE,
   TOP_EDGE,
 } from './pageEdges';
-import { predictPage } from './pagePrediction';
 import type { PagePose } from './pagePose';
+import { predictPage } from './pagePrediction';
 import { findBorder } from './photoBorder';
 
 /** In a cropped scan, print near the border scores less than this and a real edge more. */
