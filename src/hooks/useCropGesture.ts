@@ -16,19 +16,19 @@ export const NEUTRAL_STEP: VisaGesture = {
   focalPoint: { x: VISA_OUTPUT_SIZE.width / 2, y: VISA_OUTPUT_SIZE.height / 2 },
 };
 
-/** Simultaneous drag, pinch and twist on the UI thread. `window` is in the detector's points. */
+/** Simultaneous drag, pinch and twist on the UI thread. `frame` is in the detector's points. */
 export const useCropGesture = (
   adjust: SharedValue<VisaAdjust>,
   sourceSize: Size,
-  window: Rect,
+  frame: Rect,
 ): ComposedGesture =>
   useMemo(() => {
-    const pixelsPerPoint = VISA_OUTPUT_SIZE.width / window.width;
+    const pixelsPerPoint = VISA_OUTPUT_SIZE.width / frame.width;
     const toOutputPoint = (x: number, y: number): Point => {
       'worklet';
       return {
-        x: (x - window.left) * pixelsPerPoint,
-        y: (y - window.top) * pixelsPerPoint,
+        x: (x - frame.left) * pixelsPerPoint,
+        y: (y - frame.top) * pixelsPerPoint,
       };
     };
     const applyStep = (step: Partial<VisaGesture>): void => {
@@ -74,4 +74,4 @@ export const useCropGesture = (
           });
         }),
     );
-  }, [adjust, sourceSize, window]);
+  }, [adjust, sourceSize, frame]);

@@ -24,7 +24,7 @@ import {
 
 const SLIDER_WIDTH = 240;
 
-const getSlider = () => screen.getByRole('slider', { name: 'Brightness' });
+const getSlider = () => screen.getByRole('adjustable', { name: 'Brightness' });
 
 const dragSliderTo = async (x: number): Promise<void> => {
   fireEvent(getSlider(), 'layout', {

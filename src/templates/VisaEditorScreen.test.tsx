@@ -246,7 +246,7 @@ describe('alternatives to gestures', () => {
       await waitForAutosave();
 
       expect(
-        screen.getByRole('slider', { name: 'Rotation' }),
+        screen.getByRole('adjustable', { name: 'Rotation' }),
       ).toHaveAccessibilityValue({ now: expectedDegrees });
       expect(getStoredVisa(services).adjust.rotationDeg).toBeCloseTo(
         expectedDegrees,

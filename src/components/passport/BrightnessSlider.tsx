@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
   useAnimatedReaction,
@@ -16,6 +16,7 @@ import { usePalette } from '@/hooks/useTheme';
 import { MAX_BRIGHTNESS } from '@/imaging/passport/passportTargets';
 import type { PassportAdjust } from '@/types/project';
 
+import { AdjustableArea } from '../AdjustableArea';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 
@@ -89,40 +90,32 @@ export const BrightnessSlider = ({
   return (
     <View className="flex-1 flex-row items-center gap-2">
       <AppIcon name="brightness-6" size={20} color="muted" />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <AdjustableArea
+        label={t('passportEditor.brightness')}
+        value={shownBrightness}
+        valueText={formatSigned(shownBrightness)}
+        limit={MAX_BRIGHTNESS}
+        gesture={gesture}
+        onStep={(direction) =>
+          setBrightness(
+            adjust,
+            shownBrightness + direction * ACCESSIBILITY_STEP,
+          )
+        }
+        onLayout={handleTrackLayout}
+      >
         <View
-          accessible
-          collapsable={false}
-          role="slider"
-          aria-label={t('passportEditor.brightness')}
-          aria-valuemin={-MAX_BRIGHTNESS}
-          aria-valuemax={MAX_BRIGHTNESS}
-          aria-valuenow={shownBrightness}
-          aria-valuetext={formatSigned(shownBrightness)}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-            setBrightness(
-              adjust,
-              shownBrightness +
-                (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP,
-            )
-          }
-          onLayout={handleTrackLayout}
-          className="h-12 flex-1 items-center justify-center"
-        >
-          <View
-            className="absolute inset-x-3 rounded-full bg-muted opacity-30"
-            style={{ height: TRACK_HEIGHT }}
-          />
-          <View className="absolute h-3 w-0.5 rounded-full bg-muted" />
-          <Animated.View
-            style={[styles.fill, { backgroundColor: primary }, fillStyle]}
-          />
-          <Animated.View
-            style={[styles.thumb, { backgroundColor: primary }, thumbStyle]}
-          />
-        </View>
-      </GestureDetector>
+          className="absolute inset-x-3 rounded-full bg-muted opacity-30"
+          style={{ height: TRACK_HEIGHT }}
+        />
+        <View className="absolute h-3 w-0.5 rounded-full bg-muted" />
+        <Animated.View
+          style={[styles.fill, { backgroundColor: primary }, fillStyle]}
+        />
+        <Animated.View
+          style={[styles.thumb, { backgroundColor: primary }, thumbStyle]}
+        />
+      </AdjustableArea>
       <AppText
         aria-hidden
         variant="detailLabel"

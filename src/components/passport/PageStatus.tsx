@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CornerProblem } from '@/imaging/passport/corners';
 import type { PageWarning } from '@/types/checks';
 
+import { createWarningPill } from '../editor/createWarningPill';
 import { EditorStatus } from '../editor/EditorStatus';
 import type { PillProps } from '../Pill';
 
@@ -44,18 +45,14 @@ export const PageStatus = ({
     );
   }
 
-  const createWarningPill = (warning: PageWarning): PillProps => ({
-    tone: 'warning',
-    label: t(`warning.${warning}.title`),
-  });
   const createPill = (warning: PageWarning, passedLabel: string): PillProps =>
     warnings.includes(warning)
-      ? createWarningPill(warning)
+      ? createWarningPill(t, warning)
       : { tone: 'success', label: passedLabel };
 
   // Without a detected page the MRZ has not been checked, so it has no chip.
   const pills = warnings.includes('pageNotFound')
-    ? warnings.map(createWarningPill)
+    ? warnings.map((warning) => createWarningPill(t, warning))
     : [
         createPill('pageCropped', t('passportEditor.pageFound')),
         createPill('mrzCropped', t('passportEditor.mrzInside')),

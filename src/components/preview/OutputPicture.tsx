@@ -35,13 +35,13 @@ export const OutputPicture = ({
   onShown,
 }: OutputPictureProps): ReactNode => {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const source = {
     uri: useActionContext().services.fileSystem.getUri(output.path),
   };
   const { width, height } = fitRect(output.width / output.height, {
-    width: window.width - 2 * SCREEN_MARGIN,
-    height: window.height * MAX_PICTURE_HEIGHT,
+    width: windowSize.width - 2 * SCREEN_MARGIN,
+    height: windowSize.height * MAX_PICTURE_HEIGHT,
   });
 
   return (

@@ -5,10 +5,10 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useLiveWarnings } from '@/hooks/useLiveWarnings';
 import { getSourceProblem } from '@/imaging/visa/sourceProblem';
 import { getFramingWarnings } from '@/imaging/visa/visaFraming';
-import type { FramingWarning } from '@/types/checks';
 import type { Size } from '@/types/geometry';
 import type { VisaAdjust, VisaDetection } from '@/types/project';
 
+import { createWarningPill } from '../editor/createWarningPill';
 import { EditorStatus } from '../editor/EditorStatus';
 import type { PillProps } from '../Pill';
 
@@ -56,15 +56,10 @@ export const FramingStatus = ({
     );
   }
 
-  const createWarningPill = (warning: FramingWarning): PillProps => ({
-    tone: 'warning',
-    label: t(`warning.${warning}.title`),
-  });
-
   if (warnings.includes('faceNotFound')) {
     return (
       <EditorStatus
-        pills={[createWarningPill('faceNotFound')]}
+        pills={[createWarningPill(t, 'faceNotFound')]}
         advice={t('warning.faceNotFound.advice')}
       />
     );
@@ -73,11 +68,11 @@ export const FramingStatus = ({
   const pills = CHIPS.map((chip): PillProps => {
     const warning = chip.warnings.find((id) => warnings.includes(id));
     return warning
-      ? createWarningPill(warning)
+      ? createWarningPill(t, warning)
       : { tone: 'success', label: t(`visaEditor.${chip.passedLabel}`) };
   });
   if (warnings.includes('multipleFaces'))
-    pills.push(createWarningPill('multipleFaces'));
+    pills.push(createWarningPill(t, 'multipleFaces'));
 
   const framingWarning = warnings.find(
     (warning) => warning !== 'multipleFaces',

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { interpolateValue } from '@/helpers/math';
@@ -13,6 +13,7 @@ import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 import type { Size } from '@/types/geometry';
 import type { VisaAdjust } from '@/types/project';
 
+import { AdjustableArea } from '../AdjustableArea';
 import { DialRuler, POINTS_PER_DEGREE } from './DialRuler';
 
 interface RotationDialProps {
@@ -68,29 +69,17 @@ export const RotationDial = ({
     );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        collapsable={false}
-        role="slider"
-        aria-label={t('visaEditor.rotation')}
-        aria-valuemin={-MAX_ROTATION_DEG}
-        aria-valuemax={MAX_ROTATION_DEG}
-        aria-valuenow={settledDegrees}
-        aria-valuetext={`${settledDegrees}°`}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          rotateBy(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onLayout={handleLayout}
-        className="min-h-12 flex-1 items-center justify-end overflow-hidden"
-      >
-        <DialRuler
-          shownDegrees={shownDegrees}
-          dialWidth={dialSize?.width ?? 0}
-        />
-        <View className="absolute bottom-0 h-6 w-[3px] rounded-full bg-primary" />
-      </View>
-    </GestureDetector>
+    <AdjustableArea
+      label={t('visaEditor.rotation')}
+      value={settledDegrees}
+      valueText={`${settledDegrees}°`}
+      limit={MAX_ROTATION_DEG}
+      gesture={gesture}
+      onStep={rotateBy}
+      onLayout={handleLayout}
+    >
+      <DialRuler shownDegrees={shownDegrees} dialWidth={dialSize?.width ?? 0} />
+      <View className="absolute bottom-0 h-6 w-[3px] rounded-full bg-primary" />
+    </AdjustableArea>
   );
 };
