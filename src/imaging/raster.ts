@@ -13,6 +13,10 @@ export interface Transform {
   matrix: Matrix;
   size: Size;
   colorFilter?: SkColorFilter;
+  /** `Linear`, the default, blends two mipmap levels: the smoothest and the slowest. */
+  mipmap?: keyof Graphics['MipmapMode'];
+  /** The color outside and behind the image; white by default. */
+  background?: 'white' | 'transparent';
 }
 
 /** Calls `read` with a Skia object and disposes the object afterwards. */
@@ -27,11 +31,17 @@ export const withDisposal = <Resource extends { dispose(): void }, Result>(
   }
 };
 
-/** Draws `image` over white on a CPU surface. The caller disposes the result. */
+/** Draws `image` on a CPU surface. The caller disposes the result. */
 export const transformImage = (
   { Skia, FilterMode, MipmapMode }: Graphics,
   image: SkImage,
-  { matrix, size, colorFilter }: Transform,
+  {
+    matrix,
+    size,
+    colorFilter,
+    mipmap = 'Linear',
+    background = 'white',
+  }: Transform,
 ): SkImage => {
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) {
@@ -39,16 +49,18 @@ export const transformImage = (
   }
   return withDisposal(surface, () =>
     withDisposal(Skia.Paint(), (paint) => {
+      // An antialiased border would blend the image's outermost pixels with the background.
+      paint.setAntiAlias(false);
       if (colorFilter) paint.setColorFilter(colorFilter);
       const canvas = surface.getCanvas();
-      canvas.clear(Skia.Color('white'));
+      canvas.clear(Skia.Color(background));
       canvas.concat(matrix);
       canvas.drawImageOptions(
         image,
         0,
         0,
         FilterMode.Linear,
-        MipmapMode.Linear,
+        MipmapMode[mipmap],
         paint,
       );
       return surface.makeImageSnapshot();

@@ -3,7 +3,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Matrix, Point, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
-import { type PixelBuffer, readPixels, withDisposal } from '../raster';
+import { type PixelBuffer, samplePixels } from '../raster';
 
 /** The detector's only access to the photo, which keeps its steps free of Skia. */
 export interface PixelSource extends Size {
@@ -28,31 +28,15 @@ export const getPixelIndex = (
 export const createPixelSource = (
   graphics: Graphics,
   image: SkImage,
-): PixelSource => {
-  const { Skia, FilterMode, MipmapMode } = graphics;
-  const sample = (matrix: Matrix, { width, height }: Size): PixelBuffer => {
-    const surface = Skia.Surface.Make(width, height);
-    if (!surface) throw new Error(`Surface.Make failed for ${width}x${height}`);
-    return withDisposal(surface, () => {
-      const canvas = surface.getCanvas();
-      canvas.clear(Skia.Color('transparent'));
-      canvas.concat(matrix);
-      // One mipmap level is enough for detection, and three times as fast as blending two.
-      withDisposal(Skia.Paint(), (paint) => {
-        paint.setAntiAlias(false);
-        canvas.drawImageOptions(
-          image,
-          0,
-          0,
-          FilterMode.Linear,
-          MipmapMode.Nearest,
-          paint,
-        );
-      });
-      return withDisposal(surface.makeImageSnapshot(), (snapshot) =>
-        readPixels(graphics, snapshot),
-      );
-    });
-  };
-  return { width: image.width(), height: image.height(), sample };
-};
+): PixelSource => ({
+  width: image.width(),
+  height: image.height(),
+  // One mipmap level is enough for detection, and three times as fast as blending two.
+  sample: (matrix, size) =>
+    samplePixels(graphics, image, {
+      matrix,
+      size,
+      mipmap: 'Nearest',
+      background: 'transparent',
+    }),
+});

@@ -6,7 +6,7 @@ import type { PassportAdjust } from '@/types/project';
 
 import { mapQuad, scaleToLongSide } from '../geometry';
 import { createScaleMatrix, transformPoint } from '../matrix';
-import { transformImage, withDisposal } from '../raster';
+import { type Transform, transformImage, withDisposal } from '../raster';
 import { getBrightnessMatrix } from './brightness';
 import { getUprightCorners } from './corners';
 import { createHomography } from './homography';
@@ -45,29 +45,34 @@ const getMaxReduction = ({ corners, size }: Warp): number =>
     ),
   );
 
-const resizeImage = (graphics: Graphics, image: SkImage, size: Size): SkImage =>
+/** At exactly half size, bilinear sampling averages each 2 × 2 block and needs no mipmaps. */
+const halveImage = (graphics: Graphics, image: SkImage, size: Size): SkImage =>
   transformImage(graphics, image, {
     matrix: createScaleMatrix(
-      size.width / image.width(),
-      size.height / image.height(),
+      1 / SUPERSAMPLING_FACTOR,
+      1 / SUPERSAMPLING_FACTOR,
     ),
     size,
+    mipmap: 'None',
   });
 
 const warpImage = (
   graphics: Graphics,
   image: SkImage,
   { corners, size, brightness }: Warp,
-): SkImage =>
-  withDisposal(
+): SkImage => {
+  const transform: Transform = {
+    matrix: createHomography(corners, getSizeCorners(size)),
+    size,
+    mipmap: 'None',
+  };
+  if (brightness === 0) return transformImage(graphics, image, transform);
+  return withDisposal(
     graphics.Skia.ColorFilter.MakeMatrix(getBrightnessMatrix(brightness)),
     (colorFilter) =>
-      transformImage(graphics, image, {
-        matrix: createHomography(corners, getSizeCorners(size)),
-        size,
-        colorFilter,
-      }),
+      transformImage(graphics, image, { ...transform, colorFilter }),
   );
+};
 
 /** Shrinks `image` with mipmaps first where the warp alone would skip pixels, as for a thumbnail. */
 const warpWithPrefilter = (
@@ -91,7 +96,7 @@ const warpWithPrefilter = (
     transformPoint(matrix, corner),
   );
   return withDisposal(
-    transformImage(graphics, image, { matrix, size }),
+    transformImage(graphics, image, { matrix, size, mipmap: 'Nearest' }),
     (reduced) => warpImage(graphics, reduced, { ...warp, corners }),
   );
 };
@@ -118,7 +123,7 @@ export const renderPassport = (
   };
   return withDisposal(
     warpWithPrefilter(graphics, image, { ...warp, size: supersampledSize }),
-    (supersampled) => resizeImage(graphics, supersampled, size),
+    (supersampled) => halveImage(graphics, supersampled, size),
   );
 };
 
