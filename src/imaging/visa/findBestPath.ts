@@ -4,28 +4,35 @@ interface PathNode {
   previous: PathNode | null;
 }
 
+const getInheritedTotal = (
+  node: PathNode,
+  index: number,
+  stepCost: number,
+): number => node.total - stepCost * Math.abs(node.index - index);
+
 /** Returns, for each index, the node of `nodes` that is best after paying for the step to it. */
 const listBestPredecessors = (
   nodes: PathNode[],
   stepCost: number,
 ): PathNode[] => {
-  const chooseNode = (
-    first: PathNode,
-    second: PathNode,
-    index: number,
-  ): PathNode =>
-    first.total - stepCost * Math.abs(first.index - index) >
-    second.total - stepCost * Math.abs(second.index - index)
-      ? first
-      : second;
-  // The cost is linear in the distance, so one sweep in each direction is exact.
   const best = [...nodes];
-  for (const { index } of [...nodes, ...[...nodes].reverse()]) {
-    const candidates = best.slice(Math.max(0, index - 1), index + 2);
-    best[index] = candidates.reduce((first, second) =>
-      chooseNode(first, second, index),
-    );
-  }
+  const compareNeighbor = (index: number, neighborIndex: number): void => {
+    const current = best[index];
+    const neighbor = best[neighborIndex];
+    if (
+      current &&
+      neighbor &&
+      getInheritedTotal(neighbor, index, stepCost) >
+        getInheritedTotal(current, index, stepCost)
+    ) {
+      best[index] = neighbor;
+    }
+  };
+  // The cost is linear in the distance, so one sweep in each direction is exact.
+  for (let index = 1; index < best.length; index += 1)
+    compareNeighbor(index, index - 1);
+  for (let index = best.length - 2; index >= 0; index -= 1)
+    compareNeighbor(index, index + 1);
   return best;
 };
 
@@ -43,7 +50,7 @@ export const findBestPath = (
     nodes = row.map((score, index) => {
       const previous = predecessors[index] ?? null;
       const inherited = previous
-        ? previous.total - stepCost * Math.abs(previous.index - index)
+        ? getInheritedTotal(previous, index, stepCost)
         : 0;
       return { index, total: inherited + score, previous };
     });

@@ -1,4 +1,4 @@
-import { toRadians } from '@/helpers/math';
+import { interpolateValue, toRadians } from '@/helpers/math';
 import type { Point, Size } from '@/types/geometry';
 
 import {
@@ -93,23 +93,26 @@ const countSamples = (axis: FaceAxis, angle: number, size: Size): number => {
   );
 };
 
-const interpolateColor = (
+const interpolateChannel = (
   { data, width }: PixelBuffer,
   x: number,
   y: number,
-): Color => {
+  channel: number,
+): number => {
   const rightWeight = x % 1;
-  const bottomWeight = y % 1;
-  const offset = (Math.floor(y) * width + Math.floor(x)) * 4;
-  const readRow = (start: number): number =>
-    (data[start] ?? 0) * (1 - rightWeight) +
-    (data[start + 4] ?? 0) * rightWeight;
-  const readChannel = (start: number): number =>
-    readRow(start) * (1 - bottomWeight) +
-    readRow(start + width * 4) * bottomWeight;
-  const red = readChannel(offset);
-  const green = readChannel(offset + 1);
-  const blue = readChannel(offset + 2);
+  const top = (Math.floor(y) * width + Math.floor(x)) * 4 + channel;
+  const bottom = top + width * 4;
+  return interpolateValue(
+    interpolateValue(data[top] ?? 0, data[top + 4] ?? 0, rightWeight),
+    interpolateValue(data[bottom] ?? 0, data[bottom + 4] ?? 0, rightWeight),
+    y % 1,
+  );
+};
+
+const interpolateColor = (pixels: PixelBuffer, x: number, y: number): Color => {
+  const red = interpolateChannel(pixels, x, y, 0);
+  const green = interpolateChannel(pixels, x, y, 1);
+  const blue = interpolateChannel(pixels, x, y, 2);
   return {
     luma: (red + 2 * green + blue) / 4,
     redGreen: red - green,
@@ -143,7 +146,13 @@ export const readRays = (
           getLumaDifference(color, colors[rayIndex - 1]?.[index]) +
           getLumaDifference(color, colors[rayIndex + 1]?.[index])) /
         3;
-      return { ...color, texture: TEXTURE_GAIN * Math.log1p(variation) };
+      const { luma, redGreen, yellowBlue } = color;
+      return {
+        luma,
+        redGreen,
+        yellowBlue,
+        texture: TEXTURE_GAIN * Math.log1p(variation),
+      };
     }),
   }));
 };
