@@ -4,7 +4,10 @@ import type { Config } from 'tailwindcss';
 import { PALETTES, RADII } from './src/theme/tokens';
 
 export default {
-  content: { relative: true, files: ['./{app,src}/**/*.tsx', '!./src/**/*.test.tsx'] },
+  content: {
+    relative: true,
+    files: ['./{app,src}/**/*.tsx', '!./src/**/*.test.tsx'],
+  },
   presets: [nativewindPreset],
   darkMode: 'class',
   theme: {

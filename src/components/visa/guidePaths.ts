@@ -2,7 +2,7 @@ import { VISA_TARGETS } from '@/imaging/visa/visaTargets';
 import type { Rect } from '@/types/geometry';
 
 /** Fractions of the frame's height, at the default framing. */
-export const CROWN_LEVEL = VISA_TARGETS.topMargin.default;
+const CROWN_LEVEL = VISA_TARGETS.topMargin.default;
 export const CHIN_LEVEL = CROWN_LEVEL + VISA_TARGETS.headHeight.default;
 
 /** An adult head is about this wide for its height. */
