@@ -5,7 +5,6 @@ import {
   ImageFormat,
   MipmapMode,
   Skia,
-  TileMode,
 } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/types/graphics';
@@ -17,5 +16,4 @@ export const graphicsService: Graphics = {
   FilterMode,
   ImageFormat,
   MipmapMode,
-  TileMode,
 };

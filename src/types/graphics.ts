@@ -12,5 +12,4 @@ export type Graphics = Pick<
   | 'FilterMode'
   | 'ImageFormat'
   | 'MipmapMode'
-  | 'TileMode'
 >;

@@ -5,7 +5,7 @@ import { getPixelIndex } from '../pixelSource';
 import { getRange } from '../statistics';
 import { type GrayImage, smoothImage, toGrayImage } from './grayImage';
 import { ROW_LENGTH_RATIO } from './mrzGeometry';
-import { interpolateValue } from './profile';
+import { interpolateProfile } from './profile';
 import { findRidges, MIN_RIDGE_CONTRAST } from './ridges';
 import { findSegments, type Segment } from './segments';
 
@@ -74,10 +74,10 @@ const getLineContrast = (
 ): number => {
   const index = PROFILE_RADIUS + offset;
   const paper = Math.min(
-    interpolateValue(profile, index - spacing / 2),
-    interpolateValue(profile, index + spacing / 2),
+    interpolateProfile(profile, index - spacing / 2),
+    interpolateProfile(profile, index + spacing / 2),
   );
-  return Math.max(0, paper - interpolateValue(profile, index)) / (paper + 1);
+  return Math.max(0, paper - interpolateProfile(profile, index)) / (paper + 1);
 };
 
 const getOffsetCenter = (

@@ -9,7 +9,7 @@ export const smoothProfile = (values: Float32Array): Float32Array => {
 };
 
 /** Interpolates linearly at a fractional `index`, which must be below the last one. */
-export const interpolateValue = (
+export const interpolateProfile = (
   values: Float32Array,
   index: number,
 ): number => {

@@ -3,7 +3,7 @@ import { clampValue } from '@/helpers/math';
 import { getMedian, getRange, getSum } from '../statistics';
 import { findGrid, findPeaks, type Grid, type Peak } from './characterGrid';
 import { COLUMN_COUNT, LAST_COLUMN } from './mrzGeometry';
-import { interpolateValue } from './profile';
+import { interpolateProfile } from './profile';
 import { isVisible, measureRow, type RowProfile, type Strip } from './strip';
 
 /** From -1 for a blank column to 1 for a printed one; null when it is cut off or hidden by glare. */
@@ -53,7 +53,7 @@ const createPrintEvidence = (
   grid: Grid,
 ): PrintEvidence => {
   const readColumn = (values: Float32Array, column: number): number =>
-    interpolateValue(
+    interpolateProfile(
       values,
       clampValue(grid(column).x - 0.5, 0, values.length - 2),
     );
