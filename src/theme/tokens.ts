@@ -48,6 +48,7 @@ export const OVERLAY_COLORS = {
   accent: dark.primary,
   warning: dark.warning,
   paper: '#FFFFFF',
+  paperEdge: 'rgba(0, 0, 0, 0.1)',
   paperShadow: '0 4px 16px rgba(0, 0, 0, 0.14)',
 };
 

@@ -120,7 +120,11 @@ export const ProjectPreview = ({
               isProminent
               icon="file-pdf-box"
               title={t('preview.sharePdf')}
-              subtitle={t('preview.sharePdfHint')}
+              subtitle={t(
+                cost === 'freeExport'
+                  ? 'freeSaves.shareCost'
+                  : 'preview.sharePdfHint',
+              )}
               isBusy={task.busyOperation === 'share'}
               onPress={() => startExport({ type: 'sharePdf' })}
             />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useActionContext } from '@/hooks/useActionContext';
 import { fitRect, FRAME_ASPECTS } from '@/imaging/guideFrame';
+import { OVERLAY_COLORS } from '@/theme/tokens';
 import type { Size } from '@/types/geometry';
 import type { ProjectKind } from '@/types/project';
 
@@ -34,7 +35,13 @@ export const Thumbnail = ({
     <View
       aria-hidden
       className="overflow-hidden"
-      style={{ width, height, borderRadius: longSide * CORNER_RADIUS }}
+      style={{
+        width,
+        height,
+        borderRadius: longSide * CORNER_RADIUS,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderColor: OVERLAY_COLORS.paperEdge,
+      }}
     >
       {path && path !== failedPath ? (
         <Image
