@@ -29,6 +29,7 @@ export const controlsSchema = z.object({
   failure: z
     .enum([
       'none',
+      'photoList',
       'import',
       'detection',
       'render',

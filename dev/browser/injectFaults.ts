@@ -46,7 +46,7 @@ export const injectFaults = (
     },
     photoLibrary: {
       ...photoLibrary,
-      listPhotos: wrapOperation(photoLibrary.listPhotos),
+      listPhotos: wrapOperation(photoLibrary.listPhotos, 'photoList'),
       savePhoto: wrapOperation(photoLibrary.savePhoto, 'save'),
     },
     sharing: { shareFile: wrapOperation(sharing.shareFile, 'save') },

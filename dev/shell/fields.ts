@@ -108,6 +108,7 @@ export const DEVICE_FIELDS: Field[] = [
     label: 'Failing operation',
     options: [
       ['none', 'None'],
+      ['photoList', 'Listing photos'],
       ['import', 'Import'],
       ['detection', 'Face detection'],
       ['render', 'Render'],

@@ -30,7 +30,10 @@ export const tourSources: Tour = async ({
   await inspectState('library-denied', t('library.deniedTitle'));
   await setControls(page, { library: 'granted', ...HELD });
   await inspectState('library-loading', t('library.loading'));
-  await setControls(page, RELEASED);
+  await setControls(page, { failure: 'photoList', ...RELEASED });
+  await inspectState('library-failed', t('library.errorTitle'));
+  await setControls(page, { failure: 'none' });
+  await tapButton(t('common.retry'));
   await inspectState('library-empty', t('library.emptyTitle'));
   await setControls(page, { library: 'limited', librarySize: 60 });
   await inspectState('library-limited', t('library.limited'));
