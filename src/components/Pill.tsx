@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/useTheme';
 
 import { AppIcon, type IconName } from './AppIcon';
@@ -20,6 +21,7 @@ export const Pill = ({
   tone,
   icon = TONES[tone].icon,
 }: PillProps): ReactNode => {
+  const isLargeText = useLargeText();
   const { content, container } = TONES[tone];
   return (
     <View
@@ -27,7 +29,9 @@ export const Pill = ({
       className="max-w-full flex-row items-center gap-1.5 rounded-button px-2.5 py-1.5"
       style={{ backgroundColor: usePalette()[container] }}
     >
-      {icon && <AppIcon name={icon} size={16} color={content} />}
+      {icon && (
+        <AppIcon name={icon} size={isLargeText ? 28 : 16} color={content} />
+      )}
       <AppText variant="caption" color={content}>
         {label}
       </AppText>

@@ -30,7 +30,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /**
  * Text follows the system's font scale up to this fraction of the window's width. Beyond it a word
- * of twelve letters no longer fits on a line. Body text still reaches 250% on the narrowest phone.
+ * of ten letters no longer fits on a line. Body text still reaches 250% on the narrowest phone.
  */
 const MAX_FONT_SIZE_RATIO = 1 / 8;
 
