@@ -6,7 +6,6 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { formatSigned } from '@/helpers/formatSigned';
-import { clampValue } from '@/helpers/math';
 import { useLargeText } from '@/hooks/useLargeText';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 
@@ -16,8 +15,8 @@ export const POINTS_PER_DEGREE = 10;
 
 const MAJOR_TICK_DEGREES = 5;
 
-/** A number is invisible while its center is this near the dial's edge, and fades in over as much again. */
-const FADE_DISTANCE = 10;
+/** A number whose center is nearer than this to the dial's edge would be cut off, so it hides. */
+const MIN_EDGE_DISTANCE = 14;
 
 const listDegrees = (step: number): number[] =>
   Array.from(
@@ -42,14 +41,14 @@ const DialNumber = ({
   shownDegrees,
   dialWidth,
 }: DialNumberProps): ReactNode => {
-  const fadeStyle = useAnimatedStyle(() => {
+  const visibilityStyle = useAnimatedStyle(() => {
     const edgeDistance =
       dialWidth / 2 -
       Math.abs(degrees - shownDegrees.get()) * POINTS_PER_DEGREE;
-    return { opacity: clampValue(edgeDistance / FADE_DISTANCE - 1, 0, 1) };
+    return { opacity: edgeDistance < MIN_EDGE_DISTANCE ? 0 : 1 };
   });
   return (
-    <Animated.View style={[{ width }, fadeStyle]}>
+    <Animated.View style={[{ width }, visibilityStyle]}>
       <AppText variant="caption" color="muted" isCentered>
         {`${formatSigned(degrees)}°`}
       </AppText>
