@@ -26,7 +26,7 @@ export const Pill = ({
   return (
     <View
       testID="pill"
-      className="max-w-full flex-row items-center gap-1.5 rounded-button px-2.5 py-1.5"
+      className={`max-w-full flex-row items-center gap-x-1.5 rounded-button px-2.5 py-1.5 ${isLargeText ? 'flex-wrap' : ''}`}
       style={{ backgroundColor: usePalette()[container] }}
     >
       {icon && (
