@@ -68,7 +68,13 @@ export const tourPassport: Tour = async ({
   await dragElement(corner, { x: -34, y: -40 }, () =>
     inspectState('editor-passport-magnifier', t('warning.mrzCropped.title')),
   );
-  await dragElement(corner, { x: -90, y: -90 });
+  // Three quarters of the way to the opposite corner, the shape is concave on any screen.
+  const from = await corner.boundingBox();
+  const to = await getButton(t('passportEditor.corners.topLeft')).boundingBox();
+  await dragElement(corner, {
+    x: 0.75 * (to!.x - from!.x),
+    y: 0.75 * (to!.y - from!.y),
+  });
   await inspectState(
     'editor-passport-invalid',
     t('passportEditor.notConvex.title'),
