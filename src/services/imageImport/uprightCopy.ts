@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
 import { assertImageSize, MAX_SOURCE_LONG_SIDE } from '@/helpers/importLimits';
+import { scaleToLongSide } from '@/imaging/geometry';
 import { AppError } from '@/types/errors';
 import type { Size } from '@/types/geometry';
 
@@ -24,15 +25,6 @@ type Retain = <Shared extends { release(): void }>(shared: Shared) => Shared;
 
 const isOversized = ({ width, height }: Size): boolean =>
   Math.max(width, height) > MAX_SOURCE_LONG_SIDE;
-
-/** Both sides are integers, because the platforms round a derived side differently. */
-const getReducedSize = ({ width, height }: Size): Size => {
-  const scale = MAX_SOURCE_LONG_SIDE / Math.max(width, height);
-  return {
-    width: Math.round(width * scale),
-    height: Math.round(height * scale),
-  };
-};
 
 const loadImage = async (
   { uri, size }: OpenSource,
@@ -63,7 +55,9 @@ const reduceImage = async (
   retain: Retain,
 ): Promise<ImageRef> => {
   const context = retain(ImageManipulator.manipulate(image));
-  return retain(await context.resize(getReducedSize(image)).renderAsync());
+  // Both sides are given as integers, because the platforms round a derived side differently.
+  const size = scaleToLongSide(image, MAX_SOURCE_LONG_SIDE);
+  return retain(await context.resize(size).renderAsync());
 };
 
 /** Writes the source's upright pixels, and none of its metadata, to the manipulator's cache. */
