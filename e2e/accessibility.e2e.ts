@@ -2,8 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 import type axe from 'axe-core';
 import { source as axeSource } from 'axe-core';
 
-import { TOURS } from './tours';
-import { createDriver } from './tours/tour';
+import { SCREEN_SCENARIOS } from './scenarios';
+import { createDriver } from './scenarios/driver';
 
 const findSeriousViolations = (page: Page): Promise<string[]> =>
   page.evaluate(async () => {
@@ -19,12 +19,14 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`axe finds no serious violation in the ${colorScheme} theme`, () => {
     test.use({ colorScheme });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(tourName, async ({ page }) => {
+    for (const [scenarioName, runScenario] of Object.entries(
+      SCREEN_SCENARIOS,
+    )) {
+      test(scenarioName, async ({ page }) => {
         await page.addInitScript(axeSource);
         const inspectState = async (stateName: string): Promise<void> =>
           expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
-        await runTour(
+        await runScenario(
           await createDriver(page, {
             language: 'en',
             fontScale: 1,

@@ -1,8 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { createDriver, type Driver } from './scenarios/driver';
 import { readSavedFiles, readSharedFiles, restartApp } from './support/app';
 import { dragElement, pinchElement, twistElement } from './support/gestures';
-import { createDriver, type Driver } from './tours/tour';
 
 const launchDriver = async (page: Page): Promise<Driver> => {
   const driver = await createDriver(page, {
@@ -89,7 +89,7 @@ test('a whole run makes no request to another origin', async ({
 
 test('an adjustment survives a restart', async ({ page }) => {
   await openVisaEditor(page);
-  await pinchElement(page.getByTestId('stage'), 2);
+  await pinchElement(page.getByTestId('viewport'), 2);
   await page.getByRole('button', { name: 'Preview' }).tap();
   await page.getByText('Before you upload').waitFor();
 
@@ -102,14 +102,14 @@ test('an adjustment survives a restart', async ({ page }) => {
 test.describe('real touches', () => {
   test('a drag moves the face off center', async ({ page }) => {
     await openVisaEditor(page);
-    await dragElement(page.getByTestId('stage'), { x: 80, y: 0 });
+    await dragElement(page.getByTestId('viewport'), { x: 80, y: 0 });
 
     await expect(page.getByText('Off-center')).toBeVisible();
   });
 
   test('a clockwise twist rotates the photo clockwise', async ({ page }) => {
     const { tapButton } = await openVisaEditor(page);
-    await twistElement(page.getByTestId('stage'), 40);
+    await twistElement(page.getByTestId('viewport'), 40);
     // The dial's accessible value follows the last button press.
     await tapButton('Zoom in');
 

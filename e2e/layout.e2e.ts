@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
+import { SCREEN_SCENARIOS } from './scenarios';
+import { createDriver } from './scenarios/driver';
 import { openApp } from './support/app';
 import { findLayoutFaults } from './support/findLayoutFaults';
-import { TOURS } from './tours';
-import { createDriver } from './tours/tour';
 
 test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'dark' });
 
@@ -25,11 +25,13 @@ for (const language of ['de', 'ru'] as const) {
     test.describe(`acceptance 12: nothing is clipped in ${language} at font scale ${fontScale}`, () => {
       test.use({ locale: language });
 
-      for (const [tourName, runTour] of Object.entries(TOURS)) {
-        test(tourName, async ({ page }) => {
+      for (const [scenarioName, runScenario] of Object.entries(
+        SCREEN_SCENARIOS,
+      )) {
+        test(scenarioName, async ({ page }) => {
           const inspectState = async (stateName: string): Promise<void> =>
             expect.soft(await findLayoutFaults(page), stateName).toEqual([]);
-          await runTour(
+          await runScenario(
             await createDriver(page, { language, fontScale, inspectState }),
           );
         });

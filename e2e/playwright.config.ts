@@ -14,7 +14,7 @@ const testServerUrl = `http://localhost:${TEST_PORT}`;
 export default defineConfig({
   outputDir: join(repositoryRoot, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
-  // The tours pass through timed states, such as the self-timer, which a stalled machine can miss.
+  // The scenarios pass through timed states, such as the self-timer, which a stalled machine can miss.
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   fullyParallel: true,

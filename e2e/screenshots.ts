@@ -4,8 +4,8 @@ import { test } from '@playwright/test';
 
 import type { Language } from '@/types/settings';
 
-import { TOURS } from './tours';
-import { createDriver } from './tours/tour';
+import { SCREEN_SCENARIOS } from './scenarios';
+import { createDriver } from './scenarios/driver';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../screenshots/all');
 
@@ -62,8 +62,10 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
   test.describe(variantName, () => {
     test.use({ viewport, colorScheme, locale: language, deviceScaleFactor: 2 });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(tourName, async ({ page }) => {
+    for (const [scenarioName, runScenario] of Object.entries(
+      SCREEN_SCENARIOS,
+    )) {
+      test(scenarioName, async ({ page }) => {
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         const inspectState = async (stateName: string): Promise<void> => {
@@ -71,7 +73,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
             path: join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`),
           });
         };
-        await runTour(
+        await runScenario(
           await createDriver(page, { language, fontScale, inspectState }),
         );
       });

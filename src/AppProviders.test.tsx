@@ -1,12 +1,11 @@
+import { PROJECT_ROW_NAME } from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { seedProject, seedSettings } from '@dev/testing/seedProjects';
+import { getButton, pressButton } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 import { PALETTES } from '@/theme/tokens';
-
-import { PROJECT_ROW_NAME } from '../dev/testing/appFlows';
-import { createTestServices } from '../dev/testing/createTestServices';
-import { renderApp } from '../dev/testing/renderApp';
-import { seedProject, seedSettings } from '../dev/testing/seedProjects';
-import { getButton, pressButton } from '../dev/testing/userActions';
 
 const createUnreadableServices = async () => {
   const services = createTestServices();

@@ -1,9 +1,3 @@
-import { screen, within } from '@testing-library/react-native';
-
-import { getSourceSize } from '@/helpers/project';
-import germanMessages from '@/i18n/locales/de.json';
-import { measureFraming } from '@/imaging/visa/visaFraming';
-
 import {
   chooseSample,
   decodeSavedPhoto,
@@ -13,22 +7,27 @@ import {
   renderEditor,
   renderPreview,
   waitForAutosave,
-} from '../dev/testing/appFlows';
-import { createTestServices } from '../dev/testing/createTestServices';
-import { performDrag, pinchPhoto } from '../dev/testing/gestures';
-import { renderApp } from '../dev/testing/renderApp';
+} from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { performDrag, pinchPhoto } from '@dev/testing/gestures';
+import { renderApp } from '@dev/testing/renderApp';
 import {
   getStoredVisa,
   seedProject,
   seedSettings,
-} from '../dev/testing/seedProjects';
+} from '@dev/testing/seedProjects';
 import {
   getButton,
   pressButton,
   pressElement,
   queryButton,
   selectOption,
-} from '../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { screen, within } from '@testing-library/react-native';
+
+import { getSourceSize } from '@/helpers/project';
+import germanMessages from '@/i18n/locales/de.json';
+import { measureFraming } from '@/imaging/visa/visaFraming';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 

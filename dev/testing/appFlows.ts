@@ -9,7 +9,7 @@ import { createTestServices, type TestServices } from './createTestServices';
 import { graphics } from './graphics';
 import { renderApp, type RenderOptions } from './renderApp';
 import { type SeedOptions, seedProject } from './seedProjects';
-import { advanceTime, pressButton, settleApp } from './userActions';
+import { advanceTime, flushPendingUpdates, pressButton } from './userActions';
 
 interface OpenOptions extends SeedOptions, Omit<RenderOptions, 'initialUrl'> {
   services?: TestServices;
@@ -61,7 +61,7 @@ export const renderPreview = async (
 /** Reports that the native image view has drawn the rendered file. */
 export const finishOutputLoad = async (): Promise<void> => {
   fireEvent(screen.getByTestId('output-image'), 'loadEnd');
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 /** Waits for the 500 ms delay and for the frames on either side of it. */
@@ -70,7 +70,7 @@ export const waitForAutosave = (): Promise<void> => advanceTime(550);
 /** The paywall shows its confirmation and then closes by itself. */
 export const waitForPaywallClose = async (): Promise<void> => {
   await advanceTime(1400);
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 export const decodeSavedPhoto = ({ photoLibrary }: TestServices): SkImage =>

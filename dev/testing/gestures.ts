@@ -12,9 +12,12 @@ import {
 
 import type { Point } from '@/types/geometry';
 
-import { settleApp, STAGE_SIZE } from './userActions';
+import { flushPendingUpdates, VIEWPORT_SIZE } from './userActions';
 
-const STAGE_CENTER = { x: STAGE_SIZE.width / 2, y: STAGE_SIZE.height / 2 };
+const VIEWPORT_CENTER = {
+  x: VIEWPORT_SIZE.width / 2,
+  y: VIEWPORT_SIZE.height / 2,
+};
 
 /** Only the events between activation and the end reach `onUpdate` and `onChange`. */
 const createEvents = <Payload>(start: Payload, end: Payload) => [
@@ -38,22 +41,22 @@ export const performDrag = async (
       ),
     ),
   );
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 export const pinchPhoto = async (scale: number): Promise<void> => {
-  const focalPoint = { focalX: STAGE_CENTER.x, focalY: STAGE_CENTER.y };
+  const focalPoint = { focalX: VIEWPORT_CENTER.x, focalY: VIEWPORT_CENTER.y };
   act(() =>
     fireGestureHandler<PinchGesture>(
       getByGestureTestId('crop-pinch'),
       createEvents({ ...focalPoint, scale: 1 }, { ...focalPoint, scale }),
     ),
   );
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 export const twistPhoto = async (degrees: number): Promise<void> => {
-  const anchor = { anchorX: STAGE_CENTER.x, anchorY: STAGE_CENTER.y };
+  const anchor = { anchorX: VIEWPORT_CENTER.x, anchorY: VIEWPORT_CENTER.y };
   act(() =>
     fireGestureHandler<RotationGesture>(
       getByGestureTestId('crop-rotation'),
@@ -63,5 +66,5 @@ export const twistPhoto = async (degrees: number): Promise<void> => {
       ),
     ),
   );
-  await settleApp();
+  await flushPendingUpdates();
 };

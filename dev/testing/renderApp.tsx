@@ -8,7 +8,7 @@ import { AppProviders } from '@/AppProviders';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { setWindowMetrics } from './systemEvents';
-import { advanceTime, settleApp } from './userActions';
+import { advanceTime, flushPendingUpdates } from './userActions';
 
 /** Longer than any animation and than the editor's last autosave. */
 const SHUTDOWN_DURATION_MS = 1000;
@@ -59,6 +59,6 @@ export const renderApp = async (
   );
   isAppRunning = true;
   renderRouter('./app', { initialUrl, wrapper: Wrapper });
-  await settleApp();
+  await flushPendingUpdates();
   return services;
 };

@@ -8,7 +8,7 @@ import {
   type ScaledSize,
 } from 'react-native';
 
-import { settleApp } from './userActions';
+import { flushPendingUpdates } from './userActions';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
@@ -26,13 +26,13 @@ export const setWindowMetrics = (metrics: ScaledSize): void =>
 
 export const changeAppState = async (status: AppStateStatus): Promise<void> => {
   act(() => appStateListeners.forEach((listener) => listener(status)));
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 /** Has an effect only under the Android preset. */
 export const pressAndroidBack = async (): Promise<void> => {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 /** Returns what the screen reader has been asked to speak during this test, oldest first. */

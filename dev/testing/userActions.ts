@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-export const STAGE_SIZE = { width: 390, height: 480 };
+export const VIEWPORT_SIZE = { width: 390, height: 480 };
 
 const FRAME_MS = 17;
 
@@ -10,14 +10,14 @@ const SETTLE_FRAME_COUNT = 10;
 
 export const SETTLE_DURATION_MS = SETTLE_FRAME_COUNT * FRAME_MS;
 
-const measuredStages = new WeakSet<object>();
+const measuredViewports = new WeakSet<object>();
 
-/** Jest has no layout engine, and a stage draws nothing before its first layout event. */
-const measureStages = (): void =>
-  screen.queryAllByTestId('stage').forEach((stage) => {
-    if (measuredStages.has(stage)) return;
-    measuredStages.add(stage);
-    fireEvent(stage, 'layout', { nativeEvent: { layout: STAGE_SIZE } });
+/** Jest has no layout engine, and a viewport draws nothing before its first layout event. */
+const measureViewports = (): void =>
+  screen.queryAllByTestId('viewport').forEach((viewport) => {
+    if (measuredViewports.has(viewport)) return;
+    measuredViewports.add(viewport);
+    fireEvent(viewport, 'layout', { nativeEvent: { layout: VIEWPORT_SIZE } });
   });
 
 export const advanceTime = async (durationMs: number): Promise<void> => {
@@ -25,10 +25,10 @@ export const advanceTime = async (durationMs: number): Promise<void> => {
 };
 
 /** Runs the pending work frame by frame, since React commits only at the end of an `act`. */
-export const settleApp = async (): Promise<void> => {
+export const flushPendingUpdates = async (): Promise<void> => {
   for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) {
     await advanceTime(FRAME_MS);
-    measureStages();
+    measureViewports();
   }
 };
 
@@ -42,7 +42,7 @@ export const pressElement = async (
   element: ReactTestInstance,
 ): Promise<void> => {
   fireEvent.press(element);
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 /** Throws when the button is absent or disabled. */
@@ -60,5 +60,5 @@ export const performAccessibilityAction = async (
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
-  await settleApp();
+  await flushPendingUpdates();
 };

@@ -1,10 +1,9 @@
+import { type Controls, DEFAULT_CONTROLS } from '@dev/browser/controls';
+import type { LaunchAction } from '@dev/browser/launchOptions';
+import type { PreviewApi, PreviewState } from '@dev/browser/previewApi';
+import type { NamedFile } from '@dev/fileSystem.fake';
+import type { SharedFile } from '@dev/sharing.fake';
 import type { JSHandle, Page } from '@playwright/test';
-
-import { type Controls, DEFAULT_CONTROLS } from '../../dev/browser/controls';
-import type { LaunchAction } from '../../dev/browser/launchOptions';
-import type { PreviewApi, PreviewState } from '../../dev/browser/previewApi';
-import type { NamedFile } from '../../dev/fileSystem.fake';
-import type { SharedFile } from '../../dev/sharing.fake';
 
 const waitForApp = async (page: Page): Promise<void> => {
   const loadingPage = page.locator('#loading');

@@ -1,14 +1,15 @@
-import { getRectCorners } from '@/imaging/geometry';
-import type { Quad } from '@/types/geometry';
-import type { PassportProject, VisaAdjust } from '@/types/project';
-
 import {
   addLibraryPhoto,
   addProject,
   createTestContext,
-} from '../../dev/testing/actionHarness';
-import { createProjectRecord } from '../../dev/testing/createProjectRecord';
-import { drawImage } from '../../dev/testing/drawImage';
+} from '@dev/testing/actionHarness';
+import { createProjectRecord } from '@dev/testing/createProjectRecord';
+import { drawImage } from '@dev/testing/drawImage';
+
+import { getRectCorners } from '@/imaging/geometry';
+import type { Quad } from '@/types/geometry';
+import type { PassportProject, VisaAdjust } from '@/types/project';
+
 import {
   checkGeometry,
   checkQuality,

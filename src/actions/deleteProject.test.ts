@@ -6,7 +6,8 @@ import {
   getStoredPaths,
   restartContext,
   type TestContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
+
 import { getProject } from './context';
 import { deleteAllProjects, deleteProject } from './deleteProject';
 import { exportProject } from './exportProject';

@@ -1,7 +1,8 @@
+import { addProject, createTestContext } from '@dev/testing/actionHarness';
+import { getSamplePhoto } from '@dev/testing/createTestServices';
+
 import type { PassportAdjust, VisaAdjust } from '@/types/project';
 
-import { addProject, createTestContext } from '../../dev/testing/actionHarness';
-import { getSamplePhoto } from '../../dev/testing/createTestServices';
 import { getProject } from './context';
 import { passportDetector, visaDetector } from './detectSubject';
 import { importPhoto } from './importPhoto';

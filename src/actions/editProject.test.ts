@@ -1,5 +1,3 @@
-import type { VisaProject } from '@/types/project';
-
 import {
   addLibraryPhoto,
   addProject,
@@ -8,7 +6,10 @@ import {
   getStoredPaths,
   restartContext,
   type TestContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
+
+import type { VisaProject } from '@/types/project';
+
 import { getProject } from './context';
 import { deleteProject } from './deleteProject';
 import { saveEdit, setTravelerName } from './editProject';

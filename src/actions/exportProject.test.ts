@@ -6,7 +6,8 @@ import {
   EXPORT_TARGETS,
   getDeliveredCount,
   type TestContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
+
 import { getProject } from './context';
 import { setTravelerName } from './editProject';
 import { exportProject } from './exportProject';

@@ -1,8 +1,3 @@
-import { isDeepEqual } from '@/helpers/equality';
-import { MIN_SOURCE_SIDE } from '@/helpers/importLimits';
-import { yieldToEventLoop } from '@/helpers/scheduling';
-import { AppError } from '@/types/errors';
-
 import {
   addLibraryPhoto,
   addProject,
@@ -13,16 +8,22 @@ import {
   getStoredPaths,
   restartContext,
   startContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
 import {
   createFaultInjector,
   type Fault,
   FAULT_KINDS,
-} from '../../dev/testing/faultInjector';
+} from '@dev/testing/faultInjector';
 import {
   FAULT_SCENARIOS,
   type FaultScenario,
-} from '../../dev/testing/faultScenarios';
+} from '@dev/testing/faultScenarios';
+
+import { isDeepEqual } from '@/helpers/equality';
+import { MIN_SOURCE_SIDE } from '@/helpers/importLimits';
+import { yieldToEventLoop } from '@/helpers/scheduling';
+import { AppError } from '@/types/errors';
+
 import { exportProject } from './exportProject';
 import { refreshThumbnail, renderProject } from './renderProject';
 

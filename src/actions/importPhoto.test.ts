@@ -1,7 +1,3 @@
-import { getRectCorners } from '@/imaging/geometry';
-import { getCaptureFrame } from '@/imaging/guideFrame';
-import type { PhotoSource } from '@/types/services';
-
 import {
   addLibraryPhoto,
   addProject,
@@ -12,7 +8,12 @@ import {
   restartContext,
   SMALL_PHOTO_SIZE,
   type TestContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
+
+import { getRectCorners } from '@/imaging/geometry';
+import { getCaptureFrame } from '@/imaging/guideFrame';
+import type { PhotoSource } from '@/types/services';
+
 import { getProject } from './context';
 import { setTravelerName } from './editProject';
 import { exportProject } from './exportProject';

@@ -1,4 +1,5 @@
-import { createFakePermission } from '../../dev/permission.fake';
+import { createFakePermission } from '@dev/permission.fake';
+
 import { ensurePermission } from './permissions';
 
 describe('ensurePermission', () => {

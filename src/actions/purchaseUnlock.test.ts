@@ -1,9 +1,10 @@
-import { STORE_PRODUCT } from '../../dev/billing.fake';
+import { STORE_PRODUCT } from '@dev/billing.fake';
 import {
   createTestContext,
   restartContext,
   type TestContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
+
 import {
   getUnlockPrice,
   observePurchases,

@@ -1,7 +1,3 @@
-import { decodeImage } from '@/imaging/decode';
-import { withDisposal } from '@/imaging/raster';
-import type { PassportProject } from '@/types/project';
-
 import {
   addProject,
   changeAdjust,
@@ -9,13 +5,18 @@ import {
   getStoredPaths,
   startContext,
   type TestContext,
-} from '../../dev/testing/actionHarness';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { graphics } from '../../dev/testing/graphics';
+} from '@dev/testing/actionHarness';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { graphics } from '@dev/testing/graphics';
 import {
   type GraphicsTracker,
   trackGraphics,
-} from '../../dev/testing/trackGraphics';
+} from '@dev/testing/trackGraphics';
+
+import { decodeImage } from '@/imaging/decode';
+import { withDisposal } from '@/imaging/raster';
+import type { PassportProject } from '@/types/project';
+
 import { getProject } from './context';
 import { saveEdit } from './editProject';
 import { refreshThumbnail, renderProject } from './renderProject';

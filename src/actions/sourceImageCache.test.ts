@@ -1,17 +1,18 @@
-import { yieldToEventLoop } from '@/helpers/scheduling';
-
 import {
   addProject,
   changeAdjust,
   startContext,
   type TestContext,
-} from '../../dev/testing/actionHarness';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { graphics } from '../../dev/testing/graphics';
+} from '@dev/testing/actionHarness';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { graphics } from '@dev/testing/graphics';
 import {
   type GraphicsTracker,
   trackGraphics,
-} from '../../dev/testing/trackGraphics';
+} from '@dev/testing/trackGraphics';
+
+import { yieldToEventLoop } from '@/helpers/scheduling';
+
 import { checkQuality } from './checkProject';
 import { getProject } from './context';
 import { passportDetector, visaDetector } from './detectSubject';

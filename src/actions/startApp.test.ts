@@ -1,5 +1,3 @@
-import { yieldToEventLoop } from '@/helpers/scheduling';
-
 import {
   addProject,
   changeAdjust,
@@ -7,7 +5,10 @@ import {
   getStoredPaths,
   restartContext,
   type TestContext,
-} from '../../dev/testing/actionHarness';
+} from '@dev/testing/actionHarness';
+
+import { yieldToEventLoop } from '@/helpers/scheduling';
+
 import { createActionContext, getProject } from './context';
 import { clearTemporaryFiles, startApp } from './startApp';
 

@@ -2,9 +2,10 @@ import {
   createTestContext,
   getStoredPaths,
   type TestContext,
-} from '../../dev/testing/actionHarness';
-import fixture from '../../dev/testing/fixtures/format-1.json';
-import { readSample } from '../../dev/testing/sampleFiles';
+} from '@dev/testing/actionHarness';
+import fixture from '@dev/testing/fixtures/format-1.json';
+import { readSample } from '@dev/testing/sampleFiles';
+
 import { checkGeometry } from './checkProject';
 import { renderProject } from './renderProject';
 

@@ -1,16 +1,12 @@
+import { renderEditor } from '@dev/testing/appFlows';
+import { findUnsafeCaptures, isWorklet } from '@dev/testing/inspectWorklets';
+import { pressButton } from '@dev/testing/userActions';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
-
-import { renderEditor } from '../../dev/testing/appFlows';
-import {
-  findUnsafeCaptures,
-  isWorklet,
-} from '../../dev/testing/inspectWorklets';
-import { pressButton } from '../../dev/testing/userActions';
 
 // Jest and the browser run worklets on the JavaScript thread, where any call succeeds.
 

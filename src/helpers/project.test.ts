@@ -1,7 +1,8 @@
+import { createProjectRecord } from '@dev/testing/createProjectRecord';
+
 import { getRectCorners } from '@/imaging/geometry';
 import type { PassportProject } from '@/types/project';
 
-import { createProjectRecord } from '../../dev/testing/createProjectRecord';
 import {
   getMissingKind,
   getSourceSize,

@@ -1,5 +1,6 @@
-import { createPaint, drawImage, readRgb } from '../../dev/testing/drawImage';
-import { graphics } from '../../dev/testing/graphics';
+import { createPaint, drawImage, readRgb } from '@dev/testing/drawImage';
+import { graphics } from '@dev/testing/graphics';
+
 import { decodeImage } from './decode';
 
 const SIZE = { width: 8, height: 4 };

@@ -1,4 +1,5 @@
-import { graphics } from '../../dev/testing/graphics';
+import { graphics } from '@dev/testing/graphics';
+
 import { encodeJpeg } from './encode';
 
 const createNoiseImage = () => {

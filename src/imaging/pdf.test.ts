@@ -1,6 +1,6 @@
+import { graphics } from '@dev/testing/graphics';
 import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 
-import { graphics } from '../../dev/testing/graphics';
 import { encodeJpeg } from './encode';
 import { createPdf } from './pdf';
 

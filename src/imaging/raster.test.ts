@@ -1,5 +1,6 @@
-import { createPaint, drawImage, getRgb } from '../../dev/testing/drawImage';
-import { graphics } from '../../dev/testing/graphics';
+import { createPaint, drawImage, getRgb } from '@dev/testing/drawImage';
+import { graphics } from '@dev/testing/graphics';
+
 import { createTranslationMatrix } from './matrix';
 import { readPixels, samplePixels, withDisposal } from './raster';
 

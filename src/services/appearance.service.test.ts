@@ -1,4 +1,4 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';

@@ -1,17 +1,17 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { ErrorCode } from 'expo-iap';
-import { AppState } from 'react-native';
-
-import type { PurchaseListener } from '@/types/services';
-
-import { IS_IOS } from '../../dev/testing/native/disk';
+import { IS_IOS } from '@dev/testing/native/disk';
 import {
   emitPurchase,
   PRODUCT_ID,
   setPurchase,
   store,
-} from '../../dev/testing/native/iap.mock';
+} from '@dev/testing/native/iap.mock';
+import { ErrorCode } from 'expo-iap';
+import { AppState } from 'react-native';
+
+import type { PurchaseListener } from '@/types/services';
+
 import { createBillingService } from './billing.service';
 
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));

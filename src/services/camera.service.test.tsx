@@ -1,12 +1,12 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
+import { camera, CAPTURE_SIZE } from '@dev/testing/native/camera.mock';
+import { IS_IOS } from '@dev/testing/native/disk';
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import type { ViewfinderHandle } from '@/types/services';
 
-import { camera, CAPTURE_SIZE } from '../../dev/testing/native/camera.mock';
-import { IS_IOS } from '../../dev/testing/native/disk';
 import { cameraService } from './camera.service';
 
 const renderViewfinder = () => {

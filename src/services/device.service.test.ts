@@ -1,4 +1,4 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
 import { renderHook } from '@testing-library/react-native';
 

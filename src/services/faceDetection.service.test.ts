@@ -1,6 +1,7 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { detector } from '../../dev/testing/native/faceDetection.mock';
+import { detector } from '@dev/testing/native/faceDetection.mock';
+
 import { faceDetectionService } from './faceDetection.service';
 import { fileSystemService } from './fileSystem.service';
 

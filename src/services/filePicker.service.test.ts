@@ -1,7 +1,8 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { readDiskFile } from '../../dev/testing/native/disk';
-import { filePicker } from '../../dev/testing/native/fileSystem.mock';
+import { readDiskFile } from '@dev/testing/native/disk';
+import { filePicker } from '@dev/testing/native/fileSystem.mock';
+
 import { filePickerService } from './filePicker.service';
 
 it('returns the chosen file', async () => {

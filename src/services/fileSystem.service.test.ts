@@ -1,15 +1,15 @@
-import '../../dev/testing/native/install';
-
-import { Image } from 'expo-image';
+import '@dev/testing/native/install';
 
 import {
   disk,
   getCacheUri,
   getDocumentUri,
   listAppFiles,
-} from '../../dev/testing/native/disk';
-import { filePicker } from '../../dev/testing/native/fileSystem.mock';
-import { createImageFile } from '../../dev/testing/native/imageFiles';
+} from '@dev/testing/native/disk';
+import { filePicker } from '@dev/testing/native/fileSystem.mock';
+import { createImageFile } from '@dev/testing/native/imageFiles';
+import { Image } from 'expo-image';
+
 import { filePickerService } from './filePicker.service';
 import { fileSystemService as fileSystem } from './fileSystem.service';
 

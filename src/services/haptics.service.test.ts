@@ -1,6 +1,7 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { haptics } from '../../dev/testing/native/haptics.mock';
+import { haptics } from '@dev/testing/native/haptics.mock';
+
 import { hapticsService } from './haptics.service';
 
 it.each(['shutter', 'selection', 'success'] as const)(

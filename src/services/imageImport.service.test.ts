@@ -1,20 +1,21 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { nativeMemory } from '../../dev/testing/native/bitmap';
+import { nativeMemory } from '@dev/testing/native/bitmap';
 import {
   disk,
   getCacheUri,
   IS_IOS,
   listAppFiles,
-} from '../../dev/testing/native/disk';
-import { filePicker } from '../../dev/testing/native/fileSystem.mock';
+} from '@dev/testing/native/disk';
+import { filePicker } from '@dev/testing/native/fileSystem.mock';
 import {
   addOrientation,
   createImageFile,
   createLargeJpeg,
-} from '../../dev/testing/native/imageFiles';
-import { encoder } from '../../dev/testing/native/imageManipulator.mock';
-import { addAsset } from '../../dev/testing/native/mediaLibrary.mock';
+} from '@dev/testing/native/imageFiles';
+import { encoder } from '@dev/testing/native/imageManipulator.mock';
+import { addAsset } from '@dev/testing/native/mediaLibrary.mock';
+
 import { filePickerService } from './filePicker.service';
 import { fileSystemService } from './fileSystem.service';
 import { createImageImportService } from './imageImport.service';

@@ -1,17 +1,16 @@
-import '../../dev/testing/native/install';
-import '../../dev/testing/realReanimated';
+import '@dev/testing/native/install';
+import '@dev/testing/realReanimated';
 import '../../index';
 
+import { getDocumentUri, listAppFiles } from '@dev/testing/native/disk';
+import { detector } from '@dev/testing/native/faceDetection.mock';
+import { decodeImageFile } from '@dev/testing/native/imageFiles';
+import { addAsset, library } from '@dev/testing/native/mediaLibrary.mock';
+import { renderApp } from '@dev/testing/renderApp';
+import { readSample, SAMPLE_FACES } from '@dev/testing/sampleFiles';
+import { pressButton } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
-
-import { getDocumentUri, listAppFiles } from '../../dev/testing/native/disk';
-import { detector } from '../../dev/testing/native/faceDetection.mock';
-import { decodeImageFile } from '../../dev/testing/native/imageFiles';
-import { addAsset, library } from '../../dev/testing/native/mediaLibrary.mock';
-import { renderApp } from '../../dev/testing/renderApp';
-import { readSample, SAMPLE_FACES } from '../../dev/testing/sampleFiles';
-import { pressButton } from '../../dev/testing/userActions';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

@@ -1,7 +1,8 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { disk, IS_IOS } from '../../dev/testing/native/disk';
-import { addAsset, library } from '../../dev/testing/native/mediaLibrary.mock';
+import { disk, IS_IOS } from '@dev/testing/native/disk';
+import { addAsset, library } from '@dev/testing/native/mediaLibrary.mock';
+
 import { fileSystemService } from './fileSystem.service';
 import { photoLibraryService as photoLibrary } from './photoLibrary.service';
 

@@ -1,6 +1,7 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { shareSheet } from '../../dev/testing/native/sharing.mock';
+import { shareSheet } from '@dev/testing/native/sharing.mock';
+
 import { fileSystemService } from './fileSystem.service';
 import { sharingService } from './sharing.service';
 

@@ -1,7 +1,8 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
-import { database } from '../../dev/testing/native/asyncStorage.mock';
-import { disk } from '../../dev/testing/native/disk';
+import { database } from '@dev/testing/native/asyncStorage.mock';
+import { disk } from '@dev/testing/native/disk';
+
 import { storageService } from './storage.service';
 
 it('reads only the entries under the prefix', async () => {

@@ -1,10 +1,10 @@
-import '../../dev/testing/native/install';
+import '@dev/testing/native/install';
 
+import { listAppFiles } from '@dev/testing/native/disk';
+import { createImageFile } from '@dev/testing/native/imageFiles';
+import { VIEW_SIZE } from '@dev/testing/native/viewShot.mock';
 import { createRef } from 'react';
 
-import { listAppFiles } from '../../dev/testing/native/disk';
-import { createImageFile } from '../../dev/testing/native/imageFiles';
-import { VIEW_SIZE } from '../../dev/testing/native/viewShot.mock';
 import { viewCaptureService } from './viewCapture.service';
 
 it('returns the bytes of a JPEG', async () => {

@@ -1,5 +1,6 @@
-import { createFakeStorage, type FakeStorage } from '../../dev/storage.fake';
-import { createProjectRecord } from '../../dev/testing/createProjectRecord';
+import { createFakeStorage, type FakeStorage } from '@dev/storage.fake';
+import { createProjectRecord } from '@dev/testing/createProjectRecord';
+
 import { createProjectStore, type ProjectStore } from './projects.store';
 
 const project = createProjectRecord();

@@ -1,4 +1,5 @@
-import { createFakeStorage, type FakeStorage } from '../../dev/storage.fake';
+import { createFakeStorage, type FakeStorage } from '@dev/storage.fake';
+
 import { createSettingsStore, type SettingsStore } from './settings.store';
 
 const loadStore = async (storage: FakeStorage): Promise<SettingsStore> => {

@@ -1,28 +1,21 @@
+import {
+  createTestServices,
+  type TestServicesOptions,
+} from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { getStoredProjects, getStoredVisa } from '@dev/testing/seedProjects';
+import { changeAppState, getAnnouncements } from '@dev/testing/systemEvents';
+import {
+  advanceTime,
+  flushPendingUpdates,
+  getButton,
+  pressButton,
+  queryButton,
+} from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { ProjectKind } from '@/types/project';
-
-import {
-  createTestServices,
-  type TestServicesOptions,
-} from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
-import {
-  getStoredProjects,
-  getStoredVisa,
-} from '../../dev/testing/seedProjects';
-import {
-  changeAppState,
-  getAnnouncements,
-} from '../../dev/testing/systemEvents';
-import {
-  advanceTime,
-  getButton,
-  pressButton,
-  queryButton,
-  settleApp,
-} from '../../dev/testing/userActions';
 
 const renderCamera = (kind: ProjectKind, options?: TestServicesOptions) =>
   renderApp(createTestServices(options), {
@@ -170,7 +163,7 @@ describe('release', () => {
     const { camera } = await renderCamera('visa');
 
     act(() => router.push('/settings'));
-    await settleApp();
+    await flushPendingUpdates();
     expect(camera.viewfinderState).toBeNull();
 
     await pressButton('Back');

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   chooseSample,
   finishOutputLoad,
@@ -7,22 +5,23 @@ import {
   PROJECT_ROW_NAME,
   renderEditor,
   waitForAutosave,
-} from '../../dev/testing/appFlows';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { pinchPhoto } from '../../dev/testing/gestures';
-import { renderApp } from '../../dev/testing/renderApp';
+} from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { pinchPhoto } from '@dev/testing/gestures';
+import { renderApp } from '@dev/testing/renderApp';
 import {
   getStoredProjects,
   getStoredVisa,
   seedProject,
-} from '../../dev/testing/seedProjects';
-import { changeAppState } from '../../dev/testing/systemEvents';
+} from '@dev/testing/seedProjects';
+import { changeAppState } from '@dev/testing/systemEvents';
 import {
   advanceTime,
   getButton,
   pressButton,
   SETTLE_DURATION_MS,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 const EXPORTED_FIELDS = {
   status: 'saved',

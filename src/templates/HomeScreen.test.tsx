@@ -1,21 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { importSample, PROJECT_ROW_NAME } from '../../dev/testing/appFlows';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
+import { importSample, PROJECT_ROW_NAME } from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
 import {
   getStoredProjects,
   getStoredVisa,
   seedProject,
   seedSettings,
-} from '../../dev/testing/seedProjects';
+} from '@dev/testing/seedProjects';
 import {
   advanceTime,
   getButton,
   performAccessibilityAction,
   pressButton,
   queryButton,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const DIALOG_FADE_MS = 500;
 

@@ -1,15 +1,14 @@
+import {
+  createTestServices,
+  type TestServices,
+} from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { seedSettings } from '@dev/testing/seedProjects';
+import { selectOption } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 import germanMessages from '@/i18n/locales/de.json';
 import russianMessages from '@/i18n/locales/ru.json';
-
-import {
-  createTestServices,
-  type TestServices,
-} from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
-import { seedSettings } from '../../dev/testing/seedProjects';
-import { selectOption } from '../../dev/testing/userActions';
 
 const renderLanguages = (services?: TestServices) =>
   renderApp(services, { initialUrl: '/language' });

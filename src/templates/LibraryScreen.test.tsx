@@ -1,21 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { AppError } from '@/types/errors';
-
 import {
   createTestServices,
   type TestServices,
-} from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
-import { readSample } from '../../dev/testing/sampleFiles';
-import { getStoredProjects } from '../../dev/testing/seedProjects';
-import { changeAppState } from '../../dev/testing/systemEvents';
+} from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { readSample } from '@dev/testing/sampleFiles';
+import { getStoredProjects } from '@dev/testing/seedProjects';
+import { changeAppState } from '@dev/testing/systemEvents';
 import {
+  flushPendingUpdates,
   getButton,
   pressButton,
   queryButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { AppError } from '@/types/errors';
 
 const renderLibrary = (services?: TestServices) =>
   renderApp(services, { initialUrl: '/library?kind=visa' });
@@ -30,7 +29,7 @@ const scrollGridTo = async (y: number): Promise<void> => {
       layoutMeasurement: { width: 390, height: 844 },
     },
   });
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 describe('listing', () => {
@@ -77,7 +76,7 @@ describe('listing', () => {
           bytes: readSample('portrait'),
         }),
     );
-    await settleApp();
+    await flushPendingUpdates();
 
     expect(getCells()).toHaveLength(5);
   });

@@ -1,26 +1,25 @@
-import type { SkImage } from '@shopify/react-native-skia';
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { passportDetector } from '@/actions/detectSubject';
-import { readPixels } from '@/imaging/raster';
-
 import {
   decodeSavedPhoto,
   importSample,
   renderEditor,
   waitForAutosave,
-} from '../../dev/testing/appFlows';
-import { performDrag } from '../../dev/testing/gestures';
-import { graphics } from '../../dev/testing/graphics';
-import { renderApp } from '../../dev/testing/renderApp';
-import { getStoredPassport } from '../../dev/testing/seedProjects';
-import { getAnnouncements } from '../../dev/testing/systemEvents';
+} from '@dev/testing/appFlows';
+import { performDrag } from '@dev/testing/gestures';
+import { graphics } from '@dev/testing/graphics';
+import { renderApp } from '@dev/testing/renderApp';
+import { getStoredPassport } from '@dev/testing/seedProjects';
+import { getAnnouncements } from '@dev/testing/systemEvents';
 import {
+  flushPendingUpdates,
   getButton,
   performAccessibilityAction,
   pressButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import type { SkImage } from '@shopify/react-native-skia';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { passportDetector } from '@/actions/detectSubject';
+import { readPixels } from '@/imaging/raster';
 
 const SLIDER_WIDTH = 240;
 
@@ -30,7 +29,7 @@ const dragSliderTo = async (x: number): Promise<void> => {
   fireEvent(getSlider(), 'layout', {
     nativeEvent: { layout: { width: SLIDER_WIDTH, height: 48 } },
   });
-  await settleApp();
+  await flushPendingUpdates();
   await performDrag('brightness', { x });
 };
 
@@ -61,7 +60,7 @@ const renderDetectingEditor = async () => {
   await importSample('passport', 'passport');
   const finishDetection = (): Promise<void> => {
     startDetection();
-    return settleApp();
+    return flushPendingUpdates();
   };
   return { services, finishDetection };
 };

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { passportDetector } from '@/actions/detectSubject';
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { IconControl } from '@/components/IconControl';
+import { ImageViewport } from '@/components/ImageViewport';
 import { BrightnessSlider } from '@/components/passport/BrightnessSlider';
 import { PageCanvas } from '@/components/passport/PageCanvas';
 import { PageStatus } from '@/components/passport/PageStatus';
-import { Stage } from '@/components/Stage';
 import { getSourceSize } from '@/helpers/project';
 import { useEditorSession } from '@/hooks/useEditorSession';
 import { useLiveWarnings } from '@/hooks/useLiveWarnings';
@@ -58,16 +58,16 @@ export const PassportEditorScreen = ({
       session={session}
       canPreview={detection !== null && cornerProblems === null}
     >
-      <Stage>
-        {(stageSize) => (
+      <ImageViewport>
+        {(viewportSize) => (
           <PageCanvas
             image={image}
             sourceSize={sourceSize}
-            stageSize={stageSize}
+            viewportSize={viewportSize}
             animatedAdjust={session}
           />
         )}
-      </Stage>
+      </ImageViewport>
       <PageStatus cornerProblem={cornerProblems?.[0]} warnings={warnings} />
       <View className="flex-row items-center gap-4 px-4 pb-2">
         <IconControl

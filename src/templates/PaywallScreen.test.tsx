@@ -1,16 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
-
-import type { FakeBillingOptions } from '../../dev/billing.fake';
-import { renderPreview, waitForPaywallClose } from '../../dev/testing/appFlows';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
-import { seedSettings } from '../../dev/testing/seedProjects';
+import type { FakeBillingOptions } from '@dev/billing.fake';
+import { renderPreview, waitForPaywallClose } from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { seedSettings } from '@dev/testing/seedProjects';
 import {
   advanceTime,
   getButton,
   pressButton,
   queryButton,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { act, screen } from '@testing-library/react-native';
 
 const UNLOCK_LABEL = 'Unlock · $2.99';
 const UNAVAILABLE_MESSAGE = 'Store unavailable, try again when online';

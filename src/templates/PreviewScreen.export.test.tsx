@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-import { renderPreview } from '../../dev/testing/appFlows';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { getStoredVisa, seedSettings } from '../../dev/testing/seedProjects';
-import { getAnnouncements } from '../../dev/testing/systemEvents';
+import { renderPreview } from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { getStoredVisa, seedSettings } from '@dev/testing/seedProjects';
+import { getAnnouncements } from '@dev/testing/systemEvents';
 import {
+  flushPendingUpdates,
   getButton,
   pressButton,
   pressElement,
   queryButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 describe('Save JPG', () => {
   it('saves the file that Preview shows', async () => {
@@ -54,7 +53,7 @@ describe('Save JPG', () => {
       fireEvent.press(saveButton);
       fireEvent.press(saveButton);
     });
-    await settleApp();
+    await flushPendingUpdates();
 
     expect(photoLibrary.savedPhotos).toHaveLength(1);
     expect(queryButton('Save JPG')).toBeNull();

@@ -1,20 +1,19 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   chooseSample,
   finishOutputLoad,
   renderEditor,
   renderPreview,
   waitForAutosave,
-} from '../../dev/testing/appFlows';
-import { pinchPhoto } from '../../dev/testing/gestures';
-import { getStoredVisa } from '../../dev/testing/seedProjects';
-import { getAnnouncements } from '../../dev/testing/systemEvents';
+} from '@dev/testing/appFlows';
+import { pinchPhoto } from '@dev/testing/gestures';
+import { getStoredVisa } from '@dev/testing/seedProjects';
+import { getAnnouncements } from '@dev/testing/systemEvents';
 import {
+  flushPendingUpdates,
   getButton,
   pressButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 describe('output', () => {
   it('shows the rendered visa file with its measurements and the print mock', async () => {
@@ -36,7 +35,7 @@ describe('output', () => {
 
     await pinchPhoto(1.5);
     await waitForAutosave();
-    await settleApp();
+    await flushPendingUpdates();
 
     const { outputPath } = getStoredVisa(services);
     expect(screen.getByTestId('output-image')).toHaveProp('source', [

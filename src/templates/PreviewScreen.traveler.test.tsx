@@ -1,24 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { PROJECT_ROW_NAME, renderPreview } from '../../dev/testing/appFlows';
-import { createTestServices } from '../../dev/testing/createTestServices';
+import { PROJECT_ROW_NAME, renderPreview } from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
 import {
   getStoredPassport,
   getStoredVisa,
   seedProject,
-} from '../../dev/testing/seedProjects';
+} from '@dev/testing/seedProjects';
 import {
+  flushPendingUpdates,
   getButton,
   pressButton,
   queryButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const getNameField = () => screen.getByLabelText('Traveler name (optional)');
 
 const enterName = async (name: string): Promise<void> => {
   fireEvent.changeText(getNameField(), name);
-  await settleApp();
+  await flushPendingUpdates();
 };
 
 /** Opens Alex's visa photo while `passportOwner` has a passport page. */

@@ -1,22 +1,21 @@
-import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-
 import {
   openSourcePicker,
   PROJECT_ROW_NAME,
   renderEditor,
   renderPreview,
-} from '../../dev/testing/appFlows';
-import { createTestServices } from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
-import { seedProject } from '../../dev/testing/seedProjects';
-import { pressAndroidBack } from '../../dev/testing/systemEvents';
+} from '@dev/testing/appFlows';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+import { seedProject } from '@dev/testing/seedProjects';
+import { pressAndroidBack } from '@dev/testing/systemEvents';
 import {
   advanceTime,
   getButton,
   pressButton,
   queryButton,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 it.each(['/no/such/route', '/editor/unknown-id', '/preview/unknown-id'])(
   'leads from %s to Home',

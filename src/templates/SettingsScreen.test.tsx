@@ -1,19 +1,18 @@
-import { screen } from '@testing-library/react-native';
-import { StatusBar } from 'react-native';
-
-import { PALETTES } from '@/theme/tokens';
-
 import {
   createTestServices,
   type TestServices,
-} from '../../dev/testing/createTestServices';
-import { renderApp } from '../../dev/testing/renderApp';
+} from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
 import {
   getStoredProjects,
   seedProject,
   seedSettings,
-} from '../../dev/testing/seedProjects';
-import { pressButton, selectOption } from '../../dev/testing/userActions';
+} from '@dev/testing/seedProjects';
+import { pressButton, selectOption } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
+
+import { PALETTES } from '@/theme/tokens';
 
 const renderSettings = (services?: TestServices) =>
   renderApp(services, { initialUrl: '/settings' });

@@ -1,19 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { openSourcePicker } from '../../dev/testing/appFlows';
+import { openSourcePicker } from '@dev/testing/appFlows';
 import {
   createTestServices,
   type TestServicesOptions,
-} from '../../dev/testing/createTestServices';
-import { performDrag } from '../../dev/testing/gestures';
-import { renderApp } from '../../dev/testing/renderApp';
-import { readSample } from '../../dev/testing/sampleFiles';
-import { changeAppState } from '../../dev/testing/systemEvents';
+} from '@dev/testing/createTestServices';
+import { performDrag } from '@dev/testing/gestures';
+import { renderApp } from '@dev/testing/renderApp';
+import { readSample } from '@dev/testing/sampleFiles';
+import { changeAppState } from '@dev/testing/systemEvents';
 import {
+  flushPendingUpdates,
   getButton,
   pressButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const renderPicker = (options?: TestServicesOptions) =>
   renderApp(createTestServices(options), { initialUrl: '/source?kind=visa' });
@@ -120,7 +119,7 @@ describe('closing', () => {
     await renderPicker();
 
     fireEvent(getButton(/^Take photo/), 'accessibilityEscape');
-    await settleApp();
+    await flushPendingUpdates();
 
     expect(screen).toHavePathname('/');
   });

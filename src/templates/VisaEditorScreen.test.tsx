@@ -1,27 +1,22 @@
-import { screen } from '@testing-library/react-native';
-
-import type { DetectedFace } from '@/types/project';
-
 import {
   importSample,
   renderEditor,
   waitForAutosave,
-} from '../../dev/testing/appFlows';
+} from '@dev/testing/appFlows';
+import { performDrag, pinchPhoto, twistPhoto } from '@dev/testing/gestures';
+import { renderApp } from '@dev/testing/renderApp';
+import { SAMPLE_FACES } from '@dev/testing/sampleFiles';
+import { getStoredVisa } from '@dev/testing/seedProjects';
+import { getAnnouncements } from '@dev/testing/systemEvents';
 import {
-  performDrag,
-  pinchPhoto,
-  twistPhoto,
-} from '../../dev/testing/gestures';
-import { renderApp } from '../../dev/testing/renderApp';
-import { SAMPLE_FACES } from '../../dev/testing/sampleFiles';
-import { getStoredVisa } from '../../dev/testing/seedProjects';
-import { getAnnouncements } from '../../dev/testing/systemEvents';
-import {
+  flushPendingUpdates,
   getButton,
   performAccessibilityAction,
   pressButton,
-  settleApp,
-} from '../../dev/testing/userActions';
+} from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
+
+import type { DetectedFace } from '@/types/project';
 
 /** Opens a new project whose face detection runs until `finishDetection` is called. */
 const renderDetectingEditor = async () => {
@@ -35,7 +30,7 @@ const renderDetectingEditor = async () => {
   await importSample('visa', 'portrait');
   const finishDetection = (): Promise<void> => {
     resolveFaces(SAMPLE_FACES.portrait);
-    return settleApp();
+    return flushPendingUpdates();
   };
   return { services, finishDetection };
 };

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { visaDetector } from '@/actions/detectSubject';
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { IconControl } from '@/components/IconControl';
-import { Stage } from '@/components/Stage';
+import { ImageViewport } from '@/components/ImageViewport';
 import { CropCanvas } from '@/components/visa/CropCanvas';
 import { FramingStatus } from '@/components/visa/FramingStatus';
 import { RotationDial } from '@/components/visa/RotationDial';
@@ -47,16 +47,16 @@ export const VisaEditorScreen = ({
       session={session}
       canPreview={detection !== null}
     >
-      <Stage>
-        {(stageSize) => (
+      <ImageViewport>
+        {(viewportSize) => (
           <CropCanvas
             image={image}
             sourceSize={sourceSize}
-            stageSize={stageSize}
+            viewportSize={viewportSize}
             animatedAdjust={session}
           />
         )}
-      </Stage>
+      </ImageViewport>
       <FramingStatus
         adjust={adjust}
         sourceSize={sourceSize}

@@ -21,10 +21,10 @@ import type {
 import { AppText } from '../AppText';
 import { FailureToast } from '../FailureToast';
 import { IconControl } from '../IconControl';
+import { ImageViewport } from '../ImageViewport';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { ImportOverlay } from '../source/ImportOverlay';
-import { Stage } from '../Stage';
 import { CountdownBadge } from './CountdownBadge';
 import { Shutter } from './Shutter';
 import { TimerControl, type TimerDelay } from './TimerControl';
@@ -90,8 +90,8 @@ export const CameraCapture = ({
     </AppText>
   );
 
-  const renderViewfinder = (stageSize: Size): ReactNode => {
-    const bounds = fitRect(VIEWFINDER_ASPECT, stageSize);
+  const renderViewfinder = (viewportSize: Size): ReactNode => {
+    const bounds = fitRect(VIEWFINDER_ASPECT, viewportSize);
     return (
       <View className="absolute overflow-hidden bg-surface" style={bounds}>
         {/* Unmounting releases the camera, and a new key makes it report `onReady` again. */}
@@ -123,7 +123,7 @@ export const CameraCapture = ({
         }
         toast={<FailureToast task={task} />}
       >
-        <Stage>{renderViewfinder}</Stage>
+        <ImageViewport>{renderViewfinder}</ImageViewport>
         {!isLargeText && hint}
         <View className="flex-row items-center justify-between px-10 pb-5 pt-2">
           <IconControl

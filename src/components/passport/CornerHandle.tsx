@@ -18,7 +18,7 @@ import { MIN_TOUCH_TARGET, OVERLAY_COLORS } from '@/theme/tokens';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
 import type { PassportAdjust } from '@/types/project';
 
-/** Stage points per accessibility action. */
+/** ImageViewport points per accessibility action. */
 const MOVE_STEP = 4;
 
 interface CornerHandleProps {
@@ -26,8 +26,8 @@ interface CornerHandleProps {
   label: string;
   sourceSize: Size;
   animatedAdjust: AnimatedAdjust<PassportAdjust>;
-  stageMatrix: DerivedValue<Matrix>;
-  stageCorners: DerivedValue<Quad>;
+  viewportMatrix: DerivedValue<Matrix>;
+  viewportCorners: DerivedValue<Quad>;
   /** The index of the dragged corner, or null. */
   activeIndex: SharedValue<number | null>;
 }
@@ -37,8 +37,8 @@ export const CornerHandle = ({
   label,
   sourceSize,
   animatedAdjust: { adjust, animateTo },
-  stageMatrix,
-  stageCorners,
+  viewportMatrix,
+  viewportCorners,
   activeIndex,
 }: CornerHandleProps): ReactNode => {
   const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
@@ -46,9 +46,9 @@ export const CornerHandle = ({
   const moveCorner = useCallback(
     (from: Point, deltaX: number, deltaY: number): PassportAdjust => {
       'worklet';
-      const stagePoint = { x: from.x + deltaX, y: from.y + deltaY };
+      const viewportPoint = { x: from.x + deltaX, y: from.y + deltaY };
       const corner = clampCorner(
-        transformPoint(invertMatrix(stageMatrix.get()), stagePoint),
+        transformPoint(invertMatrix(viewportMatrix.get()), viewportPoint),
         sourceSize,
       );
       const current = adjust.get();
@@ -59,7 +59,7 @@ export const CornerHandle = ({
         ),
       };
     },
-    [adjust, index, sourceSize, stageMatrix],
+    [adjust, index, sourceSize, viewportMatrix],
   );
 
   const gesture = useMemo(
@@ -68,26 +68,26 @@ export const CornerHandle = ({
         .withTestId(`corner-${index}`)
         .minDistance(0)
         .onBegin(() => {
-          startPoint.set(getCorner(stageCorners.get(), index));
+          startPoint.set(getCorner(viewportCorners.get(), index));
           activeIndex.set(index);
         })
         .onUpdate(({ translationX, translationY }) =>
           adjust.set(moveCorner(startPoint.get(), translationX, translationY)),
         )
         .onFinalize(() => activeIndex.set(null)),
-    [activeIndex, adjust, index, moveCorner, stageCorners, startPoint],
+    [activeIndex, adjust, index, moveCorner, viewportCorners, startPoint],
   );
 
   const moveActions = useMoveActions(({ x, y }) => {
     const from = transformPoint(
-      stageMatrix.get(),
+      viewportMatrix.get(),
       getCorner(adjust.get().corners, index),
     );
     animateTo(moveCorner(from, x * MOVE_STEP, y * MOVE_STEP));
   });
 
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = getCorner(stageCorners.get(), index);
+    const { x, y } = getCorner(viewportCorners.get(), index);
     // The other handles would otherwise show on top of the magnifier.
     const opacity = (activeIndex.get() ?? index) === index ? 1 : 0;
     return { opacity, transform: [{ translateX: x }, { translateY: y }] };

@@ -5,7 +5,7 @@ import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 import { OVERLAY_COLORS } from '@/theme/tokens';
 import type { Point, Size } from '@/types/geometry';
 
-import { getMagnifierCenter, MAGNIFIER_RADIUS } from './stageGeometry';
+import { getMagnifierCenter, MAGNIFIER_RADIUS } from './viewportGeometry';
 
 const ZOOM = 3;
 
@@ -23,23 +23,23 @@ const LENS_CLIP = {
 const CROSSHAIR_PATH = 'M-14 0 H14 M0 -14 V14';
 
 interface MagnifierProps {
-  /** The dragged corner in stage points, or null. */
+  /** The dragged corner in viewport points, or null. */
   corner: DerivedValue<Point | null>;
-  stageSize: Size;
-  /** The Skia scene to enlarge, in stage points. */
+  viewportSize: Size;
+  /** The Skia scene to enlarge, in viewport points. */
   children: ReactNode;
 }
 
 export const Magnifier = ({
   corner,
-  stageSize,
+  viewportSize,
   children,
 }: MagnifierProps): ReactNode => {
   const lensTransform = useDerivedValue(() => {
     const point = corner.get();
     // While nothing is dragged the lens lies outside the canvas, where Skia culls it.
     const center = point
-      ? getMagnifierCenter(point, stageSize)
+      ? getMagnifierCenter(point, viewportSize)
       : { x: 0, y: -2 * MAGNIFIER_RADIUS };
     return [{ translateX: center.x }, { translateY: center.y }];
   });

@@ -23,7 +23,7 @@ import type { PassportAdjust } from '@/types/project';
 import { SourceLayer } from '../editor/SourceLayer';
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
-import { getOutlinePath, getStageMatrix } from './stageGeometry';
+import { getOutlinePath, getViewportMatrix } from './viewportGeometry';
 
 const CORNER_NAMES = [
   'topLeft',
@@ -35,7 +35,7 @@ const CORNER_NAMES = [
 interface PageCanvasProps {
   image: SkImage;
   sourceSize: Size;
-  stageSize: Size;
+  viewportSize: Size;
   animatedAdjust: AnimatedAdjust<PassportAdjust>;
 }
 
@@ -43,20 +43,20 @@ interface PageCanvasProps {
 export const PageCanvas = ({
   image,
   sourceSize,
-  stageSize,
+  viewportSize,
   animatedAdjust,
 }: PageCanvasProps): ReactNode => {
   const { t } = useTranslation();
   const { adjust, previousAdjust, progress, settledAdjust } = animatedAdjust;
   const activeIndex = useSharedValue<number | null>(null);
 
-  const stageMatrix = useDerivedValue(() =>
-    getStageMatrix(sourceSize, stageSize, adjust.get().quarterTurns),
+  const viewportMatrix = useDerivedValue(() =>
+    getViewportMatrix(sourceSize, viewportSize, adjust.get().quarterTurns),
   );
-  const stageCorners = useDerivedValue(() =>
+  const viewportCorners = useDerivedValue(() =>
     mapQuad(adjust.get().corners, (to, index) => {
       const from = getCorner(previousAdjust.get().corners, index);
-      return transformPoint(stageMatrix.get(), {
+      return transformPoint(viewportMatrix.get(), {
         x: interpolateValue(from.x, to.x, progress.get()),
         y: interpolateValue(from.y, to.y, progress.get()),
       });
@@ -64,11 +64,13 @@ export const PageCanvas = ({
   );
   const activeCorner = useDerivedValue(() => {
     const index = activeIndex.get();
-    return index === null ? null : getCorner(stageCorners.get(), index);
+    return index === null ? null : getCorner(viewportCorners.get(), index);
   });
-  const outlinePath = useDerivedValue(() => getOutlinePath(stageCorners.get()));
+  const outlinePath = useDerivedValue(() =>
+    getOutlinePath(viewportCorners.get()),
+  );
   const scrimPath = useDerivedValue(
-    () => getOutlinePath(getSizeCorners(stageSize)) + outlinePath.get(),
+    () => getOutlinePath(getSizeCorners(viewportSize)) + outlinePath.get(),
   );
   const outlineColor = useDerivedValue(() =>
     getCornerProblem(adjust.get().corners)
@@ -80,7 +82,7 @@ export const PageCanvas = ({
   );
 
   const photo = (
-    <SourceLayer image={image} matrix={stageMatrix}>
+    <SourceLayer image={image} matrix={viewportMatrix}>
       <ColorMatrix matrix={brightnessMatrix} />
     </SourceLayer>
   );
@@ -103,7 +105,7 @@ export const PageCanvas = ({
           strokeJoin="round"
           color={outlineColor}
         />
-        <Magnifier corner={activeCorner} stageSize={stageSize}>
+        <Magnifier corner={activeCorner} viewportSize={viewportSize}>
           {photo}
         </Magnifier>
       </Canvas>
@@ -117,8 +119,8 @@ export const PageCanvas = ({
             label={t(`passportEditor.corners.${name}`)}
             sourceSize={sourceSize}
             animatedAdjust={animatedAdjust}
-            stageMatrix={stageMatrix}
-            stageCorners={stageCorners}
+            viewportMatrix={viewportMatrix}
+            viewportCorners={viewportCorners}
             activeIndex={activeIndex}
           />
         );

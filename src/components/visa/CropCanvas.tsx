@@ -24,7 +24,7 @@ import { GuideStroke } from '../GuideStroke';
 import { GuideLabel } from './GuideLabel';
 import { CHIN_LEVEL, getGuidePaths } from './guidePaths';
 
-/** How much of the stage the window fills, along its tighter axis. */
+/** How much of the viewport the window fills, along its tighter axis. */
 const WINDOW_FILL = 0.94;
 
 /** Output pixels per accessibility action. */
@@ -33,7 +33,7 @@ const MOVE_STEP = 10;
 interface CropCanvasProps {
   image: SkImage;
   sourceSize: Size;
-  stageSize: Size;
+  viewportSize: Size;
   animatedAdjust: AnimatedAdjust<VisaAdjust>;
 }
 
@@ -41,15 +41,15 @@ interface CropCanvasProps {
 export const CropCanvas = ({
   image,
   sourceSize,
-  stageSize,
+  viewportSize,
   animatedAdjust,
 }: CropCanvasProps): ReactNode => {
   const { t } = useTranslation();
   const isLargeText = useLargeText();
   const { adjust, previousAdjust, progress, animateTo } = animatedAdjust;
   const frame = useMemo(
-    () => fitRect(FRAME_ASPECTS.visa, stageSize, WINDOW_FILL),
-    [stageSize],
+    () => fitRect(FRAME_ASPECTS.visa, viewportSize, WINDOW_FILL),
+    [viewportSize],
   );
   const gesture = useCropGesture(adjust, sourceSize, frame);
   const guidePaths = getGuidePaths(frame);
@@ -68,7 +68,7 @@ export const CropCanvas = ({
       rotationDeg: blend('rotationDeg'),
     };
     const scale = frame.width / VISA_OUTPUT_SIZE.width;
-    const outputToStage: Matrix = [
+    const outputToViewport: Matrix = [
       scale,
       0,
       frame.left,
@@ -81,7 +81,7 @@ export const CropCanvas = ({
     ];
     return composeMatrices(
       getVisaMatrix(shownAdjust, sourceSize),
-      outputToStage,
+      outputToViewport,
     );
   });
 

@@ -15,7 +15,7 @@ interface GuideLabelProps {
   level: number;
 }
 
-/** Sits at the stage's left edge, which keeps it off the face on a small screen. */
+/** Sits at the viewport's left edge, which keeps it off the face on a small screen. */
 export const GuideLabel = ({
   label,
   frame,

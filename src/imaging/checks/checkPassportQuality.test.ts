@@ -1,7 +1,8 @@
-import { blurImage, changeExposure } from '../../../dev/testing/degradeImage';
-import { createPaint, drawImage } from '../../../dev/testing/drawImage';
-import { graphics } from '../../../dev/testing/graphics';
-import { trackGraphics } from '../../../dev/testing/trackGraphics';
+import { blurImage, changeExposure } from '@dev/testing/degradeImage';
+import { createPaint, drawImage } from '@dev/testing/drawImage';
+import { graphics } from '@dev/testing/graphics';
+import { trackGraphics } from '@dev/testing/trackGraphics';
+
 import { checkPassportQuality } from './checkPassportQuality';
 
 const PAGE_SIZE = { width: 1600, height: 1126 };

@@ -1,9 +1,10 @@
-import { blurImage, changeExposure } from '../../../dev/testing/degradeImage';
-import { createPaint, drawImage } from '../../../dev/testing/drawImage';
-import { drawPortrait } from '../../../dev/testing/drawPortrait';
-import { graphics } from '../../../dev/testing/graphics';
-import { readSample } from '../../../dev/testing/sampleFiles';
-import { trackGraphics } from '../../../dev/testing/trackGraphics';
+import { blurImage, changeExposure } from '@dev/testing/degradeImage';
+import { createPaint, drawImage } from '@dev/testing/drawImage';
+import { drawPortrait } from '@dev/testing/drawPortrait';
+import { graphics } from '@dev/testing/graphics';
+import { readSample } from '@dev/testing/sampleFiles';
+import { trackGraphics } from '@dev/testing/trackGraphics';
+
 import { decodeImage } from '../decode';
 import { transformImage } from '../raster';
 import { VISA_OUTPUT_SIZE } from '../visa/visaTargets';

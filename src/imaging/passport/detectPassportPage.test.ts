@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { createPaint, drawImage } from '@dev/testing/drawImage';
+import { graphics } from '@dev/testing/graphics';
+import { trackGraphics } from '@dev/testing/trackGraphics';
+
 import { getIou } from '../../../bench/passport/overlap';
 import { createPageProjection } from '../../../bench/passport/projection';
-import { createPaint, drawImage } from '../../../dev/testing/drawImage';
-import { graphics } from '../../../dev/testing/graphics';
-import { trackGraphics } from '../../../dev/testing/trackGraphics';
 import { decodeImage } from '../decode';
 import { getDistance, getRectCorners } from '../geometry';
 import { transformPoint } from '../matrix';

@@ -1,6 +1,7 @@
+import { graphics } from '@dev/testing/graphics';
+import { trackGraphics } from '@dev/testing/trackGraphics';
+
 import { createPageProjection } from '../../../bench/passport/projection';
-import { graphics } from '../../../dev/testing/graphics';
-import { trackGraphics } from '../../../dev/testing/trackGraphics';
 import { getRectCorners } from '../geometry';
 import { transformPoint } from '../matrix';
 import { readPixels } from '../raster';

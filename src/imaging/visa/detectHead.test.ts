@@ -1,6 +1,7 @@
-import { drawImage } from '../../../dev/testing/drawImage';
-import { drawPortrait } from '../../../dev/testing/drawPortrait';
-import { graphics } from '../../../dev/testing/graphics';
+import { drawImage } from '@dev/testing/drawImage';
+import { drawPortrait } from '@dev/testing/drawPortrait';
+import { graphics } from '@dev/testing/graphics';
+
 import { detectHead } from './detectHead';
 import { measureFraming } from './visaFraming';
 import { proposeVisaAdjust } from './visaProposal';

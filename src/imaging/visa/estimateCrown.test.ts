@@ -1,6 +1,7 @@
-import { createPaint, drawImage } from '../../../dev/testing/drawImage';
-import { drawPortrait } from '../../../dev/testing/drawPortrait';
-import { graphics } from '../../../dev/testing/graphics';
+import { createPaint, drawImage } from '@dev/testing/drawImage';
+import { drawPortrait } from '@dev/testing/drawPortrait';
+import { graphics } from '@dev/testing/graphics';
+
 import { getDistance } from '../geometry';
 import { estimateCrown } from './estimateCrown';
 import { getFaceAxis } from './faceAxis';

@@ -1,12 +1,12 @@
-import { load as loadMetadata } from 'exifreader';
-
 import {
   createPaint,
   drawImage,
   getLevelRange,
   readRgb,
-} from '../../../dev/testing/drawImage';
-import { graphics } from '../../../dev/testing/graphics';
+} from '@dev/testing/drawImage';
+import { graphics } from '@dev/testing/graphics';
+import { load as loadMetadata } from 'exifreader';
+
 import { decodeImage } from '../decode';
 import { encodeJpeg } from '../encode';
 import { transformPoint } from '../matrix';

@@ -1,11 +1,12 @@
-import { STORE_PRODUCT } from '../../dev/billing.fake';
-import { approvePendingPurchase, setControls } from '../support/app';
-import type { Tour } from './tour';
+import { STORE_PRODUCT } from '@dev/billing.fake';
 
-/** Outlasts the tour. */
+import { approvePendingPurchase, setControls } from '../support/app';
+import type { ScreenScenario } from './driver';
+
+/** Outlasts the scenario. */
 const SLOW_STORE = { storeDelay: 600_000 };
 
-export const tourSettings: Tour = async ({
+export const runSettingsScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,
@@ -34,7 +35,7 @@ export const tourSettings: Tour = async ({
   await inspectState('settings-deleted', t('settings.deletedAll'));
 };
 
-export const tourPaywall: Tour = async ({
+export const runPaywallScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,

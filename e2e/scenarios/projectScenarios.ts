@@ -1,8 +1,8 @@
 import { setControls } from '../support/app';
 import { dragElement, pinchElement } from '../support/gestures';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './driver';
 
-export const tourVisa: Tour = async ({
+export const runVisaScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,
@@ -21,7 +21,7 @@ export const tourVisa: Tour = async ({
   await tapButton(t('camera.shutter'));
   await inspectState('camera-countdown', t('camera.seconds', { seconds: 10 }));
   await inspectState('editor-visa', t('visaEditor.headOk'));
-  await pinchElement(page.getByTestId('stage'), 2);
+  await pinchElement(page.getByTestId('viewport'), 2);
   await inspectState('editor-visa-warning', t('warning.headTooLarge.title'));
   await tapButton(t('common.reset'));
   await openPreview();
@@ -42,7 +42,7 @@ export const tourVisa: Tour = async ({
   await inspectState('preview-shared-instead', t('preview.sharedInstead'));
 };
 
-export const tourPassport: Tour = async ({
+export const runPassportScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,
@@ -92,7 +92,7 @@ export const tourPassport: Tour = async ({
   await inspectState('home-delete-dialog', t('home.deleteTitle'));
 };
 
-export const tourWarnings: Tour = async ({
+export const runWarningsScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,

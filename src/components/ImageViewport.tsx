@@ -9,19 +9,19 @@ import type { Size } from '@/types/geometry';
 const MIN_HEIGHT = 0.38;
 const SCROLLING_MIN_HEIGHT = 0.55;
 
-interface StageProps {
+interface ImageViewportProps {
   children: (size: Size) => ReactNode;
 }
 
 /** The picture area of the camera and the editors. It takes the height that the controls leave. */
-export const Stage = ({ children }: StageProps): ReactNode => {
+export const ImageViewport = ({ children }: ImageViewportProps): ReactNode => {
   const [size, handleLayout] = useLayoutSize();
   const { height } = useWindowDimensions();
   const minHeight =
     height * (useLargeText() ? SCROLLING_MIN_HEIGHT : MIN_HEIGHT);
   return (
     <View
-      testID="stage"
+      testID="viewport"
       className="grow overflow-hidden"
       style={{ minHeight }}
       onLayout={handleLayout}

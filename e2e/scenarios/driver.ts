@@ -1,22 +1,22 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { Controls } from '@dev/browser/controls';
+import type { SampleId } from '@dev/samples';
 import type { Locator, Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/types/settings';
 
-import type { Controls } from '../../dev/browser/controls';
-import type { SampleId } from '../../dev/samples';
 import { openApp } from '../support/app';
 
 /** Longer than any transition, so that an inspection sees the final layout. */
 const SETTLE_DURATION_MS = 500;
 
-export interface TourOptions {
+export interface DriverOptions {
   language: Language;
   fontScale: number;
-  /** Called in each state that the tour reaches. */
+  /** Called in each state that the scenario reaches. */
   inspectState(stateName: string): Promise<void>;
 }
 
@@ -36,7 +36,7 @@ export interface Driver {
   openPreview(): Promise<void>;
 }
 
-export type Tour = (driver: Driver) => Promise<void>;
+export type ScreenScenario = (driver: Driver) => Promise<void>;
 
 const createTranslator = (language: Language): Promise<TFunction> => {
   const path = join(__dirname, `../../src/i18n/locales/${language}.json`);
@@ -51,7 +51,7 @@ const createTranslator = (language: Language): Promise<TFunction> => {
 
 export const createDriver = async (
   page: Page,
-  { language, fontScale, inspectState }: TourOptions,
+  { language, fontScale, inspectState }: DriverOptions,
 ): Promise<Driver> => {
   const t = await createTranslator(language);
   const getText = (text: string): Locator =>

@@ -1,11 +1,11 @@
 import { damageStoredData, setControls } from '../support/app';
-import type { Tour } from './tour';
+import type { ScreenScenario } from './driver';
 
 /** Keeps each operation busy. Setting either value lets the waiting operations finish. */
 const HELD = { operationDelay: 600_000 };
 const RELEASED = { operationDelay: 0 };
 
-export const tourSources: Tour = async ({
+export const runSourcesScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,
@@ -43,7 +43,7 @@ export const tourSources: Tour = async ({
   await inspectState('library-import-failed', t('error.storageFull'));
 };
 
-export const tourBusyStates: Tour = async ({
+export const runBusyStatesScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,
@@ -76,7 +76,7 @@ export const tourBusyStates: Tour = async ({
   await inspectState('preview-saving', t('preview.save'));
 };
 
-export const tourDamagedData: Tour = async ({
+export const runDamagedDataScenario: ScreenScenario = async ({
   page,
   t,
   launchApp,

@@ -8,16 +8,16 @@ import { clampCorner } from '@/imaging/passport/corners';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
 import type { QuarterTurns } from '@/types/project';
 
-/** Keeps the center of a handle at its limit this many points inside the stage. */
+/** Keeps the center of a handle at its limit this many points inside the viewport. */
 const HANDLE_INSET = 8;
 
 export const MAGNIFIER_RADIUS = 56;
 const MAGNIFIER_MARGIN = 12;
 
-/** Maps source pixels to the stage: turned as the output is, with every corner limit in view. */
-export const getStageMatrix = (
+/** Maps source pixels to the viewport: turned as the output is, with every corner limit in view. */
+export const getViewportMatrix = (
   sourceSize: Size,
-  stageSize: Size,
+  viewportSize: Size,
   quarterTurns: QuarterTurns,
 ): Matrix => {
   'worklet';
@@ -28,23 +28,26 @@ export const getStageMatrix = (
   const height =
     (isTurned ? sourceSize.width : sourceSize.height) + 2 * overhang;
   const scale = Math.min(
-    (stageSize.width - 2 * HANDLE_INSET) / width,
-    (stageSize.height - 2 * HANDLE_INSET) / height,
+    (viewportSize.width - 2 * HANDLE_INSET) / width,
+    (viewportSize.height - 2 * HANDLE_INSET) / height,
   );
   return [
     createTranslationMatrix(-sourceSize.width / 2, -sourceSize.height / 2),
     createRotationMatrix((quarterTurns * Math.PI) / 2),
     createScaleMatrix(scale, scale),
-    createTranslationMatrix(stageSize.width / 2, stageSize.height / 2),
+    createTranslationMatrix(viewportSize.width / 2, viewportSize.height / 2),
   ].reduce((first, second) => composeMatrices(first, second));
 };
 
-/** Returns the top corner of the stage that is across from the dragged corner. */
-export const getMagnifierCenter = (corner: Point, stageSize: Size): Point => {
+/** Returns the top corner of the viewport that is across from the dragged corner. */
+export const getMagnifierCenter = (
+  corner: Point,
+  viewportSize: Size,
+): Point => {
   'worklet';
   const inset = MAGNIFIER_MARGIN + MAGNIFIER_RADIUS;
   return {
-    x: corner.x < stageSize.width / 2 ? stageSize.width - inset : inset,
+    x: corner.x < viewportSize.width / 2 ? viewportSize.width - inset : inset,
     y: inset,
   };
 };
