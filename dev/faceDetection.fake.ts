@@ -11,8 +11,8 @@ import {
 import { samplePixels, type Transform } from '@/imaging/raster';
 import type { Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
-import type { DetectedFace } from '@/types/project';
 import type { FaceDetectionService, FileSystemService } from '@/types/services';
+import type { DetectedFace } from '@/types/visa';
 
 import { type CloseUpOptions, createCloseUp, isSameFace } from './faceBox';
 import { type Landmarks, readLandmarks } from './faceLandmarks';

@@ -2,7 +2,7 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { toRadians } from '@/helpers/math';
 import type { Point, Size } from '@/types/geometry';
-import type { DetectedFace } from '@/types/project';
+import type { DetectedFace } from '@/types/visa';
 
 import { createPaint, drawImage } from './drawImage';
 

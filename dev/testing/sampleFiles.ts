@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Point } from '@/types/geometry';
-import type { DetectedFace } from '@/types/project';
+import type { DetectedFace } from '@/types/visa';
 
 import { type SampleId, SAMPLES } from '../samples';
 

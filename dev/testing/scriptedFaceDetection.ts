@@ -1,5 +1,5 @@
-import type { DetectedFace } from '@/types/project';
 import type { FaceDetectionService, FileSystemService } from '@/types/services';
+import type { DetectedFace } from '@/types/visa';
 
 export interface ScriptedFaceDetection extends FaceDetectionService {
   /** The result for each path. Any other existing file has no face. */

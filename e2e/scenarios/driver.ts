@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import type { Controls } from '@dev/browser/controls';
 import type { SampleId } from '@dev/samples';
 import type { Locator, Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
+import { LANGUAGE_DEFINITIONS } from '@/i18n/languages';
 import type { Language } from '@/types/settings';
 
 import { openApp } from '../support/app';
@@ -38,16 +36,14 @@ export interface Driver {
 
 export type ScreenScenario = (driver: Driver) => Promise<void>;
 
-const createTranslator = (language: Language): Promise<TFunction> => {
-  const path = join(__dirname, `../../src/i18n/locales/${language}.json`);
-  return createInstance().init({
+const createTranslator = (language: Language): Promise<TFunction> =>
+  createInstance().init({
     lng: language,
     resources: {
-      [language]: { translation: JSON.parse(readFileSync(path, 'utf8')) },
+      [language]: { translation: LANGUAGE_DEFINITIONS[language].messages },
     },
     interpolation: { escapeValue: false },
   });
-};
 
 export const createDriver = async (
   page: Page,

@@ -8,7 +8,8 @@ import { drawImage } from '@dev/testing/drawImage';
 
 import { getRectCorners } from '@/imaging/geometry';
 import type { Quad } from '@/types/geometry';
-import type { PassportProject, VisaAdjust } from '@/types/project';
+import type { PassportProject } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import {
   checkGeometry,

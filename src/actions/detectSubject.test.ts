@@ -1,7 +1,8 @@
 import { addProject, createTestContext } from '@dev/testing/actionHarness';
 import { getSamplePhoto } from '@dev/testing/createTestServices';
 
-import type { PassportAdjust, VisaAdjust } from '@/types/project';
+import type { PassportAdjust } from '@/types/passport';
+import type { VisaAdjust } from '@/types/visa';
 
 import { getProject } from './context';
 import { passportDetector, visaDetector } from './detectSubject';

@@ -4,13 +4,13 @@ import { detectPassportPage } from '@/imaging/passport/detectPassportPage';
 import { proposePassportAdjust } from '@/imaging/passport/passportProposal';
 import { detectHead } from '@/imaging/visa/detectHead';
 import { proposeVisaAdjust } from '@/imaging/visa/visaProposal';
+import type { PassportAdjust } from '@/types/passport';
 import type {
-  PassportAdjust,
   PassportDetection,
   ProjectSource,
-  VisaAdjust,
   VisaDetection,
 } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import type { ActionContext } from './context';
 

@@ -6,7 +6,7 @@ import { toDegrees } from '@/helpers/math';
 import { applyVisaGesture, type VisaGesture } from '@/imaging/visa/visaCrop';
 import { VISA_OUTPUT_SIZE } from '@/imaging/visa/visaTargets';
 import type { Point, Rect, Size } from '@/types/geometry';
-import type { VisaAdjust } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 /** A step that changes nothing, about the window's center. Callers override what they change. */
 export const NEUTRAL_STEP: VisaGesture = {

@@ -1,8 +1,8 @@
 import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
 
+import type { ColorSpace } from '@/types/color';
 import { AppError } from '@/types/errors';
 import type { Graphics } from '@/types/graphics';
-import type { ColorSpace } from '@/types/project';
 
 import { createScaleMatrix } from './matrix';
 import { transformImage, withDisposal } from './raster';

@@ -2,8 +2,8 @@ import type { Face } from '@react-native-ml-kit/face-detection';
 import FaceDetection from '@react-native-ml-kit/face-detection';
 
 import { AppError } from '@/types/errors';
-import type { DetectedFace } from '@/types/project';
 import type { FaceDetectionService } from '@/types/services';
+import type { DetectedFace } from '@/types/visa';
 
 import { getDocumentFile } from './files/locations';
 

@@ -15,7 +15,8 @@ import { useEditorSession } from '@/hooks/useEditorSession';
 import { useLiveWarnings } from '@/hooks/useLiveWarnings';
 import { getCornerProblem } from '@/imaging/passport/corners';
 import { getPageWarnings } from '@/imaging/passport/pageWarnings';
-import type { PassportProject, QuarterTurns } from '@/types/project';
+import type { QuarterTurns } from '@/types/passport';
+import type { PassportProject } from '@/types/project';
 
 interface PassportEditorScreenProps {
   project: PassportProject;

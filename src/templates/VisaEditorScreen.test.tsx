@@ -16,7 +16,7 @@ import {
 } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
-import type { DetectedFace } from '@/types/project';
+import type { DetectedFace } from '@/types/visa';
 
 /** Opens a new project whose face detection runs until `finishDetection` is called. */
 const renderDetectingEditor = async () => {

@@ -1,46 +1,92 @@
-export type FramingWarning =
-  | 'faceNotFound'
-  | 'multipleFaces'
-  | 'headTooSmall'
-  | 'headTooLarge'
-  | 'offCenter'
-  | 'topMarginOutOfRange';
+import type { Rect } from './geometry';
+import type { MrzFailureCause, MrzLines } from './mrz';
 
-export type PageWarning = 'pageNotFound' | 'pageCropped' | 'mrzCropped';
+/** Every warning, worst first. The editors and Preview both name problems in this order. */
+export const WARNINGS = [
+  'passportExpired',
+  'passportExpiring',
+  'notPassport',
+  'faceNotFound',
+  'pageNotFound',
+  'headCropped',
+  'sourceTooTight',
+  'sourceTooDistant',
+  'pageNotUpright',
+  'mrzCropped',
+  'mrzUnreadable',
+  'pageCropped',
+  'multipleFaces',
+  'eyesHidden',
+  'headTurned',
+  'headTilted',
+  'headTooSmall',
+  'headTooLarge',
+  'offCenter',
+  'topMarginOutOfRange',
+  'excessBackground',
+  'notColor',
+  'underexposed',
+  'overexposed',
+  'glare',
+  'blur',
+  'lowResolution',
+  'backgroundNotPlain',
+  'unevenLighting',
+  'colorCast',
+] as const;
 
-export type QualityWarning =
-  | 'lowResolution'
-  | 'blur'
-  | 'underexposed'
-  | 'overexposed'
-  | 'backgroundNotPlain'
-  | 'glare';
+export type Warning = (typeof WARNINGS)[number];
 
-export type Warning = FramingWarning | PageWarning | QualityWarning;
+/** What a row of Preview's checks is about. */
+export const CHECK_TOPICS = [
+  'framing',
+  'pose',
+  'eyes',
+  'page',
+  'mrz',
+  'resolution',
+  'sharpness',
+  'exposure',
+  'color',
+  'background',
+  'glare',
+] as const;
 
-/** `skipped` means that the check could not run; it is never shown as passed. */
+export type CheckTopic = (typeof CHECK_TOPICS)[number];
+
+/** What removes a problem: the editor, another photo, or another passport. */
+export const REMEDIES = ['adjust', 'retake', 'renewPassport'] as const;
+
+export type Remedy = (typeof REMEDIES)[number];
+
+/** `skipped` means that the check had no evidence; it is never shown as passed. */
 export type CheckStatus = 'passed' | 'warning' | 'skipped';
 
-export interface QualityCheck {
-  id: QualityWarning;
-  status: CheckStatus;
+export interface Problem {
+  warning: Warning;
+  remedy: Remedy;
+  /** Where the problem is, in fractions of the output's width and height. */
+  region?: Rect;
+  /** The likely cause of `mrzUnreadable`. */
+  cause?: MrzFailureCause;
 }
 
-/** Why no crop of a portrait meets the framing targets. */
-export type SourceProblem = 'sourceTooTight' | 'sourceTooDistant';
-
-/** What a row of Preview's checks is about. `quality` stands for all checks that read pixels. */
-export type CheckTopic =
-  | 'framing'
-  | 'page'
-  | 'mrz'
-  | 'resolution'
-  | 'sharpness'
-  | 'exposure'
-  | 'background'
-  | 'glare'
-  | 'quality';
-
+/** A topic may have several results. It counts as passed only when all of them are. */
 export type CheckResult =
   | { topic: CheckTopic; status: 'passed' | 'skipped' }
-  | { topic: CheckTopic; status: 'warning'; warning: Warning | SourceProblem };
+  | ({ topic: CheckTopic; status: 'warning' } & Problem);
+
+/** What the checks found in one rendered JPG. Nothing in it depends on the current date. */
+export interface Inspection {
+  checks: CheckResult[];
+  /** A passport's machine-readable zone, only when it was read with certainty. */
+  mrz?: MrzLines;
+  /** The head exceeds the portal's 60%, and a crop with a smaller head meets every target. */
+  suggestsSmallerHead?: boolean;
+}
+
+export interface Verdict extends Inspection {
+  /** The project revision whose JPG was inspected. */
+  revision: number;
+  checksVersion: number;
+}

@@ -1,65 +1,23 @@
-import type { Point, Quad, Rect } from './geometry';
+import type { Verdict } from './checks';
+import type { ColorSpace } from './color';
+import type { Rect } from './geometry';
+import type { PassportHolder } from './mrz';
+import type { DetectedPage, PassportAdjust } from './passport';
+import type { HeadGeometry, VisaAdjust } from './visa';
 
 export type ProjectKind = 'visa' | 'passport';
 
-export type ColorSpace = 'srgb' | 'display-p3';
+/** `saved`: the current JPG is in the photo library. `shared`: it only went to the share sheet. */
+export type ProjectStatus = 'draft' | 'shared' | 'saved';
 
-export interface VisaAdjust {
-  /** 1 to 6. At 1 the window is the largest unrotated 2:3 rectangle inside the source. */
-  scale: number;
-  /** Window center minus source center, in source pixels. */
-  offsetX: number;
-  offsetY: number;
-  /** Rotation of the image inside the window, -15 to 15; positive is clockwise. */
-  rotationDeg: number;
-  faceFound: boolean;
-}
+/** `failed` is an error of the detector, which says nothing about the photo. */
+export type Detection<Result> =
+  { status: 'pending' | 'failed' } | ({ status: 'done' } & Result);
 
-export type QuarterTurns = 0 | 1 | 2 | 3;
+/** `heads` has one entry per face, largest first. */
+export type VisaDetection = Detection<{ heads: HeadGeometry[] }>;
 
-export interface PassportAdjust {
-  /** Source pixels, clockwise from the corner nearest the source's top-left. */
-  corners: Quad;
-  /** Clockwise quarter turns applied after the warp. */
-  quarterTurns: QuarterTurns;
-  /** -30 to 30. */
-  brightness: number;
-}
-
-/** One result of the face detector, in source pixels. */
-export interface DetectedFace {
-  box: Rect;
-  /** The eye with the smaller x first. */
-  eyes: [Point, Point] | null;
-  chin: Point | null;
-}
-
-/** Landmarks on the head's vertical axis, in source pixels. */
-export interface HeadGeometry {
-  crown: Point;
-  eyeCenter: Point;
-  chin: Point;
-  /** Angle of the line through the eyes; positive is clockwise. */
-  rollDeg: number;
-}
-
-export interface VisaDetection {
-  /** The largest face's head, or null when `faceCount` is 0. */
-  head: HeadGeometry | null;
-  faceCount: number;
-}
-
-export interface DetectedPage {
-  corners: Quad;
-  /** The turns that put the machine-readable zone (MRZ) at the bottom. */
-  quarterTurns: QuarterTurns;
-  /** Outline of the two MRZ lines, in source pixels. */
-  mrzCorners: Quad;
-}
-
-export interface PassportDetection {
-  page: DetectedPage | null;
-}
+export type PassportDetection = Detection<{ page: DetectedPage | null }>;
 
 /** The upright private copy of the user's photo. Paths are relative to the document directory. */
 export interface ProjectSource {
@@ -73,18 +31,22 @@ export interface ProjectSource {
 
 interface ProjectBase extends ProjectSource {
   id: string;
+  travelerId: string;
   createdAt: string;
   updatedAt: string;
-  status: 'draft' | 'saved';
-  /** Increments when the source or `adjust` changes. Rendered files carry it in their names. */
+  status: ProjectStatus;
+  /** Increments when the source, `adjust` or `byteLimit` changes. File names include it. */
   revision: number;
+  /** `small` is the user's "Smaller file". */
+  byteLimit: 'default' | 'small';
   thumbnailPath: string | null;
   outputPath: string | null;
   outputWidth: number | null;
   outputHeight: number | null;
   outputBytes: number | null;
+  /** Read it with `getCurrentVerdict`, which rejects one from an older version of the checks. */
+  verdict: Verdict | null;
   savedAssetId: string | null;
-  travelerName: string | null;
   /** Set by the first export and never cleared, so a project uses at most one free save. */
   firstExportedAt: string | null;
   /**
@@ -97,15 +59,15 @@ interface ProjectBase extends ProjectSource {
 export interface VisaProject extends ProjectBase {
   kind: 'visa';
   adjust: VisaAdjust;
-  /** Null until detection has run. */
-  detection: VisaDetection | null;
+  detection: VisaDetection;
 }
 
 export interface PassportProject extends ProjectBase {
   kind: 'passport';
   adjust: PassportAdjust;
-  /** Null until detection has run. */
-  detection: PassportDetection | null;
+  detection: PassportDetection;
+  /** The last holder that was read and accepted as this project's traveler. It outlives edits. */
+  holder: PassportHolder | null;
 }
 
 export type Project = VisaProject | PassportProject;

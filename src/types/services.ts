@@ -1,9 +1,10 @@
 import type { ComponentType, Ref, RefObject } from 'react';
 import type { View } from 'react-native';
 
+import type { ColorSpace } from './color';
 import type { Size } from './geometry';
 import type { Graphics } from './graphics';
-import type { ColorSpace, DetectedFace } from './project';
+import type { DetectedFace } from './visa';
 
 export type Unsubscribe = () => void;
 

@@ -14,7 +14,7 @@ import { clampValue } from '@/helpers/math';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePalette } from '@/hooks/useTheme';
 import { MAX_BRIGHTNESS } from '@/imaging/passport/passportTargets';
-import type { PassportAdjust } from '@/types/project';
+import type { PassportAdjust } from '@/types/passport';
 
 import { AdjustableArea } from '../AdjustableArea';
 import { AppIcon } from '../AppIcon';

@@ -16,7 +16,7 @@ import { clampCorner } from '@/imaging/passport/corners';
 import { getCorner } from '@/imaging/passport/quad';
 import { MIN_TOUCH_TARGET, OVERLAY_COLORS } from '@/theme/tokens';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
-import type { PassportAdjust } from '@/types/project';
+import type { PassportAdjust } from '@/types/passport';
 
 /** ImageViewport points per accessibility action. */
 const MOVE_STEP = 4;

@@ -18,7 +18,7 @@ import { getCornerProblem } from '@/imaging/passport/corners';
 import { getCorner, getSizeCorners } from '@/imaging/passport/quad';
 import { OVERLAY_COLORS } from '@/theme/tokens';
 import type { Size } from '@/types/geometry';
-import type { PassportAdjust } from '@/types/project';
+import type { PassportAdjust } from '@/types/passport';
 
 import { SourceLayer } from '../editor/SourceLayer';
 import { CornerHandle } from './CornerHandle';

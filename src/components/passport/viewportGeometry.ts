@@ -6,7 +6,7 @@ import {
 } from '@/imaging/matrix';
 import { clampCorner } from '@/imaging/passport/corners';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
-import type { QuarterTurns } from '@/types/project';
+import type { QuarterTurns } from '@/types/passport';
 
 /** Keeps the center of a handle at its limit this many points inside the viewport. */
 const HANDLE_INSET = 8;

@@ -16,7 +16,7 @@ import { applyVisaGesture, getVisaMatrix } from '@/imaging/visa/visaCrop';
 import { VISA_OUTPUT_SIZE, VISA_TARGETS } from '@/imaging/visa/visaTargets';
 import { OVERLAY_COLORS } from '@/theme/tokens';
 import type { Matrix, Size } from '@/types/geometry';
-import type { VisaAdjust } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import { SourceLayer } from '../editor/SourceLayer';
 import { FrameScrim } from '../FrameScrim';

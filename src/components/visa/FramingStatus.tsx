@@ -6,7 +6,8 @@ import { useLiveWarnings } from '@/hooks/useLiveWarnings';
 import { getSourceProblem } from '@/imaging/visa/sourceProblem';
 import { getFramingWarnings } from '@/imaging/visa/visaFraming';
 import type { Size } from '@/types/geometry';
-import type { VisaAdjust, VisaDetection } from '@/types/project';
+import type { VisaDetection } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import { createWarningPill } from '../editor/createWarningPill';
 import { EditorStatus } from '../editor/EditorStatus';

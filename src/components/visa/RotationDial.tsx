@@ -11,7 +11,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { applyVisaGesture } from '@/imaging/visa/visaCrop';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 import type { Size } from '@/types/geometry';
-import type { VisaAdjust } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import { AdjustableArea } from '../AdjustableArea';
 import { DialRuler, POINTS_PER_DEGREE } from './DialRuler';

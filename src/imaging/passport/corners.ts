@@ -1,6 +1,6 @@
 import { clampValue } from '@/helpers/math';
 import type { Point, Quad, Size } from '@/types/geometry';
-import type { PassportAdjust } from '@/types/project';
+import type { PassportAdjust } from '@/types/passport';
 
 import { MIN_SIDE_LENGTH } from './passportTargets';
 import {

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/types/graphics';
-import type { DetectedPage } from '@/types/project';
+import type { DetectedPage } from '@/types/passport';
 
 import { findPage } from './findPage';
 import { createPixelSource } from './pixelSource';

@@ -1,4 +1,4 @@
-import type { DetectedPage, QuarterTurns } from '@/types/project';
+import type { DetectedPage, QuarterTurns } from '@/types/passport';
 
 import { findMrz } from './mrz/findMrz';
 import { getMrzOutline } from './mrz/mrzGeometry';

@@ -1,6 +1,6 @@
 import type { PageWarning } from '@/types/checks';
 import type { Quad, Size } from '@/types/geometry';
-import type { DetectedPage } from '@/types/project';
+import type { DetectedPage } from '@/types/passport';
 
 import { PAGE_WIDTH_MM } from './passportTargets';
 import { getOverhang, getSideLengths, getSizeCorners } from './quad';

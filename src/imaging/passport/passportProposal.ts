@@ -1,5 +1,5 @@
 import type { Quad, Rect, Size } from '@/types/geometry';
-import type { DetectedPage, PassportAdjust } from '@/types/project';
+import type { DetectedPage, PassportAdjust } from '@/types/passport';
 
 import { getRectCorners, mapQuad } from '../geometry';
 import { clampCorner, getCornerProblem } from './corners';

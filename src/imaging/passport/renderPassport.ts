@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Quad, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
-import type { PassportAdjust } from '@/types/project';
+import type { PassportAdjust } from '@/types/passport';
 
 import { mapQuad, scaleToLongSide } from '../geometry';
 import { createScaleMatrix, transformPoint } from '../matrix';

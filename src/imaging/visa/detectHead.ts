@@ -2,7 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Point, Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
-import type { DetectedFace, VisaDetection } from '@/types/project';
+import type { VisaDetection } from '@/types/project';
+import type { DetectedFace } from '@/types/visa';
 
 import { estimateCrown, MIN_CROWN_HEIGHT } from './estimateCrown';
 import { type FaceAxis, getAxisPoint, getFaceAxis } from './faceAxis';

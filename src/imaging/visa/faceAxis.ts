@@ -1,6 +1,6 @@
 import { toDegrees, toRadians } from '@/helpers/math';
 import type { Point, Rect } from '@/types/geometry';
-import type { DetectedFace } from '@/types/project';
+import type { DetectedFace } from '@/types/visa';
 
 import { getMidpoint } from '../geometry';
 

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/types/graphics';
-import type { VisaAdjust } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import { scaleToLongSide } from '../geometry';
 import { composeMatrices, createScaleMatrix } from '../matrix';

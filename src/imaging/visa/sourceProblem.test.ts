@@ -1,4 +1,4 @@
-import type { HeadGeometry } from '@/types/project';
+import type { HeadGeometry } from '@/types/visa';
 
 import { getSourceProblem } from './sourceProblem';
 

@@ -1,6 +1,6 @@
 import type { SourceProblem } from '@/types/checks';
 import type { Size } from '@/types/geometry';
-import type { HeadGeometry } from '@/types/project';
+import type { HeadGeometry } from '@/types/visa';
 
 import { measureFraming } from './visaFraming';
 import { hasCompliantCrop, proposeVisaAdjust } from './visaProposal';

@@ -1,6 +1,6 @@
 import { clampValue, toRadians } from '@/helpers/math';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
-import type { VisaAdjust } from '@/types/project';
+import type { VisaAdjust } from '@/types/visa';
 
 import { getRectCorners, mapQuad } from '../geometry';
 import { invertMatrix, transformPoint } from '../matrix';

@@ -1,6 +1,7 @@
 import type { FramingWarning } from '@/types/checks';
 import type { Size } from '@/types/geometry';
-import type { HeadGeometry, VisaAdjust, VisaDetection } from '@/types/project';
+import type { VisaDetection } from '@/types/project';
+import type { HeadGeometry, VisaAdjust } from '@/types/visa';
 
 import { transformPoint } from '../matrix';
 import { getVisaMatrix } from './visaCrop';

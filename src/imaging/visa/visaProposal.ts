@@ -1,5 +1,5 @@
 import type { Rect, Size } from '@/types/geometry';
-import type { HeadGeometry, VisaAdjust } from '@/types/project';
+import type { HeadGeometry, VisaAdjust } from '@/types/visa';
 
 import { getDistance } from '../geometry';
 import {

@@ -4,8 +4,8 @@ import { icc } from 'exifreader/groups';
 import type { File } from 'expo-file-system';
 import { unzlibSync } from 'fflate';
 
+import type { ColorSpace } from '@/types/color';
 import type { Size } from '@/types/geometry';
-import type { ColorSpace } from '@/types/project';
 
 import { readRange } from '../files/operations';
 

@@ -1,0 +1,1 @@
+export type ColorSpace = 'srgb' | 'display-p3';
