@@ -1,6 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { QualityCheck } from '@/types/checks';
+import type {
+  CheckResult,
+  CheckStatus,
+  CheckTopic,
+  Warning,
+} from '@/types/checks';
+import type { HeadGeometry } from '@/types/visa';
 import type { Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
@@ -40,33 +46,50 @@ export const sampleVisa = (
   frame: sampleRegion(graphics, outputImage, WHOLE_IMAGE, FRAME_SCALE),
 });
 
-export const checkVisaSamples = (
-  { face, eyes, cheeks, frame }: VisaSamples,
-  enlargement: number,
-): QualityCheck[] => {
+export interface VisaQualityInput {
+  /** In output pixels. It only says where to look; with null, the checks of the face are skipped. */
+  head: HeadGeometry | null;
+  /** Output pixels per source pixel. */
+  enlargement: number;
+}
+
+const toResult = (
+  topic: CheckTopic,
+  warning: Warning,
+  status: CheckStatus,
+): CheckResult =>
+  status === 'warning'
+    ? { topic, status, warning, remedy: 'retake' }
+    : { topic, status };
+
+/** Checks `output`, the decoded 400 × 600 px JPG. */
+export const checkVisaQuality = async (
+  graphics: Graphics,
+  output: SkImage,
+  { head, enlargement }: VisaQualityInput,
+): Promise<CheckResult[]> => {
+  const { face, eyes, cheeks, frame } = sampleVisa(graphics, output);
   const underexposure = checkFaceUnderexposure(
     toLumaImage(eyes),
     toLumaImage(frame),
   );
   return [
-    {
-      id: 'lowResolution',
-      status: checkResolution(enlargement, MAX_ENLARGEMENT),
-    },
-    { id: 'blur', status: checkBlur(face) },
-    { id: 'underexposed', status: underexposure },
-    { id: 'overexposed', status: checkFaceOverexposure(cheeks) },
-    {
-      id: 'backgroundNotPlain',
-      status: checkBackground(frame, underexposure === 'warning'),
-    },
+    toResult(
+      'resolution',
+      'lowResolution',
+      checkResolution(enlargement, MAX_ENLARGEMENT),
+    ),
+    toResult('sharpness', 'blur', head ? checkBlur(face) : 'skipped'),
+    toResult('exposure', 'underexposed', head ? underexposure : 'skipped'),
+    toResult(
+      'exposure',
+      'overexposed',
+      head ? checkFaceOverexposure(cheeks) : 'skipped',
+    ),
+    toResult(
+      'background',
+      'backgroundNotPlain',
+      head ? checkBackground(frame, underexposure === 'warning') : 'skipped',
+    ),
   ];
 };
-
-/** Checks the decoded 400 × 600 px JPG. `enlargement` is output pixels per source pixel. */
-export const checkVisaQuality = (
-  graphics: Graphics,
-  outputImage: SkImage,
-  enlargement: number,
-): QualityCheck[] =>
-  checkVisaSamples(sampleVisa(graphics, outputImage), enlargement);
