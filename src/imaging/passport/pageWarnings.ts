@@ -1,6 +1,6 @@
-import type { PageWarning } from '@/types/checks';
+import type { Warning } from '@/types/checks';
 import type { Quad, Size } from '@/types/geometry';
-import type { DetectedPage } from '@/types/passport';
+import type { DetectedPage, PassportAdjust } from '@/types/passport';
 
 import { PAGE_WIDTH_MM } from './passportTargets';
 import { getOverhang, getSideLengths, getSizeCorners } from './quad';
@@ -21,10 +21,10 @@ const getPixelsPerMm = (pageCorners: Quad): number => {
 
 /** Compares the user's `corners` with the source's bounds and with the detected `page`. */
 export const getPageWarnings = (
-  corners: Quad,
+  { corners }: PassportAdjust,
   sourceSize: Size,
   page: DetectedPage | null,
-): PageWarning[] => {
+): Warning[] => {
   'worklet';
   const sourceCorners = getSizeCorners(sourceSize);
   const pixelsPerMm = getPixelsPerMm(page?.corners ?? corners);
@@ -32,9 +32,9 @@ export const getPageWarnings = (
     getOverhang(points, boundary) / pixelsPerMm;
 
   const hasGap = getOverhangMm(corners, sourceCorners) > MAX_GAP_MM;
-  if (!page) return hasGap ? ['pageNotFound', 'pageCropped'] : ['pageNotFound'];
+  if (!page) return ['pageNotFound'];
 
-  const warnings: PageWarning[] = [];
+  const warnings: Warning[] = [];
   if (hasGap || getOverhangMm(page.corners, corners) > MAX_PAGE_CUT_MM) {
     warnings.push('pageCropped');
   }
