@@ -157,6 +157,8 @@ export const createFakeFaceDetection = ({
         getMidpoint(direct.eyes[1], mirrored.eyes[1]),
       ],
       chin: getMidpoint(direct.chin, mirrored.chin),
+      yawDeg: null,
+      pitchDeg: null,
     };
   };
 

@@ -8,7 +8,8 @@ import {
   getSamplePhoto,
   type TestServices,
 } from './createTestServices';
-import { readSample, SAMPLE_FACES } from './sampleFiles';
+import { SAMPLE_FACES } from './sampleFaces';
+import { readSample } from './sampleFiles';
 
 const importBytes = async (services: TestServices, bytes: Uint8Array) =>
   services.imageImport.importImage(

@@ -27,7 +27,8 @@ import { createFakeSharing } from '../sharing.fake';
 import { createFakeStorage } from '../storage.fake';
 import { createFakeViewCapture } from '../viewCapture.fake';
 import { graphics } from './graphics';
-import { readSample, SAMPLE_BASE_URI, SAMPLE_FACES } from './sampleFiles';
+import { SAMPLE_FACES } from './sampleFaces';
+import { readSample, SAMPLE_BASE_URI } from './sampleFiles';
 import { createScriptedFaceDetection } from './scriptedFaceDetection';
 
 export interface TestServicesOptions {

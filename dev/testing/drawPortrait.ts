@@ -80,6 +80,8 @@ export const drawPortrait = ({
     },
     eyes: [toSource(-0.27, 0), toSource(0.27, 0)],
     chin: toSource(0, 1),
+    yawDeg: 0,
+    pitchDeg: 0,
   };
   return { image, size, face, crown: toSource(0, -crownHeight) };
 };

@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Point } from '@/types/geometry';
-import type { DetectedFace } from '@/types/visa';
-
 import { type SampleId, SAMPLES } from '../samples';
 
 export const SAMPLE_BASE_URI = 'file:///samples';
@@ -13,30 +10,3 @@ export const readSample = (id: SampleId): Uint8Array =>
   new Uint8Array(
     readFileSync(join(__dirname, '../samples', SAMPLES[id].fileName)),
   );
-
-/** Every sample shows the same drawn face, scaled by `scale` and then moved by `offset`. */
-const createFace = (scale: number, offset: Point): DetectedFace => {
-  const createPoint = (x: number, y: number): Point => ({
-    x: x * scale + offset.x,
-    y: y * scale + offset.y,
-  });
-  // Coordinates in portrait.jpg, where the crown is at y = 330. The box spans forehead to chin.
-  const { x: left, y: top } = createPoint(418, 473);
-  return {
-    box: { left, top, width: 364 * scale, height: 477 * scale },
-    eyes: [createPoint(520, 648), createPoint(680, 648)],
-    chin: createPoint(600, 950),
-  };
-};
-
-/** The largest face of the group is not its first. */
-export const SAMPLE_FACES: Record<SampleId, DetectedFace[]> = {
-  portrait: [createFace(1, { x: 0, y: 0 })],
-  passport: [createFace(0.465, { x: 65, y: 622 })],
-  landscape: [],
-  group: [
-    createFace(0.52, { x: 110, y: 400 }),
-    createFace(0.8, { x: 520, y: 220 }),
-    createFace(0.55, { x: 1270, y: 350 }),
-  ],
-};

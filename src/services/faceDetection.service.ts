@@ -10,7 +10,8 @@ import { getDocumentFile } from './files/locations';
 /** ML Kit's face contour has 36 points, clockwise from the top of the forehead. */
 const CHIN_POINT_INDEX = 18;
 
-// The library's types declare every landmark and contour, but the native code omits missing ones.
+// The library's types declare every landmark, contour and angle, but the native code omits
+// missing ones.
 const getEyes = ({ landmarks }: Face): DetectedFace['eyes'] => {
   const leftEye = landmarks?.leftEye?.position;
   const rightEye = landmarks?.rightEye?.position;
@@ -22,6 +23,8 @@ const toDetectedFace = (face: Face): DetectedFace => ({
   box: face.frame,
   eyes: getEyes(face),
   chin: face.contours?.face?.points[CHIN_POINT_INDEX] ?? null,
+  yawDeg: face.rotationY ?? null,
+  pitchDeg: face.rotationX ?? null,
 });
 
 export const faceDetectionService: FaceDetectionService = {

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { CROWN_STATUSES } from '@/types/visa';
+
 import { lengthSchema, pointSchema } from './geometry.schema';
 
 export const visaAdjustSchema = z.object({
@@ -12,7 +14,11 @@ export const visaAdjustSchema = z.object({
 
 export const headSchema = z.object({
   crown: pointSchema,
+  crownStatus: z.enum(CROWN_STATUSES),
   eyeCenter: pointSchema,
   chin: pointSchema,
+  width: lengthSchema,
   rollDeg: z.number(),
+  yawDeg: z.nullable(z.number()),
+  pitchDeg: z.nullable(z.number()),
 });

@@ -5,7 +5,7 @@ import {
 } from '@dev/testing/appFlows';
 import { performDrag, pinchPhoto, twistPhoto } from '@dev/testing/gestures';
 import { renderApp } from '@dev/testing/renderApp';
-import { SAMPLE_FACES } from '@dev/testing/sampleFiles';
+import { SAMPLE_FACES } from '@dev/testing/sampleFaces';
 import { getStoredVisa } from '@dev/testing/seedProjects';
 import { getAnnouncements } from '@dev/testing/systemEvents';
 import {

@@ -11,19 +11,38 @@ export interface VisaAdjust {
   faceFound: boolean;
 }
 
+/** An angle is null when the detector did not report it. */
+export interface HeadPose {
+  /** Positive when the face turns toward the image's right. */
+  yawDeg: number | null;
+  /** Positive when the face looks up. */
+  pitchDeg: number | null;
+}
+
 /** One result of the face detector, in source pixels. */
-export interface DetectedFace {
+export interface DetectedFace extends HeadPose {
   box: Rect;
   /** The eye with the smaller x first. */
   eyes: [Point, Point] | null;
   chin: Point | null;
 }
 
+/**
+ * `traced`: the head's outline was found. `cropped`: the head reaches the source's edge, and the
+ * crown is assumed beyond it. `guessed`: no outline was found, and the crown is proportional.
+ */
+export const CROWN_STATUSES = ['traced', 'cropped', 'guessed'] as const;
+
+export type CrownStatus = (typeof CROWN_STATUSES)[number];
+
 /** Landmarks on the head's vertical axis, in source pixels. */
-export interface HeadGeometry {
+export interface HeadGeometry extends HeadPose {
   crown: Point;
+  crownStatus: CrownStatus;
   eyeCenter: Point;
   chin: Point;
+  /** Across the head at eye level, centered on `eyeCenter`. */
+  width: number;
   /** Angle of the line through the eyes; positive is clockwise. */
   rollDeg: number;
 }

@@ -1,10 +1,12 @@
-import type { SourceProblem } from '@/types/checks';
 import type { Size } from '@/types/geometry';
 import type { HeadGeometry } from '@/types/visa';
 
 import { measureFraming } from './visaFraming';
 import { hasCompliantCrop, proposeVisaAdjust } from './visaProposal';
 import { VISA_TARGETS } from './visaTargets';
+
+export type SourceProblem =
+  'headCropped' | 'sourceTooTight' | 'sourceTooDistant' | 'headTilted';
 
 /** Returns why no crop of the source meets the targets, or null when one does. */
 export const getSourceProblem = (

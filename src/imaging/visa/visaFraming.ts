@@ -1,6 +1,5 @@
-import type { FramingWarning } from '@/types/checks';
+import type { Warning } from '@/types/checks';
 import type { Size } from '@/types/geometry';
-import type { VisaDetection } from '@/types/project';
 import type { HeadGeometry, VisaAdjust } from '@/types/visa';
 
 import { transformPoint } from '../matrix';
@@ -32,20 +31,35 @@ export const measureFraming = (
   };
 };
 
+export const findFramedHeadIndex = (
+  adjust: VisaAdjust,
+  sourceSize: Size,
+  heads: HeadGeometry[],
+): number => {
+  'worklet';
+  const { width, height } = VISA_OUTPUT_SIZE;
+  const matrix = getVisaMatrix(adjust, sourceSize);
+  return heads.findIndex((head) => {
+    const { x, y } = transformPoint(matrix, head.eyeCenter);
+    return x >= 0 && x <= width && y >= 0 && y <= height;
+  });
+};
+
 export const getFramingWarnings = (
   adjust: VisaAdjust,
   sourceSize: Size,
-  { head, faceCount }: VisaDetection,
-): FramingWarning[] => {
+  heads: HeadGeometry[],
+): Warning[] => {
   'worklet';
+  const head = heads[findFramedHeadIndex(adjust, sourceSize, heads)];
   if (!head) return ['faceNotFound'];
   const { headHeight, topMargin, centerOffset } = measureFraming(
     adjust,
     sourceSize,
     head,
   );
-  const warnings: FramingWarning[] = [];
-  if (faceCount > 1) warnings.push('multipleFaces');
+  const warnings: Warning[] = [];
+  if (heads.length > 1) warnings.push('multipleFaces');
   if (headHeight < VISA_TARGETS.headHeight.min) warnings.push('headTooSmall');
   if (headHeight > VISA_TARGETS.headHeight.max) warnings.push('headTooLarge');
   if (Math.abs(centerOffset) > VISA_TARGETS.maxCenterOffset) {
@@ -58,4 +72,23 @@ export const getFramingWarnings = (
     warnings.push('topMarginOutOfRange');
   }
   return warnings;
+};
+
+/** `moveUp` and `moveDown` are the direction in which to drag the photo. */
+export type FramingHint = 'moveUp' | 'moveDown' | 'crownGuessed';
+
+export const getFramingHints = (
+  adjust: VisaAdjust,
+  sourceSize: Size,
+  heads: HeadGeometry[],
+): FramingHint[] => {
+  'worklet';
+  const head = heads[findFramedHeadIndex(adjust, sourceSize, heads)];
+  if (!head) return [];
+  const { topMargin } = measureFraming(adjust, sourceSize, head);
+  const hints: FramingHint[] = [];
+  if (topMargin < VISA_TARGETS.topMargin.min) hints.push('moveDown');
+  if (topMargin > VISA_TARGETS.topMargin.max) hints.push('moveUp');
+  if (head.crownStatus === 'guessed') hints.push('crownGuessed');
+  return hints;
 };
