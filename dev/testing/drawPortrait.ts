@@ -29,6 +29,9 @@ export interface DrawnPortrait {
   crown: Point;
 }
 
+/** Axis to the center of an eye, as a multiple of `eyeToChin`. */
+const EYE_OFFSET = 0.27;
+
 /** Draws a schematic head with known landmarks. */
 export const drawPortrait = ({
   size = { width: 900, height: 1200 },
@@ -52,11 +55,13 @@ export const drawPortrait = ({
       width: number,
       top: number,
       bottom: number,
+      centerX = 0,
     ) =>
       canvas.drawOval(
-        { x: -width / 2, y: top, width, height: bottom - top },
+        { x: centerX - width / 2, y: top, width, height: bottom - top },
         createPaint(color),
       );
+    drawOval(skinColor, 0.85, 0, 2);
     drawOval('#2f5563', 3.6, 1.2, 5);
     if (hairstyle === 'full') drawOval(hairColor, 1.55, -crownHeight, 0.7);
     if (hairstyle === 'bun') {
@@ -64,6 +69,10 @@ export const drawPortrait = ({
       drawOval(hairColor, 0.8, -crownHeight, -0.7);
     }
     drawOval(skinColor, 1.25, hairstyle === 'bald' ? -crownHeight : -0.65, 1);
+    for (const centerX of [-EYE_OFFSET, EYE_OFFSET]) {
+      drawOval('#f2efe9', 0.21, -0.045, 0.045, centerX);
+      drawOval('#2a1c14', 0.08, -0.04, 0.04, centerX);
+    }
   });
 
   const roll = toRadians(rollDeg);
@@ -78,7 +87,7 @@ export const drawPortrait = ({
       width: 1.5 * eyeToChin,
       height: 1.5 * eyeToChin,
     },
-    eyes: [toSource(-0.27, 0), toSource(0.27, 0)],
+    eyes: [toSource(-EYE_OFFSET, 0), toSource(EYE_OFFSET, 0)],
     chin: toSource(0, 1),
     yawDeg: 0,
     pitchDeg: 0,
