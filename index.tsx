@@ -4,7 +4,9 @@ import { App } from '@/App';
 import { createAppearanceService } from '@/services/appearance.service';
 import { createBillingService } from '@/services/billing.service';
 import { cameraService } from '@/services/camera.service';
+import { clipboardService } from '@/services/clipboard.service';
 import { deviceService } from '@/services/device.service';
+import { createErrorLogService } from '@/services/errorLog.service';
 import { faceDetectionService } from '@/services/faceDetection.service';
 import { filePickerService } from '@/services/filePicker.service';
 import { fileSystemService } from '@/services/fileSystem.service';
@@ -22,7 +24,9 @@ const services: Services = {
   appearance: createAppearanceService(),
   billing: createBillingService(),
   camera: cameraService,
+  clipboard: clipboardService,
   device: deviceService,
+  errorLog: createErrorLogService(),
   faceDetection: faceDetectionService,
   filePicker: filePickerService,
   fileSystem: fileSystemService,

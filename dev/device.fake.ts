@@ -5,6 +5,7 @@ import type { DeviceService } from '@/types/services';
 import { version } from '../package.json';
 
 export interface FakeDeviceOptions {
+  platform: DeviceService['platform'];
   languageTags: string[];
   createId: () => string;
 }
@@ -15,12 +16,15 @@ export interface FakeDevice extends DeviceService {
 }
 
 export const createFakeDevice = ({
+  platform,
   languageTags,
   createId,
 }: FakeDeviceOptions): FakeDevice => {
   const useLanguageStore = create(() => ({ languageTags }));
   return {
     appVersion: version,
+    platform,
+    description: `Fake ${platform} device`,
     createId,
     useLanguageTags: () => useLanguageStore((state) => state.languageTags),
     setLanguageTags: (tags) =>

@@ -1,9 +1,16 @@
 import { AppError } from '@/types/errors';
-import type { FileSystemService } from '@/types/services';
+import {
+  type FileSystemService,
+  TEMPORARY_FILE_LIFETIME_MS,
+} from '@/types/services';
 
 export interface NamedFile {
   name: string;
   bytes: Uint8Array;
+}
+
+export interface TemporaryFile extends NamedFile {
+  writtenAt: number;
 }
 
 /** Receives every change to the files, so that they outlive the process. */
@@ -23,7 +30,9 @@ export interface FakeFileSystem extends FileSystemService {
   /** Keyed by path. */
   readonly files: Map<string, Uint8Array>;
   /** Keyed by URI. */
-  readonly temporaryFiles: Map<string, NamedFile>;
+  readonly temporaryFiles: Map<string, TemporaryFile>;
+  /** The URIs that running imports read. Neither cleanup method deletes them. */
+  readonly retainedUris: Set<string>;
   /** While true, every write rejects with `storageFull`. */
   isDiskFull: boolean;
   /** Throws when `uri` is not a temporary file. */
@@ -36,7 +45,16 @@ export const createFakeFileSystem = ({
   createUri,
 }: FakeFileSystemOptions = {}): FakeFileSystem => {
   const files = new Map(initialFiles);
-  const temporaryFiles = new Map<string, NamedFile>();
+  const temporaryFiles = new Map<string, TemporaryFile>();
+  const retainedUris = new Set<string>();
+  let temporaryFileCount = 0;
+
+  const deleteTemporaryFiles = async (maxWrittenAt: number): Promise<void> =>
+    temporaryFiles.forEach(({ writtenAt }, uri) => {
+      if (writtenAt <= maxWrittenAt && !retainedUris.has(uri)) {
+        temporaryFiles.delete(uri);
+      }
+    });
 
   const assertFreeSpace = (path: string): void => {
     if (fileSystem.isDiskFull) {
@@ -47,6 +65,7 @@ export const createFakeFileSystem = ({
   const fileSystem: FakeFileSystem = {
     files,
     temporaryFiles,
+    retainedUris,
     isDiskFull: false,
     getUri: (path) => {
       const bytes = files.get(path);
@@ -77,16 +96,22 @@ export const createFakeFileSystem = ({
     },
     writeTemporaryFile: async (name, bytes) => {
       assertFreeSpace(name);
-      const uri = createUri?.(bytes) ?? `file:///cache/${name}`;
-      temporaryFiles.set(uri, { name, bytes });
+      temporaryFileCount += 1;
+      // `createUri` returns one URI for each array.
+      const copy = createUri ? bytes.slice() : bytes;
+      const uri =
+        createUri?.(copy) ?? `file:///cache/${temporaryFileCount}/${name}`;
+      temporaryFiles.set(uri, { name, bytes: copy, writtenAt: Date.now() });
       return uri;
     },
     getTemporaryFile: (uri) => {
       const file = temporaryFiles.get(uri);
       if (!file) throw new Error(`No temporary file at URI ${uri}`);
-      return file;
+      return { name: file.name, bytes: file.bytes };
     },
-    clearTemporaryFiles: async () => temporaryFiles.clear(),
+    clearTemporaryFiles: () => deleteTemporaryFiles(Infinity),
+    deleteExpiredTemporaryFiles: () =>
+      deleteTemporaryFiles(Date.now() - TEMPORARY_FILE_LIFETIME_MS),
   };
   return fileSystem;
 };

@@ -77,6 +77,7 @@ export const createFakeImageImport = ({
 }: FakeImageImportOptions): ImageImportService => ({
   maxPixelCount: MAX_PIXEL_COUNT,
   importImage: async (source, pathStem) => {
+    fileSystem.retainedUris.add(source.uri);
     try {
       const sourceBytes = await readUri(source.uri);
       assertFileSize(sourceBytes.length);
@@ -95,9 +96,8 @@ export const createFakeImageImport = ({
       await fileSystem.writeFile(path, bytes);
       return { ...size, path, colorSpace: 'srgb' };
     } finally {
-      if (source.origin === 'camera') {
-        fileSystem.temporaryFiles.delete(source.uri);
-      }
+      fileSystem.retainedUris.delete(source.uri);
+      fileSystem.temporaryFiles.delete(source.uri);
     }
   },
 });

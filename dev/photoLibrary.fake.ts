@@ -34,6 +34,18 @@ export interface FakePhotoLibrary extends PhotoLibraryService, FakePermission {
   setPhotos(photos: LibraryPhoto[]): void;
 }
 
+/** Each album lists the photos whose id matches `idPattern`. */
+const ALBUMS = [
+  { id: 'documents', title: 'Documents', idPattern: /^passport/ },
+  { id: 'family', title: 'Family', idPattern: /^(portrait|group)/ },
+  { id: 'holidays', title: 'Holidays', idPattern: /^(landscape|group)/ },
+];
+
+const isInAlbum = (photo: LibraryPhoto, albumId: string): boolean =>
+  ALBUMS.some(
+    ({ id, idPattern }) => id === albumId && idPattern.test(photo.id),
+  );
+
 const INITIAL_SELECTED_PHOTO_COUNT = 2;
 
 export const createFakePhotoLibrary = ({
@@ -54,7 +66,13 @@ export const createFakePhotoLibrary = ({
       throw new Error(`Cannot list photos with permission status ${status}`);
     }
     const allPhotos = library.storedPhotos
-      .map(({ id, uri, origin, size }) => ({ id, uri, origin, size }))
+      .map(({ id, uri, origin, size, takenAt }) => ({
+        id,
+        uri,
+        origin,
+        size,
+        takenAt,
+      }))
       .reverse()
       .concat(photos);
     return status === 'limited'
@@ -77,6 +95,7 @@ export const createFakePhotoLibrary = ({
         uri,
         origin: 'library',
         size: null,
+        takenAt: Date.now(),
       };
       library.storedPhotos.push(photo);
       notifyListeners();
@@ -86,8 +105,17 @@ export const createFakePhotoLibrary = ({
       photos = nextPhotos;
       notifyListeners();
     },
-    listPhotos: async ({ offset, limit }) =>
-      getReadablePhotos().slice(offset, offset + limit),
+    listPhotos: async ({ offset, limit, albumId, before = Infinity }) =>
+      getReadablePhotos()
+        .filter((photo) => albumId === undefined || isInAlbum(photo, albumId))
+        .filter(({ takenAt }) => (takenAt ?? 0) < before)
+        .slice(offset, offset + limit),
+    listAlbums: async () =>
+      library.permission.status === 'granted'
+        ? ALBUMS.filter(({ id }) =>
+            photos.some((photo) => isInAlbum(photo, id)),
+          ).map(({ id, title }) => ({ id, title }))
+        : [],
     manageSelection: async () => {
       library.selectedPhotoCount += 1;
       notifyListeners();

@@ -1,7 +1,9 @@
 import * as graphics from '@shopify/react-native-skia';
 import { captureRef } from 'react-native-view-shot';
 
+import { createErrorLogService } from '@/services/errorLog.service';
 import type {
+  DeviceService,
   FilePickerService,
   FileSystemService,
   Services,
@@ -11,6 +13,7 @@ import type {
 import { createFakeAppearance } from '../appearance.fake';
 import { createFakeBilling, STORE_PRODUCT } from '../billing.fake';
 import { createFakeCamera } from '../camera.fake';
+import { createFakeClipboard } from '../clipboard.fake';
 import { createFakeDevice } from '../device.fake';
 import { createFakeFileSystem } from '../fileSystem.fake';
 import { createFakeHaptics } from '../haptics.fake';
@@ -50,7 +53,9 @@ const viewCapture: ViewCaptureService = {
 };
 
 /** Builds the fakes with the state that earlier page loads stored. */
-export const createBrowserFakes = async () => {
+export const createBrowserFakes = async (
+  platform: DeviceService['platform'],
+) => {
   const fileSystem = createFakeFileSystem({
     initialFiles: await database.files.readEntries(),
     persistence: {
@@ -80,10 +85,13 @@ export const createBrowserFakes = async () => {
         back: createSamplePhoto(SAMPLES_URL, 'passport'),
       },
     }),
+    clipboard: createFakeClipboard(notifyPreviewChange),
     device: createFakeDevice({
+      platform,
       languageTags: [...navigator.languages],
       createId: () => crypto.randomUUID(),
     }),
+    errorLog: createErrorLogService(),
     faceDetection: createLazyFaceDetection({ graphics, fileSystem }),
     filePicker: createFilePicker(fileSystem),
     fileSystem,

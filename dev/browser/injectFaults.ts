@@ -47,6 +47,7 @@ export const injectFaults = (
     photoLibrary: {
       ...photoLibrary,
       listPhotos: wrapOperation(photoLibrary.listPhotos, 'photoList'),
+      listAlbums: wrapOperation(photoLibrary.listAlbums, 'photoList'),
       savePhoto: wrapOperation(photoLibrary.savePhoto, 'save'),
     },
     sharing: { shareFile: wrapOperation(sharing.shareFile, 'save') },

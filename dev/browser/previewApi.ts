@@ -16,6 +16,7 @@ import { persistPhoto } from './photoLibrary';
 export interface PreviewState {
   savedFiles: NamedFile[];
   sharedFiles: SharedFile[];
+  copiedTexts: string[];
   openedUrls: string[];
   openSettingsCount: number;
   purchaseState: PurchaseState;
@@ -25,7 +26,7 @@ export interface PreviewState {
 export interface PreviewApi {
   getState(): PreviewState;
   getControls(): Controls;
-  /** Takes effect at once, except for `fontScale`, which needs a reload. */
+  /** Takes effect at once, except for `fontScale` and `platform`, which need a reload. */
   setControls(changes: Partial<Controls>): void;
   addPhoto(file: NamedFile): Promise<void>;
   setCameraPicture(facing: CameraFacing, bytes: Uint8Array): Promise<void>;
@@ -61,7 +62,7 @@ export const createPreviewApi = async (
   fakes: BrowserFakes,
   initialControls: Controls,
 ): Promise<PreviewApi> => {
-  const { billing, camera, linking, photoLibrary, sharing } = fakes;
+  const { billing, camera, clipboard, linking, photoLibrary, sharing } = fakes;
   let controls = initialControls;
 
   // A blob URL is valid only while its bytes are referenced.
@@ -83,6 +84,7 @@ export const createPreviewApi = async (
     getState: () => ({
       savedFiles: [...photoLibrary.savedPhotos],
       sharedFiles: [...sharing.sharedFiles],
+      copiedTexts: [...clipboard.copiedTexts],
       openedUrls: [...linking.openedUrls],
       openSettingsCount: linking.openSettingsCount,
       purchaseState: billing.purchaseState,

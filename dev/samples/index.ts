@@ -15,6 +15,11 @@ export const SAMPLES: Record<SampleId, { fileName: string; size: Size }> = {
 
 export const SAMPLE_IDS = Object.keys(SAMPLES) as SampleId[];
 
+const NEWEST_PHOTO_TIME = Date.UTC(2026, 11, 15, 12);
+
+/** A library of any size spans four years. */
+const LIBRARY_TIME_SPAN_MS = 4 * 365 * 24 * 60 * 60 * 1000;
+
 export const createSamplePhoto = (
   baseUri: string,
   id: SampleId,
@@ -23,6 +28,7 @@ export const createSamplePhoto = (
   uri: `${baseUri}/${SAMPLES[id].fileName}`,
   origin: 'library',
   size: SAMPLES[id].size,
+  takenAt: NEWEST_PHOTO_TIME,
 });
 
 /** Repeats the samples up to `photoCount`. A repetition has an id such as `portrait-1`. */
@@ -38,5 +44,11 @@ export const createSamplePhotos = (
     ),
   )
     .flat()
-    .slice(0, photoCount);
+    .slice(0, photoCount)
+    .map((photo, index) => ({
+      ...photo,
+      takenAt:
+        NEWEST_PHOTO_TIME -
+        Math.round((index / photoCount) * LIBRARY_TIME_SPAN_MS),
+    }));
 };

@@ -36,6 +36,11 @@ export const OutputList = ({ state }: OutputListProps) => (
       {state?.sharedFiles.map((file, index) => (
         <FileRow key={index} file={file} destination="Shared" />
       ))}
+      {state?.copiedTexts.map((text, index) => (
+        <li className="row" key={index}>
+          Copied {text}
+        </li>
+      ))}
       {state?.openedUrls.map((url, index) => (
         <li className="row" key={index}>
           Opened {url}

@@ -94,6 +94,14 @@ export const STORE_FIELDS: Field[] = [
 
 export const DEVICE_FIELDS: Field[] = [
   {
+    name: 'platform',
+    label: 'Platform',
+    options: [
+      ['ios', 'iOS'],
+      ['android', 'Android'],
+    ],
+  },
+  {
     name: 'fontScale',
     label: 'Font scale',
     options: [

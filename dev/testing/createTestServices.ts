@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { createErrorLogService } from '@/services/errorLog.service';
 import type {
+  DeviceService,
   ImageImportService,
   LibraryPhoto,
   PermissionStatus,
@@ -10,6 +12,7 @@ import type {
 import { createFakeAppearance } from '../appearance.fake';
 import { createFakeBilling, type FakeBillingOptions } from '../billing.fake';
 import { type CameraError, createFakeCamera } from '../camera.fake';
+import { createFakeClipboard } from '../clipboard.fake';
 import { createFakeDevice } from '../device.fake';
 import { createFakeFilePicker } from '../filePicker.fake';
 import { createFakeFileSystem } from '../fileSystem.fake';
@@ -41,6 +44,7 @@ export interface TestServicesOptions {
   billing?: FakeBillingOptions;
   storageEntries?: Record<string, string>;
   languageTags?: string[];
+  platform?: DeviceService['platform'];
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;
@@ -99,10 +103,13 @@ export const createTestServices = (options: TestServicesOptions = {}) => {
       permissionStatus: options.cameraPermission,
       error: options.cameraError,
     }),
+    clipboard: createFakeClipboard(),
     device: createFakeDevice({
+      platform: options.platform ?? 'ios',
       languageTags: options.languageTags ?? ['en-US'],
       createId: () => randomUUID(),
     }),
+    errorLog: createErrorLogService(),
     faceDetection,
     filePicker: createFakeFilePicker(fileSystem),
     fileSystem,

@@ -9,11 +9,15 @@ import type {
   ViewfinderProps,
 } from '@/types/services';
 
+import { toWriteError } from './files/writeErrors';
+
 /** An Android capture never settles while the camera is unbound. */
 const CAPTURE_TIMEOUT_MS = 15_000;
 
 const takePicture = async (camera: CameraView | null): Promise<PhotoSource> => {
-  const picture = await camera?.takePictureAsync();
+  const picture = await camera?.takePictureAsync().catch((error: unknown) => {
+    throw toWriteError(error);
+  });
   if (!picture) throw new Error('The camera view is not mounted');
   const { uri, width, height } = picture;
   return { uri, origin: 'camera', size: { width, height } };

@@ -1,15 +1,13 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { AppError } from '@/types/errors';
 import type { FileSystemService } from '@/types/services';
 
-import {
-  getDocumentFile,
-  getTemporaryFile,
-  listTemporaryDirectories,
-} from './files/locations';
+import { getDocumentFile, getExportDirectory } from './files/locations';
 import { createParentDirectory, deleteIfExists } from './files/operations';
+import { isExpired, listTemporaryEntries } from './files/temporaryFiles';
 import { toWriteError } from './files/writeErrors';
 
 const writeBytes = (file: File, bytes: Uint8Array): void => {
@@ -52,13 +50,18 @@ export const fileSystemService: FileSystemService = {
   },
 
   writeTemporaryFile: async (fileName, bytes) => {
-    const file = getTemporaryFile(fileName);
+    const file = new File(getExportDirectory(), randomUUID(), fileName);
     writeBytes(file, bytes);
     return file.uri;
   },
 
   clearTemporaryFiles: async () => {
-    listTemporaryDirectories().forEach(deleteIfExists);
+    listTemporaryEntries().forEach(deleteIfExists);
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+
+  deleteExpiredTemporaryFiles: async () => {
+    listTemporaryEntries().filter(isExpired).forEach(deleteIfExists);
+    await Image.clearDiskCache();
   },
 };

@@ -13,6 +13,7 @@ import {
   deleteIfExists,
   readRange,
 } from './files/operations';
+import { retainImportFiles } from './files/temporaryFiles';
 import { toWriteError } from './files/writeErrors';
 import { readColorSpace } from './imageImport/imageHeader';
 import { withOpenSource } from './imageImport/sourceAccess';
@@ -65,7 +66,7 @@ export const createImageImportService = (): ImageImportService => {
           throw toWriteError(error);
         });
       lastImport = Promise.allSettled([result]);
-      return result;
+      return retainImportFiles(() => result);
     },
   };
 };

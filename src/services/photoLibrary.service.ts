@@ -2,14 +2,16 @@ import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type {
+  LibraryAlbum,
   LibraryPhoto,
   PermissionStatus,
   PhotoLibraryService,
+  PhotoQuery,
 } from '@/types/services';
 
 import { toWriteError } from './files/writeErrors';
 
-const { Asset, AssetField, MediaType, Query } = MediaLibrary;
+const { Album, Asset, AssetField, MediaType, Query } = MediaLibrary;
 
 /** Android throws when a call names a media type that the manifest does not declare. */
 const MEDIA_TYPES: ['photo'] = ['photo'];
@@ -26,38 +28,62 @@ const toPermissionStatus = ({
 }: MediaLibrary.PermissionResponse): PermissionStatus =>
   accessPrivileges === 'limited' ? 'limited' : status;
 
-const toLibraryPhoto = ({
-  id,
-  width,
-  height,
-}: MediaLibrary.AssetMetadata): LibraryPhoto => ({
-  id,
-  // An id is a `ph://` or `content://` URI. `getUri` would download iCloud originals.
-  uri: id,
-  origin: 'library',
-  size: width && height ? { width, height } : null,
-});
+const toLibraryPhoto = (asset: MediaLibrary.AssetMetadata): LibraryPhoto => {
+  const { id, width, height } = asset;
+  return {
+    id,
+    // An id is a `ph://` or `content://` URI. `getUri` would download iCloud originals.
+    uri: id,
+    origin: 'library',
+    size: width && height ? { width, height } : null,
+    takenAt: asset[SORT_FIELD],
+  };
+};
+
+const getPermission = async (): Promise<PermissionStatus> =>
+  toPermissionStatus(
+    await MediaLibrary.getPermissionsAsync(false, MEDIA_TYPES),
+  );
+
+const listPhotos = async ({
+  offset,
+  limit,
+  albumId,
+  before,
+}: PhotoQuery): Promise<LibraryPhoto[]> => {
+  const query = new Query()
+    .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
+    .orderBy({ key: SORT_FIELD, ascending: false })
+    .limit(limit)
+    .offset(offset);
+  if (albumId !== undefined) query.album(new Album(albumId));
+  if (before !== undefined) query.lt(SORT_FIELD, before);
+  return (await query.exeForMetadata()).map(toLibraryPhoto);
+};
+
+const listAlbums = async (): Promise<LibraryAlbum[]> => {
+  // On iOS, `Album.getAll` rejects without full access.
+  if ((await getPermission()) !== 'granted') return [];
+  const albums: LibraryAlbum[] = [];
+  for (const album of await Album.getAll()) {
+    const { id } = album;
+    const [photo] = await listPhotos({ offset: 0, limit: 1, albumId: id });
+    if (photo) albums.push({ id, title: await album.getTitle() });
+  }
+  return albums.sort((a, b) => a.title.localeCompare(b.title));
+};
 
 export const photoLibraryService: PhotoLibraryService = {
-  getPermission: async () =>
-    toPermissionStatus(
-      await MediaLibrary.getPermissionsAsync(false, MEDIA_TYPES),
-    ),
+  getPermission,
 
   requestPermission: async () =>
     toPermissionStatus(
       await MediaLibrary.requestPermissionsAsync(false, MEDIA_TYPES),
     ),
 
-  listPhotos: async ({ offset, limit }) => {
-    const assets = await new Query()
-      .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
-      .orderBy({ key: SORT_FIELD, ascending: false })
-      .limit(limit)
-      .offset(offset)
-      .exeForMetadata();
-    return assets.map(toLibraryPhoto);
-  },
+  listPhotos,
+
+  listAlbums,
 
   manageSelection: () => MediaLibrary.presentPermissionsPicker(MEDIA_TYPES),
 

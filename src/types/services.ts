@@ -16,6 +16,9 @@ export interface StorageService {
   removeItem(key: string): Promise<void>;
 }
 
+/** An Android share target may read its file after the share sheet has closed. */
+export const TEMPORARY_FILE_LIFETIME_MS = 60 * 60 * 1000;
+
 /**
  * App-private files. A `path` is relative to the document directory. A write to a full disk
  * rejects with the `storageFull` code and leaves no partial file.
@@ -31,15 +34,17 @@ export interface FileSystemService {
   deleteFile(path: string): Promise<void>;
   /** Returns the paths of the files in `directory`; an absent directory gives none. */
   listFiles(directory: string): Promise<string[]>;
-  /** Writes a cache file for the photo library or the share sheet and returns its URI. */
+  /** Writes a cache file for the photo library or the share sheet and returns its unique URI. */
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
-  /** Deletes captures, picker copies, manipulator files, temporary files and image caches. */
+  /** Deletes all temporary files and image caches, except the files of a running import. */
   clearTemporaryFiles(): Promise<void>;
+  /** Like `clearTemporaryFiles`, but keeps files younger than `TEMPORARY_FILE_LIFETIME_MS`. */
+  deleteExpiredTemporaryFiles(): Promise<void>;
 }
 
 export interface PhotoSource {
   uri: string;
-  /** A `camera` file belongs to the app, so the importer deletes it. */
+  /** The importer deletes a capture and a picker's copy, which belong to the app. */
   origin: 'camera' | 'library' | 'file';
   /** The pixel size where the origin reports one. Width and height may be swapped. */
   size: Size | null;
@@ -77,12 +82,29 @@ export interface PermissionService {
 
 export interface LibraryPhoto extends PhotoSource {
   id: string;
+  /** The sort key, in epoch milliseconds. On Android it is the file's modification time. */
+  takenAt: number | null;
+}
+
+export interface LibraryAlbum {
+  id: string;
+  title: string;
+}
+
+export interface PhotoQuery {
+  offset: number;
+  limit: number;
+  albumId?: string;
+  /** Keeps the photos whose `takenAt` is less than this. */
+  before?: number;
 }
 
 /** The inherited permission is read access. */
 export interface PhotoLibraryService extends PermissionService {
   /** Lists one page of photos, newest first. */
-  listPhotos(page: { offset: number; limit: number }): Promise<LibraryPhoto[]>;
+  listPhotos(query: PhotoQuery): Promise<LibraryPhoto[]>;
+  /** Lists the albums that contain a photo, by title. Limited access gives none. */
+  listAlbums(): Promise<LibraryAlbum[]>;
   /** Opens the system's selection for limited access. */
   manageSelection(): Promise<void>;
   addChangeListener(listener: () => void): Unsubscribe;
@@ -100,7 +122,7 @@ export interface FilePickerService {
 export type CameraFacing = 'front' | 'back';
 
 export interface ViewfinderHandle {
-  /** Captures an unmirrored full-resolution photo. Rejects on failure or timeout. */
+  /** Captures an unmirrored full-resolution photo. Rejects on failure or timeout, with `storageFull` on a full disk. */
   capturePhoto(): Promise<PhotoSource>;
 }
 
@@ -117,7 +139,8 @@ export interface CameraService extends PermissionService {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
-export type SharedMimeType = 'image/jpeg' | 'application/pdf';
+export type SharedMimeType =
+  'image/jpeg' | 'application/pdf' | 'application/zip' | 'text/plain';
 
 export interface SharingService {
   /** Resolves when the sheet closes, whether or not the user chose a target. */
@@ -171,16 +194,41 @@ export interface AppearanceService {
 
 export interface DeviceService {
   appVersion: string;
+  platform: 'ios' | 'android';
+  /** The OS version and the model, such as "Android 15, Google Pixel 8". */
+  description: string;
   createId(): string;
   /** A hook that returns the user's BCP 47 language tags, most preferred first. */
   useLanguageTags(): string[];
+}
+
+export interface ClipboardService {
+  copyText(text: string): Promise<void>;
+}
+
+/** Has no message or stack, since those can contain a path, a name or MRZ text. */
+export interface ErrorLogEntry {
+  /** ISO 8601, in UTC. */
+  time: string;
+  operation: string;
+  errorClass: string;
+  code: string | null;
+}
+
+export interface ErrorLogService {
+  /** `operation` is a constant identifier of letters and dots, such as `billing.restore`. */
+  recordError(operation: string, error: unknown): void;
+  /** Returns the latest entries, oldest first. */
+  getEntries(): ErrorLogEntry[];
 }
 
 export interface Services {
   appearance: AppearanceService;
   billing: BillingService;
   camera: CameraService;
+  clipboard: ClipboardService;
   device: DeviceService;
+  errorLog: ErrorLogService;
   faceDetection: FaceDetectionService;
   filePicker: FilePickerService;
   fileSystem: FileSystemService;

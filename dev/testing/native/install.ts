@@ -30,6 +30,7 @@ jest.mock('expo-application', () => ({
   applicationId: 'com.bingkai.app',
   nativeApplicationVersion: '1.2.3',
 }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
 }));

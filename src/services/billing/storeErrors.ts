@@ -2,6 +2,8 @@ import { ErrorCode } from 'expo-iap';
 
 import type { BillingFailure } from '@/types/services';
 
+import { getErrorCode } from '../errorCode';
+
 const UNAVAILABLE_CODES: unknown[] = [
   ErrorCode.BillingUnavailable,
   ErrorCode.ConnectionClosed,
@@ -20,12 +22,6 @@ const UNAVAILABLE_CODES: unknown[] = [
 
 /** iOS reports Ask to Buy as the error `deferred-payment`. */
 const PENDING_CODES: unknown[] = [ErrorCode.DeferredPayment, ErrorCode.Pending];
-
-/** Error events are plain objects and rejections are `Error` instances. Both carry a code. */
-const getErrorCode = (error: unknown): unknown =>
-  typeof error === 'object' && error !== null && 'code' in error
-    ? error.code
-    : undefined;
 
 export const isAlreadyOwnedError = (error: unknown): boolean =>
   getErrorCode(error) === ErrorCode.AlreadyOwned;

@@ -6,16 +6,17 @@ import { Platform } from 'react-native';
 export const getDocumentFile = (path: string): File =>
   new File(Paths.document, path);
 
-const getTemporaryDirectory = (): Directory =>
-  new Directory(Paths.cache, 'Temporary');
+/** Contains one subdirectory for each file written for the share sheet or the photo library. */
+export const getExportDirectory = (): Directory =>
+  new Directory(Paths.cache, 'Export');
 
-export const getTemporaryFile = (fileName: string): File =>
-  new File(getTemporaryDirectory(), fileName);
+export const getImportDirectory = (): Directory =>
+  new Directory(Paths.cache, 'Import');
 
-/** Every directory in which the app or one of its libraries leaves image files. */
-export const listTemporaryDirectories = (): Directory[] => {
+/** Every directory that holds an import's source or intermediate files. */
+export const listImportDirectories = (): Directory[] => {
   const directories = [
-    getTemporaryDirectory(),
+    getImportDirectory(),
     new Directory(Paths.cache, 'Camera'),
     new Directory(Paths.cache, 'ImageManipulator'),
   ];

@@ -6,7 +6,7 @@ import { assertFileSize } from '@/helpers/importLimits';
 import { AppError } from '@/types/errors';
 import type { PhotoSource } from '@/types/services';
 
-import { getTemporaryFile } from '../files/locations';
+import { getImportDirectory } from '../files/locations';
 import { createParentDirectory, deleteIfExists } from '../files/operations';
 import type { ImageHeader } from './imageHeader';
 import { readImageHeader } from './imageHeader';
@@ -64,7 +64,7 @@ const withContentCopy = async <Result>(
   const original = new File(source.uri);
   assertUsableFile(original);
   // The name is unique because the image loader caches by URI.
-  const copy = getTemporaryFile(randomUUID());
+  const copy = new File(getImportDirectory(), randomUUID());
   try {
     createParentDirectory(copy);
     await original.copy(copy);
