@@ -17,7 +17,7 @@ const createProject = (platform) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|tinypdf|exifreader/src))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|mrz|tinypdf|exifreader/src))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

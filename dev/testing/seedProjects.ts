@@ -1,8 +1,9 @@
 import { createActionContext } from '@/actions/context';
-import { passportDetector, visaDetector } from '@/actions/detectSubject';
+import { detectSubject } from '@/actions/detectSubject';
 import { importPhoto } from '@/actions/importPhoto';
-import { getPathStem } from '@/actions/projectFiles';
+import { judgeProject } from '@/actions/judgeProject';
 import { refreshThumbnail } from '@/actions/renderProject';
+import { startApp } from '@/actions/startApp';
 import type {
   PassportProject,
   Project,
@@ -10,6 +11,7 @@ import type {
   VisaProject,
 } from '@/types/project';
 import type { Settings } from '@/types/settings';
+import type { Traveler } from '@/types/traveler';
 
 import type { SampleId } from '../samples';
 import {
@@ -18,17 +20,23 @@ import {
   type TestServices,
 } from './createTestServices';
 
+export const DEFAULT_TRAVELER_ID = 'traveler-1';
+
 export interface SeedOptions {
   kind?: ProjectKind;
   /** By default the portrait or the passport, to match `kind`. */
   sampleId?: SampleId;
-  fields?: Partial<Omit<Project, 'id' | 'kind' | 'adjust' | 'detection'>>;
+  /** Whether the project has been rendered and judged, as after a visit to Preview. */
+  isJudged?: boolean;
+  /** `travelerId` defaults to `DEFAULT_TRAVELER_ID`. */
+  fields?: Partial<
+    Omit<PassportProject, 'id' | 'kind' | 'adjust' | 'detection'>
+  >;
 }
 
 interface ProjectTemplate {
   project: Project;
-  source: Uint8Array;
-  thumbnail: Uint8Array;
+  files: Map<string, Uint8Array>;
 }
 
 const templates = new Map<string, ProjectTemplate>();
@@ -37,27 +45,18 @@ const templates = new Map<string, ProjectTemplate>();
 const createTemplate = async (
   kind: ProjectKind,
   sampleId: SampleId,
+  isJudged: boolean,
 ): Promise<ProjectTemplate> => {
   const context = createActionContext(createTestServices());
   const { projects, services } = context;
-  await projects.load();
-  const id = await importPhoto(context, getSamplePhoto(sampleId), { kind });
-  const imported = projects.getState()[id]!;
-  if (imported.kind === 'visa') {
-    const detection = await visaDetector.detectSubject(context, imported);
-    const adjust = visaDetector.proposeAdjust(imported, detection);
-    await projects.saveProject({ ...imported, detection, adjust });
-  } else {
-    const detection = await passportDetector.detectSubject(context, imported);
-    const adjust = passportDetector.proposeAdjust(imported, detection);
-    await projects.saveProject({ ...imported, detection, adjust });
-  }
+  await startApp(context);
+  const id = (await importPhoto(context, getSamplePhoto(sampleId), { kind }))!;
+  await detectSubject(context, id);
+  if (isJudged) await judgeProject(context, id);
   await refreshThumbnail(context, id);
-  const project = projects.getState()[id]!;
   return {
-    project,
-    source: await services.fileSystem.readFile(project.sourcePath),
-    thumbnail: await services.fileSystem.readFile(project.thumbnailPath!),
+    project: projects.getState()[id]!,
+    files: services.fileSystem.files,
   };
 };
 
@@ -66,8 +65,19 @@ const storeRecord = (
   key: string,
   value: unknown,
 ): void => {
-  storage.entries.set(key, JSON.stringify({ version: 1, value }));
+  const version = key.startsWith('projects/') ? 2 : 1;
+  storage.entries.set(key, JSON.stringify({ version, value }));
 };
+
+export const seedTraveler = (
+  services: TestServices,
+  {
+    id = DEFAULT_TRAVELER_ID,
+    createdAt = new Date().toISOString(),
+    typedName = null,
+  }: Partial<Traveler> = {},
+): void =>
+  storeRecord(services, `travelers/${id}`, { id, createdAt, typedName });
 
 /** Stores a draft whose subject is already detected. Each sample is processed once per test file. */
 export const seedProject = async (
@@ -75,26 +85,27 @@ export const seedProject = async (
   {
     kind = 'visa',
     sampleId = kind === 'visa' ? 'portrait' : 'passport',
+    isJudged = false,
     fields,
   }: SeedOptions = {},
 ): Promise<Project> => {
-  const key = `${kind}/${sampleId}`;
-  const template = templates.get(key) ?? (await createTemplate(kind, sampleId));
+  const key = `${kind}/${sampleId}/${isJudged}`;
+  const template =
+    templates.get(key) ?? (await createTemplate(kind, sampleId, isJudged));
   templates.set(key, template);
 
-  const identity = { id: services.device.createId(), revision: 0 };
-  const sourcePath = `${getPathStem(identity, 'source')}.jpg`;
-  const thumbnailPath = `${getPathStem(identity, 'thumbnail')}.jpg`;
-  services.fileSystem.files.set(sourcePath, template.source);
-  services.fileSystem.files.set(thumbnailPath, template.thumbnail);
-  const project = {
-    ...template.project,
-    ...identity,
-    sourcePath,
-    thumbnailPath,
+  // The id is also part of each file's path.
+  const id = services.device.createId();
+  const replaceId = (text: string): string =>
+    text.replaceAll(template.project.id, id);
+  for (const [path, bytes] of template.files)
+    services.fileSystem.files.set(replaceId(path), bytes);
+  const project: Project = {
+    ...JSON.parse(replaceId(JSON.stringify(template.project))),
+    travelerId: DEFAULT_TRAVELER_ID,
     ...fields,
   };
-  storeRecord(services, `projects/${project.id}`, project);
+  storeRecord(services, `projects/${id}`, project);
   return project;
 };
 

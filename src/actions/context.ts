@@ -1,3 +1,4 @@
+import { createTaskQueue, type TaskQueue } from '@/helpers/taskQueue';
 import {
   createEntitlementStore,
   type EntitlementStore,
@@ -7,11 +8,13 @@ import {
   createSettingsStore,
   type SettingsStore,
 } from '@/stores/settings.store';
-import type { ExportResult } from '@/types/export';
+import {
+  createTravelerStore,
+  type TravelerStore,
+} from '@/stores/travelers.store';
 import type { Project } from '@/types/project';
 import type { Services } from '@/types/services';
 
-import { createProjectQueue, type ProjectQueue } from './projectQueue';
 import {
   createSourceImageCache,
   type SourceImageCache,
@@ -21,23 +24,39 @@ import {
 export interface ActionContext {
   services: Services;
   projects: ProjectStore;
+  travelers: TravelerStore;
   settings: SettingsStore;
   entitlement: EntitlementStore;
   sourceImages: SourceImageCache;
-  projectQueue: ProjectQueue;
-  /** The exports in progress, by project id and target type. */
-  pendingExports: Map<string, Promise<ExportResult>>;
+  /** Keyed by project id, so that no task deletes a file that another is about to record. */
+  projectQueue: TaskQueue;
+  /** Runs exports one at a time, so that two cannot both use the last free export. */
+  exportQueue: TaskQueue;
 }
 
-export const createActionContext = (services: Services): ActionContext => ({
-  services,
-  projects: createProjectStore(services.storage),
-  settings: createSettingsStore(services.storage),
-  entitlement: createEntitlementStore(services.storage),
-  sourceImages: createSourceImageCache(services),
-  projectQueue: createProjectQueue(),
-  pendingExports: new Map(),
-});
+export const createActionContext = (services: Services): ActionContext => {
+  const travelers = createTravelerStore(services);
+  return {
+    services,
+    projects: createProjectStore(services, travelers),
+    travelers,
+    settings: createSettingsStore(services),
+    entitlement: createEntitlementStore(services),
+    sourceImages: createSourceImageCache(services),
+    projectQueue: createTaskQueue(),
+    exportQueue: createTaskQueue(),
+  };
+};
+
+/** Awaits work that is repeated later or that the caller can do without, and logs its failure. */
+export const logFailure = (
+  { services }: ActionContext,
+  operation: string,
+  work: Promise<unknown>,
+): Promise<unknown> =>
+  work.catch((error: unknown) =>
+    services.errorLog.recordError(operation, error),
+  );
 
 export const getProject = (
   { projects }: ActionContext,

@@ -1,13 +1,10 @@
-import type { ActionContext } from './context';
+import { type ActionContext, logFailure } from './context';
 import { storeFreeExportsUsed } from './freeExports';
 import { deleteOrphanFiles, getProjectPaths } from './projectFiles';
 
 /** A record may hold the only copy of the count. A full disk must not block the deletion. */
-const preserveFreeExportsUsed = async (
-  context: ActionContext,
-): Promise<void> => {
-  await Promise.allSettled([storeFreeExportsUsed(context)]);
-};
+const preserveFreeExportsUsed = (context: ActionContext): Promise<unknown> =>
+  logFailure(context, 'storeFreeExportsUsed', storeFreeExportsUsed(context));
 
 /**
  * The record goes first: an interruption then leaves orphan files, which the next start deletes,
@@ -35,6 +32,7 @@ export const deleteAllProjects = async (
   await preserveFreeExportsUsed(context);
   try {
     await context.projects.removeAllProjects();
+    await context.travelers.removeAllTravelers();
   } finally {
     // Also after a failure, since some of the records may be gone.
     await deleteOrphanFiles(context);

@@ -1,82 +1,84 @@
 import { isDeepEqual } from '@/helpers/equality';
-import { getSourceSize } from '@/helpers/project';
+import { getSourceSize, reviseProject } from '@/helpers/project';
 import { detectPassportPage } from '@/imaging/passport/detectPassportPage';
 import { proposePassportAdjust } from '@/imaging/passport/passportProposal';
-import { detectHead } from '@/imaging/visa/detectHead';
+import { detectHeads } from '@/imaging/visa/detectHeads';
 import { proposeVisaAdjust } from '@/imaging/visa/visaProposal';
-import type { PassportAdjust } from '@/types/passport';
-import type {
-  PassportDetection,
-  ProjectSource,
-  VisaDetection,
-} from '@/types/project';
-import type { VisaAdjust } from '@/types/visa';
+import type { Project } from '@/types/project';
 
-import type { ActionContext } from './context';
+import { type ActionContext, getProject } from './context';
+import { withFileCleanup } from './projectFiles';
 
-/** How one kind of project finds its subject and turns the result into an adjustment. */
-export interface SubjectDetector<Adjust, Detection> {
-  /** Never rejects: a detector failure gives the result for "not found". */
-  detectSubject(
-    context: ActionContext,
-    source: ProjectSource,
-  ): Promise<Detection>;
-  /** The adjustment that Reset returns to. */
-  proposeAdjust(source: ProjectSource, detection: Detection | null): Adjust;
-  /** Takes from `proposed` only what the user has not changed between `initial` and `current`. */
-  mergeProposal(adjusts: {
-    initial: Adjust;
-    current: Adjust;
-    proposed: Adjust;
-  }): Adjust;
-}
-
-export const visaDetector: SubjectDetector<VisaAdjust, VisaDetection> = {
-  detectSubject: ({ services, sourceImages }, source) =>
-    sourceImages
-      .withImage(source, async (image) => {
-        const faces = await services.faceDetection.detectFaces(
-          source.sourcePath,
-        );
-        return detectHead(services.graphics, image, faces);
-      })
-      .catch(() => ({ head: null, faceCount: 0 })),
-  proposeAdjust: (source, detection) =>
-    proposeVisaAdjust(
-      getSourceSize(source),
-      detection?.head ?? null,
-      source.guideFrame,
-    ),
-  mergeProposal: ({ initial, current, proposed }) =>
-    isDeepEqual(current, initial)
-      ? proposed
-      : { ...current, faceFound: proposed.faceFound },
+/** Returns the adjustment that follows from the project's detection. Reset returns to it. */
+export const proposeAdjust = <Proposed extends Project>(
+  project: Proposed,
+): Proposed['adjust'] => {
+  const sourceSize = getSourceSize(project);
+  if (project.kind === 'visa') {
+    const { detection } = project;
+    const [head = null] = detection.status === 'done' ? detection.heads : [];
+    return proposeVisaAdjust(sourceSize, head, project.guideFrame);
+  }
+  const { detection } = project;
+  const page = detection.status === 'done' ? detection.page : null;
+  return proposePassportAdjust(sourceSize, page, project.guideFrame);
 };
 
-export const passportDetector: SubjectDetector<
-  PassportAdjust,
-  PassportDetection
-> = {
-  detectSubject: async ({ services, sourceImages }, source) => ({
-    page: await sourceImages
-      .withImage(source, (image) =>
-        detectPassportPage(services.graphics, image),
-      )
-      .catch(() => null),
-  }),
-  proposeAdjust: (source, detection) =>
-    proposePassportAdjust(
-      getSourceSize(source),
-      detection?.page ?? null,
-      source.guideFrame,
-    ),
-  mergeProposal: ({ initial, current, proposed }) => {
-    const isOutlineUnchanged = isDeepEqual(
-      { ...current, brightness: initial.brightness },
-      initial,
-    );
-    return isOutlineUnchanged
-      ? { ...proposed, brightness: current.brightness }
-      : current;
-  },
+const runDetector = (
+  { services: { faceDetection, graphics }, sourceImages }: ActionContext,
+  project: Project,
+): Promise<Project> =>
+  sourceImages.withImage(project, async (image): Promise<Project> => {
+    if (project.kind === 'passport') {
+      const page = await detectPassportPage(graphics, image);
+      return { ...project, detection: { status: 'done', page } };
+    }
+    const faces = await faceDetection.detectFaces(project.sourcePath);
+    const heads = await detectHeads(graphics, image, faces);
+    return { ...project, detection: { status: 'done', heads } };
+  });
+
+/** The user has neither changed the adjustment nor seen a file that was made from it. */
+const hasProvisionalAdjust = (project: Project): boolean =>
+  project.outputPath === null &&
+  isDeepEqual(project.adjust, proposeAdjust(project));
+
+const applyDetection = (previous: Project, detected: Project): Project => {
+  const adjust = proposeAdjust(detected);
+  return hasProvisionalAdjust(previous) && !isDeepEqual(adjust, previous.adjust)
+    ? reviseProject(detected, { adjust } as Partial<Project>)
+    : { ...detected, verdict: null };
 };
+
+/** `detectSubject` for a caller that is already in a task of `projectQueue`. */
+export const ensureDetection = async (
+  context: ActionContext,
+  projectId: string,
+): Promise<Project> => {
+  const project = getProject(context, projectId);
+  if (project.detection.status === 'done') return project;
+  const result = await runDetector(context, project).then(
+    (detected) => applyDetection(project, detected),
+    (error: unknown): Project => {
+      context.services.errorLog.recordError(`detect.${project.kind}`, error);
+      return { ...project, detection: { status: 'failed' } };
+    },
+  );
+  await withFileCleanup(context, { projectId }, () =>
+    context.projects.updateProject(projectId, () => result),
+  );
+  return result;
+};
+
+/**
+ * Finds the faces or the page, unless that is done, and returns the stored project. The proposal
+ * replaces only a provisional adjustment. A detector error is stored as `failed`, and the next
+ * call tries again; only a storage failure rejects.
+ */
+export const detectSubject = (
+  context: ActionContext,
+  projectId: string,
+): Promise<Project> =>
+  context.projectQueue.runTask(projectId, () =>
+    ensureDetection(context, projectId),
+  );

@@ -1,58 +1,42 @@
 import { isDeepEqual } from '@/helpers/equality';
+import { reviseProject } from '@/helpers/project';
 import type { Project } from '@/types/project';
 
 import type { ActionContext } from './context';
 import { withFileCleanup } from './projectFiles';
 
-export interface ProjectEdit {
-  adjust: Project['adjust'];
-  detection: Project['detection'];
-}
-
-const applyEdit = (
-  project: Project,
-  { adjust, detection }: ProjectEdit,
-): Project => {
-  // The editor of a project's kind supplies that kind's `adjust`, and the store validates it.
-  const edited = { ...project, adjust, detection } as Project;
-  if (isDeepEqual(adjust, project.adjust)) {
-    return isDeepEqual(detection, project.detection) ? project : edited;
-  }
-  return {
-    ...edited,
-    revision: project.revision + 1,
-    updatedAt: new Date().toISOString(),
-    status: 'draft',
-    outputPath: null,
-    outputWidth: null,
-    outputHeight: null,
-    outputBytes: null,
-  };
-};
-
-/** Stores an edit. An edit of a source that a retake has since replaced is discarded. */
-export const saveEdit = (
+const commitEdit = (
   context: ActionContext,
-  { id, sourcePath }: Pick<Project, 'id' | 'sourcePath'>,
-  edit: ProjectEdit,
+  projectId: string,
+  update: (project: Project) => Project,
 ): Promise<void> =>
-  context.projectQueue.runTask(id, () =>
-    withFileCleanup(context, { projectId: id }, () =>
-      context.projects.updateProject(id, (project) =>
-        project.sourcePath === sourcePath ? applyEdit(project, edit) : project,
-      ),
+  context.projectQueue.runTask(projectId, () =>
+    withFileCleanup(context, { projectId }, () =>
+      context.projects.updateProject(projectId, update),
     ),
   );
 
-export const setTravelerName = (
-  { projects, projectQueue }: ActionContext,
-  projectId: string,
-  name: string,
+/** Stores an adjustment. One of a source that has since been replaced is discarded. */
+export const saveAdjust = (
+  context: ActionContext,
+  { id, sourcePath }: Pick<Project, 'id' | 'sourcePath'>,
+  adjust: Project['adjust'],
 ): Promise<void> =>
-  projectQueue.runTask(projectId, () =>
-    projects.updateProject(projectId, (project) => ({
-      ...project,
-      travelerName: name.trim() || null,
-      updatedAt: new Date().toISOString(),
-    })),
+  commitEdit(context, id, (project) =>
+    project.sourcePath !== sourcePath || isDeepEqual(adjust, project.adjust)
+      ? project
+      : // The store's schema rejects an `adjust` of the other kind.
+        reviseProject(project, { adjust } as Partial<Project>),
+  );
+
+/** Switches "Smaller file" on or off. The next render and verdict use the new limit. */
+export const setByteLimit = (
+  context: ActionContext,
+  projectId: string,
+  byteLimit: Project['byteLimit'],
+): Promise<void> =>
+  commitEdit(context, projectId, (project) =>
+    project.byteLimit === byteLimit
+      ? project
+      : reviseProject(project, { byteLimit }),
   );

@@ -12,7 +12,7 @@ export const getFreeExportsLeft = ({ freeExportsUsed }: Settings): number =>
   Math.max(0, FREE_EXPORT_LIMIT - freeExportsUsed);
 
 export const getExportCost = (
-  { firstExportedAt }: Project,
+  { firstExportedAt }: Pick<Project, 'firstExportedAt'>,
   settings: Settings,
   { unlocked }: Entitlement,
 ): ExportCost => {
@@ -20,6 +20,16 @@ export const getExportCost = (
   if (firstExportedAt !== null) return 'alreadyCounted';
   return getFreeExportsLeft(settings) > 0 ? 'freeExport' : 'locked';
 };
+
+/** Returns whether the free exports that are left cover all of `projects`. */
+export const canExportProjects = (
+  projects: Project[],
+  settings: Settings,
+  { unlocked }: Entitlement,
+): boolean =>
+  unlocked ||
+  projects.filter(({ firstExportedAt }) => firstExportedAt === null).length <=
+    getFreeExportsLeft(settings);
 
 /** Includes an export that its project has recorded but whose count is not stored yet. */
 export const getFreeExportsUsed = ({

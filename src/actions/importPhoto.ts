@@ -1,3 +1,4 @@
+import { UNRENDERED_FIELDS } from '@/helpers/project';
 import { getCaptureFrame } from '@/imaging/guideFrame';
 import { proposePassportAdjust } from '@/imaging/passport/passportProposal';
 import { proposeVisaAdjust } from '@/imaging/visa/visaProposal';
@@ -6,20 +7,17 @@ import type { ImportedImage, PhotoSource } from '@/types/services';
 
 import type { ActionContext } from './context';
 import { getPathStem, withFileCleanup } from './projectFiles';
+import { createTraveler } from './travelers';
 
 export interface ImportRequest {
   kind: ProjectKind;
-  /**
-   * The project that the user came from. The result takes its traveler name and, for a retake of
-   * a project that was never exported, its id.
-   */
-  previousId?: string;
+  /** Without it and without `retakeId`, the project gets a new traveler. */
+  travelerId?: string;
+  /** The project to retake. Its source is replaced only if it was never exported. */
+  retakeId?: string;
 }
 
-type ProjectIdentity = Pick<
-  Project,
-  'id' | 'revision' | 'createdAt' | 'travelerName'
->;
+type ProjectIdentity = Pick<Project, 'id' | 'revision' | 'travelerId'>;
 
 const createProject = (
   identity: ProjectIdentity,
@@ -28,25 +26,23 @@ const createProject = (
   origin: PhotoSource['origin'],
 ): Project => {
   const guideFrame = origin === 'camera' ? getCaptureFrame(kind, image) : null;
+  const now = new Date().toISOString();
   const commonFields = {
     ...identity,
-    updatedAt: new Date().toISOString(),
-    status: 'draft' as const,
+    ...UNRENDERED_FIELDS,
+    createdAt: now,
+    updatedAt: now,
+    byteLimit: 'default',
     sourcePath: image.path,
     sourceWidth: image.width,
     sourceHeight: image.height,
     sourceColorSpace: image.colorSpace,
     guideFrame,
-    detection: null,
+    detection: { status: 'pending' },
     thumbnailPath: null,
-    outputPath: null,
-    outputWidth: null,
-    outputHeight: null,
-    outputBytes: null,
-    savedAssetId: null,
     firstExportedAt: null,
     freeExportNumber: null,
-  };
+  } as const;
   return kind === 'visa'
     ? {
         ...commonFields,
@@ -57,58 +53,62 @@ const createProject = (
         ...commonFields,
         kind,
         adjust: proposePassportAdjust(image, null, guideFrame),
+        holder: null,
       };
 };
 
-const getIdentity = (
-  { projects }: ActionContext,
-  { kind, previousId }: ImportRequest,
-  newId: string,
-): ProjectIdentity => {
-  const previous = previousId ? projects.getState()[previousId] : undefined;
-  const travelerName = previous?.travelerName ?? null;
-  if (previous?.kind === kind && previous.firstExportedAt === null) {
-    const { id, revision, createdAt } = previous;
-    return { id, revision: revision + 1, createdAt, travelerName };
-  }
-  return {
-    id: newId,
-    revision: 0,
-    createdAt: new Date().toISOString(),
-    travelerName,
-  };
-};
+/** Keeps what a retake does not change: the project's age, its byte limit and whose it is. */
+const mergeRetake = (previous: Project, retake: Project): Project => ({
+  ...retake,
+  createdAt: previous.createdAt,
+  byteLimit: previous.byteLimit,
+  ...(previous.kind === 'passport' && { holder: previous.holder }),
+});
 
-const storePhoto = async (
-  context: ActionContext,
-  source: PhotoSource,
-  request: ImportRequest,
-  newId: string,
-): Promise<string> => {
-  const identity = getIdentity(context, request, newId);
-  const image = await context.services.imageImport.importImage(
-    source,
-    getPathStem(identity, 'source'),
-  );
-  await withFileCleanup(
-    context,
-    { projectId: identity.id, newPath: image.path },
-    () =>
-      context.projects.saveProject(
-        createProject(identity, request.kind, image, source.origin),
-      ),
-  );
-  return identity.id;
-};
-
-/** Copies a photo into a project and returns the project's id. A failure changes nothing. */
+/**
+ * Copies a photo into a project and returns the project's id. It returns null when `signal` was
+ * aborted before the project was stored. That, like a failure, changes no project.
+ */
 export const importPhoto = (
   context: ActionContext,
   source: PhotoSource,
-  request: ImportRequest,
-): Promise<string> => {
-  const newId = context.services.device.createId();
-  return context.projectQueue.runTask(request.previousId ?? newId, () =>
-    storePhoto(context, source, request, newId),
-  );
+  { kind, travelerId, retakeId }: ImportRequest,
+  signal?: AbortSignal,
+): Promise<string | null> => {
+  const { projects, projectQueue, services } = context;
+  const newId = services.device.createId();
+  return projectQueue.runTask(retakeId ?? newId, async () => {
+    const previous = retakeId ? projects.getState()[retakeId] : undefined;
+    const replaced =
+      previous?.kind === kind && previous.firstExportedAt === null
+        ? previous
+        : undefined;
+    const id = replaced?.id ?? newId;
+    const revision = replaced ? replaced.revision + 1 : 0;
+    const image = await services.imageImport.importImage(
+      source,
+      getPathStem({ id, revision }, 'source'),
+    );
+    const isAborted = signal?.aborted;
+    await withFileCleanup(
+      context,
+      { projectId: id, newPath: image.path },
+      async () => {
+        if (isAborted) return;
+        const identity = {
+          id,
+          revision,
+          travelerId:
+            previous?.travelerId ??
+            travelerId ??
+            (await createTraveler(context)),
+        };
+        const project = createProject(identity, kind, image, source.origin);
+        await projects.saveProject(
+          replaced ? mergeRetake(replaced, project) : project,
+        );
+      },
+    );
+    return isAborted ? null : id;
+  });
 };

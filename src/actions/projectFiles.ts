@@ -1,6 +1,6 @@
 import type { Project } from '@/types/project';
 
-import type { ActionContext } from './context';
+import { type ActionContext, logFailure } from './context';
 
 /** The iOS config plugin excludes this directory from backups by name. */
 const PROJECTS_DIRECTORY = 'projects';
@@ -25,10 +25,11 @@ export const getProjectPaths = (project: Project | undefined): string[] =>
  * Call it only in a task of `projectQueue`.
  */
 export const withFileCleanup = async (
-  { projects, services }: ActionContext,
+  context: ActionContext,
   { projectId, newPath }: { projectId: string; newPath?: string },
   write: () => Promise<void>,
 ): Promise<void> => {
+  const { projects, services } = context;
   const candidatePaths = getProjectPaths(projects.getState()[projectId]).concat(
     newPath ?? [],
   );
@@ -37,10 +38,16 @@ export const withFileCleanup = async (
   } finally {
     const referencedPaths = getProjectPaths(projects.getState()[projectId]);
     // A file that cannot be deleted now is left to `deleteOrphanFiles` at the next start.
-    await Promise.allSettled(
+    await Promise.all(
       candidatePaths
         .filter((path) => !referencedPaths.includes(path))
-        .map((path) => services.fileSystem.deleteFile(path)),
+        .map((path) =>
+          logFailure(
+            context,
+            'deleteFile',
+            services.fileSystem.deleteFile(path),
+          ),
+        ),
     );
   }
 };

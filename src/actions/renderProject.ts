@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { yieldToEventLoop } from '@/helpers/scheduling';
 import { decodeImage } from '@/imaging/decode';
-import { encodeJpeg } from '@/imaging/encode';
+import { BYTE_LIMITS, encodeJpeg } from '@/imaging/encode';
 import { scaleToLongSide } from '@/imaging/geometry';
 import { createScaleMatrix } from '@/imaging/matrix';
 import { getCornerProblem } from '@/imaging/passport/corners';
@@ -26,11 +26,16 @@ interface Jpeg extends Size {
 export interface RenderedOutput extends Size {
   path: string;
   byteCount: number;
+  revision: number;
 }
 
-const encodeAndDispose = (graphics: Graphics, rendered: SkImage): Jpeg =>
+const encodeAndDispose = (
+  graphics: Graphics,
+  rendered: SkImage,
+  maxBytes?: number,
+): Jpeg =>
   withDisposal(rendered, (image) => ({
-    bytes: encodeJpeg(graphics, image),
+    bytes: encodeJpeg(graphics, image, maxBytes),
     width: image.width(),
     height: image.height(),
   }));
@@ -47,7 +52,7 @@ const renderJpeg = (
       project.kind === 'visa'
         ? renderVisa(graphics, source, project.adjust, longSide)
         : renderPassport(graphics, source, project.adjust, longSide);
-    return encodeAndDispose(graphics, rendered);
+    return encodeAndDispose(graphics, rendered, BYTE_LIMITS[project.byteLimit]);
   });
 
 /** Far faster than rendering from a large source, most of all for a passport page. */
@@ -92,6 +97,7 @@ const findStoredOutput = async (
     outputWidth: width,
     outputHeight: height,
     outputBytes: byteCount,
+    revision,
   }: Project,
 ): Promise<RenderedOutput | null> =>
   path &&
@@ -99,10 +105,11 @@ const findStoredOutput = async (
   height &&
   byteCount &&
   (await services.fileSystem.hasFile(path))
-    ? { path, width, height, byteCount }
+    ? { path, width, height, byteCount, revision }
     : null;
 
-const ensureOutput = async (
+/** `renderProject` for a caller that is already in a task of `projectQueue`. */
+export const ensureOutput = async (
   context: ActionContext,
   projectId: string,
 ): Promise<RenderedOutput> => {
@@ -122,7 +129,13 @@ const ensureOutput = async (
       outputBytes: bytes.length,
     },
   );
-  return { path, width, height, byteCount: bytes.length };
+  return {
+    path,
+    width,
+    height,
+    byteCount: bytes.length,
+    revision: project.revision,
+  };
 };
 
 const ensureThumbnail = async (

@@ -26,6 +26,7 @@ export interface SourceImageCache {
 }
 
 export const createSourceImageCache = ({
+  errorLog,
   fileSystem,
   graphics,
 }: Services): SourceImageCache => {
@@ -62,8 +63,10 @@ export const createSourceImageCache = ({
         entry.leaseCount -= 1;
         if (entry.leaseCount > 0) return;
         entries.delete(source.sourcePath);
-        // A failed load has nothing to dispose, and its holders have seen the rejection.
-        void Promise.allSettled([entry.image.then((image) => image.dispose())]);
+        entry.image.then(
+          (image) => image.dispose(),
+          (error: unknown) => errorLog.recordError('decodeSource', error),
+        );
       },
     };
   };

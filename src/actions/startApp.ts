@@ -1,26 +1,34 @@
-import type { ActionContext } from './context';
+import { type ActionContext, logFailure } from './context';
 import { storeFreeExportsUsed } from './freeExports';
 import { deleteOrphanFiles } from './projectFiles';
+import { deleteUnlistedTravelers } from './travelers';
 
-/** Loads the stores. When that rejects, nothing has been written or deleted. */
+/** Loads and migrates the stores. When that rejects, nothing has been deleted. */
 export const startApp = async (context: ActionContext): Promise<void> => {
   await Promise.all([
-    context.projects.load(),
+    context.travelers.load(),
     context.settings.load(),
     context.entitlement.load(),
   ]);
+  await context.projects.load();
   // The first screen does not wait for these, and the next start repeats them after a failure.
-  void Promise.allSettled([
+  void logFailure(
+    context,
+    'storeFreeExportsUsed',
     storeFreeExportsUsed(context),
-    deleteOrphanFiles(context),
-    context.services.fileSystem.clearTemporaryFiles(),
-  ]);
+  );
+  void logFailure(context, 'deleteOrphanFiles', deleteOrphanFiles(context));
+  void logFailure(
+    context,
+    'deleteUnlistedTravelers',
+    deleteUnlistedTravelers(context),
+  );
 };
 
-/** Deletes captures, shared copies and image caches. Call it only outside an import or export. */
-export const clearTemporaryFiles = async ({
-  services,
-}: ActionContext): Promise<void> => {
-  // It runs on every return to Home, which retries after a failure.
-  await Promise.allSettled([services.fileSystem.clearTemporaryFiles()]);
-};
+/** Home calls it each time that it gains focus, which includes the start of the app. */
+export const deleteExpiredTemporaryFiles = (context: ActionContext): void =>
+  void logFailure(
+    context,
+    'deleteExpiredTemporaryFiles',
+    context.services.fileSystem.deleteExpiredTemporaryFiles(),
+  );

@@ -1,10 +1,17 @@
 import { format } from 'date-fns/format';
 
+import type { ProjectKind } from '@/types/project';
+
+export const FILE_NAME_STEMS: Record<ProjectKind, string> = {
+  visa: 'visa-photo',
+  passport: 'passport-page',
+};
+
 export interface FileNameParts {
   prefix: string;
   travelerName: string | null;
   date: Date;
-  extension: 'jpg' | 'pdf';
+  extension: 'jpg' | 'pdf' | 'zip' | 'txt';
 }
 
 /** At most 160 UTF-8 bytes; file systems allow 255 for the whole name. */
@@ -45,3 +52,10 @@ export const createFileName = ({
     .join('-');
   return `${stem}.${extension}`;
 };
+
+/** Returns a name such as `2-alex-sample-visa-photo`. The number keeps equal names apart. */
+export const createArchiveEntryName = (
+  traveler: { number: number; fullName: string | null },
+  suffix: string,
+): string =>
+  `${traveler.number}-${createSlug(traveler.fullName ?? '') || 'traveler'}-${suffix}`;

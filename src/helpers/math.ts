@@ -21,3 +21,9 @@ export const interpolateValue = (
   'worklet';
   return from + (to - from) * progress;
 };
+
+/** Returns the integers from 0 to `count - 1`. */
+export const createRange = (count: number): number[] => {
+  'worklet';
+  return Array.from({ length: count }, (_, index) => index);
+};

@@ -1,5 +1,15 @@
 import type { Size } from '@/types/geometry';
-import type { Project, ProjectKind, ProjectSource } from '@/types/project';
+import type { Project, ProjectSource } from '@/types/project';
+
+export const UNRENDERED_FIELDS = {
+  status: 'draft',
+  outputPath: null,
+  outputWidth: null,
+  outputHeight: null,
+  outputBytes: null,
+  verdict: null,
+  savedAssetId: null,
+} as const;
 
 export const getSourceSize = ({
   sourceWidth,
@@ -10,33 +20,23 @@ export const getSourceSize = ({
 });
 
 /** ISO timestamps in UTC sort as text, which is far faster on Hermes than `localeCompare`. */
-export const sortNewestFirst = (projects: Project[]): Project[] =>
-  [...projects].sort(
+export const sortNewestFirst = <Item extends { createdAt: string }>(
+  items: Item[],
+): Item[] =>
+  [...items].sort(
     (first, second) =>
       Number(first.createdAt < second.createdAt) -
       Number(first.createdAt > second.createdAt),
   );
 
-const getTravelerKey = ({ travelerName }: Project): string =>
-  travelerName?.toLowerCase() ?? '';
-
-/** Returns the other kind when the traveler of `project` has no project of that kind. */
-export const getMissingKind = (
-  project: Project,
-  projects: Project[],
-): ProjectKind | null => {
-  const otherKind = project.kind === 'visa' ? 'passport' : 'visa';
-  const hasOtherKind = projects.some(
-    (other) =>
-      other.kind === otherKind &&
-      getTravelerKey(other) === getTravelerKey(project),
-  );
-  return hasOtherKind ? null : otherKind;
-};
-
-/** Returns the distinct traveler names, newest first. */
-export const getTravelerNames = (projects: Project[]): string[] => [
-  ...new Set(
-    sortNewestFirst(projects).flatMap(({ travelerName }) => travelerName ?? []),
-  ),
-];
+/** Starts the next revision, which has no output, no verdict and no export yet. */
+export const reviseProject = <Revised extends Project>(
+  project: Revised,
+  changes: Partial<Revised>,
+): Revised => ({
+  ...project,
+  ...changes,
+  ...UNRENDERED_FIELDS,
+  revision: project.revision + 1,
+  updatedAt: new Date().toISOString(),
+});

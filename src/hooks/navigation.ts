@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import type { ImportRequest } from '@/actions/importPhoto';
+import type { Project } from '@/types/project';
+import type { NextStep } from '@/types/traveler';
 
 type ImportPath = '/source' | '/camera' | '/library';
 
@@ -28,14 +30,33 @@ export const finishImport = (projectId: string): void =>
 export const openPreview = (projectId: string): void =>
   router.navigate(`/preview/${projectId}`);
 
+export const openRetake = ({ id, kind }: Project): void =>
+  openSourcePicker({ kind, retakeId: id });
+
+export const openFormGuide = (travelerId: string): void =>
+  router.navigate(`/guide/${travelerId}`);
+
+export const openNextStep = (travelerId: string, step: NextStep): void => {
+  switch (step.type) {
+    case 'create':
+      return openSourcePicker({ kind: step.kind, travelerId });
+    case 'finish':
+      return openEditor(step.project.id);
+    case 'formGuide':
+      return openFormGuide(travelerId);
+  }
+};
+
 export const useImportRequest = (): ImportRequest => {
-  const { kind, previousId } = useLocalSearchParams<{
+  const { kind, travelerId, retakeId } = useLocalSearchParams<{
     kind?: string;
-    previousId?: string;
+    travelerId?: string;
+    retakeId?: string;
   }>();
   return {
     kind: kind === 'passport' ? 'passport' : 'visa',
-    ...(previousId && { previousId }),
+    ...(travelerId && { travelerId }),
+    ...(retakeId && { retakeId }),
   };
 };
 

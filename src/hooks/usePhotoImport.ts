@@ -1,4 +1,5 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 
 import { importPhoto, type ImportRequest } from '@/actions/importPhoto';
 import type { PhotoSource } from '@/types/services';
@@ -7,18 +8,24 @@ import { finishImport } from './navigation';
 import { useActionContext } from './useActionContext';
 import type { Task } from './useTask';
 
-/** Returns a function that imports the photo from `getSource`, if any, and opens its editor. */
+/**
+ * Returns a function that imports the photo from `getSource`, if any, and opens its editor.
+ * Leaving the screen cancels the import.
+ */
 export const usePhotoImport = (
   request: ImportRequest,
   { runExclusive }: Task,
 ): ((getSource: () => Promise<PhotoSource | null>) => void) => {
   const context = useActionContext();
-  const navigation = useNavigation();
+  const controller = useRef<AbortController | null>(null);
+  useFocusEffect(useCallback(() => () => controller.current?.abort(), []));
   return (getSource) =>
     runExclusive('import', async () => {
+      controller.current = new AbortController();
+      const { signal } = controller.current;
       const source = await getSource();
       if (!source) return;
-      const projectId = await importPhoto(context, source, request);
-      if (navigation.isFocused()) finishImport(projectId);
+      const projectId = await importPhoto(context, source, request, signal);
+      if (projectId && !signal.aborted) finishImport(projectId);
     });
 };

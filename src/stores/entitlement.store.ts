@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
-import type { StorageService } from '@/types/services';
 import type { Entitlement } from '@/types/settings';
 
 import { createPersistedStore, type ReadableStore } from './persistedStore';
+import type { StoreServices } from './recordStorage';
 
 export const UNLOCK_PRODUCT_ID = 'com.bingkai.app.unlock';
 
@@ -23,20 +23,22 @@ const entitlementSchema = z.object({
 });
 
 export const createEntitlementStore = (
-  storage: StorageService,
+  services: StoreServices,
 ): EntitlementStore => {
-  const { store, commitUpdate } = createPersistedStore<EntitlementState>({
-    storage,
-    name: 'entitlement',
-    defaults: {
-      unlock: {
-        unlocked: false,
-        productId: UNLOCK_PRODUCT_ID,
-        lastVerifiedAt: null,
+  const { store, commitUpdate } = createPersistedStore<EntitlementState>(
+    services,
+    {
+      name: 'entitlement',
+      defaults: {
+        unlock: {
+          unlocked: false,
+          productId: UNLOCK_PRODUCT_ID,
+          lastVerifiedAt: null,
+        },
       },
+      parseRecord: (_id, value) => entitlementSchema.parse(value),
     },
-    parseRecord: (_id, value) => entitlementSchema.parse(value),
-  });
+  );
 
   return {
     ...store,

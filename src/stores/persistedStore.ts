@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
-import { persist } from 'zustand/middleware';
+
+import { createTaskQueue } from '@/helpers/taskQueue';
 
 import {
   createRecordStorage,
-  type RecordStorage,
-  type RecordStorageOptions,
+  type RecordFormat,
+  type StoreServices,
 } from './recordStorage';
 
 /** What screens and actions see of every store, besides its named operations. */
@@ -12,64 +13,75 @@ export interface ReadableStore<State> extends Pick<
   StoreApi<State>,
   'getState' | 'getInitialState' | 'subscribe'
 > {
-  /** Rejects when storage cannot be read. No operation writes before it has resolved. */
+  /** Rejects when storage cannot be read or migrated. No operation writes before it has resolved. */
   load(): Promise<void>;
 }
 
 interface PersistedStore<State> {
   store: ReadableStore<State>;
-  recordStorage: RecordStorage<State>;
   /**
    * Stores an update and only then applies it, so the state never differs from storage. Actions
    * rely on that when they delete the files that the state no longer refers to.
    */
   commitUpdate(update: (state: State) => State): Promise<void>;
+  getUnreadableIds(): string[];
+  /** Removes every record, the unreadable ones included. */
+  removeAllRecords(): Promise<void>;
 }
 
+/** Creates a zustand store whose top-level properties are stored as separate records. */
 export const createPersistedStore = <State extends object>(
-  options: RecordStorageOptions<State>,
+  services: StoreServices,
+  { defaults, ...format }: RecordFormat & { defaults: State },
 ): PersistedStore<State> => {
-  const { name, defaults } = options;
-  const recordStorage = createRecordStorage(options);
-  const api = createStore<State>()(
-    persist(() => defaults, {
-      name,
-      storage: recordStorage,
-      skipHydration: true,
-    }),
-  );
-  let previousCommit: Promise<unknown> = Promise.resolve();
+  const recordStorage = createRecordStorage(services, format);
+  const { setState, ...readers } = createStore<State>(() => defaults);
+  const commitQueue = createTaskQueue();
+  let isLoaded = false;
+  let unreadableIds: string[] = [];
 
-  const applyUpdate = async (
-    update: (state: State) => State,
-  ): Promise<void> => {
-    const nextState = update(api.getState());
-    if (nextState === api.getState()) return;
+  const load = async (): Promise<void> => {
+    const stored = await recordStorage.readRecords();
+    unreadableIds = stored.unreadableIds;
+    isLoaded = true;
+    setState({ ...defaults, ...Object.fromEntries(stored.records) }, true);
+  };
+
+  const writeChanges = async (nextState: State): Promise<void> => {
+    const storedRecords = new Map(Object.entries(readers.getState()));
     try {
-      await recordStorage.setItem(name, { state: nextState });
+      for (const id of [...storedRecords.keys()]) {
+        if (id in nextState) continue;
+        await recordStorage.removeRecord(id);
+        storedRecords.delete(id);
+      }
+      for (const [id, value] of Object.entries(nextState)) {
+        if (storedRecords.get(id) === value) continue;
+        await recordStorage.writeRecord(id, value);
+        storedRecords.set(id, value);
+      }
     } finally {
       // After a failure, these are the previous records with the changes that were written.
-      await api.setState(recordStorage.getStoredRecords(), true);
+      setState(Object.fromEntries(storedRecords) as State, true);
     }
   };
 
+  const commitUpdate = (update: (state: State) => State): Promise<void> =>
+    commitQueue.runTask(format.name, async () => {
+      if (!isLoaded)
+        throw new Error(`Store "${format.name}" was written before it loaded`);
+      const nextState = update(readers.getState());
+      if (nextState !== readers.getState()) await writeChanges(nextState);
+    });
+
   return {
-    recordStorage,
-    store: {
-      getState: api.getState,
-      getInitialState: api.getInitialState,
-      subscribe: api.subscribe,
-      load: async () => {
-        await api.persist.rehydrate();
-        if (!api.persist.hasHydrated())
-          throw new Error(`Store "${name}" failed to load`);
-      },
-    },
-    commitUpdate: (update) => {
-      // Commits run one at a time, so each update sees the result of the previous one.
-      const commit = previousCommit.then(() => applyUpdate(update));
-      previousCommit = Promise.allSettled([commit]);
-      return commit;
+    store: { ...readers, load },
+    commitUpdate,
+    getUnreadableIds: () => unreadableIds,
+    removeAllRecords: async () => {
+      await Promise.all(unreadableIds.map(recordStorage.removeRecord));
+      unreadableIds = [];
+      await commitUpdate(() => defaults);
     },
   };
 };

@@ -1,8 +1,12 @@
+import * as z from 'zod/mini';
+
 import type { Project } from '@/types/project';
-import type { StorageService } from '@/types/services';
 
 import { createPersistedStore, type ReadableStore } from './persistedStore';
+import { migrateFormat1Project } from './project.migrations';
 import { projectSchema } from './project.schema';
+import type { StoreServices } from './recordStorage';
+import type { TravelerStore } from './travelers.store';
 
 export type ProjectsById = Record<string, Project>;
 
@@ -29,17 +33,22 @@ const putProject = (projects: ProjectsById, project: Project): ProjectsById => {
 
 const parseProject = (id: string, value: unknown): Project => {
   const project = projectSchema.parse(value);
-  if (project.id !== id) throw new Error(`Record ${id} has id ${project.id}`);
+  // A record under another project's key would be updated and deleted under the wrong one.
+  z.literal(id).parse(project.id);
   return project;
 };
 
-export const createProjectStore = (storage: StorageService): ProjectStore => {
-  const { store, recordStorage, commitUpdate } =
-    createPersistedStore<ProjectsById>({
-      storage,
+/** `travelers` must be loaded first, since the migration from format 1 adds to it. */
+export const createProjectStore = (
+  services: StoreServices,
+  travelers: TravelerStore,
+): ProjectStore => {
+  const { store, commitUpdate, getUnreadableIds, removeAllRecords } =
+    createPersistedStore<ProjectsById>(services, {
       name: 'projects',
       defaults: {},
       parseRecord: parseProject,
+      migrations: [(value) => migrateFormat1Project(travelers, value)],
     });
 
   return {
@@ -55,10 +64,7 @@ export const createProjectStore = (storage: StorageService): ProjectStore => {
       commitUpdate(
         ({ [id]: _removedProject, ...otherProjects }) => otherProjects,
       ),
-    removeAllProjects: async () => {
-      await recordStorage.removeUnreadableRecords();
-      await commitUpdate(() => ({}));
-    },
-    getUnreadableIds: recordStorage.getUnreadableIds,
+    removeAllProjects: removeAllRecords,
+    getUnreadableIds,
   };
 };

@@ -1,102 +1,79 @@
-import type { PersistStorage } from 'zustand/middleware';
+import * as z from 'zod/mini';
 
-import type { StorageService } from '@/types/services';
+import type { Services } from '@/types/services';
 
-/** Raising it needs a migration of the older records and a test on their fixture. */
-const FORMAT_VERSION = 1;
+export type StoreServices = Pick<Services, 'storage' | 'errorLog'>;
 
-export interface RecordStorageOptions<Records> {
-  storage: StorageService;
+export interface RecordFormat {
   /** Each record is stored under the key `<name>/<id>`. */
   name: string;
-  defaults: Records;
-  /** Returns the validated record, or throws. */
+  /** Returns the validated record. A damaged one throws a zod error. */
   parseRecord: (id: string, value: unknown) => unknown;
+  /** The first converts format 1 to 2. The format version is their count plus one. */
+  migrations?: ((value: unknown) => Promise<unknown>)[];
 }
 
-export interface RecordStorage<Records> extends PersistStorage<
-  Records,
-  Promise<void>
-> {
-  /** Throws before the first successful read. */
-  getStoredRecords(): Records;
-  /** Ids of the stored records that are damaged or in an unknown format. */
-  getUnreadableIds(): string[];
-  removeUnreadableRecords(): Promise<void>;
+interface StoredRecords {
+  records: Map<string, unknown>;
+  /** Ids of the records that are damaged or from a later release. They stay untouched. */
+  unreadableIds: string[];
 }
 
-/**
- * Backs zustand's `persist` with one storage key per top-level property. A damaged record
- * therefore affects no other, and a write touches only the records that changed.
- */
-export const createRecordStorage = <Records extends object>({
-  storage,
-  name,
-  defaults,
-  parseRecord,
-}: RecordStorageOptions<Records>): RecordStorage<Records> => {
+interface RecordStorage {
+  /** Rewrites each record of an older format. After an interruption, the next call continues. */
+  readRecords(): Promise<StoredRecords>;
+  writeRecord(id: string, value: unknown): Promise<void>;
+  removeRecord(id: string): Promise<void>;
+}
+
+const isFormatError = (error: unknown): boolean =>
+  error instanceof SyntaxError || error instanceof z.core.$ZodError;
+
+/** One storage key per record, so a damaged record affects no other and a write stays small. */
+export const createRecordStorage = (
+  { storage, errorLog }: StoreServices,
+  { name, parseRecord, migrations = [] }: RecordFormat,
+): RecordStorage => {
   const prefix = `${name}/`;
-  let loadedRecords: Map<string, unknown> | null = null;
-  let unreadableIds: string[] = [];
+  const formatVersion = migrations.length + 1;
+  const envelopeSchema = z.object({
+    version: z.int().check(z.gte(1), z.lte(formatVersion)),
+    value: z.unknown(),
+  });
 
-  const deserializeRecord = (id: string, text: string): unknown => {
-    const { version, value } = JSON.parse(text);
-    if (version !== FORMAT_VERSION) {
-      throw new Error(
-        `${prefix}${id} has version ${version}, expected ${FORMAT_VERSION}`,
-      );
-    }
-    return parseRecord(id, value);
-  };
+  const writeRecord = (id: string, value: unknown): Promise<void> =>
+    storage.setItem(
+      prefix + id,
+      JSON.stringify({ version: formatVersion, value }),
+    );
 
-  const getLoadedRecords = (): Map<string, unknown> => {
-    if (!loadedRecords)
-      throw new Error(`Store "${name}" was written before it loaded`);
-    return loadedRecords;
-  };
-
-  const writeChangedRecords = async (records: object): Promise<void> => {
-    const storedRecords = getLoadedRecords();
-    for (const id of [...storedRecords.keys()]) {
-      if (id in records) continue;
-      await storage.removeItem(prefix + id);
-      storedRecords.delete(id);
+  const upgradeRecord = async (id: string, text: string): Promise<unknown> => {
+    const envelope = envelopeSchema.parse(JSON.parse(text));
+    let { value } = envelope;
+    for (const migrateRecord of migrations.slice(envelope.version - 1)) {
+      value = await migrateRecord(value);
     }
-    for (const [id, value] of Object.entries(records)) {
-      if (storedRecords.get(id) === value) continue;
-      await storage.setItem(
-        prefix + id,
-        JSON.stringify({ version: FORMAT_VERSION, value }),
-      );
-      storedRecords.set(id, value);
-    }
+    const record = parseRecord(id, value);
+    if (envelope.version < formatVersion) await writeRecord(id, record);
+    return record;
   };
 
   return {
-    getItem: async () => {
-      const entries = await storage.readEntries(prefix);
-      const records = new Map<string, unknown>(Object.entries(defaults));
-      unreadableIds = [];
-      for (const [key, text] of entries) {
+    readRecords: async () => {
+      const stored: StoredRecords = { records: new Map(), unreadableIds: [] };
+      for (const [key, text] of await storage.readEntries(prefix)) {
         const id = key.slice(prefix.length);
         try {
-          records.set(id, deserializeRecord(id, text));
-        } catch {
-          unreadableIds.push(id);
+          stored.records.set(id, await upgradeRecord(id, text));
+        } catch (error) {
+          if (!isFormatError(error)) throw error;
+          errorLog.recordError(`${name}.parseRecord`, error);
+          stored.unreadableIds.push(id);
         }
       }
-      loadedRecords = records;
-      return { state: Object.fromEntries(records) as Records };
+      return stored;
     },
-    setItem: (_name, { state }) => writeChangedRecords(state),
-    removeItem: () => writeChangedRecords({}),
-    getStoredRecords: () => Object.fromEntries(getLoadedRecords()) as Records,
-    getUnreadableIds: () => unreadableIds,
-    removeUnreadableRecords: async () => {
-      await Promise.all(
-        unreadableIds.map((id) => storage.removeItem(prefix + id)),
-      );
-      unreadableIds = [];
-    },
+    writeRecord,
+    removeRecord: (id) => storage.removeItem(prefix + id),
   };
 };

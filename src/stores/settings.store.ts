@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { StorageService, ThemePreference } from '@/types/services';
+import type { ThemePreference } from '@/types/services';
 import {
   type LanguagePreference,
   LANGUAGES,
@@ -8,6 +8,7 @@ import {
 } from '@/types/settings';
 
 import { createPersistedStore, type ReadableStore } from './persistedStore';
+import type { StoreServices } from './recordStorage';
 
 export interface SettingsStore extends ReadableStore<Settings> {
   setLanguage(language: LanguagePreference): Promise<void>;
@@ -17,16 +18,15 @@ export interface SettingsStore extends ReadableStore<Settings> {
   raiseFreeExportsUsed(count: number): Promise<void>;
 }
 
-const settingsSchema = z.object({
+const settingSchemas: Record<string, z.ZodMiniType> = {
   language: z.enum(['system', ...LANGUAGES]),
   theme: z.enum(['system', 'light', 'dark']),
   disclaimerDismissed: z.boolean(),
   freeExportsUsed: z.int().check(z.nonnegative()),
-});
+};
 
-export const createSettingsStore = (storage: StorageService): SettingsStore => {
-  const { store, commitUpdate } = createPersistedStore<Settings>({
-    storage,
+export const createSettingsStore = (services: StoreServices): SettingsStore => {
+  const { store, commitUpdate } = createPersistedStore<Settings>(services, {
     name: 'settings',
     defaults: {
       language: 'system',
@@ -34,8 +34,7 @@ export const createSettingsStore = (storage: StorageService): SettingsStore => {
       disclaimerDismissed: false,
       freeExportsUsed: 0,
     },
-    parseRecord: (id, value) =>
-      settingsSchema.shape[z.keyof(settingsSchema).parse(id)].parse(value),
+    parseRecord: (id, value) => (settingSchemas[id] ?? z.never()).parse(value),
   });
 
   return {

@@ -1,0 +1,60 @@
+import type { PassportHolder } from '@/types/mrz';
+import type { Project } from '@/types/project';
+import type { TravelerProfile } from '@/types/traveler';
+
+import { isDeepEqual } from './equality';
+import { parseMrz } from './mrz';
+import { getCurrentVerdict } from './verdict';
+
+/** Returns the holder in the MRZ of the project's current JPG. */
+export const getReadHolder = (project: Project): PassportHolder | null => {
+  const mrz = getCurrentVerdict(project)?.mrz;
+  if (!mrz) return null;
+  const { surname, givenNames, birthDate } = parseMrz(mrz, new Date());
+  return { surname, givenNames, birthDate };
+};
+
+/** Returns the holder that was read when the user has yet to say whose passport it is. */
+export const getUnconfirmedHolder = (
+  project: Project,
+): PassportHolder | null => {
+  if (project.kind !== 'passport') return null;
+  const holder = getReadHolder(project);
+  return isDeepEqual(holder, project.holder) ? null : holder;
+};
+
+/** Returns the words as an MRZ spells them: Latin capitals without accents. */
+const getLatinWords = (name: string): string[] =>
+  name
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .toUpperCase()
+    .match(/[A-Z]+/g) ?? [];
+
+/** Returns null when nothing that is known of `traveler` can be compared with `holder`. */
+export const matchHolder = (
+  traveler: TravelerProfile,
+  holder: PassportHolder,
+): boolean | null => {
+  if (traveler.holder) return isDeepEqual(traveler.holder, holder);
+  const typedWords = getLatinWords(traveler.typedName ?? '');
+  if (typedWords.length === 0) return null;
+  const holderWords = getLatinWords(`${holder.givenNames} ${holder.surname}`);
+  // Every word must match, since a family shares its surname.
+  return typedWords.every((typedWord) =>
+    holderWords.some((word) => word.startsWith(typedWord)),
+  );
+};
+
+/** Returns whether `holder` can be accepted as the traveler `travelerId` without a question. */
+export const isExpectedHolder = (
+  travelers: TravelerProfile[],
+  travelerId: string,
+  holder: PassportHolder,
+): boolean => {
+  const traveler = travelers.find(({ id }) => id === travelerId);
+  return (
+    (traveler && matchHolder(traveler, holder)) ??
+    !travelers.some((other) => matchHolder(other, holder))
+  );
+};

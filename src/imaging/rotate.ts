@@ -1,0 +1,23 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Graphics } from '@/types/graphics';
+
+import { encodeAtQuality } from './encode';
+import { transformImage, withDisposal } from './raster';
+
+/** High enough that three re-encodings stay invisible in the 400 × 600 px output. */
+const COPY_QUALITY = 97;
+
+/** Returns a JPEG of `image` turned a quarter clockwise. */
+export const encodeRotatedCopy = (
+  graphics: Graphics,
+  image: SkImage,
+): Uint8Array =>
+  withDisposal(
+    transformImage(graphics, image, {
+      matrix: [0, -1, image.height(), 1, 0, 0, 0, 0, 1],
+      size: { width: image.height(), height: image.width() },
+      mipmap: 'None',
+    }),
+    (rotated) => encodeAtQuality(graphics, rotated, COPY_QUALITY),
+  );
