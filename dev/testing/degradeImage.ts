@@ -1,4 +1,4 @@
-import type { SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 
 import { getBrightnessMatrix } from '@/imaging/passport/brightness';
 
@@ -37,3 +37,17 @@ export const changeExposure = (image: SkImage, stops: number): SkImage => {
   );
   return redrawImage(image, paint);
 };
+
+/** Returns a copy of `image` that was passed to `draw`. */
+export const drawOverImage = (
+  image: SkImage,
+  draw: (canvas: SkCanvas) => void,
+): SkImage =>
+  drawImage(
+    { width: image.width(), height: image.height() },
+    'white',
+    (canvas) => {
+      canvas.drawImage(image, 0, 0);
+      draw(canvas);
+    },
+  );

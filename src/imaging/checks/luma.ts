@@ -38,3 +38,6 @@ export const getPercentile = (
   while (count < fraction * values.length) count += histogram[++level]!;
   return level;
 };
+
+/** Noise and JPEG compression leave a clipped channel a few levels under 255. */
+export const CLIPPED_LEVEL = 248;
