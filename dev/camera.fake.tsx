@@ -81,7 +81,7 @@ export const createFakeCamera = ({
     );
     useEffect(() => {
       reportStart();
-    }, []);
+    }, [facing]);
 
     useEffect(() => {
       setViewfinderState({ facing, isTorchOn });

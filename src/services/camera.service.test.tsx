@@ -1,11 +1,11 @@
 import '@dev/testing/native/install';
 
 import { camera, CAPTURE_SIZE } from '@dev/testing/native/camera.mock';
-import { IS_IOS } from '@dev/testing/native/disk';
+import { disk, IS_IOS } from '@dev/testing/native/disk';
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import type { ViewfinderHandle } from '@/types/services';
+import type { CameraFacing, ViewfinderHandle } from '@/types/services';
 
 import { cameraService } from './camera.service';
 
@@ -13,16 +13,18 @@ const renderViewfinder = () => {
   const ref = createRef<ViewfinderHandle>();
   const onReady = jest.fn();
   const onError = jest.fn();
-  render(
+  const createViewfinder = (facing: CameraFacing) => (
     <cameraService.Viewfinder
       ref={ref}
-      facing="front"
+      facing={facing}
       isTorchOn
       onReady={onReady}
       onError={onError}
-    />,
+    />
   );
-  return { viewfinder: ref.current!, onReady, onError };
+  render(createViewfinder('front'));
+  const switchFacing = () => screen.rerender(createViewfinder('back'));
+  return { viewfinder: ref.current!, onReady, onError, switchFacing };
 };
 
 afterEach(() => jest.useRealTimers());
@@ -56,6 +58,30 @@ it('reports that the camera is ready', () => {
   expect(renderViewfinder().onReady).toHaveBeenCalledTimes(1);
 });
 
+it('calls onReady again after a change of facing', () => {
+  const { onReady, switchFacing } = renderViewfinder();
+
+  switchFacing();
+
+  expect(onReady).toHaveBeenCalledTimes(2);
+});
+
+it('replaces the native view after a change of facing on iOS only', () => {
+  const { switchFacing } = renderViewfinder();
+
+  switchFacing();
+
+  expect(camera.unmountCount).toBe(IS_IOS ? 1 : 0);
+});
+
+it('rejects a capture with storageFull on a full disk', async () => {
+  disk.writableBytes = 0;
+
+  await expect(
+    renderViewfinder().viewfinder.capturePhoto(),
+  ).rejects.toMatchObject({ code: 'storageFull' });
+});
+
 it('reports a failed start on Android; iOS reports none', () => {
   camera.isAvailable = false;
 
@@ -84,5 +110,5 @@ it('rejects a capture after unmounting', async () => {
   const { viewfinder } = renderViewfinder();
   screen.unmount();
 
-  await expect(viewfinder.capturePhoto()).rejects.toThrow('not mounted');
+  await expect(viewfinder.capturePhoto()).rejects.toThrow('returned no file');
 });

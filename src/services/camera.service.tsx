@@ -1,7 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type {
   CameraService,
@@ -15,12 +15,15 @@ import { toWriteError } from './files/writeErrors';
 const CAPTURE_TIMEOUT_MS = 15_000;
 
 const takePicture = async (camera: CameraView | null): Promise<PhotoSource> => {
-  const picture = await camera?.takePictureAsync().catch((error: unknown) => {
+  try {
+    const picture = await camera?.takePictureAsync();
+    // iOS resolves without a URI when it cannot write the file.
+    if (!picture?.uri) throw new Error('takePictureAsync returned no file');
+    const { uri, width, height } = picture;
+    return { uri, origin: 'camera', size: { width, height } };
+  } catch (error) {
     throw toWriteError(error);
-  });
-  if (!picture) throw new Error('The camera view is not mounted');
-  const { uri, width, height } = picture;
-  return { uri, origin: 'camera', size: { width, height } };
+  }
 };
 
 const capturePhoto = (camera: CameraView | null): Promise<PhotoSource> =>
@@ -52,8 +55,13 @@ const Viewfinder = ({
     [],
   );
 
+  // iOS reports ready once per view, so each lens needs a new view. Android must keep its view,
+  // because an unmounting one unbinds every camera, including that of its replacement.
+  const viewKey = Platform.OS === 'ios' ? facing : undefined;
+
   return (
     <CameraView
+      key={viewKey}
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       facing={facing}

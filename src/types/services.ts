@@ -130,6 +130,7 @@ export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   facing: CameraFacing;
   isTorchOn: boolean;
+  /** Called after mounting, and again after each change of `facing`. */
   onReady: () => void;
   onError: () => void;
 }

@@ -3,7 +3,7 @@ import type { CameraViewProps } from 'expo-camera';
 import { Component } from 'react';
 import { View } from 'react-native';
 
-import { disk, getCacheUri, IS_IOS } from './disk';
+import { createFullDiskError, disk, getCacheUri, IS_IOS } from './disk';
 import { createImageFile } from './imageFiles';
 import { createState } from './state';
 
@@ -13,6 +13,7 @@ export const camera = createState(() => ({
   permission: 'undetermined',
   promptAnswer: 'granted',
   isAvailable: true,
+  unmountCount: 0,
 }));
 
 export const Camera = {
@@ -32,11 +33,24 @@ export class CameraView extends Component<CameraViewProps> {
     else this.props.onMountError?.({ message: 'Camera could not be started' });
   }
 
+  /** Only Android reports ready again after a change of lens. */
+  componentDidUpdate({ facing }: CameraViewProps): void {
+    if (!IS_IOS && facing !== this.props.facing) this.props.onCameraReady?.();
+  }
+
+  componentWillUnmount(): void {
+    camera.unmountCount += 1;
+  }
+
   /** Without a camera, iOS rejects and Android never settles. */
   async takePictureAsync() {
     if (!camera.isAvailable) {
       if (IS_IOS) throw new Error('Image could not be captured');
       await new Promise(() => undefined);
+    }
+    if (disk.writableBytes === 0) {
+      if (IS_IOS) return CAPTURE_SIZE;
+      throw createFullDiskError();
     }
     const uri = `${getCacheUri()}Camera/capture.jpg`;
     disk.files.set(uri, createImageFile(CAPTURE_SIZE));
