@@ -4,7 +4,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteProject } from '@/actions/deleteProject';
-import { clearTemporaryFiles } from '@/actions/startApp';
+import { deleteExpiredTemporaryFiles } from '@/actions/startApp';
 import { DeleteDialog } from '@/components/DeleteDialog';
 import { FailureToast } from '@/components/FailureToast';
 import { EmptyProjects } from '@/components/projects/EmptyProjects';
@@ -24,7 +24,7 @@ export const HomeScreen = (): ReactNode => {
   const [deletionId, setDeletionId] = useState<string | null>(null);
 
   useFocusEffect(
-    useCallback(() => void clearTemporaryFiles(context), [context]),
+    useCallback(() => deleteExpiredTemporaryFiles(context), [context]),
   );
 
   const toast = <FailureToast task={task} />;

@@ -38,7 +38,7 @@ export const ProjectRow = memo(function ProjectRow({
   const palette = usePalette();
   const isLargeText = useLargeText();
   const swipeable = useRef<SwipeableMethods>(null);
-  const { id, kind, status, travelerName } = project;
+  const { id, kind, status } = project;
   const date = formatDate(
     new Date(project.createdAt),
     new Date(),
@@ -85,12 +85,7 @@ export const ProjectRow = memo(function ProjectRow({
         <TouchableRipple
           testID="project-row"
           role="button"
-          aria-label={[
-            t(`kind.${kind}`),
-            t(`status.${status}`),
-            travelerName,
-            date,
-          ]
+          aria-label={[t(`kind.${kind}`), t(`status.${status}`), date]
             .filter(Boolean)
             .join(', ')}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
@@ -123,11 +118,6 @@ export const ProjectRow = memo(function ProjectRow({
                 )}
               </View>
               <View className="flex-row flex-wrap gap-x-2">
-                {travelerName && (
-                  <AppText variant="detailLabel" numberOfLines={1}>
-                    {travelerName}
-                  </AppText>
-                )}
                 <AppText variant="detail" color="muted">
                   {date}
                 </AppText>
