@@ -3,10 +3,9 @@ import type { Graphics } from '@/types/graphics';
 export interface GraphicsTracker {
   /** Behaves like the original and records every call. */
   graphics: Graphics;
+  calls: { methodName: PropertyKey; result: unknown }[];
   /** The number of calls so far to a method such as `MakeImageFromEncoded`. */
   getCallCount(methodName: string): number;
-  /** The time spent so far inside one method or, without `methodName`, inside all of Skia. */
-  getDurationMs(methodName?: string): number;
   /** The type names of the objects that were created and are not disposed yet. */
   getLiveObjects(): string[];
 }
@@ -18,16 +17,12 @@ interface SkiaObject {
 const isObject = (value: unknown): value is object =>
   typeof value === 'object' && value !== null;
 
-const isSkiaObject = (value: unknown): value is SkiaObject =>
+export const isSkiaObject = (value: unknown): value is SkiaObject =>
   isObject(value) && '__typename__' in value;
 
-export const trackGraphics = (
-  graphics: Graphics,
-  getTimeMs = (): number => performance.now(),
-): GraphicsTracker => {
-  const callCounts = new Map<PropertyKey, number>();
+export const trackGraphics = (graphics: Graphics): GraphicsTracker => {
+  const calls: GraphicsTracker['calls'] = [];
   const liveObjects = new Set<object>();
-  const durationsMs = new Map<PropertyKey, number>();
 
   const trackResult = (result: unknown): unknown => {
     if (!isSkiaObject(result)) return result;
@@ -39,19 +34,16 @@ export const trackGraphics = (
 
   const trackMethods = <Target extends object>(target: Target): Target =>
     new Proxy(target, {
-      get: (_target, name) => {
-        const member: unknown = Reflect.get(target, name);
+      get: (_target, methodName) => {
+        const member: unknown = Reflect.get(target, methodName);
         // `Skia.Image` and its siblings are factories.
         if (target === graphics.Skia && isObject(member))
           return trackMethods(member);
         if (typeof member !== 'function') return member;
         return (...args: unknown[]) => {
-          callCounts.set(name, (callCounts.get(name) ?? 0) + 1);
-          if (name === 'dispose') liveObjects.delete(target);
-          const startMs = getTimeMs();
+          if (methodName === 'dispose') liveObjects.delete(target);
           const result: unknown = member.apply(target, args);
-          const durationMs = getTimeMs() - startMs;
-          durationsMs.set(name, (durationsMs.get(name) ?? 0) + durationMs);
+          calls.push({ methodName, result });
           return trackResult(result);
         };
       },
@@ -59,11 +51,9 @@ export const trackGraphics = (
 
   return {
     graphics: { ...graphics, Skia: trackMethods(graphics.Skia) },
-    getCallCount: (methodName) => callCounts.get(methodName) ?? 0,
-    getDurationMs: (methodName) =>
-      methodName
-        ? (durationsMs.get(methodName) ?? 0)
-        : [...durationsMs.values()].reduce((sum, value) => sum + value, 0),
+    calls,
+    getCallCount: (methodName) =>
+      calls.filter((call) => call.methodName === methodName).length,
     getLiveObjects: () =>
       [...liveObjects].filter(isSkiaObject).map((item) => item.__typename__),
   };
