@@ -11,7 +11,7 @@ import type { PixelSource } from '../pixelSource';
 import { findLinePairs, type LinePair } from './linePairs';
 import type { Mrz } from './mrzGeometry';
 import { readStrip } from './readStrip';
-import { sampleStrip } from './strip';
+import { sampleStrip, type Strip } from './strip';
 
 /**
  * Long sides of the image pyramid, in steps of √2. The first level finds a page that fills
@@ -46,15 +46,22 @@ const findCandidates = (source: PixelSource, longSide: number): LinePair[] => {
     }));
 };
 
-/** Searches from coarse to fine and returns the first line pair that has the MRZ's character grid. */
-export const findMrz = async (source: PixelSource): Promise<Mrz | null> => {
+/** Passes each line pair's strip to `inspectStrip`, from coarse to fine, and returns its first result. */
+export const searchStrips = async <Result>(
+  source: PixelSource,
+  inspectStrip: (strip: Strip) => Result | null | Promise<Result | null>,
+): Promise<Result | null> => {
   for (const longSide of LEVEL_LONG_SIDES) {
     await yieldToEventLoop();
     for (const candidate of findCandidates(source, longSide)) {
       await yieldToEventLoop();
-      const mrz = readStrip(sampleStrip(source, candidate));
-      if (mrz) return mrz;
+      const result = await inspectStrip(sampleStrip(source, candidate));
+      if (result) return result;
     }
   }
   return null;
 };
+
+/** Returns the first line pair that has the MRZ's character grid. */
+export const findMrz = (source: PixelSource): Promise<Mrz | null> =>
+  searchStrips(source, readStrip);
