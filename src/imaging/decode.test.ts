@@ -5,6 +5,11 @@ import { decodeImage } from './decode';
 
 const SIZE = { width: 8, height: 4 };
 
+const ADOBE_RGB = {
+  transfer: { g: 563 / 256, a: 1, b: 0, c: 0, d: 0, e: 0, f: 0 },
+  toSrgb: [1.39835, -0.39835, 0, 0, 1, 0, 0, -0.04293, 1.04293],
+};
+
 const decodeColor = (color, colorSpace) => {
   const png = drawImage(SIZE, color).encodeToBytes();
   return readRgb(decodeImage(graphics, png, colorSpace), 0, 0);
@@ -28,8 +33,8 @@ describe('decodeImage', () => {
     expect(decodeColor('rgb(219, 163, 126)', 'srgb')).toEqual([219, 163, 126]);
   });
 
-  it.each(['srgb', 'display-p3'])(
-    'renders a transparent %s PNG as white',
+  it.each(['srgb', 'display-p3', ADOBE_RGB])(
+    'renders a transparent PNG as white in color space %#',
     (colorSpace) => {
       expect(decodeColor('transparent', colorSpace)).toEqual([255, 255, 255]);
     },
@@ -47,7 +52,13 @@ describe('decodeImage', () => {
     expect(decodeColor(p3, 'display-p3')).toEqual(matchLevels(expected));
   });
 
-  it('throws unreadableImage for bytes that are no image', () => {
+  it('converts Adobe RGB to sRGB', () => {
+    expect(decodeColor('rgb(219, 0, 0)', ADOBE_RGB)).toEqual(
+      matchLevels([255, 0, 0]),
+    );
+  });
+
+  it('throws unreadableImage for bytes that are not an image', () => {
     expect(() => decodeImage(graphics, new Uint8Array(64), 'srgb')).toThrow(
       expect.objectContaining({ code: 'unreadableImage' }),
     );

@@ -1,30 +1,12 @@
-import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import type { ColorSpace } from '@/types/color';
 import { AppError } from '@/types/errors';
 import type { Graphics } from '@/types/graphics';
 
+import { convertToSrgb, DISPLAY_P3 } from './decodeColor';
 import { createScaleMatrix } from './matrix';
 import { transformImage, withDisposal } from './raster';
-
-/** Linear Display P3 to linear sRGB, as a 4 × 5 color matrix. */
-// prettier-ignore
-const P3_TO_SRGB = [
-  1.22494, -0.22494, 0, 0, 0,
-  -0.04206, 1.04206, 0, 0, 0,
-  -0.01964, -0.07864, 1.09828, 0, 0,
-  0, 0, 0, 1, 0,
-];
-
-/** Native Skia surfaces have no color space, so Skia does not convert by itself. */
-const createP3Filter = ({ Skia: { ColorFilter } }: Graphics): SkColorFilter =>
-  ColorFilter.MakeCompose(
-    ColorFilter.MakeLinearToSRGBGamma(),
-    ColorFilter.MakeCompose(
-      ColorFilter.MakeMatrix(P3_TO_SRGB),
-      ColorFilter.MakeSRGBToLinearGamma(),
-    ),
-  );
 
 /**
  * Decodes a file into opaque sRGB pixels. Skia's own decoded images are lazy and decode again
@@ -45,16 +27,14 @@ export const decodeImage = (
       `Skia cannot decode ${bytes.length} bytes`,
     );
   }
-  const colorFilter =
-    colorSpace === 'display-p3' ? createP3Filter(graphics) : undefined;
-  try {
-    return transformImage(graphics, encoded, {
-      matrix: createScaleMatrix(1, 1),
-      size: { width: encoded.width(), height: encoded.height() },
-      colorFilter,
-    });
-  } finally {
-    colorFilter?.dispose();
-    encoded.dispose();
-  }
+  return withDisposal(encoded, () => {
+    if (colorSpace === 'srgb') {
+      return transformImage(graphics, encoded, {
+        matrix: createScaleMatrix(1, 1),
+        size: { width: encoded.width(), height: encoded.height() },
+      });
+    }
+    const profile = colorSpace === 'display-p3' ? DISPLAY_P3 : colorSpace;
+    return convertToSrgb(graphics, encoded, profile);
+  });
 };

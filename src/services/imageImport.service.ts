@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 
+import { createTaskQueue } from '@/helpers/taskQueue';
 import { AppError } from '@/types/errors';
 import type {
   ImageImportService,
@@ -42,7 +43,7 @@ const importImage = (
     const copy = new File(uri);
     try {
       assertCompleteFile(copy, END_MARKERS[extension]);
-      const colorSpace = await readColorSpace(copy);
+      const colorSpace = readColorSpace(copy, extension);
       const destination = getDocumentFile(path);
       createParentDirectory(destination);
       await copy.move(destination, { overwrite: true });
@@ -55,18 +56,15 @@ const importImage = (
 
 export const createImageImportService = (): ImageImportService => {
   // Imports run one at a time, since each holds a decoded image of up to 260 MB.
-  let lastImport: Promise<unknown> = Promise.resolve();
+  const queue = createTaskQueue();
 
   return {
     maxPixelCount: MAX_PIXEL_COUNT,
-    importImage: (source, pathStem) => {
-      const result = lastImport
-        .then(() => importImage(source, pathStem))
-        .catch((error: unknown) => {
-          throw toWriteError(error);
-        });
-      lastImport = Promise.allSettled([result]);
-      return retainImportFiles(() => result);
-    },
+    importImage: (source, pathStem) =>
+      retainImportFiles(() =>
+        queue.runTask('import', () => importImage(source, pathStem)),
+      ).catch((error: unknown) => {
+        throw toWriteError(error);
+      }),
   };
 };

@@ -15,7 +15,7 @@ const JPEG_SIGNATURE_LENGTH = 2;
 /** The signature and the IHDR chunk. */
 const PNG_HEADER_LENGTH = 33;
 
-const toUint32 = (value: number): Buffer => {
+export const toUint32 = (value: number): Buffer => {
   const bytes = Buffer.alloc(4);
   bytes.writeUInt32BE(value);
   return bytes;
@@ -84,34 +84,11 @@ export const addOrientation = (jpeg: Uint8Array, orientation: number) => {
   return insertJpegSegment(jpeg, 0xe1, data);
 };
 
-/** An ICC profile whose only tag is the description. */
-const createProfile = (description: string): Buffer => {
-  const header = Buffer.alloc(128);
-  header.write('acsp', 36);
-  const text = Buffer.from(`${description}\0`);
-  const tag = Buffer.concat([
-    Buffer.from('desc\0\0\0\0'),
-    toUint32(text.length),
-    text,
-  ]);
-  const tagOffset = 144;
-  const tagTable = [
-    toUint32(1),
-    Buffer.from('desc'),
-    toUint32(tagOffset),
-    toUint32(tag.length),
-  ];
-  const profile = Buffer.concat([header, ...tagTable, tag]);
-  profile.writeUInt32BE(profile.length);
-  return profile;
-};
-
 export const addColorProfile = (
   file: Uint8Array,
   format: FileFormat,
-  description: string,
+  profile: Buffer,
 ): Uint8Array => {
-  const profile = createProfile(description);
   if (format === 'jpeg') {
     const data = Buffer.concat([Buffer.from('ICC_PROFILE\0\x01\x01'), profile]);
     return insertJpegSegment(file, 0xe2, data);

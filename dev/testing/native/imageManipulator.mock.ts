@@ -18,8 +18,8 @@ import { loadPhotosAsset } from './mediaLibrary.mock';
 import { createState } from './state';
 
 export const encoder = createState(() => ({
-  /** The description of the ICC profile that saved files carry. */
-  profileDescription: null as string | null,
+  /** The ICC profile that saved files carry. */
+  profile: null as Buffer | null,
 }));
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
@@ -27,8 +27,8 @@ export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 /** iOS writes atomically or throws. Android ignores a failed encoder and keeps the partial file. */
 const saveBitmap = ({ width, height, content }: Bitmap, format: FileFormat) => {
   let file = createImageFile({ width, height }, format, content);
-  if (encoder.profileDescription) {
-    file = addColorProfile(file, format, encoder.profileDescription);
+  if (encoder.profile) {
+    file = addColorProfile(file, format, encoder.profile);
   }
   if (IS_IOS && file.length > disk.writableBytes) throw createFullDiskError();
   const uri = `${getCacheUri()}ImageManipulator/${randomUUID()}.${format}`;

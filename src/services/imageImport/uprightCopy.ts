@@ -26,14 +26,16 @@ type Retain = <Shared extends { release(): void }>(shared: Shared) => Shared;
 const isOversized = ({ width, height }: Size): boolean =>
   Math.max(width, height) > MAX_SOURCE_LONG_SIDE;
 
+const needsBoundedDecode = ({ size }: OpenSource): boolean =>
+  Platform.OS === 'android' && (!size || isOversized(size));
+
 const loadImage = async (
-  { uri, size }: OpenSource,
+  source: OpenSource,
   retain: Retain,
 ): Promise<ImageRef> => {
-  const needsBoundedDecode =
-    Platform.OS === 'android' && (!size || isOversized(size));
+  const { uri } = source;
   try {
-    const input = needsBoundedDecode
+    const input = needsBoundedDecode(source)
       ? retain(
           await Image.loadAsync(uri, {
             maxWidth: MAX_SOURCE_LONG_SIDE,
@@ -83,5 +85,7 @@ export const saveUprightCopy = async (
     );
   } finally {
     sharedObjects.forEach((shared) => shared.release());
+    // `Image.loadAsync` leaves a copy of the source in the disk cache.
+    if (needsBoundedDecode(source)) await Image.clearDiskCache();
   }
 };
