@@ -16,8 +16,8 @@ interface OpenOptions extends SeedOptions, Omit<RenderOptions, 'initialUrl'> {
 }
 
 const KIND_CARD_NAMES: Record<ProjectKind, RegExp> = {
-  visa: /^Visa photo, (Not created yet|Draft|Saved)$/,
-  passport: /^Passport page, (Not created yet|Draft|Saved)$/,
+  visa: /^Visa photo, (Not created yet|Draft|Shared|Saved)$/,
+  passport: /^Passport page, (Not created yet|Draft|Shared|Saved)$/,
 };
 
 /** A row's name continues after the status, and a card's name ends there. */

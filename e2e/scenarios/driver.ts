@@ -7,9 +7,10 @@ import { LANGUAGE_DEFINITIONS } from '@/i18n/languages';
 import type { Language } from '@/types/settings';
 
 import { openApp } from '../support/app';
+import { tapElement } from '../support/tap';
 
 /** Longer than any transition, so that an inspection sees the final layout. */
-const SETTLE_DURATION_MS = 500;
+const TRANSITION_TIMEOUT_MS = 320;
 
 export interface DriverOptions {
   language: Language;
@@ -54,7 +55,8 @@ export const createDriver = async (
     page.getByText(text).filter({ visible: true }).last();
   const getButton = (label: string): Locator =>
     page.getByRole('button', { name: label }).last();
-  const tapButton = (label: string): Promise<void> => getButton(label).tap();
+  const tapButton = (label: string): Promise<void> =>
+    tapElement(getButton(label));
 
   return {
     page,
@@ -64,23 +66,21 @@ export const createDriver = async (
     launchApp: (controls, path) =>
       openApp(page, { fontScale, ...controls }, path),
     importSample: async (kind, sampleId) => {
-      await page
-        .getByRole('button', { name: `${t(`kind.${kind}`)},` })
-        .first()
-        .tap();
+      await tapElement(
+        page.getByRole('button', { name: `${t(`kind.${kind}`)},` }).first(),
+      );
       await tapButton(t('source.chooseFromLibraryHint'));
-      await page.getByTestId(`photo-${sampleId}`).tap();
+      await tapElement(page.getByTestId(`photo-${sampleId}`));
     },
     inspectState: async (stateName, expectedText) => {
       await getText(expectedText).waitFor();
-      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
       await inspectState(stateName);
     },
     openPreview: async () => {
-      await page
-        .getByRole('button', { name: t('common.preview'), exact: true })
-        .tap();
-      await getText(t('preview.remindersTitle')).waitFor();
+      await tapElement(
+        page.getByRole('button', { name: t('common.preview'), exact: true }),
+      );
       await page.getByTestId('output-image').scrollIntoViewIfNeeded();
       await getText(t('checks.running')).waitFor({ state: 'hidden' });
     },

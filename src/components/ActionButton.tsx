@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { useLargeText } from '@/hooks/useLargeText';
 import { usePalette } from '@/hooks/useTheme';
@@ -9,6 +8,7 @@ import { type ColorName, MIN_TOUCH_TARGET, RADII } from '@/theme/tokens';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Spinner } from './Spinner';
+import { Touchable } from './Touchable';
 
 type ButtonVariant = 'filled' | 'tonal' | 'destructive' | 'text' | 'quiet';
 
@@ -54,13 +54,14 @@ export const ActionButton = ({
   const content = isDisabled ? 'muted' : colors.content;
 
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
+      actionKey={label}
       rippleColor={palette[content] + RIPPLE_ALPHA}
       style={{
         flexGrow: container ? 1 : 0,
@@ -82,6 +83,6 @@ export const ActionButton = ({
           {label}
         </AppText>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 };

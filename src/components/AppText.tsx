@@ -19,10 +19,14 @@ export const AppText = ({
   color = 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode => {
   const palette = usePalette();
-  const textStyle = useTextStyle(variant);
+  const textStyle = useTextStyle(
+    variant,
+    typeof children === 'string' ? children : undefined,
+  );
   return (
     <Text
       style={[
@@ -32,6 +36,8 @@ export const AppText = ({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {children}
+    </Text>
   );
 };

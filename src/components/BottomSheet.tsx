@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
@@ -16,6 +17,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 import { usePalette } from '@/hooks/useTheme';
 import { TRANSITION } from '@/theme/motion';
@@ -35,7 +37,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A panel that fits its content, and scrolls when that is taller than the screen. */
+/** A panel that fits its content, and scrolls when that is taller. Render it after the `Screen`. */
 export const BottomSheet = ({
   title,
   onClose,
@@ -49,19 +51,21 @@ export const BottomSheet = ({
 
   useEffect(() => offsetY.set(withTiming(0, TRANSITION)), [offsetY]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  // A covered sheet, such as one below the paywall, must not take Android's Back.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onClose();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [onClose]),
+  );
 
   // Content that scrolls keeps its own drags, and only the handle closes the sheet.
-
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
     .activeOffsetY(DRAG_SLOP)
@@ -89,7 +93,8 @@ export const BottomSheet = ({
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={onClose}
+        onPress={usePressGuard(onClose)}
+        onAccessibilityTap={onClose}
         style={[
           StyleSheet.absoluteFill,
           { backgroundColor: OVERLAY_COLORS.scrim },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { IconButton } from 'react-native-paper';
 
 import { usePalette } from '@/hooks/useTheme';
 import { type ColorName, MIN_TOUCH_TARGET } from '@/theme/tokens';
 
 import { AppIcon, type IconName } from './AppIcon';
+import { Touchable } from './Touchable';
 
 interface IconControlProps {
   icon: IconName;
@@ -21,22 +21,27 @@ export const IconControl = ({
   onPress,
   color,
   container,
-  isDisabled,
+  isDisabled = false,
 }: IconControlProps): ReactNode => {
   const palette = usePalette();
   return (
-    <IconButton
-      icon={() => <AppIcon name={icon} color={color} />}
-      accessibilityLabel={label}
+    <Touchable
+      borderless
+      role="button"
+      aria-label={label}
       onPress={onPress}
       disabled={isDisabled}
       style={{
         width: MIN_TOUCH_TARGET,
         height: MIN_TOUCH_TARGET,
-        margin: 0,
+        alignItems: 'center',
+        justifyContent: 'center',
         borderRadius: MIN_TOUCH_TARGET / 2,
-        backgroundColor: container ? palette[container] : 'transparent',
+        backgroundColor: container && palette[container],
+        opacity: isDisabled ? 0.4 : 1,
       }}
-    />
+    >
+      <AppIcon name={icon} color={color} />
+    </Touchable>
   );
 };

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { useLargeText } from '@/hooks/useLargeText';
 import type { ColorName } from '@/theme/tokens';
@@ -8,6 +7,7 @@ import type { ColorName } from '@/theme/tokens';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { Spinner } from './Spinner';
+import { Touchable } from './Touchable';
 
 interface ListRowProps {
   icon: IconName;
@@ -62,15 +62,16 @@ export const ListRow = ({
   );
 
   return onPress ? (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
+      actionKey={title}
     >
       {content}
-    </TouchableRipple>
+    </Touchable>
   ) : (
     content
   );

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppToastContext } from '@/hooks/useAppToast';
+
+import { AppToast } from './AppToast';
 
 interface ScreenFrameProps {
   toast?: ReactNode;
@@ -15,6 +19,7 @@ export const ScreenFrame = ({
   children,
 }: ScreenFrameProps): ReactNode => {
   const { top, bottom } = useSafeAreaInsets();
+  const appToast = use(AppToastContext);
   return (
     <View
       className="flex-1 bg-background"
@@ -26,6 +31,7 @@ export const ScreenFrame = ({
         alwaysBounceVertical={false}
         style={{ flexGrow: 0, flexShrink: 0, maxHeight: '50%' }}
       >
+        {appToast && <AppToast {...appToast} />}
         {toast}
       </ScrollView>
       {footer}

@@ -1,4 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
+
+import { AppContext } from './useActionContext';
 
 type AsyncState<Value> =
   | { status: 'loading' }
@@ -7,10 +9,13 @@ type AsyncState<Value> =
 
 export type AsyncValue<Value> = AsyncState<Value> & { retry(): void };
 
-/** Calls `load` on mount, when its identity changes and on `retry`. */
+/** Calls `load` on mount, when its identity changes and on `retry`. Logs a failure as `operation`. */
 export const useAsyncValue = <Value>(
   load: () => Promise<Value>,
+  operation = 'load',
 ): AsyncValue<Value> => {
+  // `AppProviders` loads the stores above the context.
+  const errorLog = use(AppContext)?.services.errorLog;
   const [state, setState] = useState<AsyncState<Value>>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
 
@@ -18,12 +23,15 @@ export const useAsyncValue = <Value>(
     let isCurrent = true;
     load().then(
       (value) => isCurrent && setState({ status: 'loaded', value }),
-      (error: unknown) => isCurrent && setState({ status: 'failed', error }),
+      (error: unknown) => {
+        errorLog?.recordError(operation, error);
+        if (isCurrent) setState({ status: 'failed', error });
+      },
     );
     return () => {
       isCurrent = false;
     };
-  }, [load, attemptCount]);
+  }, [load, attemptCount, errorLog, operation]);
 
   const retry = useCallback(() => {
     setState({ status: 'loading' });

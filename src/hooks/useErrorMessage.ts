@@ -2,21 +2,13 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_FILE_MEGABYTES, MIN_SOURCE_SIDE } from '@/helpers/importLimits';
-import { AppError } from '@/types/errors';
+import type { enMessages } from '@/i18n/locales/english';
+import { AppError, type ErrorCode } from '@/types/errors';
 
 import { useActionContext } from './useActionContext';
 
-/** Each has a message under `error` in the locale files, for failures with no known cause. */
-export type Operation =
-  | 'import'
-  | 'open'
-  | 'autosave'
-  | 'render'
-  | 'save'
-  | 'share'
-  | 'delete'
-  | 'link'
-  | 'permission';
+/** The key of a message under `error` in the locale files, for a failure with no known cause. */
+export type Operation = Exclude<keyof typeof enMessages.error, ErrorCode>;
 
 export interface Failure {
   operation: Operation;

@@ -1,8 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
-import { exportProject, type ExportTarget } from '@/actions/exportProject';
-import type { ExportResult } from '@/types/export';
+import { exportProject } from '@/actions/exportProject';
+import type { ExportResult, ExportTarget } from '@/types/export';
 
 import { useActionContext } from './useActionContext';
 import type { Task } from './useTask';
@@ -11,7 +11,7 @@ export interface CompletedExport extends Extract<
   ExportResult,
   { isRecorded: boolean }
 > {
-  targetType: ExportTarget['type'];
+  targetType: ExportTarget;
 }
 
 interface Exporter {
@@ -32,7 +32,7 @@ export const useExport = (
 
   const startExport = useCallback(
     (target: ExportTarget) =>
-      runExclusive(target.type === 'library' ? 'save' : 'share', async () => {
+      runExclusive(target === 'library' ? 'save' : 'share', async () => {
         const result = await exportProject(context, projectId, target);
         if (result.outcome === 'locked') {
           blockedTarget.current = target;
@@ -45,7 +45,7 @@ export const useExport = (
         setCompletedExport((previous) =>
           previous?.outcome === 'saved' && result.isRecorded
             ? previous
-            : { ...result, targetType: target.type },
+            : { ...result, targetType: target },
         );
       }),
     [context, projectId, runExclusive],

@@ -1,6 +1,13 @@
 import { useCallback, useRef, useState } from 'react';
 
-import type { Failure, Operation } from './useErrorMessage';
+import { useActionContext } from './useActionContext';
+import { useAppToast } from './useAppToast';
+import {
+  type Failure,
+  type Operation,
+  useErrorMessage,
+} from './useErrorMessage';
+import { useFocusRef } from './useFocusRef';
 
 export interface Task {
   /** The operation that `runExclusive` is running. */
@@ -13,8 +20,15 @@ export interface Task {
   runExclusive(operation: Operation, work: () => Promise<unknown>): void;
 }
 
-/** The busy and failure state of the operations that one screen starts. */
+/**
+ * The busy and failure state of the operations that one screen starts. Every failure is logged, and
+ * one that arrives after the screen has lost focus goes to the app's toast.
+ */
 export const useTask = (): Task => {
+  const { errorLog } = useActionContext().services;
+  const showToast = useAppToast();
+  const getErrorMessage = useErrorMessage();
+  const isFocused = useFocusRef();
   const [busyOperation, setBusyOperation] = useState<Operation | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
   const isRunning = useRef(false);
@@ -31,12 +45,18 @@ export const useTask = (): Task => {
       work().then(
         () => failedOperation.current === operation && clearFailure(),
         (error: unknown) => {
-          failedOperation.current = operation;
-          setFailure({ operation, error });
+          errorLog.recordError(operation, error);
+          if (isFocused.current) {
+            failedOperation.current = operation;
+            setFailure({ operation, error });
+          } else {
+            const message = getErrorMessage({ operation, error });
+            showToast({ tone: 'error', message });
+          }
         },
       );
     },
-    [clearFailure],
+    [clearFailure, errorLog, getErrorMessage, isFocused, showToast],
   );
 
   const runExclusive = useCallback<Task['runExclusive']>(

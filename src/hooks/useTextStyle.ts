@@ -5,9 +5,10 @@ import { getTextStyle, type TextVariant } from '@/theme/typography';
 
 import { useLanguage } from './useLanguage';
 
-export const useTextStyle = (variant: TextVariant): TextStyle =>
+export const useTextStyle = (variant: TextVariant, text?: string): TextStyle =>
   getTextStyle(
     variant,
     LANGUAGE_DEFINITIONS[useLanguage()].isLatinScript,
     useWindowDimensions(),
+    text,
   );

@@ -29,22 +29,43 @@ const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /**
- * Text follows the system's font scale up to this fraction of the window's width. Beyond it a word
- * of ten letters no longer fits on a line. Body text still reaches 250% on the narrowest phone.
+ * Text follows the system's font scale up to this fraction of the window's width. Body text still
+ * reaches 250% on the narrowest phone.
  */
 const MAX_FONT_SIZE_RATIO = 1 / 8;
 
-/** Each bundled weight is its own family; a `fontWeight` on top would make Android fall back. */
+/** The screen margins and the padding of a card and of a button inside it, in points. */
+const MAX_HORIZONTAL_INSET = 96;
+
+/** An upper estimate of a word's mean glyph width, as a fraction of the font size. */
+const GLYPH_WIDTH_RATIO = 0.62;
+
+/** Latin and Cyrillic words, numbers and host names. CJK text can wrap after any character. */
+const WORD_PATTERN = /[\w.\u00C0-\u04FF]+/g;
+
+/** Returns the largest font size, in points, at which each word of `text` fits on a line. */
+const getMaxFontSize = (text: string, windowWidth: number): number => {
+  const wordLengths = text.match(WORD_PATTERN)?.map(({ length }) => length);
+  const maxWordWidth = Math.max(1, ...(wordLengths ?? [])) * GLYPH_WIDTH_RATIO;
+  return Math.min(
+    windowWidth * MAX_FONT_SIZE_RATIO,
+    (windowWidth - MAX_HORIZONTAL_INSET) / maxWordWidth,
+  );
+};
+
+/**
+ * Limits the system's enlargement so that no word of `text` breaks. Each bundled weight is its own
+ * family; a `fontWeight` on top would make Android fall back.
+ */
 export const getTextStyle = (
   variant: TextVariant,
   hasBundledFont: boolean,
   { width, fontScale }: Pick<ScaledSize, 'width' | 'fontScale'>,
+  text = '',
 ): TextStyle => {
   const { weight, fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  const reduction = Math.min(
-    1,
-    (width * MAX_FONT_SIZE_RATIO) / (fontSize * fontScale),
-  );
+  const maxFontScale = Math.max(1, getMaxFontSize(text, width) / fontSize);
+  const reduction = Math.min(1, maxFontScale / fontScale);
   const metrics = {
     fontSize: fontSize * reduction,
     lineHeight: lineHeight * reduction,

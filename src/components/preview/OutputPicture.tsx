@@ -24,7 +24,7 @@ interface OutputPictureProps {
   /** Receives the print mock, for its capture. */
   printView: RefObject<View | null>;
   /** Called once the file is on screen, or has failed to show. */
-  onShown: () => void;
+  onShown?: () => void;
 }
 
 /** The rendered file itself, at its true aspect, with its measurements. */

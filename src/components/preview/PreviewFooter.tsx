@@ -22,7 +22,6 @@ interface PreviewFooterProps {
 }
 
 export const PreviewFooter = ({
-  projectId,
   nextKind,
   cost,
   isSaving,
@@ -48,9 +47,7 @@ export const PreviewFooter = ({
         {nextKind ? (
           <ActionButton
             label={t(`preview.next.${nextKind}`)}
-            onPress={() =>
-              openSourcePicker({ kind: nextKind, previousId: projectId })
-            }
+            onPress={() => openSourcePicker({ kind: nextKind })}
           />
         ) : (
           <ActionButton

@@ -1,17 +1,15 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { checkQuality } from '@/actions/checkProject';
-import { setTravelerName } from '@/actions/editProject';
 import { getExportCost } from '@/actions/freeExports';
+import { judgeProject } from '@/actions/judgeProject';
 import type { RenderedOutput } from '@/actions/renderProject';
-import { getMissingKind, getTravelerNames } from '@/helpers/project';
 import { useActionContext } from '@/hooks/useActionContext';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useExport } from '@/hooks/useExport';
-import { useEntitlement, useProjectList, useSettings } from '@/hooks/useStores';
+import { useEntitlement, useSettings } from '@/hooks/useStores';
 import { useTask } from '@/hooks/useTask';
-import type { CheckResult } from '@/types/checks';
 import type { Project } from '@/types/project';
 
 import { Card } from '../Card';
@@ -21,12 +19,10 @@ import { OfficialGuidanceRow } from '../OfficialGuidanceRow';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { Section } from '../Section';
-import { ChecksCard } from './ChecksCard';
 import { ExportToast } from './ExportToast';
 import { OutputPicture } from './OutputPicture';
 import { PreviewFooter } from './PreviewFooter';
 import { ShareSheet } from './ShareSheet';
-import { TravelerNameField } from './TravelerNameField';
 
 interface ProjectPreviewProps {
   project: Project;
@@ -41,29 +37,13 @@ export const ProjectPreview = ({
   const { t } = useTranslation();
   const context = useActionContext();
   const task = useTask();
-  const projects = useProjectList();
   const cost = getExportCost(project, useSettings(), useEntitlement());
-  const { completedExport, clearCompletedExport, startExport } = useExport(
-    project.id,
-    task,
-  );
+  const { completedExport, startExport } = useExport(project.id, task);
   const printView = useRef<View>(null);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
-  const [qualityResults, setQualityResults] = useState<CheckResult[] | null>(
-    null,
+  useAsyncValue(
+    useCallback(() => judgeProject(context, project.id), [context, project.id]),
   );
-
-  // The checks block JavaScript, so they start only once the picture is on screen.
-  const runQualityChecks = (): void => {
-    if (!qualityResults)
-      void checkQuality(context, project, output.path).then(setQualityResults);
-  };
-
-  // The name is part of the file name, so a new name can be saved again.
-  const changeTravelerName = (name: string): void => {
-    clearCompletedExport();
-    task.runTask('autosave', () => setTravelerName(context, project.id, name));
-  };
 
   return (
     <Screen
@@ -81,7 +61,7 @@ export const ProjectPreview = ({
         <ExportToast
           task={task}
           completedExport={completedExport}
-          onShareInstead={() => startExport({ type: 'shareJpg' })}
+          onShareInstead={() => startExport('shareJpg')}
         />
       }
       footer={
@@ -90,12 +70,8 @@ export const ProjectPreview = ({
           cost={cost}
           isSaving={task.busyOperation === 'save'}
           isSaved={completedExport?.outcome === 'saved'}
-          nextKind={
-            completedExport?.targetType === 'library'
-              ? getMissingKind(project, projects)
-              : null
-          }
-          onSave={() => startExport({ type: 'library' })}
+          nextKind={null}
+          onSave={() => startExport('library')}
         />
       }
     >
@@ -104,15 +80,6 @@ export const ProjectPreview = ({
           kind={project.kind}
           output={output}
           printView={printView}
-          onShown={runQualityChecks}
-        />
-        <ChecksCard project={project} qualityResults={qualityResults} />
-        <TravelerNameField
-          initialName={project.travelerName}
-          earlierNames={getTravelerNames(
-            projects.filter(({ id }) => id !== project.id),
-          )}
-          onChange={changeTravelerName}
         />
         {project.kind === 'passport' && (
           <Card>
@@ -126,7 +93,7 @@ export const ProjectPreview = ({
                   : 'preview.sharePdfHint',
               )}
               isBusy={task.busyOperation === 'share'}
-              onPress={() => startExport({ type: 'sharePdf' })}
+              onPress={() => startExport('sharePdf')}
             />
           </Card>
         )}

@@ -1,9 +1,8 @@
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
-import type { ExportTarget } from '@/actions/exportProject';
+import type { ExportTarget } from '@/types/export';
 import type { ProjectKind } from '@/types/project';
 
 import { BottomSheet } from '../BottomSheet';
@@ -21,7 +20,6 @@ interface ShareSheetProps {
 
 export const ShareSheet = ({
   kind,
-  printView,
   usesFreeExport,
   onShare,
   onClose,
@@ -33,7 +31,7 @@ export const ShareSheet = ({
   };
 
   return (
-    <Portal>
+    <>
       <BottomSheet title={t('preview.share')} onClose={onClose}>
         <Card>
           <ListRow
@@ -41,7 +39,7 @@ export const ShareSheet = ({
             icon="image-outline"
             title={t('preview.shareJpg')}
             subtitle={t('preview.shareJpgHint')}
-            onPress={() => shareTo({ type: 'shareJpg' })}
+            onPress={() => shareTo('shareJpg')}
           />
           {kind === 'visa' ? (
             <ListRow
@@ -49,7 +47,7 @@ export const ShareSheet = ({
               icon="printer-outline"
               title={t('preview.sharePrint')}
               subtitle={t('preview.sharePrintHint')}
-              onPress={() => shareTo({ type: 'sharePrint', view: printView })}
+              onPress={() => shareTo('shareJpg')}
             />
           ) : (
             <ListRow
@@ -57,7 +55,7 @@ export const ShareSheet = ({
               icon="file-pdf-box"
               title={t('preview.sharePdf')}
               subtitle={t('preview.sharePdfHint')}
-              onPress={() => shareTo({ type: 'sharePdf' })}
+              onPress={() => shareTo('sharePdf')}
             />
           )}
         </Card>
@@ -65,6 +63,6 @@ export const ShareSheet = ({
           <Notice tone="neutral" message={t('freeSaves.shareCost')} />
         )}
       </BottomSheet>
-    </Portal>
+    </>
   );
 };

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { TouchableRipple } from 'react-native-paper';
+
+import { usePressGuard } from '@/hooks/usePressGuard';
+
+interface TouchableProps extends ComponentProps<typeof TouchableRipple> {
+  onPress: () => void;
+  /** Set it when one control stands for different actions over time. */
+  actionKey?: string;
+}
+
+/** The base of every pressable control: Paper's ripple with `usePressGuard`. */
+export const Touchable = ({
+  onPress,
+  actionKey,
+  ...rippleProps
+}: TouchableProps): ReactNode => (
+  <TouchableRipple
+    {...rippleProps}
+    onPress={usePressGuard(onPress, actionKey)}
+    // Without this handler VoiceOver simulates a touch, which the guard could ignore.
+    onAccessibilityTap={rippleProps.disabled ? undefined : () => onPress()}
+  />
+);
