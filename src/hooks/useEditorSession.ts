@@ -1,12 +1,14 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { SubjectDetector } from '@/actions/detectSubject';
-import { saveEdit } from '@/actions/editProject';
+import { detectSubject, proposeAdjust } from '@/actions/detectSubject';
 import { refreshThumbnail } from '@/actions/renderProject';
+import { rotateSource } from '@/actions/rotateSource';
 import type { Project } from '@/types/project';
 
 import { openPreview } from './navigation';
 import { useActionContext } from './useActionContext';
+import { useAdjustStorage } from './useAdjustStorage';
 import { type AnimatedAdjust, useAnimatedAdjust } from './useAnimatedAdjust';
 import { useAppStateChange } from './useAppStateChange';
 import { useAutosave } from './useAutosave';
@@ -15,89 +17,81 @@ import { type Task, useTask } from './useTask';
 export interface EditorSession<Edited extends Project> extends AnimatedAdjust<
   Edited['adjust']
 > {
-  /** Null while detection runs. */
   detection: Edited['detection'];
+  /** True while detection or a rotation of the source is about to replace `adjust`. */
+  isLocked: boolean;
   task: Task;
+  retryDetection(): void;
   resetAdjust(): void;
+  rotatePhoto(): void;
   saveAndPreview(): void;
 }
 
 /**
- * What both editors share: detection on first load, Reset and autosave. `project` is the record as
- * it was when the editor opened and must keep its identity.
+ * What both editors share: detection, Reset and autosave. `project` is the record as it was when
+ * the editor opened and must keep its identity.
  */
 export const useEditorSession = <Edited extends Project>(
   project: Edited,
-  detector: SubjectDetector<Edited['adjust'], NonNullable<Edited['detection']>>,
 ): EditorSession<Edited> => {
   const context = useActionContext();
   const task = useTask();
   const { runTask } = task;
   const animatedAdjust = useAnimatedAdjust<Edited['adjust']>(project.adjust);
   const { adjust, animateTo } = animatedAdjust;
+  const { saveChanges, markStored } = useAdjustStorage(project, adjust);
+  const isDetected = useRef(project.detection.status === 'done');
   const [detection, setDetection] = useState<Edited['detection']>(
-    project.detection,
-  );
-  const latestDetection = useRef(detection);
-
-  const saveAdjust = useCallback(
-    (current: Edited['adjust'] = adjust.get()) =>
-      saveEdit(context, project, {
-        adjust: current,
-        detection: latestDetection.current,
-      }),
-    [context, project, adjust],
+    project.detection.status === 'done'
+      ? project.detection
+      : { status: 'pending' },
   );
 
-  const saveWithThumbnail = useCallback(
-    async (current?: Edited['adjust']) => {
-      await saveAdjust(current);
-      // Home falls back to the previous thumbnail, and the next visit renders it again.
-      await Promise.allSettled([refreshThumbnail(context, project.id)]);
-    },
-    [context, project, saveAdjust],
+  const saveWithThumbnail = useCallback(async () => {
+    await saveChanges();
+    // Home falls back to the previous thumbnail, and the next visit renders it again.
+    await refreshThumbnail(context, project.id).catch((error: unknown) =>
+      context.services.errorLog.recordError('refreshThumbnail', error),
+    );
+  }, [context, project, saveChanges]);
+
+  /** Stores the user's changes, runs detection and shows the adjustment that is stored after it. */
+  const runDetection = useCallback(async (): Promise<Edited> => {
+    setDetection({ status: 'pending' });
+    try {
+      await saveChanges();
+      const detected = (await detectSubject(context, project.id)) as Edited;
+      isDetected.current = detected.detection.status === 'done';
+      markStored(detected.adjust);
+      animateTo(detected.adjust);
+      setDetection(detected.detection);
+      return detected;
+    } catch (error) {
+      setDetection({ status: 'failed' });
+      throw error;
+    }
+  }, [context, project, animateTo, markStored, saveChanges]);
+
+  const retryDetection = useCallback(
+    () => runTask('autosave', () => runDetection().then(saveWithThumbnail)),
+    [runTask, runDetection, saveWithThumbnail],
   );
 
-  useEffect(() => {
-    if (latestDetection.current) return undefined;
-    let isMounted = true;
-    runTask('autosave', async () => {
-      const result = await detector.detectSubject(context, project);
-      if (!isMounted) return;
-      const merged = detector.mergeProposal({
-        initial: detector.proposeAdjust(project, null),
-        current: adjust.get(),
-        proposed: detector.proposeAdjust(project, result),
-      });
-      latestDetection.current = result;
-      setDetection(result);
-      animateTo(merged);
-      await saveWithThumbnail(merged);
-    });
-    return () => {
-      isMounted = false;
-    };
-  }, [
-    context,
-    project,
-    detector,
-    adjust,
-    animateTo,
-    runTask,
-    saveWithThumbnail,
-  ]);
+  // Preview also retries a failed detection, so the record can change while the editor is covered.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isDetected.current) retryDetection();
+    }, [retryDetection]),
+  );
 
   useAutosave(
     adjust,
-    useCallback(
-      () => runTask('autosave', () => saveAdjust()),
-      [runTask, saveAdjust],
-    ),
+    useCallback(() => runTask('autosave', saveChanges), [runTask, saveChanges]),
   );
 
   useAppStateChange(
     (appState) =>
-      appState !== 'active' && runTask('autosave', () => saveWithThumbnail()),
+      appState !== 'active' && runTask('autosave', saveWithThumbnail),
   );
 
   // The lease outlives the editor, so the last thumbnail needs no second decode.
@@ -110,12 +104,20 @@ export const useEditorSession = <Edited extends Project>(
   return {
     ...animatedAdjust,
     detection,
+    isLocked: detection.status === 'pending' || task.busyOperation === 'render',
     task,
+    retryDetection,
     resetAdjust: () =>
-      animateTo(detector.proposeAdjust(project, detection ?? null)),
+      detection.status === 'done'
+        ? animateTo(proposeAdjust({ ...project, detection }))
+        : runTask('autosave', async () =>
+            animateTo(proposeAdjust(await runDetection())),
+          ),
+    rotatePhoto: () =>
+      task.runExclusive('render', () => rotateSource(context, project.id)),
     saveAndPreview: () =>
       task.runExclusive('autosave', async () => {
-        await saveAdjust();
+        await saveChanges();
         openPreview(project.id);
       }),
   };

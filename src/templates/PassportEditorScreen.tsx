@@ -3,7 +3,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { passportDetector } from '@/actions/detectSubject';
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { IconControl } from '@/components/IconControl';
 import { ImageViewport } from '@/components/ImageViewport';
@@ -28,7 +27,7 @@ export const PassportEditorScreen = ({
   image,
 }: PassportEditorScreenProps): ReactNode => {
   const { t } = useTranslation();
-  const session = useEditorSession(project, passportDetector);
+  const session = useEditorSession(project);
   const { adjust, animateTo, detection } = session;
   const sourceSize = useMemo(() => getSourceSize(project), [project]);
 
@@ -39,10 +38,9 @@ export const PassportEditorScreen = ({
   });
   const warnings = useLiveWarnings(() => {
     'worklet';
-    return (
-      detection &&
-      getPageWarnings(adjust.get().corners, sourceSize, detection.page)
-    );
+    return detection.status === 'done'
+      ? getPageWarnings(adjust.get(), sourceSize, detection.page)
+      : null;
   });
 
   const rotateClockwise = (): void => {
@@ -57,7 +55,7 @@ export const PassportEditorScreen = ({
     <EditorLayout
       project={project}
       session={session}
-      canPreview={detection !== null && cornerProblems === null}
+      canPreview={detection.status !== 'pending' && cornerProblems === null}
     >
       <ImageViewport>
         {(viewportSize) => (

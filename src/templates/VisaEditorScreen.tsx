@@ -3,7 +3,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { visaDetector } from '@/actions/detectSubject';
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { IconControl } from '@/components/IconControl';
 import { ImageViewport } from '@/components/ImageViewport';
@@ -29,7 +28,7 @@ export const VisaEditorScreen = ({
   image,
 }: VisaEditorScreenProps): ReactNode => {
   const { t } = useTranslation();
-  const session = useEditorSession(project, visaDetector);
+  const session = useEditorSession(project);
   const { adjust, animateTo, detection } = session;
   const sourceSize = useMemo(() => getSourceSize(project), [project]);
 
@@ -45,7 +44,7 @@ export const VisaEditorScreen = ({
     <EditorLayout
       project={project}
       session={session}
-      canPreview={detection !== null}
+      canPreview={detection.status !== 'pending'}
     >
       <ImageViewport>
         {(viewportSize) => (

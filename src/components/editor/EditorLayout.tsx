@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openSourcePicker } from '@/hooks/navigation';
+import { openRetake } from '@/hooks/navigation';
 import type { EditorSession } from '@/hooks/useEditorSession';
 import type { Project } from '@/types/project';
 
@@ -22,7 +22,7 @@ interface EditorLayoutProps {
 }
 
 export const EditorLayout = ({
-  project: { id, kind },
+  project,
   session,
   canPreview,
   children,
@@ -31,7 +31,7 @@ export const EditorLayout = ({
   return (
     <Screen
       header={
-        <ScreenHeader title={t(`kind.${kind}`)}>
+        <ScreenHeader title={t(`kind.${project.kind}`)}>
           <ActionButton
             variant="text"
             icon="restore"
@@ -46,7 +46,7 @@ export const EditorLayout = ({
           <ActionButton
             variant="tonal"
             label={t('common.retake')}
-            onPress={() => openSourcePicker({ kind, previousId: id })}
+            onPress={() => openRetake(project)}
           />
           <ActionButton
             icon="eye-outline"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CornerProblem } from '@/imaging/passport/corners';
-import type { PageWarning } from '@/types/checks';
+import type { Warning } from '@/types/checks';
 
 import { createWarningPill } from '../editor/createWarningPill';
 import { EditorStatus } from '../editor/EditorStatus';
@@ -11,7 +11,7 @@ import type { PillProps } from '../Pill';
 interface PageStatusProps {
   cornerProblem: CornerProblem | undefined;
   /** Null while detection runs. */
-  warnings: PageWarning[] | null;
+  warnings: Warning[] | null;
 }
 
 export const PageStatus = ({
@@ -45,7 +45,7 @@ export const PageStatus = ({
     );
   }
 
-  const createPill = (warning: PageWarning, passedLabel: string): PillProps =>
+  const createPill = (warning: Warning, passedLabel: string): PillProps =>
     warnings.includes(warning)
       ? createWarningPill(t, warning)
       : { tone: 'success', label: passedLabel };

@@ -23,7 +23,7 @@ const CHIPS = [
 interface FramingStatusProps {
   adjust: SharedValue<VisaAdjust>;
   sourceSize: Size;
-  detection: VisaDetection | null;
+  detection: VisaDetection;
 }
 
 export const FramingStatus = ({
@@ -34,9 +34,11 @@ export const FramingStatus = ({
   const { t } = useTranslation();
   const warnings = useLiveWarnings(() => {
     'worklet';
-    return detection && getFramingWarnings(adjust.get(), sourceSize, detection);
+    return detection.status === 'done'
+      ? getFramingWarnings(adjust.get(), sourceSize, detection.heads)
+      : null;
   });
-  const head = detection?.head;
+  const head = detection.status === 'done' ? detection.heads[0] : undefined;
   const sourceProblem = useMemo(
     () => head && getSourceProblem(sourceSize, head),
     [sourceSize, head],
