@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type * as FaceApiModule from '@vladmandic/face-api';
 
 import { decodeImage } from '@/imaging/decode';
-import { getMidpoint, scaleToLongSide } from '@/imaging/geometry';
+import { scaleToLongSide } from '@/imaging/geometry';
 import {
   createScaleMatrix,
   invertMatrix,
@@ -15,7 +15,7 @@ import type { FaceDetectionService, FileSystemService } from '@/types/services';
 import type { DetectedFace } from '@/types/visa';
 
 import { type CloseUpOptions, createCloseUp, isSameFace } from './faceBox';
-import { type Landmarks, readLandmarks } from './faceLandmarks';
+import { type Landmarks, mergeLandmarks, readLandmarks } from './faceLandmarks';
 
 export type FaceApi = typeof FaceApiModule;
 
@@ -134,14 +134,11 @@ export const createFakeFaceDetection = ({
     );
   };
 
-  /**
-   * Each pass levels and centers the face by the last, which removes the jitter of `box`.
-   * Averaging with the mirror image cancels the net's left-right bias.
-   */
+  /** Each pass levels and centers the face by the last, which removes the jitter of `box`. */
   const measureFace = async (
     image: SkImage,
     box: Rect,
-  ): Promise<DetectedFace> => {
+  ): Promise<DetectedFace | null> => {
     const coarse = await detectLandmarks(
       image,
       { bounds: box, roll: 0 },
@@ -150,16 +147,7 @@ export const createFakeFaceDetection = ({
     const aligned = await detectLandmarks(image, coarse, false);
     const direct = await detectLandmarks(image, aligned, false);
     const mirrored = await detectLandmarks(image, aligned, true);
-    return {
-      box,
-      eyes: [
-        getMidpoint(direct.eyes[0], mirrored.eyes[0]),
-        getMidpoint(direct.eyes[1], mirrored.eyes[1]),
-      ],
-      chin: getMidpoint(direct.chin, mirrored.chin),
-      yawDeg: null,
-      pitchDeg: null,
-    };
+    return mergeLandmarks(box, direct, mirrored);
   };
 
   return {
@@ -169,7 +157,8 @@ export const createFakeFaceDetection = ({
       try {
         const faces: DetectedFace[] = [];
         for (const box of await detectBoxes(image)) {
-          faces.push(await measureFace(image, box));
+          const face = await measureFace(image, box);
+          if (face) faces.push(face);
         }
         return faces;
       } finally {
