@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { runOnUIAsync } from 'react-native-worklets';
 
 import { saveAdjust } from '@/actions/editProject';
 import { isDeepEqual } from '@/helpers/equality';
@@ -18,12 +18,9 @@ interface AdjustStorage<Adjust> {
 
 /** A write from JavaScript reaches the UI thread later, and a direct `get` could precede it. */
 const readOnUiThread = <Value>(value: SharedValue<Value>): Promise<Value> =>
-  new Promise((resolve) => {
-    const receiveValue = (current: Value): void => resolve(current);
-    scheduleOnUI(() => {
-      'worklet';
-      scheduleOnRN(receiveValue, value.get());
-    });
+  runOnUIAsync(() => {
+    'worklet';
+    return value.get();
   });
 
 export const useAdjustStorage = <Edited extends Project>(

@@ -4,13 +4,14 @@ import {
   useAnimatedReaction,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const AUTOSAVE_DELAY_MS = 500;
 
 /**
  * Calls `save` 500 ms after the first unsaved change of `value`. Later changes do not restart the
  * delay, so a long gesture is saved as it goes, and crosses to JavaScript only twice a second.
+ * `save` must read `value` on the UI thread, so that every change after its read schedules a save.
  */
 export const useAutosave = <Value>(
   value: SharedValue<Value>,
@@ -20,17 +21,10 @@ export const useAutosave = <Value>(
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const scheduleSave = useCallback(() => {
-    // A write from JavaScript reaches the UI thread later. A change between an earlier `save` and
-    // that write would schedule no save of its own.
-    const finishDelay = (): void => {
-      'worklet';
+    timeout.current = setTimeout(() => {
       isScheduled.set(false);
-      scheduleOnRN(save);
-    };
-    timeout.current = setTimeout(
-      () => scheduleOnUI(finishDelay),
-      AUTOSAVE_DELAY_MS,
-    );
+      save();
+    }, AUTOSAVE_DELAY_MS);
   }, [isScheduled, save]);
 
   useAnimatedReaction(
