@@ -1,62 +1,113 @@
 import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { deleteProject } from '@/actions/deleteProject';
 import { deleteExpiredTemporaryFiles } from '@/actions/startApp';
-import { DeleteDialog } from '@/components/DeleteDialog';
 import { FailureToast } from '@/components/FailureToast';
-import { EmptyProjects } from '@/components/projects/EmptyProjects';
-import { HomeHeader } from '@/components/projects/HomeHeader';
+import { FirstRun } from '@/components/home/FirstRun';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { ProjectListHeading } from '@/components/home/ProjectListHeading';
+import { TravelerFiles } from '@/components/home/TravelerFiles';
 import { ProjectRow } from '@/components/projects/ProjectRow';
-import { Screen } from '@/components/Screen';
+import {
+  ProjectSheet,
+  type ProjectSheetView,
+} from '@/components/projects/ProjectSheet';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { ExportSheet } from '@/components/travelers/ExportSheet';
+import { TravelerSheet } from '@/components/travelers/TravelerSheet';
+import { TravelerStrip } from '@/components/travelers/TravelerStrip';
+import { openEditor } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
-import { useProjectList } from '@/hooks/useStores';
+import { useSelectedTraveler } from '@/hooks/useSelectedTraveler';
+import { useProjectList, useTravelers } from '@/hooks/useStores';
 import { useTask } from '@/hooks/useTask';
+import { useToday } from '@/hooks/useToday';
+import { useTravelerName } from '@/hooks/useTravelerName';
+import type { Project } from '@/types/project';
+
+type OpenSheet =
+  | { type: 'export' | 'traveler' }
+  | { type: 'project'; projectId: string; view: ProjectSheetView };
 
 export const HomeScreen = (): ReactNode => {
-  const { t } = useTranslation();
   const context = useActionContext();
   const projects = useProjectList();
+  const travelers = useTravelers();
+  const [traveler, selectTraveler] = useSelectedTraveler(travelers);
+  const getName = useTravelerName();
+  const today = useToday();
   const task = useTask();
-  const [deletionId, setDeletionId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   useFocusEffect(
     useCallback(() => deleteExpiredTemporaryFiles(context), [context]),
   );
 
-  const toast = <FailureToast task={task} />;
+  const closeSheet = useCallback(() => setSheet(null), []);
+  const openProjectSheet = useCallback(
+    (projectId: string, view: ProjectSheetView) =>
+      setSheet({ type: 'project', projectId, view }),
+    [],
+  );
+  const openProject = useCallback(
+    ({ id, travelerId }: Project) => {
+      selectTraveler(travelerId);
+      openEditor(id);
+    },
+    [selectTraveler],
+  );
+
+  if (!traveler) return <FirstRun task={task} />;
+
+  const getTravelerName = ({ travelerId }: Project): string =>
+    getName(travelers.find(({ id }) => id === travelerId) ?? traveler);
+
+  const sheetProject =
+    sheet?.type === 'project' &&
+    projects.find(({ id }) => id === sheet.projectId);
+
   const header = (
-    <HomeHeader
-      projects={projects}
-      onDismissDisclaimer={() =>
-        task.runTask('autosave', () =>
-          context.settings.setDisclaimerDismissed(true),
-        )
-      }
-    />
+    <>
+      <HomeHeader task={task} />
+      <TravelerStrip
+        travelers={travelers}
+        selectedId={traveler.id}
+        onSelect={selectTraveler}
+      />
+      <TravelerFiles
+        traveler={traveler}
+        onOpenOptions={() => setSheet({ type: 'traveler' })}
+      />
+      <ProjectListHeading
+        isEmpty={projects.length === 0}
+        onExportAll={() => setSheet({ type: 'export' })}
+      />
+    </>
   );
 
   return (
     <>
-      {projects.length === 0 ? (
-        <Screen toast={toast}>
-          {header}
-          <EmptyProjects />
-        </Screen>
-      ) : (
-        <ScreenFrame toast={toast}>
+      {/* TalkBack ignores a sheet's `aria-modal`. */}
+      <View
+        className="flex-1"
+        importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
+        collapsable={false}
+      >
+        <ScreenFrame toast={<FailureToast task={task} />}>
           <FlashList
             data={projects}
             keyExtractor={({ id }) => id}
             renderItem={({ item, index }) => (
               <ProjectRow
                 project={item}
+                travelerName={getTravelerName(item)}
+                today={today}
                 isFirst={index === 0}
                 isLast={index === projects.length - 1}
-                onRequestDelete={setDeletionId}
+                onOpen={openProject}
+                onOpenSheet={openProjectSheet}
               />
             )}
             ListHeaderComponent={header}
@@ -65,16 +116,22 @@ export const HomeScreen = (): ReactNode => {
             maintainVisibleContentPosition={{ disabled: true }}
           />
         </ScreenFrame>
+      </View>
+      {sheet?.type === 'export' && (
+        <ExportSheet travelers={travelers} onClose={closeSheet} />
       )}
-      <DeleteDialog
-        isVisible={deletionId !== null}
-        title={t('home.deleteTitle')}
-        onConfirm={() =>
-          deletionId &&
-          task.runTask('delete', () => deleteProject(context, deletionId))
-        }
-        onDismiss={() => setDeletionId(null)}
-      />
+      {sheet?.type === 'traveler' && (
+        <TravelerSheet traveler={traveler} onClose={closeSheet} />
+      )}
+      {sheetProject && (
+        <ProjectSheet
+          project={sheetProject}
+          travelerName={getTravelerName(sheetProject)}
+          travelers={travelers}
+          initialView={sheet.view}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 };

@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { deleteAllProjects } from '@/actions/deleteProject';
+import { shareDiagnostics } from '@/actions/shareDiagnostics';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { DeleteDialog } from '@/components/DeleteDialog';
 import { FailureToast } from '@/components/FailureToast';
 import { ListRow } from '@/components/ListRow';
 import { OfficialGuidanceRow } from '@/components/OfficialGuidanceRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Section } from '@/components/Section';
+import { DeleteAllRow } from '@/components/settings/DeleteAllRow';
 import { PurchaseSection } from '@/components/settings/PurchaseSection';
 import { ThemeSelector } from '@/components/settings/ThemeSelector';
-import { Toast } from '@/components/Toast';
 import { goHome } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useSettings } from '@/hooks/useStores';
@@ -26,34 +25,17 @@ export const SettingsScreen = (): ReactNode => {
   const context = useActionContext();
   const { theme, disclaimerDismissed } = useSettings();
   const task = useTask();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [hasDeleted, setHasDeleted] = useState(false);
-
-  const deleteAll = (): void =>
-    task.runExclusive('delete', async () => {
-      await deleteAllProjects(context);
-      setHasDeleted(true);
-    });
 
   const showDisclaimer = (): void =>
     task.runTask('autosave', () =>
       context.settings.setDisclaimerDismissed(false).then(goHome),
     );
 
-  const toast =
-    hasDeleted && !task.failure ? (
-      <Toast
-        tone="success"
-        message={t('settings.deletedAll')}
-        actionLabel={t('common.done')}
-        onAction={goHome}
-      />
-    ) : (
-      <FailureToast task={task} />
-    );
-
   return (
-    <Screen header={<ScreenHeader title={t('settings.title')} />} toast={toast}>
+    <Screen
+      header={<ScreenHeader title={t('settings.title')} />}
+      toast={<FailureToast task={task} />}
+    >
       <View className="gap-5 px-4 pb-4 pt-1">
         <Section title={t('settings.appearance')}>
           <ThemeSelector
@@ -66,9 +48,11 @@ export const SettingsScreen = (): ReactNode => {
         <PurchaseSection />
         <Section title={t('settings.about')}>
           <Card>
-            <AppText variant="detail" color="muted" style={{ padding: 16 }}>
-              {t('disclaimer')}
-            </AppText>
+            <View className="p-4">
+              <AppText variant="detail" color="muted">
+                {t('disclaimer')}
+              </AppText>
+            </View>
             {disclaimerDismissed && (
               <ListRow
                 icon="information-outline"
@@ -82,17 +66,20 @@ export const SettingsScreen = (): ReactNode => {
               title={t('privacy.title')}
               onPress={() => router.navigate('/privacy')}
             />
+            <ListRow
+              icon="file-document-outline"
+              title={t('settings.diagnostics')}
+              subtitle={t('settings.diagnosticsHint')}
+              trailingIcon="share-variant"
+              isBusy={task.busyOperation === 'share'}
+              onPress={() =>
+                task.runExclusive('share', () => shareDiagnostics(context))
+              }
+            />
           </Card>
         </Section>
         <Card>
-          <ListRow
-            icon="trash-can-outline"
-            color="error"
-            title={t('settings.deleteAll')}
-            trailingIcon={null}
-            isBusy={task.busyOperation === 'delete'}
-            onPress={() => setIsConfirming(true)}
-          />
+          <DeleteAllRow task={task} />
         </Card>
         <AppText variant="detail" color="muted" isCentered>
           {t('settings.version', {
@@ -100,12 +87,6 @@ export const SettingsScreen = (): ReactNode => {
           })}
         </AppText>
       </View>
-      <DeleteDialog
-        isVisible={isConfirming}
-        title={t('settings.deleteAllTitle')}
-        onConfirm={deleteAll}
-        onDismiss={() => setIsConfirming(false)}
-      />
     </Screen>
   );
 };

@@ -1,131 +1,123 @@
-import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { TouchableRipple } from 'react-native-paper';
 
-import { openEditor } from '@/hooks/navigation';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useProjectStatus } from '@/hooks/useProjectStatus';
 import { usePalette } from '@/hooks/useTheme';
 import { formatDate } from '@/i18n/formatDate';
 import type { Project } from '@/types/project';
 
-import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
+import { IconControl } from '../IconControl';
 import { Pill } from '../Pill';
+import { Touchable } from '../Touchable';
+import type { ProjectSheetView } from './ProjectSheet';
+import { SwipeToDelete } from './SwipeToDelete';
 import { Thumbnail } from './Thumbnail';
 
-const THUMBNAIL_SIZE = { width: 48, height: 48 };
+const THUMBNAIL_SIZE = { width: 44, height: 44 };
 
 interface ProjectRowProps {
   project: Project;
+  travelerName: string;
+  today: Date;
   isFirst: boolean;
   isLast: boolean;
-  onRequestDelete: (projectId: string) => void;
+  onOpen: (project: Project) => void;
+  onOpenSheet: (projectId: string, view: ProjectSheetView) => void;
 }
 
-/** Deleting is offered by a swipe, a long press and an accessibility action. */
 export const ProjectRow = memo(function ProjectRow({
   project,
+  travelerName,
+  today,
   isFirst,
   isLast,
-  onRequestDelete,
+  onOpen,
+  onOpenSheet,
 }: ProjectRowProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const palette = usePalette();
   const isLargeText = useLargeText();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const { id, kind, status } = project;
-  const date = formatDate(
-    new Date(project.createdAt),
-    new Date(),
-    useLanguage(),
-  );
-
-  // The list recycles this row for other projects.
-  useEffect(() => swipeable.current?.reset(), [id]);
-
-  const requestDelete = (): void => {
-    swipeable.current?.close();
-    onRequestDelete(id);
-  };
-
-  const renderDeleteAction = (): ReactNode => (
-    <TouchableRipple
-      aria-hidden
-      focusable={false}
-      testID="swipe-delete"
-      onPress={requestDelete}
-      style={{ justifyContent: 'center', backgroundColor: palette.error }}
-    >
-      <View className="min-w-24 items-center gap-1 px-3">
-        <AppIcon name="trash-can-outline" color="onError" />
-        {!isLargeText && (
-          <AppText variant="caption" color="onError">
-            {t('common.delete')}
-          </AppText>
-        )}
-      </View>
-    </TouchableRipple>
-  );
+  const { id, kind } = project;
+  const { pill, statusText, alertText } = useProjectStatus(today)(project);
+  const kindText = t(`kind.${kind}`);
+  const createdAt = new Date(project.createdAt);
+  const dayCount = differenceInCalendarDays(today, createdAt);
+  const dateText =
+    [t('home.today'), t('home.yesterday')][dayCount] ??
+    formatDate(createdAt, language);
+  const details = [kindText, dateText, alertText && statusText];
+  const label = [travelerName, kindText, dateText, statusText, alertText];
+  const fileTitle = t('traveler.fileTitle', {
+    name: travelerName,
+    file: kindText,
+  });
 
   return (
     <View
       className={`mx-4 overflow-hidden bg-surface ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
     >
       {!isFirst && <View className="mx-3 h-px bg-raised" />}
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={renderDeleteAction}
+      <SwipeToDelete
+        recyclingKey={id}
+        onRequestDelete={() => onOpenSheet(id, 'delete')}
       >
-        <TouchableRipple
+        <Touchable
           testID="project-row"
           role="button"
-          aria-label={[t(`kind.${kind}`), t(`status.${status}`), date]
-            .filter(Boolean)
-            .join(', ')}
-          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={requestDelete}
-          onPress={() => openEditor(id)}
-          onLongPress={requestDelete}
+          aria-label={label.filter(Boolean).join(', ')}
+          accessibilityActions={[
+            { name: 'move', label: t('travelers.move') },
+            { name: 'delete', label: t('common.delete') },
+          ]}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            onOpenSheet(id, actionName === 'move' ? 'move' : 'delete')
+          }
+          actionKey={id}
+          onPress={() => onOpen(project)}
+          onLongPress={() => onOpenSheet(id, 'menu')}
           style={{ backgroundColor: palette.surface }}
         >
           <View
-            className={`gap-3 p-3 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}
+            className={`gap-3 px-3 py-2.5 ${isLargeText ? 'items-start' : 'flex-row items-center pr-12'}`}
           >
-            <View className="size-14 items-center justify-center rounded-image bg-raised">
-              <Thumbnail
-                kind={kind}
-                path={project.thumbnailPath}
-                maxSize={THUMBNAIL_SIZE}
-              />
+            <View className="rounded-image bg-background p-1">
+              <View
+                className="items-center justify-center"
+                style={THUMBNAIL_SIZE}
+              >
+                <Thumbnail
+                  kind={kind}
+                  path={project.thumbnailPath}
+                  maxSize={THUMBNAIL_SIZE}
+                />
+              </View>
             </View>
-            <View className={`gap-0.5 ${isLargeText ? 'w-full' : 'flex-1'}`}>
+            <View className={isLargeText ? 'w-full' : 'flex-1'}>
               <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-                <AppText variant="label">{t(`kind.${kind}`)}</AppText>
-                {status === 'saved' ? (
-                  <Pill tone="success" label={t('status.saved')} />
-                ) : (
-                  <Pill
-                    tone="neutral"
-                    icon="pencil"
-                    label={t('status.draft')}
-                  />
-                )}
+                <AppText variant="label">{travelerName}</AppText>
+                <Pill {...pill} />
               </View>
-              <View className="flex-row flex-wrap gap-x-2">
-                <AppText variant="detail" color="muted">
-                  {date}
-                </AppText>
-              </View>
+              <AppText variant="detail" color="muted">
+                {details.filter(Boolean).join(' · ')}
+              </AppText>
             </View>
           </View>
-        </TouchableRipple>
-      </Swipeable>
+        </Touchable>
+        <View testID="project-options" className="absolute right-0 top-3">
+          <IconControl
+            icon="dots-vertical"
+            color="muted"
+            label={t('home.options', { name: fileTitle })}
+            onPress={() => onOpenSheet(id, 'menu')}
+          />
+        </View>
+      </SwipeToDelete>
     </View>
   );
 });

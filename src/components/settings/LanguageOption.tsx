@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { LanguageContext } from '@/hooks/useLanguage';
 import type { Language } from '@/types/settings';
 
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 
 interface LanguageOptionProps {
   label: string;
@@ -22,7 +22,7 @@ export const LanguageOption = ({
   isSelected,
   onPress,
 }: LanguageOptionProps): ReactNode => (
-  <TouchableRipple
+  <Touchable
     role="radio"
     aria-checked={isSelected}
     aria-label={label}
@@ -40,5 +40,5 @@ export const LanguageOption = ({
       </LanguageContext>
       {isSelected && <AppIcon name="check" color="primary" />}
     </View>
-  </TouchableRipple>
+  </Touchable>
 );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { usePalette } from '@/hooks/useTheme';
 import { RADII } from '@/theme/tokens';
@@ -9,6 +8,7 @@ import type { ThemePreference } from '@/types/services';
 
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 
 const OPTIONS = [
   { value: 'system', icon: 'theme-light-dark' },
@@ -37,7 +37,7 @@ export const ThemeSelector = ({
         const isSelected = value === theme;
         const color = isSelected ? 'primary' : 'text';
         return (
-          <TouchableRipple
+          <Touchable
             key={value}
             borderless
             role="radio"
@@ -63,7 +63,7 @@ export const ThemeSelector = ({
                 {t(`settings.theme.${value}`)}
               </AppText>
             </View>
-          </TouchableRipple>
+          </Touchable>
         );
       })}
     </View>

@@ -19,13 +19,13 @@ export const DisclaimerBanner = ({
   const isLargeText = useLargeText();
   return (
     <View
-      className={`rounded-card bg-surface p-4 ${isLargeText ? 'gap-3' : 'flex-row gap-3 pr-12'}`}
+      className={`gap-3 rounded-button bg-raised ${isLargeText ? 'p-4' : 'min-h-14 flex-row items-center py-2 pl-3 pr-12'}`}
     >
       <AppIcon name="information-outline" size={20} color="muted" />
       <AppText variant="detail" color="muted">
-        {t('disclaimer')}
+        {t('home.banner')}
       </AppText>
-      <View className="absolute right-0.5 top-0.5">
+      <View className="absolute right-0 top-1">
         <IconControl
           icon="close"
           color="muted"

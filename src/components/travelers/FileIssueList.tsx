@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FileIssue } from '@/helpers/readiness';
+import { openEditor, openPreview, openSourcePicker } from '@/hooks/navigation';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useTravelerName } from '@/hooks/useTravelerName';
+import type { ColorName } from '@/theme/tokens';
+import { AppError } from '@/types/errors';
+
+import type { IconName } from '../AppIcon';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
+import { Section } from '../Section';
+
+const ISSUE_STYLES: Record<
+  FileIssue['type'],
+  { icon: IconName; color: ColorName }
+> = {
+  problem: { icon: 'alert', color: 'warning' },
+  unconfirmedHolder: { icon: 'alert', color: 'warning' },
+  failed: { icon: 'alert-circle', color: 'error' },
+  missing: { icon: 'file-plus-outline', color: 'text' },
+  unchecked: { icon: 'help-circle-outline', color: 'text' },
+};
+
+const openIssue = (issue: FileIssue): void => {
+  if (issue.type === 'missing')
+    openSourcePicker({ kind: issue.kind, travelerId: issue.traveler.id });
+  else if (issue.type === 'failed') openEditor(issue.projectId);
+  else openPreview(issue.projectId);
+};
+
+interface FileIssueListProps {
+  issues: FileIssue[];
+  /** Called before a row opens the screen that resolves its issue. */
+  onLeave: () => void;
+}
+
+export const FileIssueList = ({
+  issues,
+  onLeave,
+}: FileIssueListProps): ReactNode => {
+  const { t } = useTranslation();
+  const getName = useTravelerName();
+  const getErrorMessage = useErrorMessage();
+
+  const describeIssue = (issue: FileIssue): string => {
+    switch (issue.type) {
+      case 'problem':
+        return t(`warning.${issue.problem.warning}.title`);
+      case 'unconfirmedHolder':
+        return t('home.unconfirmedHolder');
+      case 'missing':
+        return t('exportAll.missing');
+      case 'unchecked':
+        return t('exportAll.unchecked');
+      case 'failed':
+        return issue.error instanceof AppError
+          ? `${t('exportAll.failed')}\n${getErrorMessage({ operation: 'render', error: issue.error })}`
+          : t('exportAll.failed');
+    }
+  };
+
+  if (issues.length === 0)
+    return <Notice tone="success" message={t('exportAll.noProblems')} />;
+  return (
+    <Section title={t('exportAll.review')}>
+      <Card>
+        {issues.map((issue) => (
+          <ListRow
+            key={`${issue.traveler.id}/${issue.kind}`}
+            {...ISSUE_STYLES[issue.type]}
+            title={t('traveler.fileTitle', {
+              name: getName(issue.traveler),
+              file: t(`kind.${issue.kind}`),
+            })}
+            subtitle={describeIssue(issue)}
+            onPress={() => {
+              onLeave();
+              openIssue(issue);
+            }}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+};
