@@ -14,19 +14,21 @@ import { graphicsService } from '@/services/graphics.service';
 import { hapticsService } from '@/services/haptics.service';
 import { createImageImportService } from '@/services/imageImport.service';
 import { linkingService } from '@/services/linking.service';
-import { photoLibraryService } from '@/services/photoLibrary.service';
+import { createPhotoLibraryService } from '@/services/photoLibrary.service';
 import { sharingService } from '@/services/sharing.service';
 import { storageService } from '@/services/storage.service';
 import { viewCaptureService } from '@/services/viewCapture.service';
 import type { Services } from '@/types/services';
 
+const errorLog = createErrorLogService();
+
 const services: Services = {
   appearance: createAppearanceService(),
-  billing: createBillingService(),
+  billing: createBillingService(errorLog),
   camera: cameraService,
   clipboard: clipboardService,
   device: deviceService,
-  errorLog: createErrorLogService(),
+  errorLog,
   faceDetection: faceDetectionService,
   filePicker: filePickerService,
   fileSystem: fileSystemService,
@@ -34,7 +36,7 @@ const services: Services = {
   haptics: hapticsService,
   imageImport: createImageImportService(),
   linking: linkingService,
-  photoLibrary: photoLibraryService,
+  photoLibrary: createPhotoLibraryService(errorLog),
   sharing: sharingService,
   storage: storageService,
   viewCapture: viewCaptureService,

@@ -1,8 +1,9 @@
-import type {
-  BillingFailure,
-  BillingService,
-  PurchaseListener,
-} from '@/types/services';
+import {
+  BillingError,
+  type BillingFailure,
+  type BillingService,
+  type PurchaseListener,
+} from '@/types/billing';
 
 import { waitForDelay } from './delay';
 
@@ -73,17 +74,18 @@ export const createFakeBilling = ({
     billing.purchaseState === 'restorable' ||
     billing.purchaseState === 'synced';
 
+  /** As in the real service, a listener's rejection is ignored and the next launch delivers again. */
   const deliverPurchase = async (): Promise<void> => {
     setPurchaseState('synced');
-    await listener?.(STORE_PRODUCT.id);
+    await Promise.allSettled([listener?.onOwned(STORE_PRODUCT.id)]);
   };
 
-  /** Returns false when the listener rejects; the purchase is delivered again at the next launch. */
-  const tryDeliverPurchase = (): Promise<boolean> =>
-    deliverPurchase().then(
-      () => true,
-      () => false,
-    );
+  /** Reports a refusal too, as Google Play does. */
+  const reportPending = async (): Promise<void> => {
+    const productIds =
+      billing.purchaseState === 'pending' ? [STORE_PRODUCT.id] : [];
+    await Promise.allSettled([listener?.onPendingChange(productIds)]);
+  };
 
   const billing: FakeBilling = {
     behavior,
@@ -108,37 +110,37 @@ export const createFakeBilling = ({
       }
       if (billing.behavior === 'pending' && !isOwned()) {
         setPurchaseState('pending');
+        await reportPending();
       }
       if (billing.behavior !== 'succeed') {
         return { ok: false, reason: FAILURES[billing.behavior] };
       }
-      return (await tryDeliverPurchase())
-        ? { ok: true }
-        : { ok: false, reason: 'error' };
+      await deliverPurchase();
+      return { ok: true };
     },
     restore: async () => {
       await waitForDelay(billing.delayMs);
       if (billing.behavior === 'unavailable' || billing.behavior === 'error') {
-        throw new Error(`restore failed with behavior ${billing.behavior}`);
+        throw new BillingError(billing.behavior);
       }
+      await reportPending();
       if (!isOwned()) return [];
       await deliverPurchase();
       return [STORE_PRODUCT.id];
     },
     observePurchases: (purchaseListener) => {
       listener = purchaseListener;
-      if (
-        billing.purchaseState === 'synced' &&
-        billing.behavior !== 'unavailable'
-      ) {
-        void tryDeliverPurchase();
+      if (billing.behavior !== 'unavailable') {
+        void (billing.purchaseState === 'synced'
+          ? deliverPurchase()
+          : reportPending());
       }
       return () => {
         if (listener === purchaseListener) listener = null;
       };
     },
     approvePendingPurchase: async () => {
-      if (billing.purchaseState === 'pending') await tryDeliverPurchase();
+      if (billing.purchaseState === 'pending') await deliverPurchase();
     },
   };
   return billing;

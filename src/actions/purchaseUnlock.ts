@@ -1,18 +1,30 @@
-import { UNLOCK_PRODUCT_ID } from '@/stores/entitlement.store';
-import { AppError } from '@/types/errors';
-import type { BillingFailure, Unsubscribe } from '@/types/services';
+import {
+  isAwaitingApproval,
+  UNLOCK_PRODUCT_ID,
+} from '@/stores/entitlement.store';
+import { BillingError, type BillingFailure } from '@/types/billing';
+import type { Unsubscribe } from '@/types/services';
 
 import type { ActionContext } from './context';
 
-export type UnlockOutcome = 'unlocked' | 'nothingToRestore' | BillingFailure;
+export type UnlockOutcome =
+  | 'unlocked'
+  | 'alreadyUnlocked'
+  | 'nothingToRestore'
+  | 'restoreFailed'
+  | BillingFailure;
 
-/** The only place that unlocks: purchases, restores and late approvals all arrive here. */
+/** The only caller of `grantUnlock`: purchases, restores and late approvals all arrive here. */
 export const observePurchases = ({
   services,
   entitlement,
 }: ActionContext): Unsubscribe =>
-  services.billing.observePurchases(async (productId) => {
-    if (productId === UNLOCK_PRODUCT_ID) await entitlement.grantUnlock();
+  services.billing.observePurchases({
+    onOwned: async (productId) => {
+      if (productId === UNLOCK_PRODUCT_ID) await entitlement.grantUnlock();
+    },
+    onPendingChange: (productIds) =>
+      entitlement.setAwaitingApproval(productIds.includes(UNLOCK_PRODUCT_ID)),
   });
 
 export const getUnlockPrice = ({ services }: ActionContext): Promise<string> =>
@@ -20,12 +32,15 @@ export const getUnlockPrice = ({ services }: ActionContext): Promise<string> =>
 
 export const purchaseUnlock = async ({
   services,
+  entitlement,
 }: ActionContext): Promise<UnlockOutcome> => {
+  entitlement.setOpenRequest('purchase');
   const result = await services.billing.purchase(UNLOCK_PRODUCT_ID);
+  entitlement.setOpenRequest(null);
   return result.ok ? 'unlocked' : result.reason;
 };
 
-export const restoreUnlock = async ({
+const requestRestore = async ({
   services,
 }: ActionContext): Promise<UnlockOutcome> => {
   try {
@@ -34,7 +49,24 @@ export const restoreUnlock = async ({
       ? 'unlocked'
       : 'nothingToRestore';
   } catch (error) {
-    // An AppError comes from storing the purchase, so going online would not help.
-    return error instanceof AppError ? 'error' : 'unavailable';
+    services.errorLog.recordError('restoreUnlock', error);
+    return error instanceof BillingError && error.code !== 'error'
+      ? error.code
+      : 'restoreFailed';
   }
+};
+
+export const restoreUnlock = async (
+  context: ActionContext,
+): Promise<UnlockOutcome> => {
+  const { entitlement } = context;
+  entitlement.setOpenRequest('restore');
+  const outcome = await requestRestore(context);
+  entitlement.setOpenRequest(null);
+
+  const state = entitlement.getState();
+  if (outcome !== 'unlocked' && state.unlock.unlocked) return 'alreadyUnlocked';
+  return outcome === 'nothingToRestore' && isAwaitingApproval(state)
+    ? 'pending'
+    : outcome;
 };

@@ -1,43 +1,97 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import {
   purchaseUnlock,
   restoreUnlock,
   type UnlockOutcome,
 } from '@/actions/purchaseUnlock';
+import {
+  isAwaitingApproval,
+  type UnlockRequest,
+} from '@/stores/entitlement.store';
 
 import { useActionContext } from './useActionContext';
+import { useAppToast } from './useAppToast';
+
+/** A cancellation has no message. */
+export type ReportedOutcome = Exclude<UnlockOutcome, 'cancelled'>;
+
+export const OUTCOME_TONES = {
+  unlocked: 'success',
+  alreadyUnlocked: 'success',
+  nothingToRestore: 'neutral',
+  pending: 'neutral',
+  unavailable: 'warning',
+  error: 'error',
+  restoreFailed: 'error',
+} as const satisfies Record<ReportedOutcome, string>;
 
 const REQUESTS = { purchase: purchaseUnlock, restore: restoreUnlock };
 
-type UnlockRequest = keyof typeof REQUESTS;
-
 interface Unlock {
-  busyRequest: UnlockRequest | null;
-  /** The last request's outcome. A cancellation shows no message, so it gives null. */
-  outcome: Exclude<UnlockOutcome, 'cancelled'> | null;
+  /** The running request, also one that another screen started. */
+  openRequest: UnlockRequest | null;
+  isPending: boolean;
+  /** The outcome of this screen's last request while it is still true, or else `pending`. */
+  outcome: ReportedOutcome | null;
   clearOutcome(): void;
   startRequest(request: UnlockRequest): void;
 }
 
+/** An outcome that arrives after the screen has lost focus is shown as a toast. */
 export const useUnlock = (): Unlock => {
+  const { t } = useTranslation();
   const context = useActionContext();
-  const [busyRequest, setBusyRequest] = useState<UnlockRequest | null>(null);
-  const [outcome, setOutcome] = useState<Unlock['outcome']>(null);
+  const showToast = useAppToast();
+  const state = useStore(context.entitlement);
+  const [lastOutcome, setLastOutcome] = useState<ReportedOutcome | null>(null);
+  const isFocused = useRef(false);
 
-  const startRequest = (request: UnlockRequest): void => {
-    setBusyRequest(request);
-    setOutcome(null);
-    void REQUESTS[request](context).then((result) => {
-      setOutcome(result === 'cancelled' ? null : result);
-      setBusyRequest(null);
-    });
+  useFocusEffect(
+    useCallback(() => {
+      isFocused.current = true;
+      return () => {
+        isFocused.current = false;
+        setLastOutcome(null);
+      };
+    }, []),
+  );
+
+  const runRequest = async (request: UnlockRequest): Promise<void> => {
+    setLastOutcome(null);
+    // An earlier request's toast is about to be out of date.
+    showToast(null);
+    const outcome = await REQUESTS[request](context);
+    if (outcome === 'cancelled') return;
+    if (isFocused.current) {
+      // `pending` is read from the entitlement, which also knows when it ends.
+      if (outcome !== 'pending') setLastOutcome(outcome);
+    } else {
+      showToast({
+        tone: OUTCOME_TONES[outcome],
+        message: t(
+          outcome === 'unlocked'
+            ? 'paywall.unlockedTitle'
+            : `paywall.${outcome}`,
+        ),
+      });
+    }
   };
 
+  const isPending = isAwaitingApproval(state);
+  const isCurrent =
+    lastOutcome !== null &&
+    (!state.unlock.unlocked || OUTCOME_TONES[lastOutcome] === 'success');
+  const pendingOutcome = isPending ? 'pending' : null;
+
   return {
-    busyRequest,
-    outcome,
-    clearOutcome: () => setOutcome(null),
-    startRequest,
+    openRequest: state.openRequest,
+    isPending,
+    outcome: isCurrent ? lastOutcome : pendingOutcome,
+    clearOutcome: () => setLastOutcome(null),
+    startRequest: (request) => void runRequest(request),
   };
 };

@@ -4,7 +4,7 @@ import { Appearance } from 'react-native';
 
 import type { AppearanceService } from '@/types/services';
 
-/** Keeps the splash screen up until `hideSplashScreen`, so call it before the first render. */
+/** Keeps the splash screen visible until `hideSplashScreen`, so call it before the first render. */
 export const createAppearanceService = (): AppearanceService => {
   void SplashScreen.preventAutoHideAsync();
 

@@ -1,33 +1,12 @@
 import '@dev/testing/native/install';
 
-import { IS_IOS } from '@dev/testing/native/disk';
+import { PRODUCT_ID, setPurchase, store } from '@dev/testing/native/iap.mock';
 import {
-  emitPurchase,
-  PRODUCT_ID,
-  setPurchase,
-  store,
-} from '@dev/testing/native/iap.mock';
+  flushPromises,
+  returnToForeground,
+  startBilling,
+} from '@dev/testing/native/startBilling';
 import { ErrorCode } from 'expo-iap';
-import { AppState } from 'react-native';
-
-import type { PurchaseListener } from '@/types/services';
-
-import { createBillingService } from './billing.service';
-
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
-
-const startBilling = async () => {
-  const billing = createBillingService();
-  const persist = jest.fn<ReturnType<PurchaseListener>, [string]>();
-  const unsubscribe = billing.observePurchases(persist);
-  await flushPromises();
-  return { billing, persist, unsubscribe };
-};
-
-const returnToForeground = async () => {
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
-  await flushPromises();
-};
 
 describe('getProduct', () => {
   it('returns the localized price', async () => {
@@ -62,16 +41,16 @@ describe('getProduct', () => {
 
 describe('purchase', () => {
   it('persists the product once before it reports success', async () => {
-    const { billing, persist } = await startBilling();
+    const { billing, onOwned } = await startBilling();
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
-    expect(persist.mock.calls).toEqual([[PRODUCT_ID]]);
+    expect(onOwned.mock.calls).toEqual([[PRODUCT_ID]]);
   });
 
   it('finishes the transaction only after the product is persisted', async () => {
-    const { billing, persist } = await startBilling();
+    const { billing, onOwned } = await startBilling();
     const finishCounts: number[] = [];
-    persist.mockImplementation(async () => {
+    onOwned.mockImplementation(async () => {
       await flushPromises();
       finishCounts.push(store.finishCount);
     });
@@ -81,24 +60,33 @@ describe('purchase', () => {
     expect([...finishCounts, store.finishCount]).toEqual([0, 1]);
   });
 
-  it('fails and leaves the transaction unfinished when persisting fails', async () => {
-    const { billing, persist } = await startBilling();
-    persist.mockRejectedValue(new Error('Disk full'));
+  it('succeeds and leaves the transaction unfinished when onOwned rejects', async () => {
+    const { billing, onOwned } = await startBilling();
+    onOwned.mockRejectedValue(new Error('Disk full'));
 
-    expect(await billing.purchase(PRODUCT_ID)).toEqual({
-      ok: false,
-      reason: 'error',
-    });
+    expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
     expect(store.finishCount).toBe(0);
   });
 
-  it('succeeds on a second attempt after persisting failed', async () => {
-    const { billing, persist } = await startBilling();
-    persist.mockRejectedValue(new Error('Disk full'));
+  it('finishes that transaction on the next return to the foreground', async () => {
+    const { billing, onOwned } = await startBilling();
+    onOwned.mockRejectedValueOnce(new Error('Disk full'));
     await billing.purchase(PRODUCT_ID);
-    persist.mockResolvedValue();
 
-    expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
+    await returnToForeground();
+
+    expect(store.finishCount).toBe(1);
+  });
+
+  it('logs a failure to finish', async () => {
+    const { billing, errorLog } = await startBilling();
+    store.canFinish = false;
+
+    await billing.purchase(PRODUCT_ID);
+
+    expect(errorLog.getEntries()).toMatchObject([
+      { operation: 'billing.deliver', code: ErrorCode.ServiceError },
+    ]);
   });
 
   it('succeeds when only finishing fails', async () => {
@@ -125,11 +113,11 @@ describe('purchase', () => {
   ])(
     'reports %s without an owned purchase as %s and persists nothing',
     async (outcome, reason) => {
-      const { billing, persist } = await startBilling();
+      const { billing, onOwned } = await startBilling();
       store.outcome = outcome;
 
       expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: false, reason });
-      expect(persist).not.toHaveBeenCalled();
+      expect(onOwned).not.toHaveBeenCalled();
     },
   );
 
@@ -153,93 +141,4 @@ describe('purchase', () => {
       reason: 'unavailable',
     });
   });
-});
-
-describe('restore', () => {
-  it('persists and returns the owned products', async () => {
-    const { billing, persist } = await startBilling();
-    setPurchase();
-
-    expect(await billing.restore()).toEqual([PRODUCT_ID]);
-    expect(persist).toHaveBeenCalledWith(PRODUCT_ID);
-  });
-
-  it('omits a pending purchase', async () => {
-    const { billing } = await startBilling();
-    setPurchase({ purchaseState: 'pending' });
-
-    expect(await billing.restore()).toEqual([]);
-  });
-
-  it('rejects when the store is unreachable', async () => {
-    const { billing } = await startBilling();
-    store.isReachable = false;
-
-    await expect(billing.restore()).rejects.toMatchObject({
-      code: ErrorCode.NetworkError,
-    });
-  });
-});
-
-describe('observePurchases', () => {
-  it('persists and finishes a leftover purchase at start', async () => {
-    setPurchase();
-
-    const { persist } = await startBilling();
-
-    expect(persist).toHaveBeenCalledWith(PRODUCT_ID);
-    expect(store.finishCount).toBe(1);
-  });
-
-  it('shows no sign-in prompt at start', async () => {
-    await startBilling();
-
-    expect(store.signInPromptCount).toBe(0);
-  });
-
-  it('persists a pending purchase when its approval arrives', async () => {
-    const { billing, persist } = await startBilling();
-    store.outcome = 'pending';
-    await billing.purchase(PRODUCT_ID);
-
-    emitPurchase(setPurchase());
-
-    expect(persist).toHaveBeenCalledWith(PRODUCT_ID);
-  });
-
-  it('persists a purchase that completed in the background', async () => {
-    const { persist } = await startBilling();
-    setPurchase();
-
-    await returnToForeground();
-
-    expect(persist).toHaveBeenCalledWith(PRODUCT_ID);
-  });
-
-  it('stops after unsubscribing', async () => {
-    const { persist, unsubscribe } = await startBilling();
-    unsubscribe();
-
-    emitPurchase(setPurchase());
-
-    expect(persist).not.toHaveBeenCalled();
-  });
-
-  if (IS_IOS) {
-    it('ignores a refunded transaction', async () => {
-      const { persist } = await startBilling();
-
-      emitPurchase(setPurchase({ revocationDateIOS: 1 }));
-
-      expect(persist).not.toHaveBeenCalled();
-    });
-  } else {
-    it('does not acknowledge a purchase twice', async () => {
-      setPurchase({ isAcknowledgedAndroid: true });
-
-      await startBilling();
-
-      expect(store.finishCount).toBe(0);
-    });
-  }
 });

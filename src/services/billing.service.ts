@@ -5,38 +5,96 @@ import {
   purchaseUpdatedListener,
   restorePurchases,
 } from 'expo-iap';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-import type { BillingService, PurchaseListener } from '@/types/services';
+import {
+  BillingError,
+  type BillingService,
+  type PurchaseListener,
+  type PurchaseResult,
+} from '@/types/billing';
+import type { ErrorLogService } from '@/types/services';
 
 import { toBillingFailure } from './billing/storeErrors';
 import {
   createStoreConnection,
   finishPurchase,
   isOwned,
+  isPending,
   obtainPurchase,
 } from './billing/storeRequests';
 
-/** A failed background delivery needs no report: the purchase stays unfinished for the next query. */
-const runInBackground = (task: Promise<unknown>): void =>
-  void Promise.allSettled([task]);
-
-export const createBillingService = (): BillingService => {
+export const createBillingService = (
+  errorLog: ErrorLogService,
+): BillingService => {
   const withConnection = createStoreConnection();
   let openRequestCount = 0;
-  let purchaseListener: PurchaseListener | null = null;
+  let listener: PurchaseListener | null = null;
 
+  /** Never rejects: the store keeps an unfinished purchase, so the next query delivers it again. */
   const deliverPurchase = async (purchase: Purchase): Promise<void> => {
-    if (!purchaseListener) throw new Error('observePurchases was not called');
-    await purchaseListener(purchase.productId);
-    await finishPurchase(purchase);
+    try {
+      if (!listener) throw new Error('observePurchases was not called');
+      await listener.onOwned(purchase.productId);
+      await finishPurchase(purchase);
+    } catch (error) {
+      errorLog.recordError('billing.deliver', error);
+    }
   };
 
-  const deliverOwnedPurchases = async (): Promise<string[]> => {
+  const reportPending = async (productIds: string[]): Promise<void> =>
+    listener
+      ?.onPendingChange(productIds)
+      .catch((error: unknown) =>
+        errorLog.recordError('billing.reportPending', error),
+      );
+
+  /** Passes the account's purchases to the listener and returns the owned product ids. */
+  const queryPurchases = async (): Promise<string[]> => {
     const purchases = await withConnection(() => getAvailablePurchases());
+    if (Platform.OS === 'android') {
+      await reportPending(
+        purchases.filter(isPending).map(({ productId }) => productId),
+      );
+    }
     const ownedPurchases = purchases.filter(isOwned);
     await Promise.all(ownedPurchases.map(deliverPurchase));
-    return ownedPurchases.map((purchase) => purchase.productId);
+    return ownedPurchases.map(({ productId }) => productId);
+  };
+
+  const queryInBackground = (): void =>
+    void queryPurchases().catch((error: unknown) =>
+      errorLog.recordError('billing.query', error),
+    );
+
+  const requestProduct = async (productId: string): Promise<PurchaseResult> => {
+    openRequestCount += 1;
+    try {
+      const purchase = await withConnection(() => obtainPurchase(productId));
+      if (!isOwned(purchase)) {
+        return { ok: false, reason: isPending(purchase) ? 'pending' : 'error' };
+      }
+      await deliverPurchase(purchase);
+      return { ok: true };
+    } catch (error) {
+      errorLog.recordError('billing.purchase', error);
+      return { ok: false, reason: toBillingFailure(error) };
+    } finally {
+      openRequestCount -= 1;
+    }
+  };
+
+  const syncAndQueryPurchases = async (): Promise<string[]> => {
+    try {
+      await withConnection(() => restorePurchases());
+    } catch (syncError) {
+      // After a cancelled sign-in or offline, the device's own records may hold the purchase.
+      const productIds = await queryPurchases();
+      if (productIds.length === 0) throw syncError;
+      errorLog.recordError('billing.sync', syncError);
+      return productIds;
+    }
+    return queryPurchases();
   };
 
   return {
@@ -50,45 +108,36 @@ export const createBillingService = (): BillingService => {
     },
 
     purchase: async (productId) => {
-      openRequestCount += 1;
-      try {
-        const purchase = await withConnection(() => obtainPurchase(productId));
-        if (!isOwned(purchase)) {
-          const isPending = purchase.purchaseState === 'pending';
-          return { ok: false, reason: isPending ? 'pending' : 'error' };
-        }
-        await deliverPurchase(purchase);
-        return { ok: true };
-      } catch (error) {
-        return { ok: false, reason: toBillingFailure(error) };
-      } finally {
-        openRequestCount -= 1;
-      }
+      const result = await requestProduct(productId);
+      if (!result.ok && result.reason === 'pending')
+        await reportPending([productId]);
+      return result;
     },
 
-    restore: async () => {
-      await withConnection(() => restorePurchases());
-      return deliverOwnedPurchases();
-    },
+    restore: () =>
+      syncAndQueryPurchases().catch((cause: unknown) => {
+        errorLog.recordError('billing.restore', cause);
+        throw new BillingError(toBillingFailure(cause), { cause });
+      }),
 
-    observePurchases: (listener) => {
-      purchaseListener = listener;
+    observePurchases: (purchaseListener) => {
+      listener = purchaseListener;
       const subscriptions = [
         purchaseUpdatedListener((purchase) => {
           // An open request receives the same event and delivers it.
-          if (openRequestCount > 0 || !isOwned(purchase)) return;
-          runInBackground(deliverPurchase(purchase));
+          if (openRequestCount === 0 && isOwned(purchase))
+            void deliverPurchase(purchase);
         }),
         // Google Play may send no event for a payment that completes in the background.
         AppState.addEventListener('change', (state) => {
-          if (state === 'active') runInBackground(deliverOwnedPurchases());
+          if (state === 'active') queryInBackground();
         }),
       ];
-      runInBackground(deliverOwnedPurchases());
+      queryInBackground();
 
       return () => {
         subscriptions.forEach((subscription) => subscription.remove());
-        purchaseListener = null;
+        listener = null;
       };
     },
   };

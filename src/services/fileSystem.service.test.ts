@@ -10,6 +10,8 @@ import { filePicker } from '@dev/testing/native/fileSystem.mock';
 import { createImageFile } from '@dev/testing/native/imageFiles';
 import { Image } from 'expo-image';
 
+import { TEMPORARY_FILE_LIFETIME_MS } from '@/types/services';
+
 import { filePickerService } from './filePicker.service';
 import { fileSystemService as fileSystem } from './fileSystem.service';
 
@@ -86,7 +88,43 @@ describe('writeTemporaryFile', () => {
 
     const uri = await fileSystem.writeTemporaryFile(fileName, BYTES);
 
-    expect(decodeURI(uri)).toBe(`${getCacheUri()}Temporary/${fileName}`);
+    expect(decodeURI(uri)).toMatch(
+      new RegExp(`^${getCacheUri()}.*/${fileName}$`),
+    );
+  });
+
+  it('keeps both files of one name', async () => {
+    const uri = await fileSystem.writeTemporaryFile('visa.jpg', BYTES);
+
+    await fileSystem.writeTemporaryFile('visa.jpg', Uint8Array.of(9));
+
+    expect(disk.files.get(uri)).toEqual(BYTES);
+  });
+});
+
+describe('deleteExpiredTemporaryFiles', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it('deletes only the file that is older than its lifetime', async () => {
+    jest.useFakeTimers();
+    await fileSystem.writeTemporaryFile('old.jpg', BYTES);
+    jest.advanceTimersByTime(TEMPORARY_FILE_LIFETIME_MS);
+    const recentUri = await fileSystem.writeTemporaryFile('recent.jpg', BYTES);
+    jest.advanceTimersByTime(1);
+
+    await fileSystem.deleteExpiredTemporaryFiles();
+
+    expect(listAppFiles()).toEqual([recentUri]);
+  });
+
+  it('keeps a capture whose import has not started', async () => {
+    const uri = `${getCacheUri()}Camera/capture.jpg`;
+    disk.files.set(uri, BYTES);
+    disk.modificationTimes.set(uri, Date.now());
+
+    await fileSystem.deleteExpiredTemporaryFiles();
+
+    expect(listAppFiles()).toEqual([uri]);
   });
 });
 

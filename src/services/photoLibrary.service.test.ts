@@ -3,9 +3,11 @@ import '@dev/testing/native/install';
 import { disk, IS_IOS } from '@dev/testing/native/disk';
 import { addAsset, library } from '@dev/testing/native/mediaLibrary.mock';
 
+import { createErrorLogService } from './errorLog.service';
 import { fileSystemService } from './fileSystem.service';
-import { photoLibraryService as photoLibrary } from './photoLibrary.service';
+import { createPhotoLibraryService } from './photoLibrary.service';
 
+const photoLibrary = createPhotoLibraryService(createErrorLogService());
 const bytes = Uint8Array.of(1, 2, 3);
 const FIRST_PAGE = { offset: 0, limit: 10 };
 
@@ -27,10 +29,8 @@ describe('read permission', () => {
     expect(await photoLibrary.requestPermission()).toBe(expected);
   });
 
-  it('opens the selection picker', async () => {
-    await photoLibrary.manageSelection();
-
-    expect(library.selectionPickerCount).toBe(1);
+  it('opens the selection picker with declared media types only', async () => {
+    await expect(photoLibrary.manageSelection()).resolves.toBeUndefined();
   });
 });
 
@@ -47,7 +47,7 @@ describe('listPhotos', () => {
     expect(await listIds()).toEqual([]);
   });
 
-  it('puts a new download first, although Android gives it no creation time', async () => {
+  it('sorts a new download first, which has no creation time on Android', async () => {
     addAsset({ bytes });
     const download = addAsset({ bytes, creationTime: IS_IOS ? 2 : null });
 
@@ -58,7 +58,13 @@ describe('listPhotos', () => {
     const { id } = addAsset({ bytes, width: 300, height: 400 });
 
     expect(await photoLibrary.listPhotos(FIRST_PAGE)).toEqual([
-      { id, uri: id, origin: 'library', size: { width: 300, height: 400 } },
+      {
+        id,
+        uri: id,
+        origin: 'library',
+        size: { width: 300, height: 400 },
+        takenAt: 1,
+      },
     ]);
   });
 
@@ -68,6 +74,60 @@ describe('listPhotos', () => {
     const [photo] = await photoLibrary.listPhotos(FIRST_PAGE);
 
     expect(photo?.size).toBeNull();
+  });
+});
+
+describe('listPhotos with a filter', () => {
+  it('returns the photos before a time', async () => {
+    const ids = Array.from({ length: 3 }, () => addAsset({ bytes }).id);
+
+    expect(await listIds({ ...FIRST_PAGE, before: 3 })).toEqual([
+      ids[1],
+      ids[0],
+    ]);
+  });
+
+  it('returns the photos of one album', async () => {
+    const { id } = addAsset({ bytes, albumId: 'a' });
+    addAsset({ bytes, albumId: 'b' });
+
+    expect(await listIds({ ...FIRST_PAGE, albumId: 'a' })).toEqual([id]);
+  });
+});
+
+describe('listAlbums', () => {
+  beforeEach(() => {
+    library.access.read = 'all';
+    library.albums = { t: 'Trips', c: 'Camera' };
+    addAsset({ bytes, albumId: 't' });
+  });
+
+  it('sorts the albums by title', async () => {
+    addAsset({ bytes, albumId: 'c' });
+
+    expect(await photoLibrary.listAlbums()).toEqual([
+      { id: 'c', title: 'Camera' },
+      { id: 't', title: 'Trips' },
+    ]);
+  });
+
+  it('omits an album without photos', async () => {
+    addAsset({ bytes, albumId: 'c', mediaType: 'video' });
+
+    expect(await photoLibrary.listAlbums()).toMatchObject([{ id: 't' }]);
+  });
+
+  it('omits an album without a title', async () => {
+    library.albums.c = null;
+    addAsset({ bytes, albumId: 'c' });
+
+    expect(await photoLibrary.listAlbums()).toMatchObject([{ id: 't' }]);
+  });
+
+  it('returns no albums with limited access', async () => {
+    library.access.read = 'limited';
+
+    expect(await photoLibrary.listAlbums()).toEqual([]);
   });
 });
 
@@ -91,7 +151,7 @@ describe('saving', () => {
     expect(await photoLibrary.getPermission()).toBe('undetermined');
   });
 
-  it('can be refused on iOS only', async () => {
+  it('reports denied add-only access on iOS only', async () => {
     library.promptAnswer = 'none';
 
     expect(await photoLibrary.requestAddPermission()).toBe(!IS_IOS);

@@ -2,6 +2,7 @@ import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type {
+  ErrorLogService,
   LibraryAlbum,
   LibraryPhoto,
   PermissionStatus,
@@ -61,19 +62,29 @@ const listPhotos = async ({
   return (await query.exeForMetadata()).map(toLibraryPhoto);
 };
 
-const listAlbums = async (): Promise<LibraryAlbum[]> => {
+const listAlbums = async (
+  errorLog: ErrorLogService,
+): Promise<LibraryAlbum[]> => {
   // On iOS, `Album.getAll` rejects without full access.
   if ((await getPermission()) !== 'granted') return [];
   const albums: LibraryAlbum[] = [];
   for (const album of await Album.getAll()) {
     const { id } = album;
     const [photo] = await listPhotos({ offset: 0, limit: 1, albumId: id });
-    if (photo) albums.push({ id, title: await album.getTitle() });
+    if (!photo) continue;
+    try {
+      albums.push({ id, title: await album.getTitle() });
+    } catch (error) {
+      // On Android, the album of the storage's root directory has no title.
+      errorLog.recordError('photoLibrary.getTitle', error);
+    }
   }
   return albums.sort((a, b) => a.title.localeCompare(b.title));
 };
 
-export const photoLibraryService: PhotoLibraryService = {
+export const createPhotoLibraryService = (
+  errorLog: ErrorLogService,
+): PhotoLibraryService => ({
   getPermission,
 
   requestPermission: async () =>
@@ -83,7 +94,7 @@ export const photoLibraryService: PhotoLibraryService = {
 
   listPhotos,
 
-  listAlbums,
+  listAlbums: () => listAlbums(errorLog),
 
   manageSelection: () => MediaLibrary.presentPermissionsPicker(MEDIA_TYPES),
 
@@ -108,4 +119,4 @@ export const photoLibraryService: PhotoLibraryService = {
       throw toWriteError(error);
     }
   },
-};
+});

@@ -6,24 +6,57 @@ import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useActionContext } from '@/hooks/useActionContext';
 import { useLargeText } from '@/hooks/useLargeText';
 
-const TOPICS = [
-  { name: 'photos', icon: 'cellphone-lock' },
-  { name: 'backups', icon: 'cloud-off-outline' },
-  { name: 'detector', icon: 'face-recognition' },
-  { name: 'purchases', icon: 'tag-outline' },
-  { name: 'deletion', icon: 'trash-can-outline' },
-] as const;
-
-/** Keep in step with landing/privacy.html. */
+/** Keep these topics in sync with landing/privacy.html. */
 export const PrivacyScreen = (): ReactNode => {
   const { t } = useTranslation();
+  const { platform } = useActionContext().services.device;
   const isLargeText = useLargeText();
+  const topics = [
+    { name: 'photos', icon: 'cellphone-lock', body: t('privacy.photos.body') },
+    {
+      name: 'passportText',
+      icon: 'passport',
+      body: t('privacy.passportText.body'),
+    },
+    {
+      name: 'backups',
+      icon: 'cloud-off-outline',
+      body: t(`privacy.backups.${platform}`),
+    },
+    {
+      name: 'clipboard',
+      icon: 'content-copy',
+      body: t(`privacy.clipboard.${platform}`),
+    },
+    {
+      name: 'detector',
+      icon: 'face-recognition',
+      body: t('privacy.detector.body'),
+    },
+    {
+      name: 'diagnostics',
+      icon: 'text-box-outline',
+      body: t('privacy.diagnostics.body'),
+    },
+    {
+      name: 'purchases',
+      icon: 'tag-outline',
+      body: t(`privacy.purchases.${platform}`),
+    },
+    {
+      name: 'deletion',
+      icon: 'trash-can-outline',
+      body: t('privacy.deletion.body'),
+    },
+  ] as const;
+
   return (
     <Screen header={<ScreenHeader title={t('privacy.title')} />}>
       <View className="gap-3 px-4 pb-4 pt-1">
-        {TOPICS.map(({ name, icon }) => (
+        {topics.map(({ name, icon, body }) => (
           <View key={name} className="gap-2 rounded-card bg-surface p-4">
             <View
               className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}
@@ -34,7 +67,7 @@ export const PrivacyScreen = (): ReactNode => {
               </AppText>
             </View>
             <AppText variant="detail" color="muted">
-              {t(`privacy.${name}.body`)}
+              {body}
             </AppText>
           </View>
         ))}

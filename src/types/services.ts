@@ -1,6 +1,7 @@
 import type { ComponentType, Ref, RefObject } from 'react';
 import type { View } from 'react-native';
 
+import type { BillingService } from './billing';
 import type { ColorSpace } from './color';
 import type { Size } from './geometry';
 import type { Graphics } from './graphics';
@@ -151,28 +152,6 @@ export interface SharingService {
 export interface ViewCaptureService {
   /** Returns a JPEG of the view and leaves no file behind. */
   captureView(view: RefObject<View | null>): Promise<Uint8Array>;
-}
-
-export type BillingFailure = 'cancelled' | 'unavailable' | 'pending' | 'error';
-
-export type PurchaseResult =
-  { ok: true } | { ok: false; reason: BillingFailure };
-
-/** Persists an owned product. The store transaction is finished only after it resolves. */
-export type PurchaseListener = (productId: string) => Promise<void>;
-
-export interface BillingService {
-  /** Returns the localized price. Rejects when the store is unreachable or lacks the product. */
-  getProduct(productId: string): Promise<string>;
-  /** Never rejects. `ok` means that the purchase listener has already persisted the product. */
-  purchase(productId: string): Promise<PurchaseResult>;
-  /** Returns the owned product ids, after passing each to the listener. Rejects when the query fails. */
-  restore(): Promise<string[]>;
-  /**
-   * Registers the app's one purchase listener, then passes it the purchases that the store
-   * already holds, without a prompt. An unreachable store is not an error here.
-   */
-  observePurchases(listener: PurchaseListener): Unsubscribe;
 }
 
 export interface LinkingService {

@@ -10,6 +10,7 @@ const RESERVED_BYTES = IS_IOS ? 0 : 128e6;
 export const disk = createState(() => ({
   /** File contents by URI, including Android's `content://` URIs. */
   files: new Map<string, Uint8Array>(),
+  modificationTimes: new Map<string, number>(),
   directories: new Set<string>(),
   containerUri: IS_IOS
     ? 'file:///var/mobile/Containers/Data/Application/A1/'

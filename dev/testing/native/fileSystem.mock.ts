@@ -51,15 +51,24 @@ export class Directory {
     disk.directories.add(this.uri);
   }
 
-  list(): File[] {
+  /** The time of the first file in the directory. */
+  info(): { modificationTime?: number } {
+    return this.list()[0]?.info() ?? {};
+  }
+
+  list(): (File | Directory)[] {
     if (!this.exists) throw new Error(`No such directory: ${this.uri}`);
-    return listDescendants(disk.files.keys(), this.uri).map(
-      (uri) => new File(uri),
+    const names = listDescendants(
+      [...disk.directories, ...disk.files.keys()],
+      this.uri,
+    ).flatMap((uri) => uri.slice(this.uri.length).match(/^[^/]+\/?/) ?? []);
+    return [...new Set(names)].map((name) =>
+      name.endsWith('/') ? new Directory(this, name) : new File(this, name),
     );
   }
 
   delete(): void {
-    this.list().forEach((file) => file.delete());
+    this.list().forEach((entry) => entry.delete());
     disk.directories.delete(this.uri);
   }
 }
@@ -100,6 +109,10 @@ export class File {
     return new Directory(new URL('.', this.uri).href);
   }
 
+  info(): { modificationTime?: number } {
+    return { modificationTime: disk.modificationTimes.get(this.uri) };
+  }
+
   async bytes(): Promise<Uint8Array> {
     return this.read(0, Infinity);
   }
@@ -108,6 +121,7 @@ export class File {
   write(bytes: Uint8Array): void {
     this.assertParentExists();
     disk.files.set(this.uri, bytes.slice(0, disk.writableBytes));
+    disk.modificationTimes.set(this.uri, Date.now());
     const isShortWrite = bytes.length > disk.writableBytes;
     if (isShortWrite && (IS_IOS || disk.writableBytes === 0)) {
       throw createFullDiskError();

@@ -24,10 +24,14 @@ export const store = createState(() => ({
   isRestricted: false,
   isConnected: false,
   canFinish: true,
+  /** The code with which iOS's sync rejects, such as a cancelled sign-in. */
+  syncErrorCode: null as string | null,
   products: [{ id: PRODUCT_ID, displayPrice: 'Rp 49.000' }],
   /** How the purchase sheet ends: `purchased`, `pending` or an error code. */
   outcome: 'purchased',
   purchases: [] as StorePurchase[],
+  /** On iOS, the account's purchases that reach the device only with a sync. */
+  unsyncedPurchases: [] as StorePurchase[],
   finishCount: 0,
   signInPromptCount: 0,
   emittedIds: new Set<string>(),
@@ -106,7 +110,10 @@ export const getAvailablePurchases = async (): Promise<StorePurchase[]> => {
 
 export const restorePurchases = async (): Promise<void> => {
   assertOnline();
-  if (IS_IOS) store.signInPromptCount += 1;
+  if (!IS_IOS) return;
+  store.signInPromptCount += 1;
+  if (store.syncErrorCode) throw createStoreError(store.syncErrorCode);
+  store.purchases.push(...store.unsyncedPurchases.splice(0));
 };
 
 export const requestPurchase = async () => {

@@ -13,6 +13,7 @@ interface LibraryAsset {
   modificationTime: number;
   /** The original is in iCloud and the device is offline. */
   isInCloud: boolean;
+  albumId: string | null;
 }
 
 type Access = 'undetermined' | 'all' | 'limited' | 'none';
@@ -20,9 +21,10 @@ type SortKey = 'creationTime' | 'modificationTime';
 
 export const library = createState(() => ({
   assets: [] as LibraryAsset[],
+  /** Titles by id. */
+  albums: {} as Record<string, string | null>,
   access: { read: 'undetermined' as Access, add: 'undetermined' as Access },
   promptAnswer: 'all' as Access,
-  selectionPickerCount: 0,
   listeners: new Set<() => void>(),
 }));
 
@@ -41,6 +43,7 @@ export const addAsset = (
     creationTime: index,
     modificationTime: index,
     isInCloud: false,
+    albumId: null,
     ...fields,
   };
   library.assets.push(asset);
@@ -113,7 +116,6 @@ export const requestPermissionsAsync = async (
 
 export const presentPermissionsPicker = async (mediaTypes?: string[]) => {
   assertDeclaredTypes(mediaTypes);
-  library.selectionPickerCount += 1;
 };
 
 export const addListener = (listener: () => void) => {
@@ -143,6 +145,22 @@ export class Asset {
   }
 }
 
+export class Album {
+  constructor(readonly id: string) {}
+
+  static async getAll(): Promise<Album[]> {
+    if (IS_IOS && library.access.read !== 'all')
+      throw new Error('Full access is required');
+    return Object.keys(library.albums).map((id) => new Album(id));
+  }
+
+  async getTitle(): Promise<string> {
+    const title = library.albums[this.id];
+    if (!title) throw new Error('Album title not found');
+    return title;
+  }
+}
+
 /** Mutable, as the native class is. */
 export class Query {
   private assets = [...library.assets];
@@ -151,6 +169,18 @@ export class Query {
 
   eq(field: 'mediaType', value: string): this {
     this.assets = this.assets.filter((asset) => asset[field] === value);
+    return this;
+  }
+
+  lt(field: SortKey, value: number): this {
+    this.assets = this.assets.filter(
+      (asset) => (asset[field] ?? Infinity) < value,
+    );
+    return this;
+  }
+
+  album({ id }: Album): this {
+    this.assets = this.assets.filter(({ albumId }) => albumId === id);
     return this;
   }
 

@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OUTCOME_TONES, type ReportedOutcome } from '@/hooks/useUnlock';
+
 import { Notice } from '../Notice';
 
-const OUTCOME_TONES = {
-  unlocked: 'success',
-  nothingToRestore: 'neutral',
-  pending: 'neutral',
-  unavailable: 'warning',
-  error: 'error',
-} as const;
-
 interface OutcomeNoticeProps {
-  outcome: keyof typeof OUTCOME_TONES;
+  outcome: ReportedOutcome;
 }
 
 /** Reports how a purchase or a restore ended. */

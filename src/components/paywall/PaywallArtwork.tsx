@@ -10,7 +10,7 @@ import { Thumbnail } from '../projects/Thumbnail';
 /** The circle's diameter, as a fraction of the window's height. */
 const DIAMETER = 0.26;
 
-/** In a shorter window the offer itself needs the room. */
+/** A shorter window has space for the text and the buttons only. */
 const MIN_WINDOW_HEIGHT = 720;
 
 /** Back to front. Sizes and offsets are fractions of the diameter. */
@@ -25,9 +25,12 @@ const PRINTS: {
   { kind: 'visa', side: 0.68, x: -0.3, y: -0.04, rotation: '-8deg' },
 ];
 
-/** The user's own latest files, as prints on a green disc. */
+/** Shows the latest file of each kind for one traveler: the owner of the newest project. */
 export const PaywallArtwork = (): ReactNode => {
-  const projects = useProjectList();
+  const allProjects = useProjectList();
+  const projects = allProjects.filter(
+    ({ travelerId }) => travelerId === allProjects[0]?.travelerId,
+  );
   const { height } = useWindowDimensions();
   if (height < MIN_WINDOW_HEIGHT) return null;
   const diameter = height * DIAMETER;

@@ -13,7 +13,7 @@ import { Section } from '../Section';
 export const PurchaseSection = (): ReactNode => {
   const { t } = useTranslation();
   const { unlocked } = useEntitlement();
-  const { busyRequest, outcome, startRequest } = useUnlock();
+  const { openRequest, outcome, startRequest } = useUnlock();
   return (
     <Section title={t('settings.purchase')}>
       <Card>
@@ -34,7 +34,7 @@ export const PurchaseSection = (): ReactNode => {
           icon="restore"
           title={t('paywall.restore')}
           trailingIcon={null}
-          isBusy={busyRequest !== null}
+          isBusy={openRequest !== null}
           onPress={() => startRequest('restore')}
         />
       </Card>

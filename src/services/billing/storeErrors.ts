@@ -1,6 +1,7 @@
 import { ErrorCode } from 'expo-iap';
+import { Platform } from 'react-native';
 
-import type { BillingFailure } from '@/types/services';
+import type { BillingFailure } from '@/types/billing';
 
 import { getErrorCode } from '../errorCode';
 
@@ -15,9 +16,10 @@ const UNAVAILABLE_CODES: unknown[] = [
   ErrorCode.QueryProduct,
   ErrorCode.RemoteError,
   ErrorCode.ServiceDisconnected,
-  ErrorCode.ServiceError,
   ErrorCode.ServiceTimeout,
   ErrorCode.SkuNotFound,
+  // On iOS this is the code of every error that has no code of its own.
+  ...(Platform.OS === 'android' ? [ErrorCode.ServiceError] : []),
 ];
 
 /** iOS reports Ask to Buy as the error `deferred-payment`. */

@@ -83,12 +83,12 @@ export const isOwned = (purchase: Purchase): boolean =>
   purchase.purchaseState === 'purchased' &&
   !('revocationDateIOS' in purchase && purchase.revocationDateIOS);
 
-/** Never rejects: the store keeps an unfinished purchase, so the next query finishes it. */
+export const isPending = (purchase: Purchase): boolean =>
+  purchase.purchaseState === 'pending';
+
 export const finishPurchase = async (purchase: Purchase): Promise<void> => {
   if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) {
     return;
   }
-  await Promise.allSettled([
-    finishTransaction({ purchase, isConsumable: false }),
-  ]);
+  await finishTransaction({ purchase, isConsumable: false });
 };
