@@ -2,7 +2,7 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { toRadians } from '@/helpers/math';
 import type { Point, Size } from '@/types/geometry';
-import type { DetectedFace } from '@/types/visa';
+import type { DetectedFace, HeadGeometry } from '@/types/visa';
 
 import { createPaint, drawImage } from './drawImage';
 
@@ -15,6 +15,10 @@ export interface PortraitOptions {
   crownHeight?: number;
   /** `bun` is a narrow knot on short hair; `full` is one dome, also used for a covering. */
   hairstyle?: 'full' | 'bun' | 'bald';
+  /** Of a `full` hairstyle, as a multiple of `eyeToChin`. */
+  hairWidth?: number;
+  /** Eyes to hairline, as a multiple of `eyeToChin`. */
+  hairlineHeight?: number;
   hairColor?: string;
   skinColor?: string;
   wallColor?: string;
@@ -26,7 +30,8 @@ export interface DrawnPortrait {
   size: Size;
   /** What a perfect face detector would report. */
   face: DetectedFace;
-  crown: Point;
+  /** What a perfect `detectHeads` would report. */
+  head: HeadGeometry;
 }
 
 /** Axis to the center of an eye, as a multiple of `eyeToChin`. */
@@ -40,6 +45,8 @@ export const drawPortrait = ({
   rollDeg = 0,
   crownHeight = 1,
   hairstyle = 'full',
+  hairWidth = 1.55,
+  hairlineHeight = 0.65,
   hairColor = '#33231d',
   skinColor = '#dba37e',
   wallColor = '#e8e7e3',
@@ -63,12 +70,17 @@ export const drawPortrait = ({
       );
     drawOval(skinColor, 0.85, 0, 2);
     drawOval('#2f5563', 3.6, 1.2, 5);
-    if (hairstyle === 'full') drawOval(hairColor, 1.55, -crownHeight, 0.7);
+    if (hairstyle === 'full') drawOval(hairColor, hairWidth, -crownHeight, 0.7);
     if (hairstyle === 'bun') {
       drawOval(hairColor, 1.5, -0.95, 0.6);
       drawOval(hairColor, 0.8, -crownHeight, -0.7);
     }
-    drawOval(skinColor, 1.25, hairstyle === 'bald' ? -crownHeight : -0.65, 1);
+    drawOval(
+      skinColor,
+      1.25,
+      hairstyle === 'bald' ? -crownHeight : -hairlineHeight,
+      1,
+    );
     for (const centerX of [-EYE_OFFSET, EYE_OFFSET]) {
       drawOval('#f2efe9', 0.21, -0.045, 0.045, centerX);
       drawOval('#2a1c14', 0.08, -0.04, 0.04, centerX);
@@ -92,5 +104,15 @@ export const drawPortrait = ({
     yawDeg: 0,
     pitchDeg: 0,
   };
-  return { image, size, face, crown: toSource(0, -crownHeight) };
+  const head: HeadGeometry = {
+    crown: toSource(0, -crownHeight),
+    crownStatus: 'traced',
+    eyeCenter,
+    chin: toSource(0, 1),
+    sides: [toSource(-hairWidth / 2, 0), toSource(hairWidth / 2, 0)],
+    rollDeg,
+    yawDeg: 0,
+    pitchDeg: 0,
+  };
+  return { image, size, face, head };
 };

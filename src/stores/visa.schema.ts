@@ -17,7 +17,7 @@ export const headSchema = z.object({
   crownStatus: z.enum(CROWN_STATUSES),
   eyeCenter: pointSchema,
   chin: pointSchema,
-  width: lengthSchema,
+  sides: z.tuple([pointSchema, pointSchema]),
   rollDeg: z.number(),
   yawDeg: z.nullable(z.number()),
   pitchDeg: z.nullable(z.number()),

@@ -28,21 +28,21 @@ export interface DetectedFace extends HeadPose {
 }
 
 /**
- * `traced`: the head's outline was found. `cropped`: the head reaches the source's edge, and the
- * crown is assumed beyond it. `guessed`: no outline was found, and the crown is proportional.
+ * `traced`: a clear outline lies inside the source. `cropped`: the outline runs off the source.
+ * `guessed`: the outline is unclear or missing, so the crown is an estimate.
  */
 export const CROWN_STATUSES = ['traced', 'cropped', 'guessed'] as const;
 
 export type CrownStatus = (typeof CROWN_STATUSES)[number];
 
-/** Landmarks on the head's vertical axis, in source pixels. */
+/** In source pixels. `crown`, `eyeCenter` and `chin` lie on the head's vertical axis. */
 export interface HeadGeometry extends HeadPose {
   crown: Point;
   crownStatus: CrownStatus;
   eyeCenter: Point;
   chin: Point;
-  /** Across the head at eye level, centered on `eyeCenter`. */
-  width: number;
+  /** The outermost points of the hair or ears: the one left of the axis, then the one right of it. */
+  sides: [Point, Point];
   /** Angle of the line through the eyes; positive is clockwise. */
   rollDeg: number;
 }

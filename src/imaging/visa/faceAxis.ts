@@ -8,21 +8,29 @@ import { getMidpoint } from '../geometry';
 export interface FaceAxis {
   eyeCenter: Point;
   rollDeg: number;
-  /** Distance along the axis, in source pixels. */
+  /** Distance along the axis, in source pixels. It is the length of one face unit. */
   eyeToChin: number;
 }
 
 /** A face box spans forehead to chin, which puts the eyes about a third of the way down. */
 const EYE_DEPTH_IN_BOX = 0.35;
 
-/** Returns the point `distance` source pixels above the eyes; below them when negative. */
-export const getAxisPoint = (
-  { eyeCenter, rollDeg }: FaceAxis,
-  distance: number,
-): Point => ({
-  x: eyeCenter.x + distance * Math.sin(toRadians(rollDeg)),
-  y: eyeCenter.y - distance * Math.cos(toRadians(rollDeg)),
-});
+/** Returns the source point `height` above the eyes and `offset` right of the axis, in face units. */
+export const getFacePoint = (
+  { eyeCenter, rollDeg, eyeToChin }: FaceAxis,
+  height: number,
+  offset = 0,
+): Point => {
+  const sine = eyeToChin * Math.sin(toRadians(rollDeg));
+  const cosine = eyeToChin * Math.cos(toRadians(rollDeg));
+  return {
+    x: eyeCenter.x + height * sine + offset * cosine,
+    y: eyeCenter.y - height * cosine + offset * sine,
+  };
+};
+
+/** As a fraction of the box's height. A chin nearer to the eyes is a misplaced landmark. */
+const MIN_EYE_TO_CHIN = 0.25;
 
 const getBoxAxis = ({ left, top, width, height }: Rect): FaceAxis => ({
   eyeCenter: { x: left + width / 2, y: top + EYE_DEPTH_IN_BOX * height },
@@ -41,7 +49,16 @@ export const getFaceAxis = ({ box, eyes, chin }: DetectedFace): FaceAxis => {
     ? (chin.y - eyeCenter.y) * Math.cos(roll) -
       (chin.x - eyeCenter.x) * Math.sin(roll)
     : box.top + box.height - eyeCenter.y;
-  return eyeToChin > 0
-    ? { eyeCenter, rollDeg: toDegrees(roll), eyeToChin }
-    : boxAxis;
+  const minEyeToChin = MIN_EYE_TO_CHIN * box.height;
+  const rollDeg = toDegrees(roll);
+  if (eyeToChin > minEyeToChin) return { eyeCenter, rollDeg, eyeToChin };
+  // The eyes are ordered by x, so a face that is rolled by over 90° has its chin on the other side.
+  if (eyeToChin < -minEyeToChin) {
+    return {
+      eyeCenter,
+      rollDeg: rollDeg + (rollDeg > 0 ? -180 : 180),
+      eyeToChin: -eyeToChin,
+    };
+  }
+  return boxAxis;
 };

@@ -7,8 +7,8 @@ import {
   getHeadEvidence,
 } from './headAppearance';
 import {
-  getSampleHeight,
   getSampleIndex,
+  getSamplePosition,
   type Ray,
   SAMPLES_PER_UNIT,
 } from './headRays';
@@ -16,12 +16,16 @@ import {
 export interface OutlinePoint {
   /** Above the eyes, in face units. */
   height: number;
+  /** Right of the axis, in face units. */
+  offset: number;
   /** 0 to 1; null outside the source. */
   edgeStrength: number | null;
+  /** `getHeadEvidence` just beyond the point; null outside the source. */
+  outerEvidence: number | null;
 }
 
 /** In face units: from inside a bald skull to the top of a tall bun or turban. */
-const OUTLINE_RADIUS = { min: 0.5, typical: 0.8, max: 1.8 };
+const OUTLINE_RADIUS = { min: 0.5, typical: 0.8, max: 2 };
 
 /** The evidence that position alone gives. Appearance, at up to 1, overrules it. */
 const MAX_POSITION_EVIDENCE = 0.25;
@@ -39,7 +43,10 @@ const UNKNOWN_EDGE_STRENGTH = 0.5;
 const EDGE_WEIGHT = 0.4;
 
 /** The cost of a radius change between adjacent rays, as a multiple of that change. */
-const ROUGHNESS_WEIGHT = 1.5;
+const ROUGHNESS_WEIGHT = 1.2;
+
+/** In face units: past the blur and the stray hairs at a true outline. */
+const OUTER_DISTANCE = 0.08;
 
 const FIRST_INDEX = getSampleIndex(OUTLINE_RADIUS.min);
 const LAST_INDEX = getSampleIndex(OUTLINE_RADIUS.max);
@@ -87,9 +94,11 @@ export const traceHeadOutline = (rays: Ray[]): OutlinePoint[] => {
   );
   return rays.map((ray, rayIndex) => {
     const index = FIRST_INDEX + (path[rayIndex] ?? 0);
+    const outerSample = ray.samples[index + getSampleIndex(OUTER_DISTANCE)];
     return {
-      height: getSampleHeight(ray, index),
+      ...getSamplePosition(ray, index),
       edgeStrength: getEdgeStrength(ray, index),
+      outerEvidence: outerSample ? getHeadEvidence(model, outerSample) : null,
     };
   });
 };

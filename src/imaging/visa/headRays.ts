@@ -1,5 +1,5 @@
 import { interpolateValue, toRadians } from '@/helpers/math';
-import type { Point, Size } from '@/types/geometry';
+import type { Size } from '@/types/geometry';
 
 import {
   composeMatrices,
@@ -8,7 +8,7 @@ import {
   createTranslationMatrix,
 } from '../matrix';
 import type { PixelBuffer, Transform } from '../raster';
-import { type FaceAxis, getAxisPoint } from './faceAxis';
+import { type FaceAxis, getFacePoint } from './faceAxis';
 
 /** Luma and two opponent chroma channels, in 8-bit levels. */
 export interface Color {
@@ -52,19 +52,21 @@ const TEXTURE_GAIN = 16;
 export const getSampleIndex = (radius: number): number =>
   Math.round(radius * SAMPLES_PER_UNIT);
 
-/** Returns a sample's height above the eyes, in face units. */
-export const getSampleHeight = ({ angle }: Ray, index: number): number =>
-  ORIGIN_HEIGHT + (index / SAMPLES_PER_UNIT) * Math.cos(angle);
+/** Returns a sample's height above the eyes and its offset right of the axis, in face units. */
+export const getSamplePosition = (
+  { angle }: Ray,
+  index: number,
+): { height: number; offset: number } => ({
+  height: ORIGIN_HEIGHT + (index / SAMPLES_PER_UNIT) * Math.cos(angle),
+  offset: (index / SAMPLES_PER_UNIT) * Math.sin(angle),
+});
 
 /** The rays' origin in the buffer, with one pixel to spare for interpolation. */
 const ORIGIN_PIXEL = getSampleIndex(RAY_LENGTH) + 1;
 
-const getOrigin = (axis: FaceAxis): Point =>
-  getAxisPoint(axis, ORIGIN_HEIGHT * axis.eyeToChin);
-
 /** Returns the transform to a small, level buffer that covers every ray. */
 export const getRayTransform = (axis: FaceAxis): Transform => {
-  const origin = getOrigin(axis);
+  const origin = getFacePoint(axis, ORIGIN_HEIGHT);
   const scale = SAMPLES_PER_UNIT / axis.eyeToChin;
   const matrix = [
     createTranslationMatrix(-origin.x, -origin.y),
@@ -80,7 +82,7 @@ export const getRayTransform = (axis: FaceAxis): Transform => {
 
 /** Returns how many samples of the ray at `angle` lie inside the source. */
 const countSamples = (axis: FaceAxis, angle: number, size: Size): number => {
-  const origin = getOrigin(axis);
+  const origin = getFacePoint(axis, ORIGIN_HEIGHT);
   const stepX = Math.sin(angle + toRadians(axis.rollDeg));
   const stepY = -Math.cos(angle + toRadians(axis.rollDeg));
   const edgeDistance = Math.min(

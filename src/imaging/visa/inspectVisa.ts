@@ -6,10 +6,17 @@ import type { Graphics } from '@/types/graphics';
 import type { HeadGeometry, VisaAdjust } from '@/types/visa';
 
 import { checkVisaQuality } from '../checks/checkVisaQuality';
-import { transformPoint } from '../matrix';
-import { getSourceProblem } from './sourceProblem';
-import { getVisaEnlargement, getVisaMatrix } from './visaCrop';
-import { findFramedHeadIndex, getFramingWarnings } from './visaFraming';
+import {
+  canReduceHead,
+  checkFraming,
+  type FramedSubject,
+} from './checkFraming';
+import { listCompliantCrops } from './compliantCrops';
+import { isHeadSideways } from './headPose';
+import { mapHeadToOutput } from './headRegions';
+import { getVisaEnlargement } from './visaCrop';
+import { findFramedHeadIndex } from './visaFraming';
+import { MAX_VISA_ENLARGEMENT } from './visaTargets';
 
 export interface VisaInput {
   adjust: VisaAdjust;
@@ -18,68 +25,76 @@ export interface VisaInput {
   heads: HeadGeometry[] | null;
 }
 
-const checkFraming = (
-  { adjust, sourceSize, heads }: VisaInput,
-  head: HeadGeometry | undefined,
-): CheckResult[] => {
-  if (!heads) return [{ topic: 'framing', status: 'skipped' }];
-  if (!head)
-    return [
-      {
+const findSubject = ({
+  adjust,
+  sourceSize,
+  heads,
+}: VisaInput): FramedSubject | null => {
+  const head = heads?.[findFramedHeadIndex(adjust, sourceSize, heads)];
+  if (!head) return null;
+  return {
+    adjust,
+    sourceSize,
+    head,
+    otherHeads: heads.filter((other) => other !== head),
+    compliantCrops: listCompliantCrops(sourceSize, head),
+  };
+};
+
+const checkMissingHead = (heads: VisaInput['heads']): CheckResult[] => [
+  heads
+    ? {
         topic: 'framing',
         status: 'warning',
         warning: 'faceNotFound',
         remedy: heads.length > 0 ? 'adjust' : 'retake',
-      },
-    ];
-  const warnings = getFramingWarnings(adjust, sourceSize, [head]);
-  if (warnings.length === 0)
-    return [
-      {
-        topic: 'framing',
-        status: head.crownStatus === 'traced' ? 'passed' : 'skipped',
-      },
-    ];
-  const sourceProblem = getSourceProblem(sourceSize, head);
-  return sourceProblem
-    ? [
-        {
-          topic: 'framing',
-          status: 'warning',
-          warning: sourceProblem,
-          remedy: 'retake',
-        },
-      ]
-    : warnings.map((warning) => ({
-        topic: 'framing',
-        status: 'warning',
-        warning,
-        remedy: 'adjust',
-      }));
-};
+      }
+    : { topic: 'framing', status: 'skipped' },
+  { topic: 'pose', status: 'skipped' },
+];
 
-/** Decides every result for `output`, the decoded JPG that was rendered with `adjust`. */
+/** Changes the remedy of `lowResolution` to `adjust` when a compliant crop has enough pixels. */
+const reviseRemedy = (
+  check: CheckResult,
+  { compliantCrops, sourceSize }: FramedSubject,
+): CheckResult =>
+  check.status === 'warning' &&
+  check.warning === 'lowResolution' &&
+  compliantCrops.some(
+    ({ adjust }) =>
+      getVisaEnlargement(adjust, sourceSize) <= MAX_VISA_ENLARGEMENT,
+  )
+    ? { ...check, remedy: 'adjust' }
+    : check;
+
+/** Decides every result for `output`, the decoded JPG that was rendered with `input.adjust`. */
 export const inspectVisa = async (
   graphics: Graphics,
   output: SkImage,
   input: VisaInput,
 ): Promise<Inspection> => {
   const { adjust, sourceSize, heads } = input;
-  const head = heads?.[findFramedHeadIndex(adjust, sourceSize, heads)];
-  const matrix = getVisaMatrix(adjust, sourceSize);
-  const enlargement = getVisaEnlargement(adjust, sourceSize);
+  const subject = findSubject(input);
   const qualityChecks = await checkVisaQuality(graphics, output, {
-    head: head
-      ? {
-          ...head,
-          crown: transformPoint(matrix, head.crown),
-          eyeCenter: transformPoint(matrix, head.eyeCenter),
-          chin: transformPoint(matrix, head.chin),
-          width: head.width * enlargement,
-          rollDeg: head.rollDeg + adjust.rotationDeg,
-        }
-      : null,
-    enlargement,
+    // The quality checks look for the face and the background around an upright head.
+    head:
+      subject && !isHeadSideways(subject.head)
+        ? mapHeadToOutput(adjust, sourceSize, subject.head)
+        : null,
+    enlargement: getVisaEnlargement(adjust, sourceSize),
   });
-  return { checks: [...checkFraming(input, head), ...qualityChecks] };
+  if (!subject)
+    return { checks: [...checkMissingHead(heads), ...qualityChecks] };
+
+  const framingChecks = checkFraming(subject);
+  const isFramed = framingChecks.some(
+    ({ topic, status }) => topic === 'framing' && status === 'passed',
+  );
+  return {
+    checks: [
+      ...framingChecks,
+      ...qualityChecks.map((check) => reviseRemedy(check, subject)),
+    ],
+    suggestsSmallerHead: isFramed && canReduceHead(subject),
+  };
 };

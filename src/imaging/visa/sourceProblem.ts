@@ -1,22 +1,34 @@
 import type { Size } from '@/types/geometry';
 import type { HeadGeometry } from '@/types/visa';
 
-import { measureFraming } from './visaFraming';
-import { hasCompliantCrop, proposeVisaAdjust } from './visaProposal';
-import { VISA_TARGETS } from './visaTargets';
+import { listCompliantCrops } from './compliantCrops';
+import { canLevelRoll } from './headPose';
+import { getPositionWarnings } from './visaFraming';
+import { findClosestCrop } from './visaProposal';
 
 export type SourceProblem =
   'headCropped' | 'sourceTooTight' | 'sourceTooDistant' | 'headTilted';
 
-/** Returns why no crop of the source meets the targets, or null when one does. */
+/** Names the cause, for a source that has no compliant crop. */
+export const explainMissingCrop = (
+  sourceSize: Size,
+  head: HeadGeometry,
+): SourceProblem => {
+  const closestCrop = findClosestCrop(sourceSize, head);
+  const warnings = getPositionWarnings(closestCrop, sourceSize, head);
+  if (warnings.includes('headCropped')) return 'headCropped';
+  return warnings.includes('headTooSmall')
+    ? 'sourceTooDistant'
+    : 'sourceTooTight';
+};
+
+/** Returns why no crop of the source is level and meets the targets, or null when one does. */
 export const getSourceProblem = (
   sourceSize: Size,
   head: HeadGeometry,
 ): SourceProblem | null => {
-  if (hasCompliantCrop(sourceSize, head)) return null;
-  const closestCrop = proposeVisaAdjust(sourceSize, head, null);
-  const { headHeight } = measureFraming(closestCrop, sourceSize, head);
-  return headHeight < VISA_TARGETS.headHeight.min
-    ? 'sourceTooDistant'
-    : 'sourceTooTight';
+  if (!canLevelRoll(head.rollDeg)) return 'headTilted';
+  return listCompliantCrops(sourceSize, head).length > 0
+    ? null
+    : explainMissingCrop(sourceSize, head);
 };

@@ -13,3 +13,12 @@ export const VISA_TARGETS = {
 export const VISA_SCALE_RANGE = { min: 1, max: 6 };
 
 export const MAX_ROTATION_DEG = 15;
+
+/**
+ * Roll in the output, and the detector's yaw and pitch. ISO/IEC 19794-5 asks for 5° of yaw and
+ * pitch; these limits add the detector's error, which is largest for pitch.
+ */
+export const MAX_POSE_DEG = { roll: 5, yaw: 15, pitch: 20 };
+
+/** Output pixels per source pixel, for a crop of 333 × 500 px. Less is not visible. */
+export const MAX_VISA_ENLARGEMENT = 1.2;

@@ -1,0 +1,124 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Point, Size } from '@/types/geometry';
+import type { Graphics } from '@/types/graphics';
+import type { CrownStatus, HeadGeometry } from '@/types/visa';
+
+import { type PixelBuffer, samplePixels } from '../raster';
+import { type FaceAxis, getFacePoint } from './faceAxis';
+import { type OutlinePoint, traceHeadOutline } from './headOutline';
+import { getRayTransform, readRays } from './headRays';
+
+export type HeadExtent = Pick<HeadGeometry, 'crown' | 'crownStatus' | 'sides'>;
+
+/**
+ * Eyes to crown, in face units. A bald adult head measures about 0.8, and less when it is
+ * photographed from below. An outline under `certain` may also be the hairline.
+ */
+const MIN_CROWN_HEIGHT = { plausible: 0.6, certain: 0.7, guessed: 0.75 };
+
+/** Mean edge strength: `plausible` is a step of 5 levels, above noise, and `certain` one of 16. */
+const MIN_EDGE_STRENGTH = { plausible: 0.2, certain: 0.45 };
+
+/** A single point outside the source may be a stray hair. */
+const MIN_CROPPED_POINT_COUNT = 2;
+
+/** Head height over face box height, for an image in which no outline is found. */
+const HEAD_TO_BOX_RATIO = 1.3;
+
+/** Axis to the outer edge of an ear, in face units. */
+const EAR_OFFSET = 0.65;
+
+const getMean = (values: number[]): number =>
+  values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+
+const getEdgeStrength = (points: OutlinePoint[]): number =>
+  getMean(points.flatMap(({ edgeStrength }) => edgeStrength ?? []));
+
+/** Returns the point with the second-highest `getValue`, since the highest may be a stray hair. */
+const findExtremePoint = (
+  outline: OutlinePoint[],
+  getValue: (point: OutlinePoint) => number,
+): Pick<OutlinePoint, 'height' | 'offset'> =>
+  [...outline].sort(
+    (first, second) => getValue(second) - getValue(first),
+  )[1] ?? { height: 0, offset: 0 };
+
+const getEars = (axis: FaceAxis): [Point, Point] => [
+  getFacePoint(axis, 0, -EAR_OFFSET),
+  getFacePoint(axis, 0, EAR_OFFSET),
+];
+
+const getCrownStatus = (
+  outline: OutlinePoint[],
+  crownHeight: number,
+): CrownStatus => {
+  const outsidePoints = outline.filter(
+    ({ edgeStrength }) => edgeStrength === null,
+  );
+  if (outsidePoints.length >= MIN_CROPPED_POINT_COUNT) return 'cropped';
+  const quarterCount = Math.round(outline.length / 4);
+  const topPoints = outline.slice(quarterCount, -quarterCount);
+  const isBackgroundOutside =
+    getMean(topPoints.flatMap(({ outerEvidence }) => outerEvidence ?? [])) <= 0;
+  return isBackgroundOutside &&
+    getEdgeStrength(topPoints) >= MIN_EDGE_STRENGTH.certain &&
+    crownHeight >= MIN_CROWN_HEIGHT.certain
+    ? 'traced'
+    : 'guessed';
+};
+
+/** The pure part of `traceHeadExtent`. `pixels` is the source after `getRayTransform(axis)`. */
+export const locateHeadExtent = (
+  pixels: PixelBuffer,
+  axis: FaceAxis,
+  sourceSize: Size,
+): HeadExtent | null => {
+  const outline = traceHeadOutline(readRays(pixels, axis, sourceSize));
+  const top = findExtremePoint(outline, ({ height }) => height);
+  const left = findExtremePoint(outline, ({ offset }) => -offset);
+  const right = findExtremePoint(outline, ({ offset }) => offset);
+  const crownStatus = getCrownStatus(outline, top.height);
+  const isPlausible =
+    getEdgeStrength(outline) >= MIN_EDGE_STRENGTH.plausible &&
+    top.height >= MIN_CROWN_HEIGHT.plausible;
+  if (!isPlausible && crownStatus !== 'cropped') return null;
+  return {
+    crown: getFacePoint(axis, top.height),
+    crownStatus,
+    sides:
+      crownStatus === 'guessed'
+        ? getEars(axis)
+        : [
+            getFacePoint(axis, left.height, left.offset),
+            getFacePoint(axis, right.height, right.offset),
+          ],
+  };
+};
+
+/** Traces the hair or head covering. Returns null when `image` shows no plausible outline. */
+export const traceHeadExtent = (
+  graphics: Graphics,
+  image: SkImage,
+  axis: FaceAxis,
+): HeadExtent | null =>
+  locateHeadExtent(samplePixels(graphics, image, getRayTransform(axis)), axis, {
+    width: image.width(),
+    height: image.height(),
+  });
+
+/** Derives the extent from the height of the detector's box, in source pixels. */
+export const guessHeadExtent = (
+  axis: FaceAxis,
+  boxHeight: number,
+): HeadExtent => ({
+  crown: getFacePoint(
+    axis,
+    Math.max(
+      (HEAD_TO_BOX_RATIO * boxHeight) / axis.eyeToChin - 1,
+      MIN_CROWN_HEIGHT.guessed,
+    ),
+  ),
+  crownStatus: 'guessed',
+  sides: getEars(axis),
+});
