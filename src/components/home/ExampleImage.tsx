@@ -5,7 +5,7 @@ import { fitRect, FRAME_ASPECTS } from '@/imaging/guideFrame';
 import type { Size } from '@/types/geometry';
 import type { ProjectKind } from '@/types/project';
 
-const EXAMPLE_ASSETS: Record<ProjectKind, number> = {
+export const EXAMPLE_ASSETS: Record<ProjectKind, number> = {
   visa: require('../../../assets/examples/visa.png'),
   passport: require('../../../assets/examples/passport.png'),
 };
