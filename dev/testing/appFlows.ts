@@ -1,5 +1,4 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 import { decodeImage } from '@/imaging/decode';
 import type { ProjectKind } from '@/types/project';
@@ -9,22 +8,22 @@ import { createTestServices, type TestServices } from './createTestServices';
 import { graphics } from './graphics';
 import { renderApp, type RenderOptions } from './renderApp';
 import { type SeedOptions, seedProject } from './seedProjects';
-import { advanceTime, flushPendingUpdates, pressButton } from './userActions';
+import {
+  advanceTime,
+  flushPendingUpdates,
+  pressButton,
+  pressElement,
+} from './userActions';
 
 interface OpenOptions extends SeedOptions, Omit<RenderOptions, 'initialUrl'> {
   services?: TestServices;
 }
 
-const KIND_CARD_NAMES: Record<ProjectKind, RegExp> = {
-  visa: /^Visa photo, (Not created yet|Draft|Shared|Saved)$/,
-  passport: /^Passport page, (Not created yet|Draft|Shared|Saved)$/,
-};
-
-/** A row's name continues after the status, and a card's name ends there. */
-export const PROJECT_ROW_NAME = /^(Visa photo|Passport page), (Draft|Saved), /;
+/** A row's name starts with the traveler, and a card's name with the kind. */
+export const PROJECT_ROW_NAME = /, (Visa photo|Passport page), /;
 
 export const openSourcePicker = (kind: ProjectKind): Promise<void> =>
-  pressButton(KIND_CARD_NAMES[kind]);
+  pressElement(screen.getByTestId(`card-${kind}`));
 
 /** Goes from the source picker to the editor. */
 export const chooseSample = async (sampleId: SampleId): Promise<void> => {
@@ -56,12 +55,6 @@ export const renderPreview = async (
   const services = await renderEditor(options);
   await pressButton('Preview');
   return services;
-};
-
-/** Reports that the native image view has drawn the rendered file. */
-export const finishOutputLoad = async (): Promise<void> => {
-  fireEvent(screen.getByTestId('output-image'), 'loadEnd');
-  await flushPendingUpdates();
 };
 
 /** Waits for the 500 ms delay and for the frames on either side of it. */

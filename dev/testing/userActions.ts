@@ -10,25 +10,33 @@ const SETTLE_FRAME_COUNT = 10;
 
 export const SETTLE_DURATION_MS = SETTLE_FRAME_COUNT * FRAME_MS;
 
-const measuredViewports = new WeakSet<object>();
+const notifiedViews = new WeakSet<object>();
 
-/** Jest has no layout engine, and a viewport draws nothing before its first layout event. */
-const measureViewports = (): void =>
-  screen.queryAllByTestId('viewport').forEach((viewport) => {
-    if (measuredViewports.has(viewport)) return;
-    measuredViewports.add(viewport);
-    fireEvent(viewport, 'layout', { nativeEvent: { layout: VIEWPORT_SIZE } });
-  });
+/** Sends one native event to each view with `testId` that has not had it yet. */
+const emitNativeEvent = (testId: string, name: string, event?: object): void =>
+  screen
+    .queryAllByTestId(testId, { includeHiddenElements: true })
+    .filter((view) => !notifiedViews.has(view))
+    .forEach((view) => {
+      notifiedViews.add(view);
+      fireEvent(view, name, event);
+    });
 
 export const advanceTime = async (durationMs: number): Promise<void> => {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 };
 
-/** Runs the pending work frame by frame, since React commits only at the end of an `act`. */
+/**
+ * Runs the pending work frame by frame, since React commits only at the end of an `act`. Jest has
+ * no layout engine and no image loader, so this also sends their events.
+ */
 export const flushPendingUpdates = async (): Promise<void> => {
   for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) {
     await advanceTime(FRAME_MS);
-    measureViewports();
+    emitNativeEvent('viewport', 'layout', {
+      nativeEvent: { layout: VIEWPORT_SIZE },
+    });
+    emitNativeEvent('output-image', 'loadEnd');
   }
 };
 

@@ -66,9 +66,7 @@ export const createDriver = async (
     launchApp: (controls, path) =>
       openApp(page, { fontScale, ...controls }, path),
     importSample: async (kind, sampleId) => {
-      await tapElement(
-        page.getByRole('button', { name: `${t(`kind.${kind}`)},` }).first(),
-      );
+      await tapElement(page.getByTestId(`card-${kind}`));
       await tapButton(t('source.chooseFromLibraryHint'));
       await tapElement(page.getByTestId(`photo-${sampleId}`));
     },

@@ -10,7 +10,8 @@ import { AppText } from './AppText';
 import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'filled' | 'tonal' | 'destructive' | 'text' | 'quiet';
+type ButtonVariant =
+  'filled' | 'tonal' | 'surface' | 'destructive' | 'text' | 'quiet';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -18,6 +19,7 @@ const VARIANT_COLORS: Record<
 > = {
   filled: { container: 'primary', content: 'onPrimary' },
   tonal: { container: 'raised', content: 'text' },
+  surface: { container: 'surface', content: 'text' },
   destructive: { container: 'error', content: 'onError' },
   text: { content: 'primary' },
   quiet: { content: 'muted' },

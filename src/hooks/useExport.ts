@@ -1,68 +1,78 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { exportProject } from '@/actions/exportProject';
-import type { ExportResult, ExportTarget } from '@/types/export';
+import type { ExportTarget } from '@/types/export';
 
 import { useActionContext } from './useActionContext';
+import { useAppToast } from './useAppToast';
+import { type CompletedExport, useExportRunner } from './useExportRunner';
+import { useFocusRef } from './useFocusRef';
 import type { Task } from './useTask';
 
-export interface CompletedExport extends Extract<
-  ExportResult,
-  { isRecorded: boolean }
-> {
-  targetType: ExportTarget;
+/** `sharedInstead` is a save that fell back to the share sheet. */
+type ExportOutcome = 'saved' | 'shared' | 'sharedInstead' | 'notRecorded';
+
+export const OUTCOME_TONES = {
+  saved: 'success',
+  sharedInstead: 'neutral',
+  notRecorded: 'warning',
+} as const;
+
+export interface Exporter {
+  /** The outcome of this screen's exports so far. */
+  outcome: ExportOutcome | null;
+  clearOutcome(): void;
+  startExport(projectId: string, target: ExportTarget): void;
+  /** Shares the JPG of the last export's project, after its save has failed. */
+  shareInstead(): void;
 }
 
-interface Exporter {
-  completedExport: CompletedExport | null;
-  clearCompletedExport(): void;
-  startExport(target: ExportTarget): void;
-}
+const getOutcome = (
+  { outcome, isRecorded }: CompletedExport,
+  target: ExportTarget,
+): ExportOutcome => {
+  if (!isRecorded) return 'notRecorded';
+  return outcome === 'shared' && target === 'library'
+    ? 'sharedInstead'
+    : outcome;
+};
 
-/** Runs exports. One that the free limit blocks opens the paywall, and resumes after a purchase. */
-export const useExport = (
-  projectId: string,
-  { runExclusive }: Task,
-): Exporter => {
+/** Exports single files. An outcome that arrives after the screen lost focus goes to the app's toast. */
+export const useExport = (task: Task): Exporter => {
+  const { t } = useTranslation();
   const context = useActionContext();
-  const [completedExport, setCompletedExport] =
-    useState<CompletedExport | null>(null);
-  const blockedTarget = useRef<ExportTarget | null>(null);
+  const runExport = useExportRunner(task);
+  const showToast = useAppToast();
+  const isFocused = useFocusRef();
+  const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
+  const lastProjectId = useRef('');
 
-  const startExport = useCallback(
-    (target: ExportTarget) =>
-      runExclusive(target === 'library' ? 'save' : 'share', async () => {
-        const result = await exportProject(context, projectId, target);
-        if (result.outcome === 'locked') {
-          blockedTarget.current = target;
-          router.navigate('/paywall');
-          return;
-        }
-        if (result.outcome === 'saved')
-          context.services.haptics.playFeedback('success');
-        // Sharing after a save keeps the save's "Done" and next step on screen.
-        setCompletedExport((previous) =>
-          previous?.outcome === 'saved' && result.isRecorded
-            ? previous
-            : { ...result, targetType: target },
-        );
-      }),
-    [context, projectId, runExclusive],
-  );
+  const reportOutcome = (next: ExportOutcome): void => {
+    if (next === 'saved') context.services.haptics.playFeedback('success');
+    if (isFocused.current) {
+      // A share after a save keeps the save's confirmation on screen.
+      setOutcome((previous) =>
+        previous === 'saved' && next === 'shared' ? previous : next,
+      );
+    } else if (next !== 'shared') {
+      showToast({ tone: OUTCOME_TONES[next], message: t(`preview.${next}`) });
+    }
+  };
 
-  useFocusEffect(
-    useCallback(() => {
-      const target = blockedTarget.current;
-      blockedTarget.current = null;
-      if (target && context.entitlement.getState().unlock.unlocked)
-        startExport(target);
-    }, [context, startExport]),
-  );
+  const startExport: Exporter['startExport'] = (projectId, target) => {
+    lastProjectId.current = projectId;
+    runExport({
+      operation: target === 'library' ? 'save' : 'share',
+      exportFiles: () => exportProject(context, projectId, target),
+      onExported: (result) => reportOutcome(getOutcome(result, target)),
+    });
+  };
 
   return {
-    completedExport,
-    clearCompletedExport: () => setCompletedExport(null),
+    outcome,
+    clearOutcome: () => setOutcome(null),
     startExport,
+    shareInstead: () => startExport(lastProjectId.current, 'shareJpg'),
   };
 };

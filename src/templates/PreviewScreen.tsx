@@ -6,17 +6,18 @@ import { renderProject } from '@/actions/renderProject';
 import { ActionButton } from '@/components/ActionButton';
 import { LoadingState } from '@/components/LoadingState';
 import { MessageState } from '@/components/MessageState';
-import { ProjectPreview } from '@/components/preview/ProjectPreview';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { goBack, useProjectId } from '@/hooks/navigation';
+import { finishImport, useProjectId } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFileTitle } from '@/hooks/useFileTitle';
 import { useProject } from '@/hooks/useStores';
 import type { Project } from '@/types/project';
 
 import { NotFoundScreen } from './NotFoundScreen';
+import { ProjectPreview } from './ProjectPreview';
 
 interface OutputLoaderProps {
   project: Project;
@@ -26,15 +27,19 @@ const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();
   const getErrorMessage = useErrorMessage();
+  const title = useFileTitle(project);
   const { id } = project;
   const output = useAsyncValue(
     useCallback(() => renderProject(context, id), [context, id]),
+    'render',
   );
 
   if (output.status === 'loaded')
-    return <ProjectPreview project={project} output={output.value} />;
+    return (
+      <ProjectPreview title={title} project={project} output={output.value} />
+    );
   return (
-    <Screen header={<ScreenHeader title={t('common.preview')} />}>
+    <Screen header={<ScreenHeader title={title} />}>
       {output.status === 'loading' ? (
         <LoadingState message={t('preview.rendering')} />
       ) : (
@@ -50,7 +55,7 @@ const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
           <ActionButton
             variant="text"
             label={t('preview.backToEdit')}
-            onPress={goBack}
+            onPress={() => finishImport(id)}
           />
         </MessageState>
       )}
@@ -61,7 +66,7 @@ const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
 export const PreviewScreen = (): ReactNode => {
   const project = useProject(useProjectId());
   const isFocused = useIsFocused();
-  // A late autosave replaces the file on screen. A retake does too, but never returns here.
+  // A new revision is rendered only while Preview has focus, so a covered one skips a retake's.
   const [shownRevision, setShownRevision] = useState(project?.revision);
   if (isFocused && shownRevision !== project?.revision)
     setShownRevision(project?.revision);

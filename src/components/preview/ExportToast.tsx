@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goHome } from '@/hooks/navigation';
+import { useActionContext } from '@/hooks/useActionContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { CompletedExport } from '@/hooks/useExport';
+import { type Exporter, OUTCOME_TONES } from '@/hooks/useExport';
 import type { Task } from '@/hooks/useTask';
 
 import { FailureToast } from '../FailureToast';
@@ -11,17 +11,18 @@ import { Toast } from '../Toast';
 
 interface ExportToastProps {
   task: Task;
-  completedExport: CompletedExport | null;
-  onShareInstead: () => void;
+  exporter: Exporter;
+  onDone: () => void;
 }
 
-/** Reports the last export. A share that the user chose needs no toast: they saw the sheet. */
+/** Reports a failure or the last export. A share that the user chose needs no toast. */
 export const ExportToast = ({
   task,
-  completedExport,
-  onShareInstead,
+  exporter: { outcome, shareInstead },
+  onDone,
 }: ExportToastProps): ReactNode => {
   const { t } = useTranslation();
+  const { linking } = useActionContext().services;
   const getErrorMessage = useErrorMessage();
 
   if (task.failure?.operation === 'save') {
@@ -30,26 +31,22 @@ export const ExportToast = ({
         tone="error"
         message={getErrorMessage(task.failure)}
         actionLabel={t('preview.share')}
-        onAction={onShareInstead}
+        onAction={shareInstead}
       />
     );
   }
-  if (task.failure || !completedExport) return <FailureToast task={task} />;
+  if (task.failure || !outcome || outcome === 'shared')
+    return <FailureToast task={task} />;
 
-  const doneProps = { actionLabel: t('common.done'), onAction: goHome };
-  if (!completedExport.isRecorded)
-    return (
-      <Toast tone="warning" message={t('preview.notRecorded')} {...doneProps} />
-    );
-  if (completedExport.outcome === 'saved')
-    return <Toast tone="success" message={t('preview.saved')} {...doneProps} />;
+  const isDenied = outcome === 'sharedInstead';
+  const openSettings = (): void =>
+    task.runTask('link', () => linking.openSettings());
   return (
-    completedExport.targetType === 'library' && (
-      <Toast
-        tone="neutral"
-        message={t('preview.sharedInstead')}
-        {...doneProps}
-      />
-    )
+    <Toast
+      tone={OUTCOME_TONES[outcome]}
+      message={t(`preview.${outcome}`)}
+      actionLabel={t(isDenied ? 'common.openSettings' : 'common.done')}
+      onAction={isDenied ? openSettings : onDone}
+    />
   );
 };

@@ -1,108 +1,117 @@
 import { Image } from 'expo-image';
-import type { ReactNode, RefObject } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RenderedOutput } from '@/actions/renderProject';
 import { useActionContext } from '@/hooks/useActionContext';
-import { BYTES_PER_KB } from '@/imaging/encode';
+import { useFileSizeText } from '@/hooks/useFileSizeText';
+import { useLargeText } from '@/hooks/useLargeText';
+import { ColorSchemeContext } from '@/hooks/useTheme';
 import { fitRect } from '@/imaging/guideFrame';
-import { OVERLAY_COLORS, RADII } from '@/theme/tokens';
+import { OVERLAY_COLORS } from '@/theme/tokens';
+import type { Rect } from '@/types/geometry';
 import type { ProjectKind } from '@/types/project';
 
+import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
-import { Pill } from '../Pill';
+import { Touchable } from '../Touchable';
+import { ImageViewer } from './ImageViewer';
+import { PrintMock } from './PrintMock';
+import { RegionMarker } from './RegionMarker';
 
-/** The picture's height, as a fraction of the window's. */
-const MAX_PICTURE_HEIGHT = 0.33;
-const PRINT_SCALE = 0.42;
+/** A fraction of the window's height. It leaves room for the verdict and the checklist. */
+const MAX_HEIGHT_RATIO = 0.41;
 const SCREEN_MARGIN = 16;
 
 interface OutputPictureProps {
   kind: ProjectKind;
   output: RenderedOutput;
-  /** Receives the print mock, for its capture. */
+  /** The position of the worst problem, in fractions of the output's size. */
+  region?: Rect;
   printView: RefObject<View | null>;
   /** Called once the file is on screen, or has failed to show. */
-  onShown?: () => void;
+  onShown: () => void;
 }
 
-/** The rendered file itself, at its true aspect, with its measurements. */
+/** The rendered file at its true aspect, with its measurements. A tap opens it full screen. */
 export const OutputPicture = ({
   kind,
   output,
+  region,
   printView,
   onShown,
 }: OutputPictureProps): ReactNode => {
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
-  const source = {
-    uri: useActionContext().services.fileSystem.getUri(output.path),
-  };
-  const { width, height } = fitRect(output.width / output.height, {
+  const isLargeText = useLargeText();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const uri = useActionContext().services.fileSystem.getUri(output.path);
+  const aspect = output.width / output.height;
+  const { width, height } = fitRect(aspect, {
     width: windowSize.width - 2 * SCREEN_MARGIN,
-    height: windowSize.height * MAX_PICTURE_HEIGHT,
+    height: windowSize.height * MAX_HEIGHT_RATIO,
   });
+  const measurements = [
+    t('preview.pixelSize', { width: output.width, height: output.height }),
+    `${useFileSizeText()(output.byteCount)} · JPG`,
+  ];
+  const isSideBySide = kind === 'visa' && !isLargeText;
 
   return (
-    <View className="gap-3">
-      <View className="flex-row flex-wrap items-end justify-center gap-5">
-        <View
-          style={{
-            borderRadius: RADII.image,
-            boxShadow: OVERLAY_COLORS.paperShadow,
-          }}
-        >
+    <View
+      className={
+        isSideBySide
+          ? 'flex-row items-end justify-center gap-4'
+          : 'items-center gap-2'
+      }
+    >
+      <Touchable
+        role="button"
+        aria-label={t('preview.enlarge')}
+        onPress={() => setIsViewerOpen(true)}
+      >
+        <View aria-hidden style={{ width, height }}>
           <Image
             testID="output-image"
-            accessible
             accessibilityLabel={t(`kind.${kind}`)}
-            source={source}
+            source={{ uri }}
             cachePolicy="memory"
             contentFit="contain"
             onLoadEnd={onShown}
-            style={{ width, height, borderRadius: RADII.image }}
+            style={StyleSheet.absoluteFill}
           />
-        </View>
-        {kind === 'visa' && (
-          <View className="items-center gap-1.5">
-            <View aria-hidden style={{ boxShadow: OVERLAY_COLORS.paperShadow }}>
-              <View
-                ref={printView}
-                collapsable={false}
-                className="p-1.5"
-                style={{ backgroundColor: OVERLAY_COLORS.paper }}
-              >
-                <Image
-                  source={source}
-                  cachePolicy="memory"
-                  style={{
-                    width: width * PRINT_SCALE,
-                    height: height * PRINT_SCALE,
-                  }}
-                />
-              </View>
-            </View>
-            <AppText variant="detail" color="muted">
-              {t('preview.printSize')}
-            </AppText>
+          <View
+            className="absolute inset-0 border"
+            style={{ borderColor: OVERLAY_COLORS.paperEdge }}
+          />
+          <View
+            className="absolute right-2 top-2 size-9 items-center justify-center rounded-full"
+            style={{ backgroundColor: OVERLAY_COLORS.scrim }}
+          >
+            <ColorSchemeContext value="dark">
+              <AppIcon name="arrow-expand" size={18} />
+            </ColorSchemeContext>
           </View>
-        )}
+          {region && (
+            <RegionMarker region={region} imageSize={{ width, height }} />
+          )}
+        </View>
+      </Touchable>
+      <View className={`shrink gap-4 ${isSideBySide ? '' : 'items-center'}`}>
+        {kind === 'visa' && <PrintMock uri={uri} ref={printView} />}
+        <AppText variant="detail" color="muted" isCentered={!isSideBySide}>
+          {measurements.join(kind === 'visa' || isLargeText ? '\n' : ' · ')}
+        </AppText>
       </View>
-      <View className="flex-row flex-wrap justify-center gap-1.5">
-        {[
-          t('preview.pixelSize', {
-            width: output.width,
-            height: output.height,
-          }),
-          t('preview.fileSize', {
-            kilobytes: Math.ceil(output.byteCount / BYTES_PER_KB),
-          }),
-          'JPG',
-        ].map((label) => (
-          <Pill key={label} tone="neutral" icon={null} label={label} />
-        ))}
-      </View>
+      {isViewerOpen && (
+        <ImageViewer
+          uri={uri}
+          aspect={aspect}
+          label={t(`kind.${kind}`)}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
     </View>
   );
 };

@@ -2,36 +2,62 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExportCost } from '@/actions/freeExports';
-import { goBack, openSourcePicker } from '@/hooks/navigation';
-import type { ProjectKind } from '@/types/project';
+import { getNextStep } from '@/helpers/travelers';
+import {
+  finishImport,
+  goHome,
+  openNextStep,
+  openSourcePicker,
+} from '@/hooks/navigation';
+import type { Exporter } from '@/hooks/useExport';
+import { useTravelers } from '@/hooks/useStores';
+import type { Project } from '@/types/project';
+import type { NextStep } from '@/types/traveler';
 
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
 import { FreeSavesLabel } from '../FreeSavesLabel';
 
+const getStepName = (step: NextStep): Project['kind'] | 'formGuide' => {
+  if (step.type === 'formGuide') return step.type;
+  return step.type === 'create' ? step.kind : step.project.kind;
+};
+
+/** Closes this file's editor and Preview first, so that Back leads Home and not through old files. */
+const openFromHome = (openScreen: () => void): void => {
+  goHome();
+  openScreen();
+};
+
 interface PreviewFooterProps {
-  projectId: string;
+  project: Project;
   cost: ExportCost;
+  exporter: Exporter;
   isSaving: boolean;
-  /** True right after a save, so that a slow double tap adds no second copy. */
-  isSaved: boolean;
-  /** After a save, the kind that this traveler still lacks. */
-  nextKind: ProjectKind | null;
-  onSave: () => void;
+  /** The verdict card then holds the screen's filled button. */
+  hasProblem: boolean;
 }
 
+/** Save JPG, and after an export the traveler's next step. Save JPG stays until a save succeeds. */
 export const PreviewFooter = ({
-  nextKind,
+  project,
   cost,
+  exporter: { outcome, startExport },
   isSaving,
-  isSaved,
-  onSave,
+  hasProblem,
 }: PreviewFooterProps): ReactNode => {
   const { t } = useTranslation();
+  const traveler = useTravelers().find(({ id }) => id === project.travelerId);
+  const isExported = outcome !== null && project.status !== 'draft';
+  const nextStep = isExported && traveler ? getNextStep(traveler) : null;
+  const isComplete = nextStep?.type === 'formGuide';
+  const offersSave = !nextStep || project.status !== 'saved';
+  const mainVariant = hasProblem ? 'tonal' : 'filled';
+
   return (
     <>
-      {cost === 'alreadyCounted' && !isSaved ? (
+      {cost === 'alreadyCounted' && !isExported ? (
         <AppText variant="detail" color="muted" isCentered>
           {t('freeSaves.alreadyCounted')}
         </AppText>
@@ -39,23 +65,38 @@ export const PreviewFooter = ({
         <FreeSavesLabel isCentered />
       )}
       <ButtonRow>
-        <ActionButton
-          variant="tonal"
-          label={t('preview.backToEdit')}
-          onPress={goBack}
-        />
-        {nextKind ? (
+        {(!nextStep || (!offersSave && !isComplete)) && (
           <ActionButton
-            label={t(`preview.next.${nextKind}`)}
-            onPress={() => openSourcePicker({ kind: nextKind })}
+            variant="tonal"
+            label={t('preview.backToEdit')}
+            onPress={() => finishImport(project.id)}
           />
-        ) : (
+        )}
+        {offersSave && (
           <ActionButton
-            icon={isSaved ? 'check' : 'tray-arrow-down'}
-            label={t(isSaved ? 'status.saved' : 'preview.save')}
+            variant={nextStep ? 'tonal' : mainVariant}
+            icon="tray-arrow-down"
+            label={t('preview.save')}
             isBusy={isSaving}
-            isDisabled={isSaved}
-            onPress={onSave}
+            onPress={() => startExport(project.id, 'library')}
+          />
+        )}
+        {isComplete && (
+          <ActionButton
+            variant="tonal"
+            label={t('preview.addTraveler')}
+            onPress={() =>
+              openFromHome(() => openSourcePicker({ kind: 'visa' }))
+            }
+          />
+        )}
+        {nextStep && (
+          <ActionButton
+            variant={mainVariant}
+            label={t(`preview.next.${getStepName(nextStep)}`)}
+            onPress={() =>
+              openFromHome(() => openNextStep(project.travelerId, nextStep))
+            }
           />
         )}
       </ButtonRow>

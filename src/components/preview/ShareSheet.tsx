@@ -1,6 +1,5 @@
-import type { ReactNode, RefObject } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 
 import type { ExportTarget } from '@/types/export';
 import type { ProjectKind } from '@/types/project';
@@ -10,11 +9,23 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 
+export type ShareOption = Exclude<ExportTarget, 'library'> | 'sharePrint';
+
+const SHARE_OPTIONS = {
+  visa: ['shareJpg', 'sharePrint'],
+  passport: ['shareJpg', 'sharePdf'],
+} as const;
+
+const SHARE_ICONS = {
+  shareJpg: 'image-outline',
+  sharePdf: 'file-pdf-box',
+  sharePrint: 'printer-outline',
+} as const;
+
 interface ShareSheetProps {
   kind: ProjectKind;
-  printView: RefObject<View | null>;
   usesFreeExport: boolean;
-  onShare: (target: ExportTarget) => void;
+  onShare: (option: ShareOption) => void;
   onClose: () => void;
 }
 
@@ -25,44 +36,26 @@ export const ShareSheet = ({
   onClose,
 }: ShareSheetProps): ReactNode => {
   const { t } = useTranslation();
-  const shareTo = (target: ExportTarget): void => {
-    onClose();
-    onShare(target);
-  };
-
   return (
-    <>
-      <BottomSheet title={t('preview.share')} onClose={onClose}>
-        <Card>
+    <BottomSheet title={t('preview.share')} onClose={onClose}>
+      <Card>
+        {SHARE_OPTIONS[kind].map((option) => (
           <ListRow
+            key={option}
             isProminent
-            icon="image-outline"
-            title={t('preview.shareJpg')}
-            subtitle={t('preview.shareJpgHint')}
-            onPress={() => shareTo('shareJpg')}
+            icon={SHARE_ICONS[option]}
+            title={t(`preview.${option}`)}
+            subtitle={t(`preview.${option}Hint`)}
+            onPress={() => {
+              onClose();
+              onShare(option);
+            }}
           />
-          {kind === 'visa' ? (
-            <ListRow
-              isProminent
-              icon="printer-outline"
-              title={t('preview.sharePrint')}
-              subtitle={t('preview.sharePrintHint')}
-              onPress={() => shareTo('shareJpg')}
-            />
-          ) : (
-            <ListRow
-              isProminent
-              icon="file-pdf-box"
-              title={t('preview.sharePdf')}
-              subtitle={t('preview.sharePdfHint')}
-              onPress={() => shareTo('sharePdf')}
-            />
-          )}
-        </Card>
-        {usesFreeExport && (
-          <Notice tone="neutral" message={t('freeSaves.shareCost')} />
-        )}
-      </BottomSheet>
-    </>
+        ))}
+      </Card>
+      {usesFreeExport && (
+        <Notice tone="neutral" message={t('freeSaves.shareCost')} />
+      )}
+    </BottomSheet>
   );
 };

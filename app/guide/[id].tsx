@@ -1,0 +1,1 @@
+export { FormGuideScreen as default } from '@/templates/FormGuideScreen';

@@ -1,0 +1,37 @@
+import { Image } from 'expo-image';
+import type { ReactNode, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OVERLAY_COLORS } from '@/theme/tokens';
+
+import { AppText } from '../AppText';
+
+const PRINT_SIZE = { width: 64, height: 96 };
+
+interface PrintMockProps {
+  uri: string;
+  /** Receives the paper, for its capture. */
+  ref: RefObject<View | null>;
+}
+
+export const PrintMock = ({ uri, ref }: PrintMockProps): ReactNode => {
+  const { t } = useTranslation();
+  return (
+    <View className="items-start gap-1.5">
+      <View aria-hidden style={{ boxShadow: OVERLAY_COLORS.paperShadow }}>
+        <View
+          ref={ref}
+          collapsable={false}
+          className="p-1.5"
+          style={{ backgroundColor: OVERLAY_COLORS.paper }}
+        >
+          <Image source={{ uri }} cachePolicy="memory" style={PRINT_SIZE} />
+        </View>
+      </View>
+      <AppText variant="detail" color="muted">
+        {t('preview.printSize')}
+      </AppText>
+    </View>
+  );
+};

@@ -1,0 +1,22 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLargeText } from '@/hooks/useLargeText';
+
+interface TwoColumnGridProps {
+  children: ReactNode;
+}
+
+/** It has one column at large text sizes. */
+export const TwoColumnGrid = ({ children }: TwoColumnGridProps): ReactNode => {
+  const cellWidth = useLargeText() ? 'w-full' : 'w-1/2 pr-1';
+  return (
+    <View className="flex-row flex-wrap items-center gap-y-2">
+      {Children.toArray(children).map((child, index) => (
+        <View key={index} className={cellWidth}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+};

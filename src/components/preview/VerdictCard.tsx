@@ -1,0 +1,146 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { VerdictSummary } from '@/helpers/verdict';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { VerdictState } from '@/hooks/useVerdict';
+import type { Project } from '@/types/project';
+
+import { ActionButton } from '../ActionButton';
+import { AppIcon } from '../AppIcon';
+import { IconLabel } from '../IconLabel';
+import { CheckList } from './CheckList';
+import { ProblemCard } from './ProblemCard';
+import { StatusCard } from './StatusCard';
+import { StatusHeading } from './StatusHeading';
+
+interface SummaryProps {
+  summary: VerdictSummary;
+}
+
+const PassedCard = ({
+  summary: { passedTopics, passport },
+}: SummaryProps): ReactNode => {
+  const { t } = useTranslation();
+  const title = t('checks.noProblems');
+  const detail = passport
+    ? t('checks.mrzRead')
+    : t('checks.passedCount', { count: passedTopics.length });
+  return (
+    <View className="overflow-hidden rounded-card bg-primaryContainer">
+      <CheckList passedTopics={passedTopics} label={`${title}, ${detail}`}>
+        <StatusHeading
+          icon={<AppIcon name="check-circle" size={28} color="primary" />}
+          title={title}
+          detail={detail}
+        />
+      </CheckList>
+    </View>
+  );
+};
+
+const OtherChecksCard = ({
+  summary: { passedTopics },
+}: SummaryProps): ReactNode => {
+  const { t } = useTranslation();
+  const label = t('checks.otherPassedCount', { count: passedTopics.length });
+  return (
+    passedTopics.length > 0 && (
+      <View className="overflow-hidden rounded-card bg-surface">
+        <CheckList passedTopics={passedTopics} label={label}>
+          <IconLabel icon="check-circle-outline" label={label} />
+        </CheckList>
+      </View>
+    )
+  );
+};
+
+interface VerdictCardProps {
+  project: Project;
+  verdict: VerdictState;
+}
+
+/** The verdict is green only when every check ran and passed. */
+export const VerdictCard = ({
+  project,
+  verdict,
+}: VerdictCardProps): ReactNode => {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const renderFailure = (title: string, detail: string): ReactNode => (
+    <StatusCard tone="error" title={title} detail={detail}>
+      <ActionButton
+        variant="surface"
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={verdict.retry}
+      />
+    </StatusCard>
+  );
+
+  if (verdict.status === 'checking') {
+    return (
+      <StatusCard
+        isBusy
+        tone="neutral"
+        title={t('checks.running')}
+        detail={t('checks.runningDetail')}
+      />
+    );
+  }
+  if (verdict.status === 'failed') {
+    const failure = { operation: 'judge', error: verdict.error } as const;
+    return renderFailure(t('checks.failed'), getErrorMessage(failure));
+  }
+
+  const { summary } = verdict;
+  const [worstProblem, ...otherProblems] = summary.problems;
+  const hasDetectorFailed = project.detection.status === 'failed';
+  const skippedText = t('checks.skippedTopics', {
+    topics: summary.skippedTopics
+      .map((topic) => t(`checks.${topic}`))
+      .join(', '),
+  });
+  const hasSkippedTopics = summary.skippedTopics.length > 0;
+  const isClear = !worstProblem && !hasDetectorFailed;
+
+  return (
+    <>
+      {hasDetectorFailed &&
+        renderFailure(
+          t(`checks.detectorFailed.${project.kind}`),
+          t('checks.detectorFailedDetail'),
+        )}
+      {worstProblem && (
+        <ProblemCard
+          project={project}
+          worstProblem={worstProblem}
+          otherProblems={otherProblems}
+        />
+      )}
+      {isClear && hasSkippedTopics && (
+        <StatusCard
+          tone="neutral"
+          icon="help-circle-outline"
+          title={t('checks.partlyChecked')}
+          detail={skippedText}
+        />
+      )}
+      {isClear && !hasSkippedTopics ? (
+        <PassedCard summary={summary} />
+      ) : (
+        <OtherChecksCard summary={summary} />
+      )}
+      {!isClear && hasSkippedTopics && (
+        <View className="px-4">
+          <IconLabel
+            icon="help-circle-outline"
+            color="muted"
+            label={skippedText}
+          />
+        </View>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Problem } from '@/types/checks';
+
+interface ProblemText {
+  title: string;
+  advice: string;
+}
+
+/** The wide type admits keys without this context, for which i18next uses the plain message. */
+const withContext = (context: string): { context?: string } => ({ context });
+
+/** Returns a function that words a verdict's problem for its remedy and, for the MRZ, its cause. */
+export const useProblemText = (): ((problem: Problem) => ProblemText) => {
+  const { t } = useTranslation();
+  return ({ warning, remedy, cause = 'unknown' }) => ({
+    title:
+      cause === 'unknown'
+        ? t(`warning.${warning}.title`, withContext('preview'))
+        : t(`mrzCause.${cause}.title`),
+    advice:
+      cause === 'unknown' || remedy === 'adjust'
+        ? t(`warning.${warning}.advice`, withContext(remedy))
+        : t(`mrzCause.${cause}.advice`),
+  });
+};

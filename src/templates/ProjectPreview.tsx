@@ -1,0 +1,141 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { sharePrintPreview } from '@/actions/exportProject';
+import { getExportCost } from '@/actions/freeExports';
+import type { RenderedOutput } from '@/actions/renderProject';
+import { IconControl } from '@/components/IconControl';
+import { IconLabel } from '@/components/IconLabel';
+import { Notice } from '@/components/Notice';
+import { ExportToast } from '@/components/preview/ExportToast';
+import { FileActions } from '@/components/preview/FileActions';
+import { HolderQuestion } from '@/components/preview/HolderQuestion';
+import { OutputPicture } from '@/components/preview/OutputPicture';
+import { PassportDetails } from '@/components/preview/PassportDetails';
+import { PreviewFooter } from '@/components/preview/PreviewFooter';
+import { Reminders } from '@/components/preview/Reminders';
+import { type ShareOption, ShareSheet } from '@/components/preview/ShareSheet';
+import { VerdictCard } from '@/components/preview/VerdictCard';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { goHome } from '@/hooks/navigation';
+import { useActionContext } from '@/hooks/useActionContext';
+import { useExport } from '@/hooks/useExport';
+import { useFileSizeText } from '@/hooks/useFileSizeText';
+import { useEntitlement, useSettings } from '@/hooks/useStores';
+import { useTask } from '@/hooks/useTask';
+import { useVerdict } from '@/hooks/useVerdict';
+import { BYTE_LIMITS } from '@/imaging/encode';
+import type { Project } from '@/types/project';
+
+interface ProjectPreviewProps {
+  title: string;
+  project: Project;
+  output: RenderedOutput;
+}
+
+/** The preview screen once the JPG is rendered. */
+export const ProjectPreview = ({
+  title,
+  project,
+  output,
+}: ProjectPreviewProps): ReactNode => {
+  const { t } = useTranslation();
+  const context = useActionContext();
+  const task = useTask();
+  const exporter = useExport(task);
+  const getFileSizeText = useFileSizeText();
+  const cost = getExportCost(project, useSettings(), useEntitlement());
+  const printView = useRef<View>(null);
+  const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
+  // The checks block JavaScript, so they start only once the picture is on screen.
+  const [isPictureShown, setIsPictureShown] = useState(false);
+  const verdict = useVerdict(project, isPictureShown);
+  const judged = verdict.status === 'judged' ? verdict : null;
+  const worstProblem = judged?.summary.problems[0];
+  const byteLimit = BYTE_LIMITS[project.byteLimit];
+
+  const shareFile = (option: ShareOption): void =>
+    option === 'sharePrint'
+      ? task.runExclusive('share', () =>
+          sharePrintPreview(context, project.id, printView),
+        )
+      : exporter.startExport(project.id, option);
+
+  return (
+    <>
+      <Screen
+        header={
+          <ScreenHeader title={title}>
+            <IconControl
+              icon="share-variant-outline"
+              label={t('preview.share')}
+              isDisabled={task.busyOperation !== null}
+              onPress={() => setIsShareSheetOpen(true)}
+            />
+          </ScreenHeader>
+        }
+        toast={<ExportToast task={task} exporter={exporter} onDone={goHome} />}
+        footer={
+          <PreviewFooter
+            project={project}
+            cost={cost}
+            exporter={exporter}
+            isSaving={task.busyOperation === 'save'}
+            hasProblem={worstProblem !== undefined}
+          />
+        }
+      >
+        <View className="gap-3 px-4 pb-4">
+          <OutputPicture
+            kind={project.kind}
+            output={output}
+            region={worstProblem?.region}
+            printView={printView}
+            onShown={() => setIsPictureShown(true)}
+          />
+          {output.byteCount > byteLimit && (
+            <Notice
+              tone="warning"
+              message={t('smallerFile.exceeded', {
+                size: getFileSizeText(byteLimit),
+              })}
+            />
+          )}
+          <HolderQuestion project={project} task={task} />
+          <VerdictCard project={project} verdict={verdict} />
+          {judged?.summary.passport && (
+            <PassportDetails passport={judged.summary.passport} />
+          )}
+          <Reminders kind={project.kind} task={task} />
+          {judged?.suggestsSmallerHead && !worstProblem && (
+            <View className="px-4">
+              <IconLabel
+                icon="lightbulb-outline"
+                color="muted"
+                label={t('checks.smallerHeadTip')}
+              />
+            </View>
+          )}
+          <FileActions
+            project={project}
+            byteCount={output.byteCount}
+            offersRetake={(worstProblem?.remedy ?? 'adjust') === 'adjust'}
+            usesFreeExport={cost === 'freeExport'}
+            task={task}
+            onSharePdf={() => shareFile('sharePdf')}
+          />
+        </View>
+      </Screen>
+      {isShareSheetOpen && (
+        <ShareSheet
+          kind={project.kind}
+          usesFreeExport={cost === 'freeExport'}
+          onShare={shareFile}
+          onClose={() => setIsShareSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
