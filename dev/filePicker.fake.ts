@@ -1,21 +1,22 @@
-import type { FilePickerService } from '@/types/services';
+import type { FilePickerService, FileSystemService } from '@/types/services';
 
-import type { FakeFileSystem, NamedFile } from './fileSystem.fake';
+import type { NamedFile } from './fileSystem.fake';
 
 export interface FakeFilePicker extends FilePickerService {
-  /** The file that the user picks; null cancels. */
+  /** The file that the user picks when there is no `openDialog`; null cancels. */
   selectedFile: NamedFile | null;
 }
 
 export const createFakeFilePicker = (
-  fileSystem: FakeFileSystem,
+  fileSystem: FileSystemService,
+  openDialog?: () => Promise<NamedFile[]>,
 ): FakeFilePicker => {
   const filePicker: FakeFilePicker = {
     selectedFile: null,
     pickImage: async () => {
-      if (!filePicker.selectedFile) return null;
-      const { name, bytes } = filePicker.selectedFile;
-      const uri = await fileSystem.writeTemporaryFile(name, bytes);
+      const [file] = (await openDialog?.()) ?? [filePicker.selectedFile];
+      if (!file) return null;
+      const uri = await fileSystem.writeTemporaryFile(file.name, file.bytes);
       return { uri, origin: 'file', size: null };
     },
   };

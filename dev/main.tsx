@@ -6,7 +6,7 @@ import { type ComponentType, lazy, Suspense, useEffect } from 'react';
 import { readLaunchOptions } from './browser/launchOptions';
 import { Shell } from './shell/Shell';
 
-/** Room for the phone frame beside the control panel. */
+/** The smallest window that fits the phone frame and the control panel. */
 const DESKTOP_QUERY = '(min-width: 860px) and (min-height: 520px)';
 
 const launchOptions = readLaunchOptions();

@@ -118,23 +118,44 @@
     <main>
       <h1>Privacy policy</h1>
       <p class="summary">
-        <strong>Your photos stay on your phone.</strong> Photos, passport pages,
-        names and face detection results are never sent to us. Bingkai has no
-        account, no server and no advertising.
+        <strong>Your photos and passport details stay on your phone.</strong>
+        They are never sent to us. Bingkai has no account, no server and no
+        advertising.
       </p>
       <section>
         <h2>What the app stores</h2>
         <p>
           For each project, Bingkai keeps a copy of your photo, the finished
           image, a thumbnail, your adjustments, the position of the face or
-          page, and the traveler’s name if you enter one. It also keeps your
-          settings, the number of free saves you have used and whether you
-          bought Unlock.
+          page, and the results of its checks. It also keeps your travelers and
+          any names you type for them, your settings, the number of free saves
+          you have used, and whether Unlock is bought or waiting for approval.
         </p>
         <p>
-          All of this is in the app’s private storage. Projects are left out of
-          cloud backups and phone-to-phone transfers, so they do not move to a
-          new phone.
+          All of this is in the app’s private storage. Bingkai tells iOS to
+          leave your projects, travelers and passport details out of iCloud and
+          computer backups, and tells Android to leave them out of backups and
+          phone transfers. Don’t count on them moving to a new phone.
+        </p>
+      </section>
+      <section>
+        <h2>Passport details</h2>
+        <p>
+          Bingkai reads the two lines at the bottom of your passport page, on
+          your phone. They hold your name, passport number, nationality, sex,
+          birth date and expiry date, and sometimes a personal number. Bingkai
+          uses them to check the page, name the traveler and help you fill in
+          the form. It keeps them with the picture, never writes them to a log,
+          and deletes them with the project.
+        </p>
+      </section>
+      <section>
+        <h2>What you copy</h2>
+        <p>
+          A detail goes to the clipboard only when you copy it. Other apps can
+          then paste it. Your nearby Apple devices may receive it, and an
+          Android keyboard may keep it in its history. Deleting a project does
+          not clear the clipboard, and Bingkai never reads it.
         </p>
       </section>
       <section>
@@ -161,16 +182,23 @@
           not sent to Google.
         </p>
         <p>
-          <strong
-            >On iPhone, ML Kit sends Google usage and performance
-            statistics</strong
-          >, such as the device model, system and app version, an installation
-          ID, image size, processing time and error codes. It has no setting to
-          turn this off. On Android, Bingkai removes the component that sends
-          them. See the
+          ML Kit normally sends Google
           <a href="https://developers.google.com/ml-kit/ios-data-disclosure"
-            >full list</a
-          >.
+            >usage and performance statistics</a
+          >, and has no setting to turn that off. Bingkai is set up to block
+          them: on iPhone it tells the system to refuse connections to Google’s
+          servers, and on Android it removes the component that uploads them.
+        </p>
+      </section>
+      <section>
+        <h2>Diagnostics</h2>
+        <p>
+          While it runs, Bingkai keeps a short list of errors in memory: the
+          time, the step that failed and an error code. The list holds no
+          pictures, file names, names or passport details. It leaves your phone
+          only if you tap “Share diagnostics” in Settings, together with the app
+          version, the system version and the kind of phone, and goes to the app
+          you choose.
         </p>
       </section>
       <section>
@@ -185,20 +213,25 @@
         <h2>Files you save or share</h2>
         <p>
           Finished files carry no location or camera data. Their file names
-          include the traveler’s name if you entered one. Once you save or share
-          a file, it follows the settings of your photo library or the app you
-          chose, which may back it up.
+          include the traveler’s name, which you typed or which comes from the
+          passport. Once you save or share a file, it follows the settings of
+          your photo library or the app you chose, which may back it up.
         </p>
         <p>
-          The link to the official guidance opens in your browser. Bingkai
-          uploads nothing to the visa portal.
+          So that the other app can finish reading a file, Bingkai keeps a
+          temporary copy for an hour. It removes the copy the next time you open
+          its Home screen after that, or when you delete a project.
+        </p>
+        <p>
+          The link to the official site opens in your browser. Bingkai uploads
+          nothing to the visa portal.
         </p>
       </section>
       <section>
         <h2>Deleting your data</h2>
         <p>
-          Deleting a project removes its images and details from the app.
-          “Delete all projects” in Settings removes every project, and
+          Deleting a project removes its images and passport details from the
+          app. “Delete all projects” in Settings removes every project, and
           uninstalling removes everything. Files you already saved to your
           photos stay there. We hold no copy.
         </p>

@@ -1,8 +1,9 @@
 #!/usr/bin/env bash
-# Renders the icon and splash PNGs from their SVG sources. Requires rsvg-convert (librsvg).
+# Renders the icon, splash and example PNGs from their SVG sources. Requires rsvg-convert (librsvg).
 set -euo pipefail
-cd "$(dirname "$0")/../assets/icons"
+cd "$(dirname "$0")/../assets"
 
-for source in sources/{ios,android,splash}-*.svg; do
-  rsvg-convert "$source" --output "$(basename "$source" .svg).png"
+for source in icons/sources/{ios,android,splash}-*.svg examples/sources/*.svg; do
+  output="${source/sources\//}"
+  rsvg-convert "$source" --output "${output%.svg}.png"
 done

@@ -4,8 +4,6 @@ import { captureRef } from 'react-native-view-shot';
 import { createErrorLogService } from '@/services/errorLog.service';
 import type {
   DeviceService,
-  FilePickerService,
-  FileSystemService,
   Services,
   ViewCaptureService,
 } from '@/types/services';
@@ -15,6 +13,7 @@ import { createFakeBilling, STORE_PRODUCT } from '../billing.fake';
 import { createFakeCamera } from '../camera.fake';
 import { createFakeClipboard } from '../clipboard.fake';
 import { createFakeDevice } from '../device.fake';
+import { createFakeFilePicker } from '../filePicker.fake';
 import { createFakeFileSystem } from '../fileSystem.fake';
 import { createFakeHaptics } from '../haptics.fake';
 import { createFakeImageImport } from '../imageImport.fake';
@@ -35,17 +34,6 @@ import {
 import { loadPhotoLibrary } from './photoLibrary';
 
 export type BrowserFakes = Awaited<ReturnType<typeof createBrowserFakes>>;
-
-const createFilePicker = (
-  fileSystem: FileSystemService,
-): FilePickerService => ({
-  pickImage: async () => {
-    const [file] = await pickImageFiles({ multiple: false });
-    if (!file) return null;
-    const uri = await fileSystem.writeTemporaryFile(file.name, file.bytes);
-    return { uri, origin: 'file', size: null };
-  },
-});
 
 const viewCapture: ViewCaptureService = {
   captureView: async (view) =>
@@ -93,7 +81,9 @@ export const createBrowserFakes = async (
     }),
     errorLog: createErrorLogService(),
     faceDetection: createLazyFaceDetection({ graphics, fileSystem }),
-    filePicker: createFilePicker(fileSystem),
+    filePicker: createFakeFilePicker(fileSystem, () =>
+      pickImageFiles({ multiple: false }),
+    ),
     fileSystem,
     graphics,
     haptics: createFakeHaptics(),

@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-/** Imitates the system's text size, which a browser does not have. */
+/** Emulates the system's text size, which a browser does not have. */
 export const applyFontScale = (fontScale: number): void => {
   if (fontScale === 1) return;
 

@@ -5,7 +5,7 @@ import {
   createControlsQuery,
 } from './controls';
 
-/** Query parameters that act once, at launch, and are not stored. */
+/** Query parameters that apply once, at launch, and are not stored. */
 const LAUNCH_ACTIONS = ['reinstall', 'erase', 'approvePurchase'] as const;
 
 export type LaunchAction = (typeof LAUNCH_ACTIONS)[number];

@@ -10,7 +10,7 @@ import { injectFaults } from './injectFaults';
 import type { LaunchOptions } from './launchOptions';
 import { createPreviewApi } from './previewApi';
 
-/** Builds the fake services and returns the app with them handed in. */
+/** Builds the fake services and returns the app with them injected. */
 export const loadPhoneApp = async ({
   controls,
   actions,

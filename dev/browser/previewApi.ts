@@ -12,7 +12,7 @@ import { getBlobUrl, SAMPLES_URL } from './files';
 import { storeControls } from './launchOptions';
 import { persistPhoto } from './photoLibrary';
 
-/** What the app has done outside itself. Lists are oldest first. */
+/** The app's external effects. Lists are oldest first. */
 export interface PreviewState {
   savedFiles: NamedFile[];
   sharedFiles: SharedFile[];
@@ -35,7 +35,7 @@ export interface PreviewApi {
   damageStoredData(): Promise<void>;
 }
 
-/** Applies only the given controls, so that an answered permission prompt stays answered. */
+/** Applies only the given controls, so that an answered permission prompt keeps its status. */
 const applyControls = (
   { billing, camera, fileSystem, photoLibrary, storage }: BrowserFakes,
   changes: Partial<Controls>,

@@ -53,7 +53,7 @@ export type TestServices = ReturnType<typeof createTestServices>;
 export const getSamplePhoto = (id: SampleId): LibraryPhoto =>
   createSamplePhoto(SAMPLE_BASE_URI, id);
 
-/** Returns a full set of fakes. Use `jest.spyOn` to make a single call fail or hang. */
+/** Returns a full set of fakes. Use `jest.spyOn` to make a single call reject or never settle. */
 export const createTestServices = (options: TestServicesOptions = {}) => {
   const samples = SAMPLE_IDS.map((id) => ({
     uri: getSamplePhoto(id).uri,

@@ -64,7 +64,7 @@ describe('restore', () => {
 });
 
 describe('observePurchases', () => {
-  it('persists and finishes a leftover purchase at start', async () => {
+  it('persists and finishes an unfinished purchase at start', async () => {
     setPurchase();
 
     const { onOwned } = await startBilling();

@@ -68,7 +68,7 @@ describe('purchase', () => {
     expect(store.finishCount).toBe(0);
   });
 
-  it('finishes that transaction on the next return to the foreground', async () => {
+  it('finishes an undelivered transaction on the next return to the foreground', async () => {
     const { billing, onOwned } = await startBilling();
     onOwned.mockRejectedValueOnce(new Error('Disk full'));
     await billing.purchase(PRODUCT_ID);

@@ -73,7 +73,7 @@ describe('listFiles', () => {
 });
 
 describe('getUri', () => {
-  it('follows the app container when an update moves it', () => {
+  it('resolves against the current container URI', () => {
     fileSystem.getUri(PATH);
 
     disk.containerUri = 'file:///moved/';

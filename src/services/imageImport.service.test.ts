@@ -56,7 +56,7 @@ describe.each([
   ['a picked file', importFile],
   ['a library photo', (bytes: Uint8Array) => importAsset({ bytes })],
 ])('%s', (_origin, importBytes) => {
-  it('becomes a JPEG at the path stem', async () => {
+  it('writes a JPEG at pathStem', async () => {
     expect(await importBytes(JPEG)).toEqual({
       ...SIZE,
       path: `${STEM}.jpg`,
@@ -168,7 +168,7 @@ describe('limits', () => {
   });
 
   it.each([1, 3, 12, 30, 100])(
-    'rejects a file cut off after %i bytes with unreadableImage',
+    'rejects a file truncated after %i bytes with unreadableImage',
     async (byteCount) => {
       await expect(importFile(JPEG.slice(0, byteCount))).rejects.toMatchObject({
         code: 'unreadableImage',
@@ -178,7 +178,7 @@ describe('limits', () => {
 });
 
 describe('memory', () => {
-  it('reads only the head of a large file into JavaScript', async () => {
+  it('reads only the header of a large file into JavaScript', async () => {
     await importFile(padFile(JPEG, 30e6));
 
     expect(disk.largestReadBytes).toBeLessThanOrEqual(4e6);

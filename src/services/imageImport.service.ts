@@ -28,7 +28,10 @@ const assertCompleteFile = (file: File, endMarker: number[]): void => {
   const offset = Math.max(0, file.size - endMarker.length);
   const lastBytes = readRange(file, offset, endMarker.length);
   if (endMarker.some((byte, index) => byte !== lastBytes[index])) {
-    throw new AppError('storageFull', `Copy is cut off at ${file.size} bytes`);
+    throw new AppError(
+      'storageFull',
+      `The copy is truncated at ${file.size} bytes`,
+    );
   }
 };
 

@@ -36,7 +36,7 @@ it('rejects a write to a full disk with storageFull', async () => {
   });
 });
 
-it('passes any other write error through', async () => {
+it('rethrows any other write error', async () => {
   database.error = new Error('Database Error');
 
   await expect(storageService.setItem('settings', 'a')).rejects.toBe(

@@ -28,7 +28,7 @@ export const getCacheUri = (): string =>
 
 export const getFreeBytes = (): number => disk.writableBytes + RESERVED_BYTES;
 
-/** iOS words the error in the user's language. */
+/** iOS localizes the message. */
 export const createFullDiskError = (): Error =>
   new Error(
     IS_IOS

@@ -83,7 +83,7 @@ export class File {
     }
   }
 
-  /** iOS hands the app a copy; Android hands it the user's own document. */
+  /** iOS returns a copy; Android returns the user's own document. */
   static async pickFileAsync() {
     if (!filePicker.selection) return { result: null, canceled: true };
     const uri = IS_IOS

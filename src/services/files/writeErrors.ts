@@ -2,10 +2,10 @@ import { Paths } from 'expo-file-system';
 
 import { AppError } from '@/types/errors';
 
-/** Android's wording for a full disk. Its free-space figure includes blocks that apps cannot use. */
+/** Android's messages for a full disk. Its free-space figure includes blocks that apps cannot use. */
 const FULL_DISK_MESSAGE = /ENOSPC|SQLITE_FULL|No space left on device/;
 
-/** iOS localizes or omits the cause, so free space decides there. This fits a 12 MP PNG. */
+/** iOS localizes or omits the cause, so the free space is the criterion there. This fits a 12 MP PNG. */
 const MIN_FREE_BYTES = 50e6;
 
 /** Returns a `storageFull` error if a full disk caused the failed write, otherwise `error`. */

@@ -75,7 +75,7 @@ export const saveUprightCopy = async (
   };
   try {
     const image = await loadImage(source, retain);
-    // Without a size in the header, this is the first chance to apply the limits.
+    // Without a size in the header, the limits can be checked only after decoding.
     if (!source.size) assertImageSize(image, MAX_PIXEL_COUNT);
     const copy = isOversized(image) ? await reduceImage(image, retain) : image;
     return await copy.saveAsync(
