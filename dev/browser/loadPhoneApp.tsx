@@ -19,7 +19,7 @@ export const loadPhoneApp = async ({
   if (actions.includes('reinstall')) await clearAppData();
   applyFontScale(controls.fontScale);
 
-  const fakes = await createBrowserFakes(controls.platform);
+  const fakes = await createBrowserFakes(controls.os);
   const preview = await createPreviewApi(fakes, controls);
   if (actions.includes('approvePurchase')) {
     await preview.approvePendingPurchase();

@@ -26,7 +26,7 @@ export interface PreviewState {
 export interface PreviewApi {
   getState(): PreviewState;
   getControls(): Controls;
-  /** Takes effect at once, except for `fontScale` and `platform`, which need a reload. */
+  /** Takes effect at once, except for `fontScale` and `os`, which need a reload. */
   setControls(changes: Partial<Controls>): void;
   addPhoto(file: NamedFile): Promise<void>;
   setCameraPicture(facing: CameraFacing, bytes: Uint8Array): Promise<void>;

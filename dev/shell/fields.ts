@@ -94,7 +94,7 @@ export const STORE_FIELDS: Field[] = [
 
 export const DEVICE_FIELDS: Field[] = [
   {
-    name: 'platform',
+    name: 'os',
     label: 'Platform',
     options: [
       ['ios', 'iOS'],

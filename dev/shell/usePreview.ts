@@ -63,7 +63,7 @@ export const usePreview = (
     storeControls(nextControls);
     const isReadAtLaunch =
       changes.fontScale !== undefined ||
-      changes.platform !== undefined ||
+      changes.os !== undefined ||
       changes.failure === 'storageLoad' ||
       changes.priorPurchase === 'synced';
     if (app && !isReadAtLaunch) app.api.setControls(changes);

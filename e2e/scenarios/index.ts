@@ -9,7 +9,7 @@ import {
   runVisaScenario,
   runWarningsScenario,
 } from './projectScenarios';
-import { runPaywallScenario, runSettingsScenario } from './settingsScenarios';
+import { runPaywallScenario, runPrivacyScenario } from './settingsScenarios';
 
 /** Together these visit every screen in every state. Screenshots, layout and axe tests share them. */
 export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
@@ -19,6 +19,6 @@ export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
   sources: runSourcesScenario,
   busy: runBusyStatesScenario,
   'damaged data': runDamagedDataScenario,
-  settings: runSettingsScenario,
+  privacy: runPrivacyScenario,
   paywall: runPaywallScenario,
 };
