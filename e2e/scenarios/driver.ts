@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import type { Controls } from '@dev/browser/controls';
 import type { SampleId } from '@dev/samples';
 import type { Locator, Page } from '@playwright/test';
@@ -8,6 +10,8 @@ import type { Language } from '@/types/settings';
 
 import { openApp } from '../support/app';
 import { tapElement } from '../support/tap';
+
+const SAMPLE_DIRECTORY = join(__dirname, '../../dev/samples');
 
 /** Longer than any transition, so that an inspection sees the final layout. */
 const TRANSITION_TIMEOUT_MS = 320;
@@ -29,6 +33,8 @@ export interface Driver {
   tapButton(label: string): Promise<void>;
   /** Starts a project from the library, on Home. */
   importSample(kind: 'visa' | 'passport', sampleId: SampleId): Promise<void>;
+  /** Goes from the source sheet to the editor with a file from dev/samples, or with JPEG bytes. */
+  browseFile(file: string | Buffer): Promise<void>;
   /** Waits for `expectedText`, then inspects the screen. */
   inspectState(stateName: string, expectedText: string): Promise<void>;
   /** Waits for the checks in Preview, which depend on the picture. */
@@ -69,6 +75,18 @@ export const createDriver = async (
       await tapElement(page.getByTestId(`card-${kind}`));
       await tapButton(t('source.chooseFromLibraryHint'));
       await tapElement(page.getByTestId(`photo-${sampleId}`));
+    },
+    browseFile: async (file) => {
+      await tapButton(t('source.chooseFromLibraryHint'));
+      const chooser = page.waitForEvent('filechooser');
+      await tapButton(t('library.browseFiles'));
+      await (
+        await chooser
+      ).setFiles(
+        typeof file === 'string'
+          ? join(SAMPLE_DIRECTORY, file)
+          : { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: file },
+      );
     },
     inspectState: async (stateName, expectedText) => {
       await getText(expectedText).waitFor();
