@@ -15,7 +15,12 @@ import type { Size } from '@/types/geometry';
 import type { ProjectKind } from '@/types/project';
 import type { PhotoSource, Services } from '@/types/services';
 
-import { createTestServices, type TestServices } from './createTestServices';
+import type { SampleId } from '../samples';
+import {
+  createTestServices,
+  getSamplePhoto,
+  type TestServices,
+} from './createTestServices';
 import { createPaint, drawImage } from './drawImage';
 import { graphics } from './graphics';
 
@@ -108,3 +113,14 @@ export const createDeferred = (): {
   });
   return { promise, resolve };
 };
+
+/** Imports a sample as a visa photo, or as a passport page for the passport sample. */
+export const addSampleProject = async (
+  context: TestContext,
+  sampleId: SampleId,
+  travelerId?: string,
+): Promise<string> =>
+  (await importPhoto(context, getSamplePhoto(sampleId), {
+    kind: sampleId === 'passport' ? 'passport' : 'visa',
+    travelerId,
+  }))!;

@@ -11,13 +11,13 @@ export const FAULT_KINDS = ['error', 'diskFull', 'restart'] as const;
 
 export interface Fault {
   kind: (typeof FAULT_KINDS)[number];
-  /** Counts the calls after `arm`, from 0. */
+  /** Counts the calls after `scheduleFault`, from 0. */
   callIndex: number;
 }
 
 export interface FaultInjector {
   services: Services;
-  arm(fault: Fault): void;
+  scheduleFault(fault: Fault): void;
   /** The call that met the fault, such as `storage.setItem`, or null when none did. */
   getFaultedCall(): string | null;
   /** Resolves when a `restart` fault has stopped the app. */
@@ -87,7 +87,8 @@ export const createFaultInjector = (fakes: TestServices): FaultInjector => {
         FALLIBLE_SERVICES.map((name) => [name, wrapService(name)]),
       ),
     },
-    arm: (nextFault) => {
+    scheduleFault: (nextFault) => {
+      callCount = 0;
       fault = nextFault;
     },
     getFaultedCall: () => faultedCall,

@@ -1,10 +1,21 @@
 import { type ActionContext, getProject } from '@/actions/context';
 import { deleteAllProjects, deleteProject } from '@/actions/deleteProject';
-import { setTravelerName } from '@/actions/editProject';
+import { detectSubject } from '@/actions/detectSubject';
+import { setByteLimit } from '@/actions/editProject';
+import { exportArchive } from '@/actions/exportArchive';
 import { exportProject } from '@/actions/exportProject';
 import { importPhoto } from '@/actions/importPhoto';
+import { judgeProject } from '@/actions/judgeProject';
 import { purchaseUnlock, restoreUnlock } from '@/actions/purchaseUnlock';
 import { refreshThumbnail, renderProject } from '@/actions/renderProject';
+import { rotateSource } from '@/actions/rotateSource';
+import {
+  assignProject,
+  deleteTraveler,
+  getTraveler,
+  renameTraveler,
+} from '@/actions/travelers';
+import type { ExportResult } from '@/types/export';
 import type { PhotoSource } from '@/types/services';
 
 import { changeAdjust, EXPORT_TARGETS } from './actionHarness';
@@ -15,6 +26,9 @@ export interface ScenarioInput {
   renderedId: string;
   /** A project that has never been rendered. */
   draftId: string;
+  /** The traveler of `draftId` alone. */
+  draftTravelerId: string;
+  exportedId: string;
   photo: PhotoSource;
 }
 
@@ -41,12 +55,13 @@ const INITIAL_PROJECT_COUNT = 3;
 const getProjectCount = ({ projects }: ActionContext): number =>
   Object.keys(projects.getState()).length;
 
+const isRecorded = (result: ExportResult): boolean =>
+  result.outcome !== 'locked' && result.isRecorded;
+
 const exportScenarios = EXPORT_TARGETS.map((target): FaultScenario => ({
-  name: `export to ${target.type}`,
-  runAction: async (context, { renderedId }) => {
-    const result = await exportProject(context, renderedId, target);
-    return result.outcome !== 'locked' && result.isRecorded;
-  },
+  name: `export to ${target}`,
+  runAction: (context, { renderedId }) =>
+    exportProject(context, renderedId, target).then(isRecorded),
   isComplete: (context, { renderedId }) =>
     getProject(context, renderedId).firstExportedAt !== null,
 }));
@@ -61,14 +76,14 @@ export const FAULT_SCENARIOS: FaultScenario[] = [
   {
     name: 'retake',
     runAction: (context, { photo, renderedId }) =>
-      importPhoto(context, photo, { kind: 'visa', previousId: renderedId }),
+      importPhoto(context, photo, { kind: 'visa', retakeId: renderedId }),
     isComplete: (context, { renderedId }) => hasNewSource(context, renderedId),
   },
   {
     name: 'retake during an autosave',
     runAction: (context, { photo, renderedId }) =>
       Promise.all([
-        importPhoto(context, photo, { kind: 'visa', previousId: renderedId }),
+        importPhoto(context, photo, { kind: 'visa', retakeId: renderedId }),
         changeAdjust(context, renderedId),
       ]),
     isComplete: (context, { renderedId }) => hasNewSource(context, renderedId),
@@ -80,11 +95,42 @@ export const FAULT_SCENARIOS: FaultScenario[] = [
       getProject(context, renderedId).revision === 1,
   },
   {
-    name: 'traveler name',
-    runAction: (context, { draftId }) =>
-      setTravelerName(context, draftId, 'Alex'),
+    name: 'byte limit',
+    runAction: (context, { renderedId }) =>
+      setByteLimit(context, renderedId, 'small'),
+    isComplete: (context, { renderedId }) =>
+      getProject(context, renderedId).byteLimit === 'small',
+  },
+  {
+    name: 'rotate source',
+    runAction: (context, { renderedId }) => rotateSource(context, renderedId),
+    isComplete: (context, { renderedId }) => hasNewSource(context, renderedId),
+  },
+  {
+    name: 'detect',
+    runAction: async (context, { draftId }) =>
+      (await detectSubject(context, draftId)).detection.status === 'done',
     isComplete: (context, { draftId }) =>
-      getProject(context, draftId).travelerName === 'Alex',
+      getProject(context, draftId).detection.status === 'done',
+  },
+  {
+    name: 'judge',
+    runAction: (context, { renderedId }) => judgeProject(context, renderedId),
+    isComplete: (context, { renderedId }) =>
+      getProject(context, renderedId).verdict !== null,
+  },
+  {
+    name: 'rename traveler',
+    runAction: (context, { draftTravelerId }) =>
+      renameTraveler(context, draftTravelerId, 'Alex'),
+    isComplete: (context, { draftTravelerId }) =>
+      getTraveler(context, draftTravelerId).name === 'Alex',
+  },
+  {
+    name: 'assign to a new traveler',
+    runAction: (context, { draftId }) => assignProject(context, draftId, null),
+    isComplete: (context, { draftId, draftTravelerId }) =>
+      getProject(context, draftId).travelerId !== draftTravelerId,
   },
   {
     name: 'render',
@@ -99,6 +145,21 @@ export const FAULT_SCENARIOS: FaultScenario[] = [
       getProject(context, draftId).thumbnailPath !== null,
   },
   ...exportScenarios,
+  {
+    name: 'export archive',
+    runAction: (context, { renderedId, exportedId }) =>
+      exportArchive(context, [renderedId, exportedId]).then(isRecorded),
+    isComplete: (context, { renderedId }) =>
+      getProject(context, renderedId).status === 'shared',
+  },
+  {
+    name: 'delete traveler',
+    runAction: (context, { draftTravelerId }) =>
+      deleteTraveler(context, draftTravelerId),
+    isComplete: ({ projects, travelers }, { draftId, draftTravelerId }) =>
+      !projects.getState()[draftId] && !travelers.getState()[draftTravelerId],
+    removesProject: (projectId, { draftId }) => projectId === draftId,
+  },
   {
     name: 'delete',
     runAction: (context, { renderedId }) => deleteProject(context, renderedId),

@@ -30,8 +30,8 @@ export interface ActionContext {
   sourceImages: SourceImageCache;
   /** Keyed by project id, so that no task deletes a file that another is about to record. */
   projectQueue: TaskQueue;
-  /** Runs exports one at a time, so that two cannot both use the last free export. */
-  exportQueue: TaskQueue;
+  /** The project ids of each export in progress, so that two cannot use the same free export. */
+  runningExports: Set<string[]>;
 }
 
 export const createActionContext = (services: Services): ActionContext => {
@@ -44,7 +44,7 @@ export const createActionContext = (services: Services): ActionContext => {
     entitlement: createEntitlementStore(services),
     sourceImages: createSourceImageCache(services),
     projectQueue: createTaskQueue(),
-    exportQueue: createTaskQueue(),
+    runningExports: new Set(),
   };
 };
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
   id = await addProject(context);
   otherId = await addProject(context);
   await refreshThumbnail(context, id);
-  await exportProject(context, id, { type: 'library' });
+  await exportProject(context, id, 'library');
 });
 
 describe('deleteProject', () => {

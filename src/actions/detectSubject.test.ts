@@ -1,135 +1,111 @@
-import { addProject, createTestContext } from '@dev/testing/actionHarness';
-import { getSamplePhoto } from '@dev/testing/createTestServices';
-
-import type { PassportAdjust } from '@/types/passport';
-import type { VisaAdjust } from '@/types/visa';
+import {
+  addProject,
+  addSampleProject,
+  changeAdjust,
+  createTestContext,
+  restartContext,
+  type TestContext,
+} from '@dev/testing/actionHarness';
 
 import { getProject } from './context';
-import { passportDetector, visaDetector } from './detectSubject';
-import { importPhoto } from './importPhoto';
+import { detectSubject, proposeAdjust } from './detectSubject';
+import { renderProject } from './renderProject';
 
-describe('visaDetector', () => {
-  const initial: VisaAdjust = {
-    scale: 1,
-    offsetX: 0,
-    offsetY: 0,
-    rotationDeg: 0,
-    faceFound: false,
-  };
-  const proposed: VisaAdjust = { ...initial, scale: 2, faceFound: true };
+let context: TestContext;
 
-  it('proposes a crop for the detected head', async () => {
-    const context = await createTestContext();
-    const project = getProject(
-      context,
-      await importPhoto(context, getSamplePhoto('portrait'), { kind: 'visa' }),
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+const failNextDetection = () =>
+  jest
+    .spyOn(context.services.faceDetection, 'detectFaces')
+    .mockRejectedValueOnce(new Error('detectFaces failed'));
+
+describe('detectSubject', () => {
+  it('stores the proposed crop of a portrait', async () => {
+    const id = await addSampleProject(context, 'portrait');
+
+    await detectSubject(context, id);
+
+    expect(getProject(await restartContext(context), id)).toMatchObject({
+      detection: { status: 'done', heads: [{}] },
+      adjust: { faceFound: true },
+    });
+  });
+
+  it('stores the corners of a detected page', async () => {
+    const id = await addSampleProject(context, 'passport');
+
+    const { adjust, detection } = await detectSubject(context, id);
+
+    expect(adjust.corners).toEqual(detection.page.corners);
+  });
+
+  it.each([
+    ['changed', changeAdjust],
+    ['rendered', renderProject],
+  ])('keeps an adjustment that was %s', async (_description, runAction) => {
+    const id = await addSampleProject(context, 'portrait');
+    await runAction(context, id);
+    const { adjust } = getProject(context, id);
+
+    expect((await detectSubject(context, id)).adjust).toEqual(adjust);
+  });
+
+  it('runs the detector once for a result without a face', async () => {
+    const id = await addProject(context);
+    const detectFaces = jest.spyOn(
+      context.services.faceDetection,
+      'detectFaces',
     );
 
-    const detection = await visaDetector.detectSubject(context, project);
+    await Promise.all([detectSubject(context, id), detectSubject(context, id)]);
 
-    expect(detection.faceCount).toBe(1);
-    expect(visaDetector.proposeAdjust(project, detection).faceFound).toBe(true);
-  });
-
-  it('reports no face when the detector fails', async () => {
-    const context = await createTestContext();
-    const project = getProject(context, await addProject(context));
-    jest
-      .spyOn(context.services.faceDetection, 'detectFaces')
-      .mockRejectedValue(new Error('detectFaces failed'));
-
-    expect(await visaDetector.detectSubject(context, project)).toEqual({
-      head: null,
-      faceCount: 0,
-    });
-  });
-
-  it('takes the proposal when the user has changed nothing', () => {
-    expect(
-      visaDetector.mergeProposal({
-        initial,
-        current: { ...initial },
-        proposed,
-      }),
-    ).toEqual(proposed);
-  });
-
-  it('keeps a crop that the user has moved and takes only faceFound', () => {
-    const current = { ...initial, offsetX: 12 };
-
-    expect(visaDetector.mergeProposal({ initial, current, proposed })).toEqual({
-      ...current,
-      faceFound: true,
-    });
+    expect(detectFaces).toHaveBeenCalledTimes(1);
   });
 });
 
-describe('passportDetector', () => {
-  const createAdjust = (left: number): PassportAdjust => ({
-    corners: [
-      { x: left, y: 0 },
-      { x: 400, y: 0 },
-      { x: 400, y: 300 },
-      { x: left, y: 300 },
-    ],
-    quarterTurns: 0,
-    brightness: 0,
-  });
-  const initial = createAdjust(0);
-  const proposed: PassportAdjust = { ...createAdjust(20), quarterTurns: 2 };
+describe('a detector error', () => {
+  it('is stored as failed', async () => {
+    failNextDetection();
 
-  it('proposes the corners of the detected page', async () => {
-    const context = await createTestContext();
-    const project = getProject(
+    const { detection } = await detectSubject(
       context,
-      await importPhoto(context, getSamplePhoto('passport'), {
-        kind: 'passport',
-      }),
+      await addProject(context),
     );
 
-    const detection = await passportDetector.detectSubject(context, project);
-
-    expect(passportDetector.proposeAdjust(project, detection).corners).toEqual(
-      detection.page?.corners,
-    );
+    expect(detection).toEqual({ status: 'failed' });
   });
 
-  it('reports no page when the source cannot be read', async () => {
-    const context = await createTestContext();
-    const project = getProject(context, await addProject(context, 'passport'));
-    context.services.fileSystem.files.clear();
+  it('is logged', async () => {
+    failNextDetection();
 
-    expect(await passportDetector.detectSubject(context, project)).toEqual({
-      page: null,
-    });
+    await detectSubject(context, await addProject(context));
+
+    expect(context.services.errorLog.getEntries()).toMatchObject([
+      { operation: 'detect.visa' },
+    ]);
   });
 
-  it('takes the proposed outline and keeps a changed brightness', () => {
-    const current = { ...initial, brightness: 10 };
+  it('is retried by the next call, also after a restart', async () => {
+    const id = await addSampleProject(context, 'portrait');
+    failNextDetection();
+    await detectSubject(context, id);
 
-    expect(
-      passportDetector.mergeProposal({ initial, current, proposed }),
-    ).toEqual({ ...proposed, brightness: 10 });
-  });
+    const { adjust } = await detectSubject(await restartContext(context), id);
 
-  it.each<[string, PassportAdjust]>([
-    ['moved a corner', createAdjust(5)],
-    ['rotated the page', { ...initial, quarterTurns: 1 }],
-  ])('keeps the outline when the user has %s', (_change, current) => {
-    expect(
-      passportDetector.mergeProposal({ initial, current, proposed }),
-    ).toEqual(current);
+    expect(adjust.faceFound).toBe(true);
   });
 });
 
-describe.each([
-  ['visa', visaDetector],
-  ['passport', passportDetector],
-] as const)('the %s proposal before detection', (kind, detector) => {
-  it('equals the stored adjustment, so an untouched project takes the detected one', async () => {
-    const context = await createTestContext();
-    const project = getProject(context, await addProject(context, kind));
+describe('proposeAdjust', () => {
+  it.each(['visa', 'passport'])(
+    'equals the adjustment of a new %s project',
+    async (kind) => {
+      const project = getProject(context, await addProject(context, kind));
 
-    expect(detector.proposeAdjust(project, null)).toEqual(project.adjust);
-  });
+      expect(proposeAdjust(project)).toEqual(project.adjust);
+    },
+  );
 });

@@ -12,7 +12,7 @@ import type { VisaProject } from '@/types/project';
 
 import { getProject } from './context';
 import { deleteProject } from './deleteProject';
-import { saveEdit, setTravelerName } from './editProject';
+import { saveAdjust, setByteLimit } from './editProject';
 import { exportProject } from './exportProject';
 import { importPhoto } from './importPhoto';
 import { renderProject } from './renderProject';
@@ -26,12 +26,9 @@ beforeEach(async () => {
 });
 
 const saveScale = (scale: number): Promise<void> =>
-  saveEdit(context, project, {
-    adjust: { ...project.adjust, scale },
-    detection: null,
-  });
+  saveAdjust(context, project, { ...project.adjust, scale });
 
-describe('saveEdit', () => {
+describe('saveAdjust', () => {
   it('stores the adjustment as the next revision', async () => {
     await saveScale(2);
 
@@ -49,7 +46,7 @@ describe('saveEdit', () => {
   });
 
   it('makes a saved project a draft that stays counted', async () => {
-    await exportProject(context, project.id, { type: 'library' });
+    await exportProject(context, project.id, 'library');
 
     await changeAdjust(context, project.id);
 
@@ -79,19 +76,6 @@ describe('saveEdit', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('stores a detection without discarding the output', async () => {
-    const { path } = await renderProject(context, project.id);
-    const detection = { head: null, faceCount: 0 };
-
-    await saveEdit(context, project, { adjust: project.adjust, detection });
-
-    expect(getProject(context, project.id)).toMatchObject({
-      detection,
-      outputPath: path,
-      revision: 0,
-    });
-  });
-
   it('rejects NaN, which would make the record unreadable', async () => {
     await expect(saveScale(NaN)).rejects.toThrow();
 
@@ -103,7 +87,7 @@ describe('saveEdit', () => {
   it('discards an edit of a source that a retake has replaced', async () => {
     await importPhoto(context, addLibraryPhoto(context), {
       kind: 'visa',
-      previousId: project.id,
+      retakeId: project.id,
     });
     const retaken = getProject(context, project.id);
 
@@ -121,28 +105,23 @@ describe('saveEdit', () => {
   });
 });
 
-describe('setTravelerName', () => {
-  it.each([
-    ['  Alex ', 'Alex'],
-    ['   ', null],
-    ['李/明 🌴', '李/明 🌴'],
-  ])('stores "%s" as %s', async (name, expected) => {
-    await setTravelerName(context, project.id, name);
+describe('setByteLimit', () => {
+  it('makes a saved project a draft of the next revision', async () => {
+    await exportProject(context, project.id, 'library');
 
-    expect(
-      getProject(await restartContext(context), project.id).travelerName,
-    ).toBe(expected);
-  });
-
-  it('keeps the status and the output', async () => {
-    await exportProject(context, project.id, { type: 'library' });
-    const { outputPath } = getProject(context, project.id);
-
-    await setTravelerName(context, project.id, 'Alex');
+    await setByteLimit(context, project.id, 'small');
 
     expect(getProject(context, project.id)).toMatchObject({
-      status: 'saved',
-      outputPath,
+      byteLimit: 'small',
+      revision: 1,
+      status: 'draft',
+      outputPath: null,
     });
+  });
+
+  it('changes nothing for the current limit', async () => {
+    await setByteLimit(context, project.id, 'default');
+
+    expect(getProject(context, project.id)).toBe(project);
   });
 });

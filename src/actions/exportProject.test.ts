@@ -9,9 +9,9 @@ import {
 } from '@dev/testing/actionHarness';
 
 import { getProject } from './context';
-import { setTravelerName } from './editProject';
-import { exportProject } from './exportProject';
+import { exportProject, sharePrintPreview } from './exportProject';
 import { renderProject } from './renderProject';
+import { renameTraveler } from './travelers';
 
 let context: TestContext;
 let id: string;
@@ -21,6 +21,9 @@ beforeEach(async () => {
   id = await addProject(context);
 });
 
+// The fake capture only checks that a view is mounted.
+const PRINT_VIEW = { current: {} };
+
 const readPreviewedBytes = async (): Promise<Uint8Array> =>
   context.services.fileSystem.readFile((await renderProject(context, id)).path);
 
@@ -28,7 +31,7 @@ describe('a save to the library', () => {
   it('writes the previewed bytes', async () => {
     const previewedBytes = await readPreviewedBytes();
 
-    const result = await exportProject(context, id, { type: 'library' });
+    const result = await exportProject(context, id, 'library');
 
     expect(result).toEqual({ outcome: 'saved', isRecorded: true });
     expect(context.services.photoLibrary.savedPhotos).toMatchObject([
@@ -37,7 +40,7 @@ describe('a save to the library', () => {
   });
 
   it('marks the project as saved, with the asset id', async () => {
-    await exportProject(context, id, { type: 'library' });
+    await exportProject(context, id, 'library');
 
     expect(getProject(context, id)).toMatchObject({
       status: 'saved',
@@ -48,7 +51,7 @@ describe('a save to the library', () => {
   it('falls back to the share sheet without add-only permission', async () => {
     context.services.photoLibrary.canAddPhotos = false;
 
-    const result = await exportProject(context, id, { type: 'library' });
+    const result = await exportProject(context, id, 'library');
 
     expect(result).toEqual({ outcome: 'shared', isRecorded: true });
     expect(context.services.sharing.sharedFiles).toMatchObject([
@@ -60,7 +63,7 @@ describe('a save to the library', () => {
     await renderProject(context, id);
     context.services.storage.isDiskFull = true;
 
-    expect(await exportProject(context, id, { type: 'library' })).toEqual({
+    expect(await exportProject(context, id, 'library')).toEqual({
       outcome: 'saved',
       isRecorded: false,
     });
@@ -74,7 +77,7 @@ describe('a save to the library', () => {
         return 'asset';
       });
 
-    await exportProject(context, id, { type: 'library' });
+    await exportProject(context, id, 'library');
 
     expect(getProject(context, id).status).toBe('draft');
   });
@@ -84,7 +87,7 @@ describe('a share', () => {
   it('sends the previewed bytes as a JPG', async () => {
     const previewedBytes = await readPreviewedBytes();
 
-    await exportProject(context, id, { type: 'shareJpg' });
+    await exportProject(context, id, 'shareJpg');
 
     expect(context.services.sharing.sharedFiles).toMatchObject([
       { mimeType: 'image/jpeg', bytes: previewedBytes },
@@ -94,7 +97,7 @@ describe('a share', () => {
   it('embeds the previewed bytes in the PDF', async () => {
     const previewedBytes = await readPreviewedBytes();
 
-    await exportProject(context, id, { type: 'sharePdf' });
+    await exportProject(context, id, 'sharePdf');
 
     const [file] = context.services.sharing.sharedFiles;
     expect(file?.mimeType).toBe('application/pdf');
@@ -103,22 +106,42 @@ describe('a share', () => {
     );
   });
 
-  it('of the print mock leaves the project a draft', async () => {
-    await exportProject(
-      context,
-      id,
-      EXPORT_TARGETS.find(({ type }) => type === 'sharePrint')!,
-    );
+  it.each(EXPORT_TARGETS)(
+    'to %s without add-only permission sets the status shared',
+    async (target) => {
+      context.services.photoLibrary.canAddPhotos = false;
 
-    expect(context.services.viewCapture.captureCount).toBe(1);
-    expect(getProject(context, id).status).toBe('draft');
+      await exportProject(context, id, target);
+
+      expect(getProject(context, id).status).toBe('shared');
+    },
+  );
+
+  it('keeps the status saved of the same revision', async () => {
+    await exportProject(context, id, 'library');
+
+    await exportProject(context, id, 'shareJpg');
+
+    expect(getProject(context, id).status).toBe('saved');
+  });
+
+  it('sets the status shared when only an earlier revision was saved', async () => {
+    await exportProject(context, id, 'library');
+    await changeAdjust(context, id);
+
+    await exportProject(context, id, 'shareJpg');
+
+    expect(getProject(context, id)).toMatchObject({
+      status: 'shared',
+      savedAssetId: null,
+    });
   });
 
   it('keeps the asset id of an earlier save', async () => {
-    await exportProject(context, id, { type: 'library' });
+    await exportProject(context, id, 'library');
     const { savedAssetId } = getProject(context, id);
 
-    await exportProject(context, id, { type: 'shareJpg' });
+    await exportProject(context, id, 'shareJpg');
 
     expect(getProject(context, id).savedAssetId).toBe(savedAssetId);
   });
@@ -128,9 +151,9 @@ describe('a share', () => {
     jest
       .spyOn(context.services.sharing, 'shareFile')
       .mockReturnValue(sheet.promise);
-    const share = exportProject(context, id, { type: 'shareJpg' });
+    const share = exportProject(context, id, 'shareJpg');
 
-    await exportProject(context, id, { type: 'library' });
+    await exportProject(context, id, 'library');
 
     expect(getDeliveredCount(context)).toBe(1);
     sheet.resolve();
@@ -143,31 +166,39 @@ describe('the file name', () => {
     ['visa', 'shareJpg', /^visa-photo-alex-\d{8}-\d{4}\.jpg$/],
     ['passport', 'shareJpg', /^passport-page-alex-\d{8}-\d{4}\.jpg$/],
     ['passport', 'sharePdf', /^passport-page-alex-\d{8}-\d{4}\.pdf$/],
-    ['visa', 'sharePrint', /^print-preview-alex-\d{8}-\d{4}\.jpg$/],
   ] as const)(
     'of a %s project for %s matches %s',
-    async (kind, targetType, pattern) => {
+    async (kind, target, pattern) => {
       const projectId = await addProject(context, kind);
-      await setTravelerName(context, projectId, 'Alex');
-
-      await exportProject(
+      await renameTraveler(
         context,
-        projectId,
-        EXPORT_TARGETS.find(({ type }) => type === targetType)!,
+        getProject(context, projectId).travelerId,
+        'Alex',
       );
+
+      await exportProject(context, projectId, target);
 
       expect(context.services.sharing.sharedFiles[0]?.name).toMatch(pattern);
     },
   );
+});
 
-  it('has a name whose autosave is still in progress', async () => {
-    await Promise.all([
-      setTravelerName(context, id, 'Alex'),
-      exportProject(context, id, { type: 'library' }),
+describe('sharePrintPreview', () => {
+  it('shares the capture when no free export is left', async () => {
+    await context.settings.raiseFreeExportsUsed(2);
+
+    await sharePrintPreview(context, id, PRINT_VIEW);
+
+    expect(context.services.sharing.sharedFiles).toMatchObject([
+      { name: expect.stringMatching(/^print-preview-/) },
     ]);
+  });
 
-    expect(context.services.photoLibrary.savedPhotos[0]?.name).toMatch(
-      /^visa-photo-alex-/,
-    );
+  it('writes nothing to storage', async () => {
+    const setItem = jest.spyOn(context.services.storage, 'setItem');
+
+    await sharePrintPreview(context, id, PRINT_VIEW);
+
+    expect(setItem).not.toHaveBeenCalled();
   });
 });

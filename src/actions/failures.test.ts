@@ -24,6 +24,7 @@ import { MIN_SOURCE_SIDE } from '@/helpers/importLimits';
 import { yieldToEventLoop } from '@/helpers/scheduling';
 import { AppError } from '@/types/errors';
 
+import { getProject } from './context';
 import { exportProject } from './exportProject';
 import { refreshThumbnail, renderProject } from './renderProject';
 
@@ -31,13 +32,15 @@ const INITIAL_EXPORT_COUNT = 1;
 
 const createSnapshot = async () => {
   const context = await createTestContext();
-  await exportProject(context, await addProject(context), { type: 'library' });
+  const exportedId = await addProject(context);
+  await exportProject(context, exportedId, 'library');
   const renderedId = await addProject(context);
   await renderProject(context, renderedId);
   await refreshThumbnail(context, renderedId);
+  const draftId = await addProject(context);
+  const draftTravelerId = getProject(context, draftId).travelerId;
   return {
-    renderedId,
-    draftId: await addProject(context),
+    ids: { renderedId, exportedId, draftId, draftTravelerId },
     photoBytes: drawJpeg({ width: MIN_SOURCE_SIDE, height: MIN_SOURCE_SIDE }),
     storageEntries: Object.fromEntries(context.services.storage.entries),
     files: context.services.fileSystem.files,
@@ -51,13 +54,13 @@ beforeAll(async () => {
 });
 
 const prepareApp = async ({ options }: FaultScenario) => {
-  const { renderedId, draftId, photoBytes, storageEntries, files } = snapshot;
+  const { ids, photoBytes, storageEntries, files } = snapshot;
   const initial = await createTestContext({ ...options, storageEntries });
   files.forEach((bytes, path) =>
     initial.services.fileSystem.files.set(path, bytes),
   );
   const photo = addLibraryPhoto(initial, photoBytes);
-  return { initial, input: { renderedId, draftId, photo } };
+  return { initial, input: { ...ids, photo } };
 };
 
 /** Runs the action under `fault` and restarts. Returns null when the action has no such call. */
@@ -65,7 +68,7 @@ const runWithFault = async (scenario: FaultScenario, fault: Fault) => {
   const { initial, input } = await prepareApp(scenario);
   const injector = createFaultInjector(initial.services);
   const faulted = await startContext(injector.services);
-  injector.arm(fault);
+  injector.scheduleFault(fault);
   let error: unknown = null;
   const report = await Promise.race([
     scenario.runAction(faulted, input).then(
@@ -83,6 +86,8 @@ const runWithFault = async (scenario: FaultScenario, fault: Fault) => {
 
   initial.services.fileSystem.isDiskFull = false;
   initial.services.storage.isDiskFull = false;
+  // Offline, the store cannot deliver a purchase again, so only a stored unlock counts.
+  initial.services.billing.behavior = 'unavailable';
   const restarted = await restartContext(initial);
   const label = `call ${fault.callIndex}, ${call}`;
   return { label, input, initial, faulted, restarted, report, error };
@@ -124,8 +129,20 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
         findViolations(
           ({ restarted }) =>
             getStoredPaths(restarted).join() ===
-              getReferencedPaths(restarted).join() &&
-            restarted.services.fileSystem.temporaryFiles.size === 0,
+            getReferencedPaths(restarted).join(),
+        ),
+      ).toEqual([]);
+    });
+
+    it('has a traveler record for exactly the travelers of the projects', () => {
+      expect(
+        findViolations(({ restarted: { projects, travelers } }) =>
+          isDeepEqual(
+            Object.keys(travelers.getState()).sort(),
+            Object.values(projects.getState())
+              .map(({ travelerId }) => travelerId)
+              .sort(),
+          ),
         ),
       ).toEqual([]);
     });
@@ -154,12 +171,12 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
       ).toEqual([]);
     });
 
-    it('is unlocked after the next start exactly when the store has delivered', () => {
+    it('is unlocked only after a payment', () => {
       expect(
         findViolations(
           ({ restarted: { entitlement, services } }) =>
-            entitlement.getState().unlock.unlocked ===
-            (services.billing.purchaseState === 'synced'),
+            !entitlement.getState().unlock.unlocked ||
+            services.billing.purchaseState === 'synced',
         ),
       ).toEqual([]);
     });

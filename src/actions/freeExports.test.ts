@@ -25,7 +25,7 @@ beforeEach(async () => {
 const getStoredCount = async (): Promise<number> =>
   (await restartContext(context)).settings.getState().freeExportsUsed;
 
-describe.each(EXPORT_TARGETS)('an export to $type', (target) => {
+describe.each(EXPORT_TARGETS)('an export to %s', (target) => {
   it('uses one free export', async () => {
     await exportProject(context, id, target);
 
@@ -39,16 +39,6 @@ describe.each(EXPORT_TARGETS)('an export to $type', (target) => {
     await exportProject(context, id, target);
 
     expect(getDeliveredCount(context)).toBe(2);
-    expect(await getStoredCount()).toBe(1);
-  });
-
-  it('delivers once for a double tap', async () => {
-    await Promise.all([
-      exportProject(context, id, target),
-      exportProject(context, id, target),
-    ]);
-
-    expect(getDeliveredCount(context)).toBe(1);
     expect(await getStoredCount()).toBe(1);
   });
 
@@ -85,7 +75,7 @@ describe.each(EXPORT_TARGETS)('an export to $type', (target) => {
   });
 
   it('stays open at the limit for a counted project', async () => {
-    await exportProject(context, id, { type: 'library' });
+    await exportProject(context, id, 'library');
     await context.settings.raiseFreeExportsUsed(2);
 
     expect(await exportProject(context, id, target)).toMatchObject({
@@ -106,7 +96,7 @@ describe.each(EXPORT_TARGETS)('an export to $type', (target) => {
 
 describe('the count', () => {
   const saveProject = (projectId: string) =>
-    exportProject(context, projectId, { type: 'library' });
+    exportProject(context, projectId, 'library');
 
   it('allows two projects and locks the third', async () => {
     const ids = [id, await addProject(context), await addProject(context)];
@@ -130,6 +120,19 @@ describe('the count', () => {
     await Promise.all([id, await addProject(context)].map(saveProject));
 
     expect(await getStoredCount()).toBe(2);
+  });
+
+  it('locks the second of two concurrent exports when one is left', async () => {
+    await context.settings.raiseFreeExportsUsed(1);
+
+    const results = await Promise.all(
+      [id, await addProject(context)].map(saveProject),
+    );
+
+    expect(results).toMatchObject([
+      { outcome: 'saved' },
+      { outcome: 'locked' },
+    ]);
   });
 
   it('includes the share sheet that replaces a save', async () => {

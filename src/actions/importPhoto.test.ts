@@ -15,10 +15,10 @@ import { getCaptureFrame } from '@/imaging/guideFrame';
 import type { PhotoSource } from '@/types/services';
 
 import { getProject } from './context';
-import { setTravelerName } from './editProject';
 import { exportProject } from './exportProject';
 import { importPhoto } from './importPhoto';
 import { refreshThumbnail, renderProject } from './renderProject';
+import { listTravelers } from './travelers';
 
 let context: TestContext;
 
@@ -26,20 +26,22 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
+const CAPTURE_SIZE = { width: 480, height: 640 };
+
 const capturePhoto = async (): Promise<PhotoSource> => ({
   uri: await context.services.fileSystem.writeTemporaryFile(
     'capture.jpg',
-    drawJpeg(),
+    drawJpeg(CAPTURE_SIZE),
   ),
   origin: 'camera',
-  size: SMALL_PHOTO_SIZE,
+  size: CAPTURE_SIZE,
 });
 
-const retakePhoto = (previousId: string): Promise<string> =>
+const retakePhoto = (retakeId: string): Promise<string> =>
   importPhoto(
     context,
     addLibraryPhoto(context, drawJpeg({ width: 300, height: 400 })),
-    { kind: 'visa', previousId },
+    { kind: 'visa', retakeId },
   );
 
 describe('importPhoto', () => {
@@ -53,7 +55,7 @@ describe('importPhoto', () => {
         status: 'draft',
         sourceWidth: SMALL_PHOTO_SIZE.width,
         sourceHeight: SMALL_PHOTO_SIZE.height,
-        detection: null,
+        detection: { status: 'pending' },
         guideFrame: null,
       });
     },
@@ -107,7 +109,7 @@ describe('importPhoto', () => {
   });
 
   it('starts a passport capture with the corners of the guide frame', async () => {
-    const guideFrame = getCaptureFrame('passport', SMALL_PHOTO_SIZE)!;
+    const guideFrame = getCaptureFrame('passport', CAPTURE_SIZE)!;
 
     const id = await importPhoto(context, await capturePhoto(), {
       kind: 'passport',
@@ -120,14 +122,14 @@ describe('importPhoto', () => {
   });
 
   it('starts a visa capture zoomed to the guide frame', async () => {
-    const guideFrame = getCaptureFrame('visa', SMALL_PHOTO_SIZE)!;
+    const guideFrame = getCaptureFrame('visa', CAPTURE_SIZE)!;
 
     const id = await importPhoto(context, await capturePhoto(), {
       kind: 'visa',
     });
 
     expect(getProject(context, id).adjust).toMatchObject({
-      scale: expect.closeTo(SMALL_PHOTO_SIZE.height / guideFrame.height),
+      scale: expect.closeTo(CAPTURE_SIZE.height / guideFrame.height),
     });
   });
 });
@@ -158,7 +160,7 @@ describe('a retake', () => {
 
   it('starts a new project after an export', async () => {
     const id = await addProject(context);
-    await exportProject(context, id, { type: 'library' });
+    await exportProject(context, id, 'library');
     const exported = getProject(context, id);
 
     const newId = await retakePhoto(id);
@@ -173,7 +175,7 @@ describe('a retake', () => {
     const photo = addLibraryPhoto(context, new Uint8Array());
 
     await expect(
-      importPhoto(context, photo, { kind: 'visa', previousId: id }),
+      importPhoto(context, photo, { kind: 'visa', retakeId: id }),
     ).rejects.toThrow();
     expect(getProject(context, id)).toBe(project);
     expect(getStoredPaths(context)).toEqual([project.sourcePath]);
@@ -187,26 +189,49 @@ describe('a retake', () => {
     expect(getProject(context, id).revision).toBe(2);
   });
 
-  it('keeps the traveler name', async () => {
+  it('keeps the traveler of an exported project', async () => {
     const id = await addProject(context);
-    await setTravelerName(context, id, 'Alex');
+    await exportProject(context, id, 'library');
 
     await retakePhoto(id);
 
-    expect(getProject(context, id).travelerName).toBe('Alex');
+    expect(listTravelers(context)).toMatchObject([{ projects: [{}, {}] }]);
+  });
+
+  it('changes nothing when it is aborted during the import', async () => {
+    const project = getProject(context, await addProject(context));
+    const controller = new AbortController();
+    const request = { kind: 'visa', retakeId: project.id };
+
+    const result = importPhoto(
+      context,
+      addLibraryPhoto(context),
+      request,
+      controller.signal,
+    );
+    controller.abort();
+
+    expect(await result).toBeNull();
+    expect(getProject(context, project.id)).toBe(project);
+    expect(getStoredPaths(context)).toEqual([project.sourcePath]);
   });
 });
 
-describe('the next step for a traveler', () => {
-  it('adds a project of the other kind under the same name', async () => {
-    const passportId = await addProject(context, 'passport');
-    await setTravelerName(context, passportId, 'Alex');
+describe('the traveler of an import', () => {
+  it('is new without travelerId', async () => {
+    await addProject(context);
+    await addProject(context);
 
-    await retakePhoto(passportId);
+    expect(listTravelers(context)).toHaveLength(2);
+  });
 
-    expect(Object.values(context.projects.getState())).toMatchObject([
-      { kind: 'passport', travelerName: 'Alex' },
-      { kind: 'visa', travelerName: 'Alex' },
+  it('is the one with travelerId', async () => {
+    const { travelerId } = getProject(context, await addProject(context));
+
+    await addProject(context, 'passport', travelerId);
+
+    expect(listTravelers(context)).toMatchObject([
+      { id: travelerId, projects: [{}, {}] },
     ]);
   });
 });

@@ -1,5 +1,6 @@
 import {
   addProject,
+  addSampleProject,
   changeAdjust,
   getReferencedPaths,
   getStoredPaths,
@@ -18,7 +19,8 @@ import { withDisposal } from '@/imaging/raster';
 import type { PassportProject } from '@/types/project';
 
 import { getProject } from './context';
-import { saveEdit } from './editProject';
+import { detectSubject } from './detectSubject';
+import { saveAdjust, setByteLimit } from './editProject';
 import { refreshThumbnail, renderProject } from './renderProject';
 
 let context: TestContext;
@@ -187,16 +189,28 @@ describe('refreshThumbnail', () => {
     await refreshThumbnail(context, id);
     const project = getProject(context, id) as PassportProject;
     const [topLeft, topRight, bottomRight, bottomLeft] = project.adjust.corners;
-    await saveEdit(context, project, {
-      adjust: {
-        ...project.adjust,
-        corners: [topRight, topLeft, bottomRight, bottomLeft],
-      },
-      detection: null,
+    await saveAdjust(context, project, {
+      ...project.adjust,
+      corners: [topRight, topLeft, bottomRight, bottomLeft],
     });
 
     await refreshThumbnail(context, id);
 
     expect(getProject(context, id).thumbnailPath).toBe(project.thumbnailPath);
+  });
+});
+
+describe('renderProject with the small byte limit', () => {
+  it('keeps the pixel size and fits 200 KB', async () => {
+    const id = await addSampleProject(context, 'passport');
+    await detectSubject(context, id);
+    const { width, height, byteCount } = await renderProject(context, id);
+
+    await setByteLimit(context, id, 'small');
+    const output = await renderProject(context, id);
+
+    expect(byteCount).toBeGreaterThan(200_000);
+    expect(output.byteCount).toBeLessThanOrEqual(200_000);
+    expect(output).toMatchObject({ width, height });
   });
 });

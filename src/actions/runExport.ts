@@ -69,36 +69,48 @@ const recordExport = (
     }),
   );
 
+const deliverAndRecord = async (
+  context: ActionContext,
+  projectIds: string[],
+  deliverFiles: DeliverFiles,
+): Promise<ExportResult> => {
+  const files: ExportedFile[] = [];
+  // One at a time, since each render holds a decoded source of up to 64 MB.
+  for (const id of projectIds) files.push(await readExportedFile(context, id));
+  const assetId = await deliverFiles(files);
+  const outcome = assetId === null ? 'shared' : 'saved';
+  try {
+    for (const { project } of files)
+      await recordExport(context, project, assetId);
+    await storeFreeExportsUsed(context);
+    return { outcome, isRecorded: true };
+  } catch (error) {
+    context.services.errorLog.recordError('recordExport', error);
+    return { outcome, isRecorded: false };
+  }
+};
+
 /**
  * Checks the free limit for all of `projectIds`, delivers their JPGs and records the export. The
  * files go before the records, so an interruption never counts an export that did not happen.
  */
-export const runExport = (
+export const runExport = async (
   context: ActionContext,
   projectIds: string[],
   deliverFiles: DeliverFiles,
-): Promise<ExportResult> =>
-  context.exportQueue.runTask('export', async () => {
-    const isAllowed = canExportProjects(
-      projectIds.map((id) => getProject(context, id)),
-      getCurrentSettings(context),
-      context.entitlement.getState().unlock,
-    );
-    if (!isAllowed) return { outcome: 'locked' };
-
-    const files: ExportedFile[] = [];
-    // One at a time, since each render holds a decoded source of up to 64 MB.
-    for (const id of projectIds)
-      files.push(await readExportedFile(context, id));
-    const assetId = await deliverFiles(files);
-    const outcome = assetId === null ? 'shared' : 'saved';
-    try {
-      for (const { project } of files)
-        await recordExport(context, project, assetId);
-      await storeFreeExportsUsed(context);
-      return { outcome, isRecorded: true };
-    } catch (error) {
-      context.services.errorLog.recordError('recordExport', error);
-      return { outcome, isRecorded: false };
-    }
-  });
+): Promise<ExportResult> => {
+  const { entitlement, projects, runningExports } = context;
+  const claimedIds = new Set([projectIds, ...runningExports].flat());
+  const isAllowed = canExportProjects(
+    [...claimedIds].flatMap((id) => projects.getState()[id] ?? []),
+    getCurrentSettings(context),
+    entitlement.getState().unlock,
+  );
+  if (!isAllowed) return { outcome: 'locked' };
+  runningExports.add(projectIds);
+  try {
+    return await deliverAndRecord(context, projectIds, deliverFiles);
+  } finally {
+    runningExports.delete(projectIds);
+  }
+};

@@ -1,73 +1,172 @@
 import {
   createTestContext,
-  getStoredPaths,
-  type TestContext,
+  restartContext,
+  startContext,
 } from '@dev/testing/actionHarness';
-import fixture from '@dev/testing/fixtures/format-1.json';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { createFaultInjector, FAULT_KINDS } from '@dev/testing/faultInjector';
+import format1 from '@dev/testing/fixtures/format-1.json';
+import format1Family from '@dev/testing/fixtures/format-1-family.json';
+import { SAMPLE_FACES } from '@dev/testing/sampleFaces';
 import { readSample } from '@dev/testing/sampleFiles';
 
-import { checkGeometry } from './checkProject';
-import { renderProject } from './renderProject';
+import { getProject } from './context';
+import { judgeProject } from './judgeProject';
+import { listTravelers } from './travelers';
 
-// The fixture is what version 1.0.0 stores, with each value parsed for legibility.
-// Never edit it: a format change gets a migration and a fixture of its own.
-const getFixtureRecords = (prefix: string): Record<string, unknown> =>
+// A fixture is what a release stored, with each value parsed for legibility.
+// Never edit one: a format change gets a migration and a fixture of its own.
+
+const toStorageEntries = (fixture) =>
   Object.fromEntries(
-    Object.entries(fixture)
-      .filter(([key]) => key.startsWith(prefix))
-      .map(([key, { value }]) => [key.slice(prefix.length), value]),
-  );
-
-let context: TestContext;
-
-beforeEach(async () => {
-  const storageEntries = Object.fromEntries(
     Object.entries(fixture).map(([key, record]) => [
       key,
       JSON.stringify(record),
     ]),
   );
-  context = await createTestContext({ storageEntries });
+
+const getRecords = (fixture, storeName) =>
+  Object.fromEntries(
+    Object.entries(fixture)
+      .filter(([key]) => key.startsWith(`${storeName}/`))
+      .map(([key, { value }]) => [key.split('/')[1], value]),
+  );
+
+const openFixture = (fixture) =>
+  createTestContext({ storageEntries: toStorageEntries(fixture) });
+
+const getStates = ({ projects, travelers, settings, entitlement }) =>
+  [projects, travelers, settings, entitlement].map((store) => store.getState());
+
+describe.each([
+  ['format-1', format1],
+  ['format-1-family', format1Family],
+])('the fixture %s', (_name, fixture) => {
+  it.each(['settings', 'entitlement'])(
+    'opens the %s whole',
+    async (storeName) => {
+      const context = await openFixture(fixture);
+
+      expect(context[storeName].getState()).toMatchObject(
+        getRecords(fixture, storeName),
+      );
+    },
+  );
+
+  it('keeps every field that format 2 shares with format 1', async () => {
+    const context = await openFixture(fixture);
+
+    for (const [id, record] of Object.entries(
+      getRecords(fixture, 'projects'),
+    )) {
+      const {
+        travelerName: _name,
+        detection: _detection,
+        status: _status,
+        ...expected
+      } = record;
+      expect(getProject(context, id)).toMatchObject(expected);
+    }
+  });
+
+  it('opens unchanged on the second start', async () => {
+    const context = await openFixture(fixture);
+
+    expect(getStates(await restartContext(context))).toEqual(
+      getStates(context),
+    );
+  });
 });
 
-describe('stored format 1', () => {
-  it.each(['projects', 'settings', 'entitlement'] as const)(
-    'opens the %s whole',
-    (name) => {
-      expect(context[name].getState()).toEqual(getFixtureRecords(`${name}/`));
-    },
-  );
+describe.each([
+  ['visa', 'portrait', 'framing'],
+  ['passport', 'passport', 'page'],
+])('the format 1 %s project', (kind, sampleId, topic) => {
+  let context;
+  let project;
+  let verdict;
 
-  it.each([
-    ['visa', 'portrait', { width: 400, height: 600 }],
-    ['passport', 'passport', { width: 1600 }],
-  ] as const)(
-    'renders the %s project',
-    async (kind, sampleId, expectedSize) => {
-      const project = Object.values(context.projects.getState()).find(
-        (candidate) => candidate.kind === kind,
-      )!;
-      context.services.fileSystem.files.set(
-        project.sourcePath,
-        readSample(sampleId),
-      );
-
-      const output = await renderProject(context, project.id);
-
-      expect(output).toMatchObject(expectedSize);
-      expect(getStoredPaths(context)).toContain(output.path);
-    },
-  );
-
-  it('still has the subject of each project in frame', () => {
-    const results = Object.values(context.projects.getState()).flatMap(
-      checkGeometry,
+  beforeAll(async () => {
+    context = await openFixture(format1);
+    project = Object.values(context.projects.getState()).find(
+      (candidate) => candidate.kind === kind,
     );
+    const { fileSystem, faceDetection } = context.services;
+    fileSystem.files.set(project.sourcePath, readSample(sampleId));
+    faceDetection.facesByPath.set(project.sourcePath, SAMPLE_FACES[sampleId]);
+    verdict = await judgeProject(context, project.id);
+  });
 
-    expect(results).toMatchObject([
-      { status: 'passed' },
-      { status: 'passed' },
-      { status: 'passed' },
+  it(`passes the ${topic} check`, () => {
+    expect(verdict.checks).toContainEqual({ topic, status: 'passed' });
+  });
+
+  it('keeps its adjustment and status after the new detection', () => {
+    expect(getProject(context, project.id)).toMatchObject({
+      adjust: project.adjust,
+      status: project.status,
+    });
+  });
+});
+
+describe('the migration from format 1', () => {
+  it('groups projects by name, ignoring case, and the unnamed ones together', async () => {
+    const travelers = listTravelers(await openFixture(format1Family));
+
+    expect(
+      travelers.map(({ name, projects }) => [name, projects.length]),
+    ).toEqual([
+      ['Alex', 2],
+      ['Sam', 1],
+      [null, 2],
+      ['Émile', 2],
     ]);
   });
+
+  it('sets the status shared for a project without an asset id', async () => {
+    const [alex] = listTravelers(await openFixture(format1Family));
+
+    expect(alex.latestProjects).toMatchObject({
+      visa: { status: 'saved' },
+      passport: { status: 'shared' },
+    });
+  });
+
+  it('leaves the entitlement record unchanged', async () => {
+    const { services } = await openFixture(format1Family);
+
+    expect(
+      JSON.parse(services.storage.entries.get('entitlement/unlock')),
+    ).toEqual(format1Family['entitlement/unlock']);
+  });
+
+  it.each(FAULT_KINDS)(
+    'gives the same records after %s at any call',
+    async (kind) => {
+      const expectedStates = getStates(await openFixture(format1Family));
+      const faultedCalls = [];
+
+      for (let callIndex = 0; ; callIndex += 1) {
+        const services = createTestServices({
+          storageEntries: toStorageEntries(format1Family),
+        });
+        const injector = createFaultInjector(services);
+        injector.scheduleFault({ kind, callIndex });
+        await Promise.race([
+          Promise.allSettled([startContext(injector.services)]),
+          injector.halted,
+        ]);
+        if (!injector.getFaultedCall()) break;
+        faultedCalls.push(injector.getFaultedCall());
+        services.storage.isDiskFull = false;
+
+        expect(getStates(await startContext(services))).toEqual(expectedStates);
+      }
+
+      // Seven projects and four travelers.
+      expect(
+        faultedCalls.filter((call) => call === 'storage.setItem').length,
+      ).toBeGreaterThanOrEqual(11);
+    },
+  );
 });

@@ -1,9 +1,14 @@
 import { createFakeStorage, type FakeStorage } from '@dev/storage.fake';
 
+import { createErrorLogService } from '@/services/errorLog.service';
+
 import { createSettingsStore, type SettingsStore } from './settings.store';
 
 const loadStore = async (storage: FakeStorage): Promise<SettingsStore> => {
-  const store = createSettingsStore(storage);
+  const store = createSettingsStore({
+    storage,
+    errorLog: createErrorLogService(),
+  });
   await store.load();
   return store;
 };
@@ -15,6 +20,8 @@ describe('the settings store', () => {
       theme: 'system',
       disclaimerDismissed: false,
       freeExportsUsed: 0,
+      cameraFacing: 'front',
+      timerDelay: 0,
     });
   });
 

@@ -1,10 +1,12 @@
 import * as z from 'zod/mini';
 
-import type { ThemePreference } from '@/types/services';
+import type { CameraFacing, ThemePreference } from '@/types/services';
 import {
   type LanguagePreference,
   LANGUAGES,
   type Settings,
+  TIMER_DELAYS,
+  type TimerDelay,
 } from '@/types/settings';
 
 import { createPersistedStore, type ReadableStore } from './persistedStore';
@@ -14,6 +16,8 @@ export interface SettingsStore extends ReadableStore<Settings> {
   setLanguage(language: LanguagePreference): Promise<void>;
   setTheme(theme: ThemePreference): Promise<void>;
   setDisclaimerDismissed(disclaimerDismissed: boolean): Promise<void>;
+  setCameraFacing(cameraFacing: CameraFacing): Promise<void>;
+  setTimerDelay(timerDelay: TimerDelay): Promise<void>;
   /** Never lowers the count, so repeating a call changes nothing. */
   raiseFreeExportsUsed(count: number): Promise<void>;
 }
@@ -23,6 +27,8 @@ const settingSchemas: Record<string, z.ZodMiniType> = {
   theme: z.enum(['system', 'light', 'dark']),
   disclaimerDismissed: z.boolean(),
   freeExportsUsed: z.int().check(z.nonnegative()),
+  cameraFacing: z.enum(['front', 'back']),
+  timerDelay: z.literal(TIMER_DELAYS),
 };
 
 export const createSettingsStore = (services: StoreServices): SettingsStore => {
@@ -33,6 +39,8 @@ export const createSettingsStore = (services: StoreServices): SettingsStore => {
       theme: 'system',
       disclaimerDismissed: false,
       freeExportsUsed: 0,
+      cameraFacing: 'front',
+      timerDelay: 0,
     },
     parseRecord: (id, value) => (settingSchemas[id] ?? z.never()).parse(value),
   });
@@ -44,6 +52,10 @@ export const createSettingsStore = (services: StoreServices): SettingsStore => {
     setTheme: (theme) => commitUpdate((settings) => ({ ...settings, theme })),
     setDisclaimerDismissed: (disclaimerDismissed) =>
       commitUpdate((settings) => ({ ...settings, disclaimerDismissed })),
+    setCameraFacing: (cameraFacing) =>
+      commitUpdate((settings) => ({ ...settings, cameraFacing })),
+    setTimerDelay: (timerDelay) =>
+      commitUpdate((settings) => ({ ...settings, timerDelay })),
     raiseFreeExportsUsed: (count) =>
       commitUpdate((settings) =>
         count > settings.freeExportsUsed

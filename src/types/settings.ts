@@ -1,4 +1,4 @@
-import type { ThemePreference } from './services';
+import type { CameraFacing, ThemePreference } from './services';
 
 export const LANGUAGES = [
   'en',
@@ -19,11 +19,19 @@ export type Language = (typeof LANGUAGES)[number];
 
 export type LanguagePreference = Language | 'system';
 
+/** The self-timer's delays in seconds, in the order that its control cycles through; 0 is off. */
+export const TIMER_DELAYS = [0, 3, 10] as const;
+
+export type TimerDelay = (typeof TIMER_DELAYS)[number];
+
 export interface Settings {
   language: LanguagePreference;
   theme: ThemePreference;
   disclaimerDismissed: boolean;
   freeExportsUsed: number;
+  /** The lens and the self-timer of the visa camera. */
+  cameraFacing: CameraFacing;
+  timerDelay: TimerDelay;
 }
 
 export interface Entitlement {
