@@ -5,8 +5,11 @@ import { FailureScreen } from '@/templates/FailureScreen';
 
 export const unstable_settings = { anchor: 'index' };
 
-export const ErrorBoundary = ({ retry }: ErrorBoundaryProps): ReactNode => (
-  <FailureScreen cause="crash" onRetry={retry} />
+export const ErrorBoundary = ({
+  error,
+  retry,
+}: ErrorBoundaryProps): ReactNode => (
+  <FailureScreen cause="crash" error={error} onRetry={retry} />
 );
 
 export { RootStack as default } from '@/templates/RootStack';

@@ -51,10 +51,14 @@ export const AppProviders = ({
         <SafeAreaProvider>
           {isReady && (
             <PreferencesProvider>
-              {hasLoaded ? (
-                children
+              {startup.status === 'failed' ? (
+                <FailureScreen
+                  cause="load"
+                  error={startup.error}
+                  onRetry={startup.retry}
+                />
               ) : (
-                <FailureScreen cause="load" onRetry={startup.retry} />
+                children
               )}
             </PreferencesProvider>
           )}

@@ -1,24 +1,13 @@
 import type { ScreenScenario } from './driver';
-import {
-  runBusyStatesScenario,
-  runDamagedDataScenario,
-  runSourcesScenario,
-} from './failureScenarios';
-import {
-  runPassportScenario,
-  runVisaScenario,
-  runWarningsScenario,
-} from './projectScenarios';
-import { runPaywallScenario, runPrivacyScenario } from './settingsScenarios';
+import * as failureScenarios from './failureScenarios';
+import * as homeScenarios from './homeScenarios';
+import * as settingsScenarios from './settingsScenarios';
+import * as sourceScenarios from './sourceScenarios';
 
 /** Together these visit every screen in every state. Screenshots, layout and axe tests share them. */
 export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
-  visa: runVisaScenario,
-  passport: runPassportScenario,
-  warnings: runWarningsScenario,
-  sources: runSourcesScenario,
-  busy: runBusyStatesScenario,
-  'damaged data': runDamagedDataScenario,
-  privacy: runPrivacyScenario,
-  paywall: runPaywallScenario,
+  ...homeScenarios,
+  ...sourceScenarios,
+  ...settingsScenarios,
+  ...failureScenarios,
 };

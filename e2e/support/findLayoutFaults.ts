@@ -9,7 +9,7 @@ const collectLayoutFaults = (): string[] => {
     element: Element,
     initialBox: DOMRect,
   ): string | null => {
-    let { top, bottom } = initialBox;
+    let { left, right, top, bottom } = initialBox;
     for (
       let parent: Element | null = element;
       parent;
@@ -25,10 +25,10 @@ const collectLayoutFaults = (): string[] => {
       if (isSwiped) return null;
       if (style.overflowX === 'visible') continue;
       const bounds = parent.getBoundingClientRect();
-      if (
-        initialBox.left < bounds.left - TOLERANCE ||
-        initialBox.right > bounds.right + TOLERANCE
-      ) {
+      // Horizontal scrolling reveals it, so from here on the scroll view itself must be in view.
+      if (['auto', 'scroll'].includes(style.overflowX))
+        ({ left, right } = bounds);
+      if (left < bounds.left - TOLERANCE || right > bounds.right + TOLERANCE) {
         return 'is clipped horizontally';
       }
       if (['auto', 'scroll'].includes(style.overflowY)) {
@@ -45,8 +45,8 @@ const collectLayoutFaults = (): string[] => {
       }
     }
     const isOnScreen =
-      initialBox.left >= -TOLERANCE &&
-      initialBox.right <= innerWidth + TOLERANCE &&
+      left >= -TOLERANCE &&
+      right <= innerWidth + TOLERANCE &&
       bottom <= innerHeight + TOLERANCE;
     return isOnScreen ? null : 'is off the screen';
   };

@@ -1,11 +1,17 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { LibraryPhoto } from '@/types/services';
+import type { LibraryAlbum, LibraryPhoto } from '@/types/services';
 
 import { useActionContext } from './useActionContext';
 import { useAppStateChange } from './useAppStateChange';
 
 const PAGE_SIZE = 120;
+
+export interface LibraryFilter {
+  album: LibraryAlbum | null;
+  /** The list starts at the end of this year and continues into earlier ones. */
+  year: number | null;
+}
 
 interface PhotoPages {
   status: 'loading' | 'loaded' | 'failed';
@@ -28,9 +34,15 @@ const appendNewPhotos = (
   return photos.concat(page.filter(({ id }) => !knownIds.has(id)));
 };
 
-/** Pages through the library, and reloads when it changes or the app returns to the foreground. */
-export const useLibraryPhotos = (): LibraryPhotos => {
-  const { photoLibrary } = useActionContext().services;
+/**
+ * Pages through the library, and reloads when it changes or the app returns to the foreground.
+ * Remount the caller when the filter changes.
+ */
+export const useLibraryPhotos = ({
+  album,
+  year,
+}: LibraryFilter): LibraryPhotos => {
+  const { errorLog, photoLibrary } = useActionContext().services;
   const [pages, setPages] = useState<PhotoPages>({
     status: 'loading',
     photos: [],
@@ -41,7 +53,12 @@ export const useLibraryPhotos = (): LibraryPhotos => {
 
   const loadPhotos = useCallback(
     (offset: number, limit: number) => {
-      const request = photoLibrary.listPhotos({ offset, limit });
+      const request = photoLibrary.listPhotos({
+        offset,
+        limit,
+        albumId: album?.id,
+        before: year === null ? undefined : new Date(year + 1, 0).getTime(),
+      });
       pendingRequest.current = request;
       const finishRequest = (
         update: (previous: PhotoPages) => PhotoPages,
@@ -59,10 +76,13 @@ export const useLibraryPhotos = (): LibraryPhotos => {
             nextOffset: page.length < limit ? null : offset + limit,
           }));
         },
-        () => finishRequest((previous) => ({ ...previous, status: 'failed' })),
+        (error: unknown) => {
+          errorLog.recordError('listPhotos', error);
+          finishRequest((previous) => ({ ...previous, status: 'failed' }));
+        },
       );
     },
-    [photoLibrary],
+    [errorLog, photoLibrary, album, year],
   );
 
   // A reload covers as many photos as are loaded, which keeps the scroll position.

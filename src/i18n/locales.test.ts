@@ -7,6 +7,7 @@ import { LANGUAGE_DEFINITIONS } from './languages';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+const CONTEXT_SUFFIX = /_[a-zA-Z]+$/;
 
 /** Returns the `[dottedKey, message]` entries of a nested locale object. */
 const flattenMessages = (messages, prefix = '') =>
@@ -84,7 +85,9 @@ describe('every English key', () => {
       sourceCode.includes(`'${key}'`) ||
       keyFamilies.some((family) => family.test(key));
 
-    const baseKeys = ENGLISH_KEYS.map((key) => key.replace(PLURAL_SUFFIX, ''));
+    const baseKeys = ENGLISH_KEYS.map((key) =>
+      key.replace(PLURAL_SUFFIX, '').replace(CONTEXT_SUFFIX, ''),
+    );
 
     expect(baseKeys.filter((key) => !isKeyUsed(key))).toEqual([]);
   });

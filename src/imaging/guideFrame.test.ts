@@ -56,3 +56,29 @@ describe.each([
     expect(getCaptureFrame(kind, { width: 4000, height: 3000 })).toBeNull();
   });
 });
+
+describe('getCaptureFrame for a 12 MP capture', () => {
+  const captureSize = { width: 3024, height: 4032 };
+
+  it('puts a 24 mm lens over 20 cm from a passport page', () => {
+    // A 24 mm equivalent lens on a 4:3 sensor, whose equivalent long side is 34.6 mm.
+    const focalLengthPx = (24 / 34.6) * captureSize.height;
+    const { width } = getCaptureFrame('passport', captureSize);
+
+    expect((focalLengthPx * 12.5) / width).toBeGreaterThan(20);
+  });
+
+  it('gives a passport page at least the 1,600 px of its output', () => {
+    expect(getCaptureFrame('passport', captureSize).width).toBeGreaterThan(
+      1600,
+    );
+  });
+
+  it('leaves the visa crop room for a 15° rotation', () => {
+    const { left, top, width, height } = getCaptureFrame('visa', captureSize);
+    const [sine, cosine] = [Math.sin(Math.PI / 12), Math.cos(Math.PI / 12)];
+
+    expect((width * cosine + height * sine) / 2).toBeLessThan(left + width / 2);
+    expect((width * sine + height * cosine) / 2).toBeLessThan(top + height / 2);
+  });
+});

@@ -12,8 +12,13 @@ export const FRAME_ASPECTS: Record<ProjectKind, number> = {
   passport: PASSPORT_ASPECT,
 };
 
-/** How much of the viewfinder the guide frame fills, along its tighter axis. */
-const FRAME_FILL = 0.88;
+/** `fill` is the fraction of the viewfinder along its tighter axis; `centerY` of its height. */
+const FRAME_LAYOUTS: Record<ProjectKind, { fill: number; centerY: number }> = {
+  // The crop can then zoom out by a fifth and turn by 15° inside the capture.
+  visa: { fill: 0.68, centerY: 0.46 },
+  // This keeps a wide lens over 20 cm from the page. Pro iPhones cannot focus closer.
+  passport: { fill: 0.54, centerY: 0.5 },
+};
 
 /** Returns the largest rectangle of `aspect` within `fill` of `container`, centered. */
 export const fitRect = (aspect: number, container: Size, fill = 1): Rect => {
@@ -30,11 +35,15 @@ export const fitRect = (aspect: number, container: Size, fill = 1): Rect => {
 export const getViewfinderFrame = (
   kind: ProjectKind,
   viewfinderSize: Size,
-): Rect => fitRect(FRAME_ASPECTS[kind], viewfinderSize, FRAME_FILL);
+): Rect => {
+  const { fill, centerY } = FRAME_LAYOUTS[kind];
+  const frame = fitRect(FRAME_ASPECTS[kind], viewfinderSize, fill);
+  return { ...frame, top: centerY * viewfinderSize.height - frame.height / 2 };
+};
 
 /**
  * Returns the guide frame in the pixels of a capture. The preview fills the viewfinder about its
- * center, and the frame is centered, so mirroring does not move it. A landscape capture means
+ * center, and the frame is centered horizontally, so mirroring does not move it. A landscape capture means
  * that the phone was turned in an unknown direction, and gives null.
  */
 export const getCaptureFrame = (

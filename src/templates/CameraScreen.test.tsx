@@ -62,6 +62,16 @@ describe('capture', () => {
     expect(getStoredProjects(services)).toEqual([]);
   });
 
+  it('reports a full disk at the shutter as such', async () => {
+    const services = await renderCamera('visa');
+    services.fileSystem.isDiskFull = true;
+
+    await pressButton('Take photo');
+
+    expect(screen.getByText(/out of space/)).toBeOnTheScreen();
+    expect(screen.queryByText('Camera unavailable')).toBeNull();
+  });
+
   it('disables the shutter until the camera is ready', async () => {
     const services = createTestServices();
     const IdleViewfinder = () => null;
@@ -92,6 +102,17 @@ describe('controls', () => {
 
     await pressButton('Turn the light off');
     expect(camera.viewfinderState?.isTorchOn).toBe(false);
+  });
+
+  it('restores the lens and the timer after a restart', async () => {
+    const services = await renderCamera('visa');
+    await pressButton('Switch camera');
+    await pressButton('Self-timer: off');
+
+    await renderApp(services, { initialUrl: '/camera?kind=visa' });
+
+    expect(services.camera.viewfinderState?.facing).toBe('back');
+    expect(getButton('Self-timer: 3 s')).toBeVisible();
   });
 
   it('offers no camera switch or timer for a passport page', async () => {
@@ -137,6 +158,18 @@ describe('self-timer', () => {
     await advanceSeconds(3);
 
     expect(camera.captureCount).toBe(0);
+  });
+
+  it('is cancelled by switching the timer off', async () => {
+    const services = await renderCamera('visa');
+    await pressButton('Self-timer: off');
+    await pressButton('Self-timer: 3 s');
+    await pressButton('Take photo');
+
+    await pressButton('Self-timer: 10 s');
+    await advanceSeconds(11);
+
+    expect(getStoredProjects(services)).toEqual([]);
   });
 
   it('is cancelled when the app leaves the foreground', async () => {

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ActionButton';
-import { CameraCapture } from '@/components/camera/CameraCapture';
 import { FailureToast } from '@/components/FailureToast';
 import { MessageState } from '@/components/MessageState';
 import { Screen } from '@/components/Screen';
@@ -11,12 +10,16 @@ import { OpenSettingsButton } from '@/components/source/OpenSettingsButton';
 import { ThemeScope } from '@/components/ThemeScope';
 import { switchImportScreen, useImportRequest } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
+import { useImportTitle } from '@/hooks/useImportTitle';
 import { useRequiredPermission } from '@/hooks/usePermission';
 import { useTask } from '@/hooks/useTask';
+
+import { CaptureScreen } from './CaptureScreen';
 
 export const CameraScreen = (): ReactNode => {
   const { t } = useTranslation();
   const request = useImportRequest();
+  const title = useImportTitle(request);
   const task = useTask();
   const permission = useRequiredPermission(
     useActionContext().services.camera,
@@ -28,19 +31,14 @@ export const CameraScreen = (): ReactNode => {
   return (
     <ThemeScope scheme="dark">
       {permission === 'granted' && !hasFailed ? (
-        <CameraCapture
+        <CaptureScreen
           request={request}
           task={task}
           onUnavailable={() => setHasFailed(true)}
         />
       ) : (
         <Screen
-          header={
-            <ScreenHeader
-              title={t(`kind.${request.kind}`)}
-              leaveAction="close"
-            />
-          }
+          header={<ScreenHeader title={title} leaveAction="close" />}
           toast={<FailureToast task={task} />}
         >
           {(hasFailed || isDenied) && (

@@ -13,6 +13,7 @@ import {
   queryButton,
 } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 
 import { AppError } from '@/types/errors';
 
@@ -234,5 +235,48 @@ describe('import', () => {
     await pressButton('Photo 1');
 
     expect(screen.getByText('Head size OK')).toBeVisible();
+  });
+});
+
+describe('dates and albums', () => {
+  const renderLargeLibrary = () =>
+    renderLibrary(createTestServices({ librarySize: 400 }));
+
+  it('starts the grid with the heading of the newest month', async () => {
+    const { photoLibrary } = await renderLargeLibrary();
+    const [{ takenAt }] = await photoLibrary.listPhotos({
+      offset: 0,
+      limit: 1,
+    });
+
+    expect(screen.getByText(format(takenAt, 'LLLL y'))).toBeVisible();
+  });
+
+  it('starts the grid at the end of a chosen year', async () => {
+    await renderLargeLibrary();
+
+    await pressButton('Newest');
+    await pressButton('2025');
+
+    expect(screen.getByText('December 2025')).toBeVisible();
+  });
+
+  it('lists only the photos of a chosen album', async () => {
+    const { photoLibrary } = await renderLargeLibrary();
+    const [album] = await photoLibrary.listAlbums();
+    const photos = await photoLibrary.listPhotos({
+      offset: 0,
+      limit: 3,
+      albumId: album.id,
+    });
+
+    await pressButton('All photos');
+    await pressButton(album.title);
+
+    expect(
+      getCells()
+        .slice(0, 3)
+        .map(({ props }) => props.testID),
+    ).toEqual(photos.map(({ id }) => `photo-${id}`));
   });
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isAllowed } from '@/actions/permissions';
@@ -9,13 +9,20 @@ import { MessageState } from '@/components/MessageState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ImportOverlay } from '@/components/source/ImportOverlay';
+import {
+  type FilterField,
+  LibraryFilterBar,
+} from '@/components/source/LibraryFilterBar';
+import { LibraryFilterSheet } from '@/components/source/LibraryFilterSheet';
 import { OpenSettingsButton } from '@/components/source/OpenSettingsButton';
-import { PhotoGrid } from '@/components/source/PhotoGrid';
 import { switchImportScreen, useImportRequest } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
+import type { LibraryFilter } from '@/hooks/useLibraryPhotos';
 import { useRequiredPermission } from '@/hooks/usePermission';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
 import { useTask } from '@/hooks/useTask';
+
+import { PhotoGridScreen } from './PhotoGridScreen';
 
 export const LibraryScreen = (): ReactNode => {
   const { t } = useTranslation();
@@ -24,6 +31,11 @@ export const LibraryScreen = (): ReactNode => {
   const task = useTask();
   const permission = useRequiredPermission(photoLibrary, task);
   const importFrom = usePhotoImport(request, task);
+  const [filter, setFilter] = useState<LibraryFilter>({
+    album: null,
+    year: null,
+  });
+  const [openField, setOpenField] = useState<FilterField | null>(null);
 
   const header = (
     <ScreenHeader title={t('library.title')}>
@@ -38,8 +50,19 @@ export const LibraryScreen = (): ReactNode => {
   return (
     <>
       {permission && isAllowed(permission) ? (
-        <PhotoGrid
-          header={header}
+        <PhotoGridScreen
+          key={`${filter.album?.id}/${filter.year}`}
+          header={
+            <>
+              {header}
+              <LibraryFilterBar
+                filter={filter}
+                hasAlbums={permission === 'granted'}
+                onOpen={setOpenField}
+              />
+            </>
+          }
+          filter={filter}
           isLimited={permission === 'limited'}
           task={task}
           onSelect={(photo) => importFrom(async () => photo)}
@@ -59,6 +82,14 @@ export const LibraryScreen = (): ReactNode => {
             <LoadingState message={t('library.loading')} />
           )}
         </Screen>
+      )}
+      {openField && (
+        <LibraryFilterSheet
+          field={openField}
+          filter={filter}
+          onChange={setFilter}
+          onClose={() => setOpenField(null)}
+        />
       )}
       <ImportOverlay task={task} />
     </>

@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ApprovalToast } from '@/components/paywall/ApprovalToast';
+import { ToastProvider } from '@/components/ToastProvider';
 import { useActiveScheme } from '@/hooks/useTheme';
 import { PALETTES } from '@/theme/tokens';
 
@@ -19,22 +21,28 @@ export const RootStack = (): ReactNode => {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'fade' : 'default',
-        }}
-      >
-        <Stack.Screen name="index" />
-        <Stack.Screen
-          name="source"
-          options={{ presentation: 'transparentModal', animation: 'fade' }}
-        />
-        <Stack.Screen name="camera" options={{ animation: riseAnimation }} />
-        <Stack.Screen name="paywall" options={{ animation: riseAnimation }} />
-        {/* On iOS 26 the back swipe spans the whole screen and would compete with editor drags. */}
-        <Stack.Screen name="editor/[id]" options={{ gestureEnabled: false }} />
-      </Stack>
+      <ToastProvider>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'fade' : 'default',
+          }}
+        >
+          <Stack.Screen name="index" />
+          <Stack.Screen
+            name="source"
+            options={{ presentation: 'transparentModal', animation: 'fade' }}
+          />
+          <Stack.Screen name="camera" options={{ animation: riseAnimation }} />
+          <Stack.Screen name="paywall" options={{ animation: riseAnimation }} />
+          {/* On iOS 26 the back swipe spans the whole screen and would compete with editor drags. */}
+          <Stack.Screen
+            name="editor/[id]"
+            options={{ gestureEnabled: false }}
+          />
+        </Stack>
+        <ApprovalToast />
+      </ToastProvider>
     </ThemeProvider>
   );
 };

@@ -1,4 +1,5 @@
-import { openSourcePicker } from '@dev/testing/appFlows';
+import { createDeferred } from '@dev/testing/actionHarness';
+import { chooseSample, openSourcePicker } from '@dev/testing/appFlows';
 import {
   createTestServices,
   type TestServicesOptions,
@@ -6,6 +7,13 @@ import {
 import { performDrag } from '@dev/testing/gestures';
 import { renderApp } from '@dev/testing/renderApp';
 import { readSample } from '@dev/testing/sampleFiles';
+import {
+  DEFAULT_TRAVELER_ID,
+  getStoredVisa,
+  seedProject,
+  seedSettings,
+  seedTraveler,
+} from '@dev/testing/seedProjects';
 import { changeAppState } from '@dev/testing/systemEvents';
 import {
   flushPendingUpdates,
@@ -122,5 +130,64 @@ describe('closing', () => {
     await flushPendingUpdates();
 
     expect(screen).toHavePathname('/');
+  });
+});
+
+describe('the title', () => {
+  it.each([
+    [`&travelerId=${DEFAULT_TRAVELER_ID}`, 'Kim · Visa photo'],
+    ['', 'Traveler 2 · Visa photo'],
+  ])('for the query "%s" is "%s"', async (query, expected) => {
+    const services = createTestServices();
+    seedTraveler(services, { typedName: 'Kim' });
+
+    await renderApp(services, { initialUrl: `/source?kind=visa${query}` });
+
+    expect(screen.getByText(expected)).toBeVisible();
+  });
+});
+
+describe('a retake', () => {
+  const renderRetake = async (firstExportedAt, freeExportsUsed) => {
+    const services = createTestServices();
+    seedSettings(services, { freeExportsUsed });
+    const { id } = await seedProject(services, { fields: { firstExportedAt } });
+    return renderApp(services, {
+      initialUrl: `/source?kind=visa&retakeId=${id}`,
+    });
+  };
+
+  it.each([
+    [1, /uses your last free save/],
+    [2, /needs Unlock/],
+  ])(
+    'of an exported project names its cost after %d free saves',
+    async (freeExportsUsed, expected) => {
+      await renderRetake(new Date().toISOString(), freeExportsUsed);
+
+      expect(screen.getByText(expected)).toBeVisible();
+    },
+  );
+
+  it('of a draft names no cost', async () => {
+    await renderRetake(null, 1);
+
+    expect(screen.queryByText(/starts a new project/)).toBeNull();
+  });
+
+  it('keeps the photo when the user goes back during the import', async () => {
+    const services = await renderRetake(null, 0);
+    const { sourcePath } = getStoredVisa(services);
+    const { importImage } = services.imageImport;
+    const delay = createDeferred();
+    services.imageImport.importImage = (...args) =>
+      delay.promise.then(() => importImage(...args));
+    await chooseSample('group');
+
+    await pressButton('Back');
+    delay.resolve();
+    await flushPendingUpdates();
+
+    expect(getStoredVisa(services).sourcePath).toBe(sourcePath);
   });
 });

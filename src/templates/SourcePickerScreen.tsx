@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { isAllowed } from '@/actions/permissions';
 import { BottomSheet } from '@/components/BottomSheet';
@@ -8,7 +9,9 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ImportOverlay } from '@/components/source/ImportOverlay';
 import { OpenSettingsButton } from '@/components/source/OpenSettingsButton';
+import { PhotoExamples } from '@/components/source/PhotoExamples';
 import { PhotoTips } from '@/components/source/PhotoTips';
+import { RetakeCostNotice } from '@/components/source/RetakeCostNotice';
 import {
   goBack,
   switchImportScreen,
@@ -16,14 +19,21 @@ import {
 } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useImportTitle } from '@/hooks/useImportTitle';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePermission } from '@/hooks/usePermission';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
 import { useTask } from '@/hooks/useTask';
+
+const MIN_ADVICE_FIRST_HEIGHT = 700;
 
 export const SourcePickerScreen = (): ReactNode => {
   const { t } = useTranslation();
   const { camera, photoLibrary, filePicker } = useActionContext().services;
   const request = useImportRequest();
+  const title = useImportTitle(request);
+  const isLargeText = useLargeText();
+  const { height } = useWindowDimensions();
   const task = useTask();
   const getErrorMessage = useErrorMessage();
   const importFrom = usePhotoImport(request, task);
@@ -41,12 +51,21 @@ export const SourcePickerScreen = (): ReactNode => {
         switchImportScreen(`/${source}`, request);
     });
 
+  // With large text or on a short screen, the advice would push both sources out of view.
+  const isAdviceFirst = !isLargeText && height >= MIN_ADVICE_FIRST_HEIGHT;
+  const advice = deniedSources.length === 0 && (
+    <>
+      <PhotoExamples kind={request.kind} />
+      <PhotoTips kind={request.kind} />
+    </>
+  );
+
   return (
     <>
-      <BottomSheet title={t(`kind.${request.kind}`)} onClose={goBack}>
-        {deniedSources.length === 0 ? (
-          <PhotoTips kind={request.kind} />
-        ) : (
+      <BottomSheet title={title} onClose={goBack}>
+        {request.retakeId && <RetakeCostNotice projectId={request.retakeId} />}
+        {isAdviceFirst && advice}
+        {deniedSources.length > 0 && (
           <Notice
             tone="warning"
             message={deniedSources
@@ -83,6 +102,7 @@ export const SourcePickerScreen = (): ReactNode => {
             />
           )}
         </Card>
+        {!isAdviceFirst && advice}
       </BottomSheet>
       <ImportOverlay task={task} />
     </>

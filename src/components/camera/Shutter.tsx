@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { usePressGuard } from '@/hooks/usePressGuard';
+
 interface ShutterProps {
   isCountingDown: boolean;
   isDisabled: boolean;
@@ -19,7 +21,7 @@ export const Shutter = ({
       role="button"
       aria-label={t(isCountingDown ? 'camera.cancelTimer' : 'camera.shutter')}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={usePressGuard(onPress)}
     >
       {({ pressed }) => (
         <View

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TIMER_DELAYS, type TimerDelay } from '@/types/settings';
+
 import { AppText } from '../AppText';
 import { IconControl } from '../IconControl';
-
-/** Pressing cycles through these delays in seconds; 0 is off. */
-const NEXT_DELAY = { 0: 3, 3: 10, 10: 0 } as const;
-
-export type TimerDelay = keyof typeof NEXT_DELAY;
 
 interface TimerControlProps {
   seconds: TimerDelay;
@@ -31,7 +28,9 @@ export const TimerControl = ({
         icon={isOn ? 'timer-outline' : 'timer-off-outline'}
         color={isOn ? 'primary' : 'text'}
         label={isOn ? t('camera.timerOn', { seconds }) : t('camera.timerOff')}
-        onPress={() => onChange(NEXT_DELAY[seconds])}
+        onPress={() =>
+          onChange(TIMER_DELAYS[TIMER_DELAYS.indexOf(seconds) + 1] ?? 0)
+        }
       />
     </>
   );

@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
 import { OVERLAY_COLORS } from '@/theme/tokens';
 import type { LibraryPhoto } from '@/types/services';
+
+import { Touchable } from '../Touchable';
 
 interface PhotoCellProps {
   photo: LibraryPhoto;
@@ -20,7 +21,7 @@ export const PhotoCell = ({
 }: PhotoCellProps): ReactNode => {
   const { t } = useTranslation();
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       testID={`photo-${photo.id}`}
       role="button"
@@ -37,6 +38,6 @@ export const PhotoCell = ({
           style={{ flex: 1 }}
         />
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 };

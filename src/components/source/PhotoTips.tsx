@@ -10,9 +10,9 @@ import { AppText } from '../AppText';
 
 const TIPS = {
   visa: [
-    { name: 'wall', icon: 'wall' },
-    { name: 'window', icon: 'white-balance-sunny' },
-    { name: 'distance', icon: 'arrow-expand-horizontal' },
+    { name: 'wall', icon: 'account-box-outline' },
+    { name: 'light', icon: 'lightbulb-on-outline' },
+    { name: 'neutral', icon: 'emoticon-neutral-outline' },
   ],
   passport: [
     { name: 'flat', icon: 'book-open-outline' },

@@ -4,63 +4,74 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ImportRequest } from '@/actions/importPhoto';
+import { AppText } from '@/components/AppText';
+import { CountdownBadge } from '@/components/camera/CountdownBadge';
+import { Shutter } from '@/components/camera/Shutter';
+import { TimerControl } from '@/components/camera/TimerControl';
+import { ViewfinderOverlay } from '@/components/camera/ViewfinderOverlay';
+import { FailureToast } from '@/components/FailureToast';
+import { IconControl } from '@/components/IconControl';
+import { ImageViewport } from '@/components/ImageViewport';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ImportOverlay } from '@/components/source/ImportOverlay';
 import { switchImportScreen } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useImportTitle } from '@/hooks/useImportTitle';
 import { useLargeText } from '@/hooks/useLargeText';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { useSettings } from '@/hooks/useStores';
 import type { Task } from '@/hooks/useTask';
 import { fitRect, VIEWFINDER_ASPECT } from '@/imaging/guideFrame';
+import { AppError } from '@/types/errors';
 import type { Size } from '@/types/geometry';
-import type {
-  CameraFacing,
-  PhotoSource,
-  ViewfinderHandle,
-} from '@/types/services';
+import type { PhotoSource, ViewfinderHandle } from '@/types/services';
+import type { TimerDelay } from '@/types/settings';
 
-import { AppText } from '../AppText';
-import { FailureToast } from '../FailureToast';
-import { IconControl } from '../IconControl';
-import { ImageViewport } from '../ImageViewport';
-import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
-import { ImportOverlay } from '../source/ImportOverlay';
-import { CountdownBadge } from './CountdownBadge';
-import { Shutter } from './Shutter';
-import { TimerControl, type TimerDelay } from './TimerControl';
-import { ViewfinderOverlay } from './ViewfinderOverlay';
-
-interface CameraCaptureProps {
+interface CaptureScreenProps {
   request: ImportRequest;
   task: Task;
   onUnavailable: () => void;
 }
 
 /** The camera screen while the camera works. */
-export const CameraCapture = ({
+export const CaptureScreen = ({
   request,
   task,
   onUnavailable,
-}: CameraCaptureProps): ReactNode => {
+}: CaptureScreenProps): ReactNode => {
   const { t } = useTranslation();
-  const { camera, haptics } = useActionContext().services;
+  const { services, settings } = useActionContext();
+  const { camera, errorLog, haptics } = services;
   const { kind } = request;
   const isLargeText = useLargeText();
   const isFocused = useIsFocused();
   const viewfinder = useRef<ViewfinderHandle>(null);
-  const [facing, setFacing] = useState<CameraFacing>(
-    kind === 'visa' ? 'front' : 'back',
+  const title = useImportTitle(request);
+  // Local copies, so that the controls also work when storing them fails.
+  const remembered = useSettings();
+  const [facing, setFacing] = useState(
+    kind === 'visa' ? remembered.cameraFacing : 'back',
+  );
+  const [timerDelay, setTimerDelay] = useState(
+    kind === 'visa' ? remembered.timerDelay : 0,
   );
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [timerDelay, setTimerDelay] = useState<TimerDelay>(0);
   const importFrom = usePhotoImport(request, task);
 
   const capturePhoto = async (): Promise<PhotoSource | null> => {
     haptics.playFeedback('shutter');
-    const photo = await viewfinder.current?.capturePhoto().catch(() => null);
-    if (!photo) onUnavailable();
-    return photo ?? null;
+    try {
+      return (await viewfinder.current?.capturePhoto()) ?? null;
+    } catch (error) {
+      // A known cause, such as a full disk, has its own message and leaves the camera usable.
+      if (error instanceof AppError) throw error;
+      errorLog.recordError('camera.capture', error);
+      onUnavailable();
+      return null;
+    }
   };
 
   const { secondsLeft, startCountdown, cancelCountdown } = useCountdown(() =>
@@ -76,28 +87,33 @@ export const CameraCapture = ({
   };
 
   const switchFacing = (): void => {
+    const nextFacing = facing === 'front' ? 'back' : 'front';
     setIsReady(false);
-    setFacing(facing === 'front' ? 'back' : 'front');
+    setFacing(nextFacing);
+    task.runTask('autosave', () => settings.setCameraFacing(nextFacing));
+  };
+
+  const changeTimerDelay = (nextDelay: TimerDelay): void => {
+    cancelCountdown();
+    setTimerDelay(nextDelay);
+    task.runTask('autosave', () => settings.setTimerDelay(nextDelay));
   };
 
   const hint = (
-    <AppText
-      variant="detail"
-      isCentered
-      style={{ paddingHorizontal: 16, paddingVertical: 12 }}
-    >
-      {t(`camera.${kind}Hint`)}
-    </AppText>
+    <View className="px-4 py-3">
+      <AppText variant="detail" isCentered>
+        {t(`camera.${kind}Hint`)}
+      </AppText>
+    </View>
   );
 
   const renderViewfinder = (viewportSize: Size): ReactNode => {
     const bounds = fitRect(VIEWFINDER_ASPECT, viewportSize);
     return (
       <View className="absolute overflow-hidden bg-surface" style={bounds}>
-        {/* Unmounting releases the camera, and a new key makes it report `onReady` again. */}
+        {/* Unmounting releases the camera. */}
         {isFocused && (
           <camera.Viewfinder
-            key={facing}
             ref={viewfinder}
             facing={facing}
             isTorchOn={isTorchOn}
@@ -115,9 +131,9 @@ export const CameraCapture = ({
     <>
       <Screen
         header={
-          <ScreenHeader title={t(`kind.${kind}`)} leaveAction="close">
+          <ScreenHeader title={title} leaveAction="close">
             {kind === 'visa' && (
-              <TimerControl seconds={timerDelay} onChange={setTimerDelay} />
+              <TimerControl seconds={timerDelay} onChange={changeTimerDelay} />
             )}
           </ScreenHeader>
         }

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getFreeExportsLeft } from '@/actions/freeExports';
+import { useEntitlement, useProject, useSettings } from '@/hooks/useStores';
+
+import { Notice } from '../Notice';
+
+interface RetakeCostNoticeProps {
+  projectId: string;
+}
+
+/** A retake of an exported project starts a new one, which a free user has to hear beforehand. */
+export const RetakeCostNotice = ({
+  projectId,
+}: RetakeCostNoticeProps): ReactNode => {
+  const { t } = useTranslation();
+  const project = useProject(projectId);
+  const { unlocked } = useEntitlement();
+  const count = getFreeExportsLeft(useSettings());
+  if (unlocked || !project?.firstExportedAt) return null;
+  // That project has used one of the two free exports.
+  return (
+    <Notice
+      tone="warning"
+      message={
+        count > 0
+          ? t('source.retakeUsesLastSave')
+          : t('source.retakeNeedsUnlock')
+      }
+    />
+  );
+};
