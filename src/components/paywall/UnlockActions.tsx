@@ -41,7 +41,7 @@ export const UnlockActions = (): ReactNode => {
       return (
         <ActionButton
           {...purchaseProps}
-          variant="tonal"
+          variant="text"
           label={t('paywall.askAgain')}
         />
       );
