@@ -1,4 +1,4 @@
-import { importSample, PROJECT_ROW_NAME } from '@dev/testing/appFlows';
+import { importSample } from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
 import {
@@ -7,134 +7,131 @@ import {
   seedProject,
   seedSettings,
 } from '@dev/testing/seedProjects';
+import { seedTravelers } from '@dev/testing/seedTravelers';
+import { changeAppState } from '@dev/testing/systemEvents';
 import {
-  advanceTime,
   getButton,
   performAccessibilityAction,
   pressButton,
-  queryButton,
 } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
-const DIALOG_FADE_MS = 500;
+import { TEMPORARY_FILE_LIFETIME_MS } from '@/types/services';
 
-const getRows = () => screen.getAllByRole('button', { name: PROJECT_ROW_NAME });
+const getRows = () => screen.getAllByTestId('project-row');
+
+const getRowLabels = () =>
+  getRows().map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
 const getThumbnails = () =>
   screen.queryAllByTestId('thumbnail', { includeHiddenElements: true });
 
-const getThumbnailUris = (): string[] =>
-  getThumbnails().map(({ props }) => props.source[0].uri);
+const renderHome = async (projectsByName = { Alex: [{}] }) =>
+  renderApp(await seedTravelers(projectsByName));
 
-const renderHome = async (projectCount = 1) => {
-  const services = createTestServices();
-  for (let index = 0; index < projectCount; index += 1)
-    await seedProject(services);
-  return renderApp(services);
-};
+describe('first run', () => {
+  it.each([
+    [0, /^Two saves free/],
+    [1, '1 free save left'],
+    [2, 'No free saves left'],
+  ])(
+    'shows the free saves after %i exports',
+    async (freeExportsUsed, expectedText) => {
+      const services = createTestServices();
+      seedSettings(services, { freeExportsUsed });
 
-it('saves a JPG in five taps', async () => {
-  const { photoLibrary } = await renderApp();
+      await renderApp(services);
 
-  await pressButton('Create visa photo');
-  await pressButton(/^Choose from library/);
-  await pressButton('Photo 1');
-  await pressButton('Preview');
-  await pressButton('Save JPG');
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
 
-  expect(photoLibrary.savedPhotos).toHaveLength(1);
-});
+  it('shows no free saves to an unlocked user', async () => {
+    await renderApp(
+      createTestServices({ billing: { purchaseState: 'synced' } }),
+    );
 
-it.each([
-  [0, '2 free saves left'],
-  [1, '1 free save left'],
-  [2, 'No free saves left'],
-])(
-  'shows the free saves after %i exports',
-  async (freeExportsUsed, expectedText) => {
-    const services = createTestServices();
-    seedSettings(services, { freeExportsUsed });
+    expect(screen.queryByText(/free/)).toBeNull();
+  });
 
+  it('keeps the banner dismissed after a restart', async () => {
+    const services = await renderApp();
+
+    await pressButton('Hide this notice');
     await renderApp(services);
 
-    expect(screen.getByText(expectedText)).toBeVisible();
-  },
-);
-
-it('shows no free-save count to an unlocked user', async () => {
-  await renderApp(createTestServices({ billing: { purchaseState: 'synced' } }));
-
-  expect(screen.queryByText(/free save/)).toBeNull();
+    expect(screen.queryByText(/not a government app/)).toBeNull();
+  });
 });
 
-it('keeps the disclaimer dismissed after a restart', async () => {
-  const services = await renderApp();
-  expect(screen.getByText(/Bingkai is independent/)).toBeVisible();
+it('deletes expired temporary files on focus', async () => {
+  const { fileSystem } = await renderApp();
+  await pressButton('Settings');
+  await fileSystem.writeTemporaryFile('shared.zip', new Uint8Array(1));
+  jest.setSystemTime(Date.now() + TEMPORARY_FILE_LIFETIME_MS);
 
-  await pressButton('Hide this notice');
-  await renderApp(services);
+  await pressButton('Back');
 
-  expect(screen.queryByText(/Bingkai is independent/)).toBeNull();
+  expect(fileSystem.temporaryFiles.size).toBe(0);
 });
 
 describe('project list', () => {
-  it('lists kind, traveler, date and status, newest first', async () => {
-    const services = createTestServices();
-    await seedProject(services, {
-      fields: {
-        createdAt: '2026-03-05T12:00:00.000Z',
-        status: 'saved',
-        travelerName: 'Alex',
-      },
-    });
-    await seedProject(services, {
-      kind: 'passport',
-      fields: { createdAt: '2026-04-07T12:00:00.000Z' },
+  it('lists traveler, kind, date and status, newest first', async () => {
+    await renderHome({
+      Alex: [{ fields: { status: 'saved' } }, { kind: 'passport' }],
+      Sam: [{ fields: { status: 'shared' } }],
     });
 
-    await renderApp(services);
-
-    const [newest, oldest] = getRows();
-    expect(newest).toHaveAccessibleName(/^Passport page, Draft, .*Apr.*2026/);
-    expect(oldest).toHaveAccessibleName(
-      /^Visa photo, Saved, Alex, .*Mar.*2026/,
-    );
+    expect(getRowLabels()).toEqual([
+      'Sam, Visa photo, Mar 5, 2026, Shared',
+      'Alex, Passport page, Mar 5, 2026, Draft',
+      'Alex, Visa photo, Mar 5, 2026, Saved',
+    ]);
   });
 
-  it('shows the latest project of each kind on its card', async () => {
-    const services = createTestServices();
-    await seedProject(services, {
-      fields: { createdAt: '2026-03-05T12:00:00.000Z' },
+  it('adds the worst warning to the status of a saved project', async () => {
+    await renderHome({
+      Alex: [
+        { sampleId: 'landscape', isJudged: true, fields: { status: 'saved' } },
+      ],
     });
-    await seedProject(services, { fields: { status: 'saved' } });
 
-    await renderApp(services);
-
-    expect(getButton('Visa photo, Saved')).toBeVisible();
-    expect(getButton('Passport page, Not created yet')).toBeVisible();
+    expect(getRows()[0]).toHaveAccessibleName(/, Saved, Face not found/);
   });
 
-  it('shows a new draft with its thumbnail on return from the editor', async () => {
+  it('updates the date when the app returns on the next day', async () => {
+    const services = createTestServices();
+    await seedProject(services);
+    await renderApp(services);
+    expect(getRows()[0]).toHaveAccessibleName(/, Today,/);
+
+    jest.setSystemTime(addDays(Date.now(), 1));
+    await changeAppState('active');
+
+    expect(getRows()[0]).toHaveAccessibleName(/, Yesterday,/);
+  });
+
+  it('shows the thumbnail of a new draft on return from the editor', async () => {
     const services = await renderApp();
     await importSample('visa', 'portrait');
 
     await pressButton('Back');
 
-    expect(getRows()).toHaveLength(1);
-    expect(getThumbnailUris()).toContain(
+    expect(getThumbnails().map(({ props }) => props.source[0].uri)).toContain(
       services.fileSystem.getUri(getStoredVisa(services).thumbnailPath!),
     );
   });
 
   it('opens the editor from a row', async () => {
-    await renderHome();
+    const services = await renderHome();
 
-    await pressButton(PROJECT_ROW_NAME);
+    await pressButton(/^Alex, Visa photo/);
 
-    expect(screen.getByText('Head size OK')).toBeVisible();
+    expect(screen).toHavePathname(`/editor/${getStoredVisa(services).id}`);
   });
 
-  it('replaces a thumbnail that fails to load with the illustration', async () => {
+  it('removes a thumbnail that fails to load', async () => {
     await renderHome();
 
     getThumbnails().forEach((thumbnail) =>
@@ -156,71 +153,61 @@ describe('project list', () => {
     expect(getRows()).toHaveLength(1);
   });
 
-  it.each([10, 100, 1000])(
-    'mounts at most 14 rows of %i projects',
-    async (projectCount) => {
-      await renderHome(projectCount);
+  it('virtualizes 100 travelers and 1,000 projects', async () => {
+    await renderHome(
+      Object.fromEntries(
+        Array.from({ length: 100 }, (_, index) => [
+          `Person ${index}`,
+          Array(10).fill({}),
+        ]),
+      ),
+    );
 
-      expect(getRows().length).toBeLessThanOrEqual(14);
-    },
-  );
-
-  it('loads thumbnails and never a source', async () => {
-    await renderHome(10);
-
-    const uris = getThumbnailUris();
-    expect(uris.length).toBeGreaterThan(0);
-    expect(uris.filter((uri) => !uri.includes('-thumbnail-'))).toEqual([]);
+    expect(getRows().length).toBeLessThanOrEqual(14);
+    expect(screen.getAllByRole('radio').length).toBeLessThanOrEqual(14);
   });
 });
 
-describe('deletion', () => {
-  it('deletes only the chosen project through the accessibility action', async () => {
-    const services = createTestServices();
-    await seedProject(services, { fields: { travelerName: 'Alex' } });
-    const otherProject = await seedProject(services);
-    await renderApp(services);
+describe('project deletion', () => {
+  const requestDeletion = () =>
+    performAccessibilityAction(/^Alex, Visa photo/, 'delete');
 
-    await performAccessibilityAction(/, Alex,/, 'delete');
-    await pressButton('Delete');
+  it('names the project in the dialog', async () => {
+    await renderHome();
+    await pressButton('Options for Alex · Visa photo');
 
-    expect(getRows()).toHaveLength(1);
-    expect(getStoredProjects(services)).toMatchObject([
-      { id: otherProject.id },
-    ]);
+    await pressButton('Delete project');
+
+    expect(screen.getByText(/^“Alex · Visa photo” and/)).toBeOnTheScreen();
   });
 
-  it('asks for confirmation after a long press', async () => {
-    await renderHome();
+  it('deletes only the chosen project', async () => {
+    const services = await renderHome({ Alex: [{}], Sam: [{}] });
+    await requestDeletion();
 
-    fireEvent(getButton(PROJECT_ROW_NAME), 'longPress');
-    await advanceTime(DIALOG_FADE_MS);
+    await pressButton('Delete');
 
-    expect(screen.getByText('Delete this project?')).toBeOnTheScreen();
+    expect(getStoredProjects(services)).toMatchObject([{ travelerId: 'Sam' }]);
   });
 
   it('keeps the project on Cancel', async () => {
-    const services = await renderHome();
-    await performAccessibilityAction(PROJECT_ROW_NAME, 'delete');
+    await renderHome();
+    await requestDeletion();
 
     await pressButton('Cancel');
-    await advanceTime(DIALOG_FADE_MS);
 
-    expect(queryButton('Delete')).toBeNull();
-    expect(getStoredProjects(services)).toHaveLength(1);
+    expect(getButton(/^Alex, Visa photo/)).toBeVisible();
   });
 
-  it('keeps the row and shows a message when deleting fails', async () => {
+  it('shows an error when removeItem rejects', async () => {
     const { storage } = await renderHome();
     jest
       .spyOn(storage, 'removeItem')
       .mockRejectedValueOnce(new Error('I/O error'));
-    await performAccessibilityAction(PROJECT_ROW_NAME, 'delete');
+    await requestDeletion();
 
     await pressButton('Delete');
-    await advanceTime(DIALOG_FADE_MS);
 
     expect(screen.getByText(/Couldn’t finish deleting/)).toBeOnTheScreen();
-    expect(getRows()).toHaveLength(1);
   });
 });

@@ -13,7 +13,7 @@ import russianMessages from '@/i18n/locales/ru.json';
 const renderLanguages = (services?: TestServices) =>
   renderApp(services, { initialUrl: '/language' });
 
-it('lists System default and twelve languages in their own names', async () => {
+it('lists System default and twelve languages by endonym', async () => {
   await renderLanguages();
 
   expect(screen.getAllByRole('radio')).toHaveLength(13);
@@ -21,7 +21,7 @@ it('lists System default and twelve languages in their own names', async () => {
   expect(screen.getByRole('radio', { name: '日本語' })).not.toBeChecked();
 });
 
-it('translates itself at once', async () => {
+it('applies the selected language without a restart', async () => {
   await renderLanguages();
 
   await selectOption('Русский');
