@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -15,6 +15,7 @@ import {
 
 import { useActionContext } from './useActionContext';
 import { useAppToast } from './useAppToast';
+import { useFocusRef } from './useFocusRef';
 
 /** A cancellation has no message. */
 export type ReportedOutcome = Exclude<UnlockOutcome, 'cancelled'>;
@@ -48,17 +49,9 @@ export const useUnlock = (): Unlock => {
   const showToast = useAppToast();
   const state = useStore(context.entitlement);
   const [lastOutcome, setLastOutcome] = useState<ReportedOutcome | null>(null);
-  const isFocused = useRef(false);
+  const isFocused = useFocusRef();
 
-  useFocusEffect(
-    useCallback(() => {
-      isFocused.current = true;
-      return () => {
-        isFocused.current = false;
-        setLastOutcome(null);
-      };
-    }, []),
-  );
+  useFocusEffect(useCallback(() => () => setLastOutcome(null), []));
 
   const runRequest = async (request: UnlockRequest): Promise<void> => {
     setLastOutcome(null);

@@ -2,9 +2,9 @@ import type { FakeBillingOptions } from '@dev/billing.fake';
 import { renderPreview, waitForPaywallClose } from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
-import { seedSettings } from '@dev/testing/seedProjects';
+import { seedProject, seedSettings } from '@dev/testing/seedProjects';
 import { advanceTime, getButton, pressButton } from '@dev/testing/userActions';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 const UNLOCK_LABEL = 'Unlock · $2.99';
 const UNLOCKED_MESSAGE = 'Unlimited saves unlocked';
@@ -26,6 +26,25 @@ describe('offer', () => {
     await renderPaywall({ delayMs: STORE_DELAY_MS });
 
     expect(getButton('Getting the price…')).toBeDisabled();
+  });
+
+  it('shows no passport beside another traveler’s photo', async () => {
+    const services = createTestServices();
+    await seedProject(services, {
+      kind: 'passport',
+      fields: { travelerId: 'other', updatedAt: '2020-01-01T00:00:00.000Z' },
+    });
+    const { id } = await seedProject(services);
+
+    await renderApp(services, { initialUrl: '/paywall' });
+
+    const paywall = screen.getByTestId('paywall-artwork');
+    const thumbnails = within(paywall).getAllByTestId('thumbnail', {
+      includeHiddenElements: true,
+    });
+    expect(thumbnails.map(({ props }) => JSON.stringify(props.source))).toEqual(
+      [expect.stringContaining(id)],
+    );
   });
 
   it('states the remaining free save when an export needs more', async () => {

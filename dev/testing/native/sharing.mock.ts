@@ -1,17 +1,13 @@
 /** expo-sharing 57.0.27 */
-import { readDiskFile } from './disk';
+import { disk } from './disk';
 import { createState } from './state';
 
-export const shareSheet = createState(() => ({
-  sharedFiles: [] as { bytes: Uint8Array; mimeType: string }[],
-}));
+export const shareSheet = createState(() => ({ sharedUris: [] as string[] }));
 
-export const shareAsync = async (
-  uri: string,
-  { mimeType }: { mimeType: string },
-): Promise<void> => {
-  if (!uri.startsWith('file://')) {
-    throw new Error('Only local file URLs are supported');
+/** Resolves when the sheet closes, with or without a target. */
+export const shareAsync = async (uri: string): Promise<void> => {
+  if (!uri.startsWith('file://') || !disk.files.has(uri)) {
+    throw new Error(`No local file at ${uri}`);
   }
-  shareSheet.sharedFiles.push({ bytes: readDiskFile(uri), mimeType });
+  shareSheet.sharedUris.push(uri);
 };

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useProjectList } from '@/hooks/useStores';
 import { OVERLAY_COLORS } from '@/theme/tokens';
-import type { ProjectKind } from '@/types/project';
+import type { Project, ProjectKind } from '@/types/project';
 
 import { Thumbnail } from '../projects/Thumbnail';
 
@@ -25,17 +25,24 @@ const PRINTS: {
   { kind: 'visa', side: 0.68, x: -0.3, y: -0.04, rotation: '-8deg' },
 ];
 
-/** Shows the latest file of each kind for one traveler: the owner of the newest project. */
-export const PaywallArtwork = (): ReactNode => {
-  const allProjects = useProjectList();
-  const projects = allProjects.filter(
-    ({ travelerId }) => travelerId === allProjects[0]?.travelerId,
+const getLastEditedTravelerProjects = (projects: Project[]): Project[] => {
+  const [lastEdited] = [...projects].sort((a, b) =>
+    b.updatedAt.localeCompare(a.updatedAt),
   );
+  return projects.filter(
+    ({ travelerId }) => travelerId === lastEdited?.travelerId,
+  );
+};
+
+/** Shows one traveler's latest file of each kind. */
+export const PaywallArtwork = (): ReactNode => {
+  const projects = getLastEditedTravelerProjects(useProjectList());
   const { height } = useWindowDimensions();
   if (height < MIN_WINDOW_HEIGHT) return null;
   const diameter = height * DIAMETER;
   return (
     <View
+      testID="paywall-artwork"
       className="items-center justify-center self-center rounded-full bg-primaryContainer"
       style={{ width: diameter, height: diameter }}
     >
