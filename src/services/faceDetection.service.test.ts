@@ -12,10 +12,12 @@ const detectFaces = () => faceDetectionService.detectFaces(PATH);
 
 beforeEach(() => fileSystemService.writeFile(PATH, Uint8Array.of(1)));
 
-it('returns only the box of a face without landmarks or contours', async () => {
+it('returns only the box of a face without landmarks, contours or angles', async () => {
   detector.faces = [{ frame, landmarks: {}, contours: {} }];
 
-  expect(await detectFaces()).toEqual([{ box: frame, eyes: null, chin: null }]);
+  expect(await detectFaces()).toEqual([
+    { box: frame, eyes: null, chin: null, yawDeg: null, pitchDeg: null },
+  ]);
 });
 
 it('returns every face', async () => {
@@ -34,7 +36,7 @@ it('orders the eyes by x', async () => {
   expect(face?.eyes).toEqual([rightEye.position, leftEye.position]);
 });
 
-it('returns no eyes when one is hidden', async () => {
+it('returns no eyes when one eye landmark is missing', async () => {
   detector.faces = [
     { frame, landmarks: { leftEye: { position: { x: 240, y: 170 } } } },
   ];
@@ -59,7 +61,13 @@ it('takes the chin from the bottom of the face contour', async () => {
   expect(face?.chin).toEqual({ x: 200, y: 310 });
 });
 
-it('never passes a missing file to ML Kit', async () => {
+it('returns rotationY as yawDeg and rotationX as pitchDeg', async () => {
+  detector.faces = [{ frame, rotationX: -8, rotationY: 21 }];
+
+  expect(await detectFaces()).toMatchObject([{ yawDeg: 21, pitchDeg: -8 }]);
+});
+
+it('rejects with sourceMissing before ML Kit reads a missing file', async () => {
   await fileSystemService.deleteFile(PATH);
 
   await expect(detectFaces()).rejects.toMatchObject({ code: 'sourceMissing' });

@@ -8,11 +8,13 @@ import type {
 import { disk, IS_IOS } from './disk';
 import { createState } from './state';
 
-/** Any landmark or contour may be absent, whatever the library's types declare. */
+/** Any landmark, contour or angle may be absent, whatever the library's types declare. */
 interface NativeFace {
   frame: Frame;
   landmarks?: Record<string, { position: Point }>;
   contours?: Record<string, { points: Point[] }>;
+  rotationX?: number;
+  rotationY?: number;
 }
 
 export const detector = createState(() => ({

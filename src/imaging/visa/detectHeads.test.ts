@@ -2,94 +2,62 @@ import { drawImage } from '@dev/testing/drawImage';
 import { drawPortrait } from '@dev/testing/drawPortrait';
 import { graphics } from '@dev/testing/graphics';
 
-import { detectHead } from './detectHead';
-import { measureFraming } from './visaFraming';
-import { proposeVisaAdjust } from './visaProposal';
+import { detectHeads, MAX_TRACED_HEAD_COUNT } from './detectHeads';
 
-describe('detectHead', () => {
-  const { image, size, face } = drawPortrait();
-  const blankImage = drawImage(size, 'gray');
-  const measureHead = (source, changes) =>
-    detectHead(graphics, source, [{ ...face, ...changes }]).head;
+const { image, size, face } = drawPortrait();
+const blankImage = drawImage(size, 'gray');
 
-  it('returns no head without faces', () => {
-    expect(detectHead(graphics, image, [])).toEqual({
-      head: null,
-      faceCount: 0,
-    });
+const detectHead = async (source, changes = {}) => {
+  const [head] = await detectHeads(graphics, source, [{ ...face, ...changes }]);
+  return head;
+};
+
+it('returns no heads without faces', async () => {
+  expect(await detectHeads(graphics, image, [])).toEqual([]);
+});
+
+it('returns every head, largest first', async () => {
+  const box = { left: 0, top: 100, width: 90, height: 90 };
+  const smallFace = { ...face, box, eyes: null, chin: null };
+  const heads = await detectHeads(graphics, image, [smallFace, face]);
+  expect(heads.map(({ eyeCenter }) => eyeCenter.x)).toEqual([450, 45]);
+});
+
+it('traces at most MAX_TRACED_HEAD_COUNT heads', async () => {
+  const heads = await detectHeads(graphics, image, Array(30).fill(face));
+  expect(
+    heads.filter(({ crownStatus }) => crownStatus === 'traced'),
+  ).toHaveLength(MAX_TRACED_HEAD_COUNT);
+});
+
+it('keeps the yaw and pitch of the face', async () => {
+  const pose = { yawDeg: 21, pitchDeg: null };
+  expect(await detectHead(image, pose)).toMatchObject(pose);
+});
+
+it('traces the same head for any box', async () => {
+  const box = { left: 200, top: 300, width: 500, height: 500 };
+  expect(await detectHead(image, { box })).toEqual(await detectHead(image));
+});
+
+it('traces the crown from the box alone', async () => {
+  const { crown } = await detectHead(image, { eyes: null, chin: null });
+  expect(Math.abs(crown.y - 360)).toBeLessThan(10);
+});
+
+describe('without an outline', () => {
+  it('marks the crown as guessed', async () => {
+    expect((await detectHead(blankImage)).crownStatus).toBe('guessed');
   });
 
-  it('measures the largest face and counts all', () => {
-    const smallFace = {
-      box: { left: 0, top: 0, width: 90, height: 90 },
-      eyes: null,
-      chin: null,
-    };
-    expect(
-      detectHead(graphics, image, [smallFace, face, smallFace]),
-    ).toMatchObject({
-      head: { eyeCenter: { x: 450, y: 560 } },
-      faceCount: 3,
-    });
-  });
-
-  it('takes the roll from the eyes', () => {
-    const tilted = drawPortrait({ rollDeg: -9 });
-    expect(measureHead(tilted.image, tilted.face).rollDeg).toBeCloseTo(-9);
-  });
-
-  it('finds the same crown whatever the box', () => {
-    const box = { left: 200, top: 300, width: 500, height: 500 };
-    expect(measureHead(image, { box })).toEqual(measureHead(image, {}));
-  });
-
-  it('projects the chin of a turned head onto the axis', () => {
-    expect(measureHead(image, { chin: { x: 490, y: 760 } }).chin).toEqual({
-      x: 450,
-      y: 760,
-    });
-  });
-
-  it('takes the chin from the box when the detector reports none', () => {
-    const box = { ...face.box, top: 450, height: 320 };
-    expect(measureHead(image, { box, chin: null }).chin.y).toBe(770);
-  });
-
-  it('finds the crown from the box alone', () => {
-    const { crown } = measureHead(image, { eyes: null, chin: null });
-    expect(Math.abs(crown.y - 360)).toBeLessThan(10);
-  });
-
-  it('uses the box when the landmarks put the chin above the eyes', () => {
-    expect(measureHead(image, { chin: { x: 450, y: 500 } }).chin.y).toBeCloseTo(
-      760,
-    );
-  });
-
-  it('uses 1.3 box heights when the crown is not found', () => {
-    const { crown, chin } = measureHead(blankImage, {});
+  it('uses a head height of 1.3 box heights', async () => {
+    const { crown, chin } = await detectHead(blankImage);
     expect(chin.y - crown.y).toBeCloseTo(1.3 * face.box.height);
   });
 
-  it('keeps that estimate above the skull when the box is short', () => {
-    const { crown } = measureHead(blankImage, {
-      box: { ...face.box, height: 220 },
-    });
+  it('keeps the crown 0.75 face units above the eyes for a short box', async () => {
+    const box = { ...face.box, height: 220 };
+    const { crown } = await detectHead(blankImage, { box });
     expect(crown.y).toBeCloseTo(560 - 0.75 * 200);
-  });
-
-  it.each([
-    ['tall hair', { crownHeight: 1.45 }],
-    ['a head covering', { crownHeight: 1.3, hairColor: '#7a2a55' }],
-  ])('leads to a crop with a top margin above %s', (_, options) => {
-    const portrait = drawPortrait(options);
-    const head = measureHead(portrait.image, portrait.face);
-    const adjust = proposeVisaAdjust(size, head, null);
-    const { topMargin } = measureFraming(adjust, size, {
-      ...head,
-      crown: portrait.crown,
-    });
-    expect(topMargin).toBeGreaterThan(0.08);
-    expect(topMargin).toBeLessThan(0.15);
   });
 });

@@ -20,7 +20,7 @@ export interface AppearanceModel {
 }
 
 /** In face units: forehead, hairline and the first hair, inside most bald skulls. */
-const HEAD_RADII = [0.3, 0.45, 0.6, 0.7];
+const HEAD_RADII = [0.3, 0.45, 0.65];
 
 /** In face units: where the background is expected beside the head, and above tall hair. */
 const BACKGROUND_RADIUS = { side: 1.2, top: 1.8 };

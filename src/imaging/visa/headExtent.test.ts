@@ -3,8 +3,8 @@ import { drawPortrait } from '@dev/testing/drawPortrait';
 import { graphics } from '@dev/testing/graphics';
 
 import { getDistance } from '../geometry';
-import { estimateCrown } from './estimateCrown';
 import { getFaceAxis } from './faceAxis';
+import { traceHeadExtent } from './headExtent';
 
 /** As a fraction of head height. The default framing tolerates 0.034. */
 const MAX_ERROR = 0.025;
@@ -34,7 +34,10 @@ const drawSpotlight = (canvas) => {
   }
 };
 
-describe('estimateCrown', () => {
+const traceExtent = ({ image, face }) =>
+  traceHeadExtent(graphics, image, getFaceAxis(face));
+
+describe('traceHeadExtent', () => {
   it.each([
     ['short hair', { crownHeight: 0.9 }],
     ['tall hair', { crownHeight: 1.4 }],
@@ -46,6 +49,11 @@ describe('estimateCrown', () => {
       'dark skin and hair on a dark wall',
       { skinColor: '#4a2f22', hairColor: '#141110', wallColor: '#2c3038' },
     ],
+    [
+      'a crown 0.72 above the eyes',
+      { crownHeight: 0.72, hairlineHeight: 0.55 },
+    ],
+    ['very large hair', { crownHeight: 1.7, hairWidth: 3 }],
     ['a tilted head', { rollDeg: 14, crownHeight: 1.2 }],
     ['a head 60 px tall', { eyeToChin: 28, crownHeight: 1.15 }],
     [
@@ -57,48 +65,66 @@ describe('estimateCrown', () => {
       { eyeCenter: { x: 170, y: 560 }, crownHeight: 1.1 },
     ],
     [
-      'a head before bookshelves',
+      'a head in front of bookshelves',
       { drawBackground: drawShelves, crownHeight: 1.1 },
     ],
     [
-      'a head before a spotlit wall',
+      'a head in front of a spotlit wall',
       { drawBackground: drawSpotlight, crownHeight: 1.1 },
     ],
-  ])('finds the top of %s', (_, options) => {
-    const { image, face, crown } = drawPortrait(options);
-    const estimate = estimateCrown(graphics, image, getFaceAxis(face));
+  ])('locates the crown of %s', (_, options) => {
+    const portrait = drawPortrait(options);
+    const { crown, chin } = portrait.head;
+    const extent = traceExtent(portrait);
+    expect(extent.crownStatus).toBe('traced');
     expect(
-      getDistance(estimate, crown) / getDistance(crown, face.chin),
+      getDistance(extent.crown, crown) / getDistance(crown, chin),
     ).toBeLessThan(MAX_ERROR);
   });
 
-  it('puts the crown at the top edge when the source cuts off the hair', () => {
-    const { image, face } = drawPortrait({
-      eyeCenter: { x: 450, y: 200 },
-      crownHeight: 1.2,
-    });
-    expect(estimateCrown(graphics, image, getFaceAxis(face)).y).toBeLessThan(
-      10,
+  it('locates the sides of wide hair', () => {
+    const { sides } = traceExtent(
+      drawPortrait({ crownHeight: 1.7, hairWidth: 3 }),
     );
+    expect(sides[1].x - sides[0].x).toBeGreaterThan(0.95 * 600);
+  });
+
+  it.each([
+    ['the top edge', { eyeCenter: { x: 450, y: 200 }, crownHeight: 1.2 }],
+    [
+      'the top edge above a high hairline',
+      {
+        eyeCenter: { x: 450, y: 230 },
+        crownHeight: 1.4,
+        hairlineHeight: 0.78,
+        hairWidth: 1.8,
+      },
+    ],
+    [
+      'a side edge',
+      { eyeCenter: { x: 180, y: 560 }, crownHeight: 1.3, hairWidth: 2.2 },
+    ],
+  ])('returns cropped for hair that crosses %s', (_, options) => {
+    expect(traceExtent(drawPortrait(options)).crownStatus).toBe('cropped');
+  });
+
+  it.each([
+    [
+      'the hairline under black hair on a black wall',
+      { hairColor: 'black', wallColor: 'black' },
+    ],
+    ['a faint outline', { hairColor: '#e0dfdb', hairlineHeight: 0.3 }],
+  ])('returns guessed for %s', (_, options) => {
+    expect(traceExtent(drawPortrait(options)).crownStatus).toBe('guessed');
   });
 
   it('returns null when the image shows no outline', () => {
     const { size, face } = drawPortrait();
-    expect(
-      estimateCrown(graphics, drawImage(size, 'gray'), getFaceAxis(face)),
-    ).toBeNull();
+    expect(traceExtent({ image: drawImage(size, 'gray'), face })).toBeNull();
   });
 
-  it('returns null when only the hairline is visible', () => {
-    const { image, face } = drawPortrait({
-      hairColor: 'black',
-      wallColor: 'black',
-    });
-    expect(estimateCrown(graphics, image, getFaceAxis(face))).toBeNull();
-  });
-
-  it('returns null when the eyes lie outside the image', () => {
-    const { image, face } = drawPortrait({ eyeCenter: { x: 450, y: -50 } });
-    expect(estimateCrown(graphics, image, getFaceAxis(face))).toBeNull();
+  it('returns cropped when the eyes lie above the image', () => {
+    const portrait = drawPortrait({ eyeCenter: { x: 450, y: -50 } });
+    expect(traceExtent(portrait).crownStatus).toBe('cropped');
   });
 });

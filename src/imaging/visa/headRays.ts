@@ -38,9 +38,9 @@ const ORIGIN_HEIGHT = 0.2;
 /** Reaches past the tallest plausible hair, into the background. */
 const RAY_LENGTH = 2.1;
 
-/** The fan of rays ends above the ears. */
-const RAY_ANGLES = Array.from({ length: 33 }, (_, index) =>
-  toRadians(-64 + 4 * index),
+/** The fan of rays ends just above the ears, where large hair is widest. */
+const RAY_ANGLES = Array.from({ length: 41 }, (_, index) =>
+  toRadians(-80 + 4 * index),
 );
 
 /** Samples this close to the source's edge are blended with the surface's white. */

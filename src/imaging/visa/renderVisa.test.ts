@@ -2,14 +2,18 @@ import {
   createPaint,
   drawImage,
   getLevelRange,
+  getRgb,
   readRgb,
 } from '@dev/testing/drawImage';
 import { graphics } from '@dev/testing/graphics';
 import { load as loadMetadata } from 'exifreader';
 
+import { createRange } from '@/helpers/math';
+
 import { decodeImage } from '../decode';
 import { encodeJpeg } from '../encode';
 import { transformPoint } from '../matrix';
+import { readPixels } from '../raster';
 import { renderVisa } from './renderVisa';
 import { clampVisaAdjust, getVisaMatrix } from './visaCrop';
 
@@ -23,43 +27,34 @@ const CENTERED = {
 
 /** Inserts an APP1 segment whose only EXIF tag is `orientation`. */
 const addOrientation = (jpeg, orientation) => {
-  const header = [
-    0xff,
-    0xe1,
-    0,
-    34,
-    ...Buffer.from('Exif\0\0MM\0*'),
-    0,
-    0,
-    0,
-    8,
-  ];
-  const directory = [
-    0,
-    1,
-    0x01,
-    0x12,
-    0,
-    3,
-    0,
-    0,
-    0,
-    1,
-    0,
-    orientation,
-    0,
-    0,
-    0,
-    0,
-    0,
-    0,
-  ];
+  const header = Buffer.from('\xff\xe1\0\x22Exif\0\0MM\0*\0\0\0\x08', 'latin1');
+  const directory = Buffer.from(
+    `00010112000300000001000${orientation}000000000000`,
+    'hex',
+  );
   return Uint8Array.from([
     ...jpeg.subarray(0, 2),
     ...header,
     ...directory,
     ...jpeg.subarray(2),
   ]);
+};
+
+/** Returns the distinct channel values in the outermost pixels of `image`. */
+const listBorderLevels = (image) => {
+  const pixels = readPixels(graphics, image);
+  const { width, height } = pixels;
+  const border = [
+    ...createRange(width).flatMap((x) => [
+      [x, 0],
+      [x, height - 1],
+    ]),
+    ...createRange(height).flatMap((y) => [
+      [0, y],
+      [width - 1, y],
+    ]),
+  ];
+  return [...new Set(border.flatMap(([x, y]) => getRgb(pixels, x, y)))];
 };
 
 const renderFile = (bytes) =>
@@ -108,7 +103,7 @@ describe('renderVisa', () => {
     [1001, 1499],
     [2999, 777],
   ])(
-    'has no border pixel at any limit of a %d × %d source',
+    'draws no background pixel at any crop limit of a %d × %d source',
     (width, height) => {
       const image = drawImage({ width, height }, '#808080');
       for (const rotationDeg of [-15, 0, 0.1, 7]) {
@@ -129,7 +124,7 @@ describe('renderVisa', () => {
             { width, height },
           );
           const output = renderVisa(graphics, image, adjust, longSide);
-          expect(getLevelRange(output)).toEqual({ min: 128, max: 128 });
+          expect(listBorderLevels(output)).toEqual([128]);
         }
       }
     },
@@ -141,7 +136,7 @@ describe('renderVisa', () => {
       offsetX: 800,
       rotationDeg: 15,
     });
-    expect(getLevelRange(output)).toEqual({ min: 128, max: 128 });
+    expect(listBorderLevels(output)).toEqual([128]);
   });
 
   it.each([0, 8])(

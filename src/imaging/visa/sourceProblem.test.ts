@@ -1,38 +1,19 @@
-import type { HeadGeometry } from '@/types/visa';
+import { createHead } from '@dev/testing/createHead';
 
 import { getSourceProblem } from './sourceProblem';
 
-const SOURCE_SIZE = { width: 1200, height: 1600 };
+const SIZE = { width: 3000, height: 4000 };
 
-const createHead = (
-  x: number,
-  crownY: number,
-  chinY: number,
-): HeadGeometry => ({
-  crown: { x, y: crownY },
-  eyeCenter: { x, y: (crownY + chinY) / 2 },
-  chin: { x, y: chinY },
-  rollDeg: 0,
-});
-
-describe('getSourceProblem', () => {
-  it('is null for a head with room around it', () => {
-    expect(
-      getSourceProblem(SOURCE_SIZE, createHead(600, 400, 1000)),
-    ).toBeNull();
-  });
-
-  it.each([
-    ['fills the source', createHead(600, 150, 1500)],
-    ['touches the top edge', createHead(600, 0, 600)],
-    ['is at the left edge', createHead(150, 400, 1000)],
-  ])('is sourceTooTight for a head that %s', (_description, head) => {
-    expect(getSourceProblem(SOURCE_SIZE, head)).toBe('sourceTooTight');
-  });
-
-  it('is sourceTooDistant for a head that the maximum scale leaves too small', () => {
-    expect(getSourceProblem(SOURCE_SIZE, createHead(600, 700, 780))).toBe(
-      'sourceTooDistant',
-    );
-  });
+it.each([
+  [null, 'has a margin on all sides', {}],
+  [null, 'is rolled by 19°', { rollDeg: 19 }],
+  ['sourceTooTight', 'fills the source', { crownY: 400, height: 3200 }],
+  ['sourceTooTight', 'is near the top edge', { crownY: 40 }],
+  ['sourceTooTight', 'is near the left edge', { x: 440 }],
+  ['sourceTooDistant', 'is too small at the maximum scale', { height: 200 }],
+  ['headCropped', 'crosses the edge', { crownStatus: 'cropped' }],
+  ['headCropped', 'is wider than every compliant window', { width: 1600 }],
+  ['headTilted', 'is rolled by 28°', { rollDeg: 28 }],
+])('returns %s for a head that %s', (expected, _, options) => {
+  expect(getSourceProblem(SIZE, createHead(options))).toBe(expected);
 });

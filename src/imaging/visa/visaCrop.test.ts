@@ -1,10 +1,10 @@
+import { getCropCorners } from '@dev/testing/getCropCorners';
 import * as fc from 'fast-check';
 
 import { transformPoint } from '../matrix';
 import {
   applyVisaGesture,
   clampVisaAdjust,
-  getCropCorners,
   getVisaEnlargement,
   getVisaMatrix,
 } from './visaCrop';
@@ -38,7 +38,7 @@ const applyGesture = (adjust, gesture) =>
   applyVisaGesture(adjust, SIZE, { ...IDLE_GESTURE, ...gesture });
 
 describe('getVisaMatrix', () => {
-  it('shows the largest centered 2:3 rectangle at scale 1', () => {
+  it('selects the largest centered 2:3 rectangle at scale 1', () => {
     expect(getCropCorners(CENTERED, SIZE)).toEqual([
       matchPoint(500, 0),
       matchPoint(2500, 0),
@@ -75,7 +75,7 @@ describe('clampVisaAdjust', () => {
     ).toMatchObject({ scale: 6, rotationDeg: -15 });
   });
 
-  it('zooms in just enough to cover a rotation at minimum zoom', () => {
+  it('raises scale to the minimum that covers the rotated window', () => {
     const adjust = clampVisaAdjust({ ...CENTERED, rotationDeg: 15 }, SIZE);
     const rows = getCropCorners(adjust, SIZE).map(({ y }) => y);
     expect(Math.min(...rows)).toBeCloseTo(0);
@@ -115,7 +115,7 @@ describe('applyVisaGesture', () => {
       gesture: { rotationDeg: 50 },
       expected: { rotationDeg: 15 },
     },
-  ])('keeps the focal point still when $name', ({ gesture, expected }) => {
+  ])('keeps the focal point fixed when $name', ({ gesture, expected }) => {
     const focalPoint = mapToOutput(ZOOMED, sourcePoint);
     const adjust = applyGesture(ZOOMED, { ...gesture, focalPoint });
     expect(adjust).toMatchObject(expected);
@@ -147,7 +147,7 @@ describe('applyVisaGesture', () => {
         x: createNumber(-limit, limit),
         y: createNumber(-limit, limit),
       });
-    const side = fc.integer({ min: 1, max: 4000 });
+    const sideLength = fc.integer({ min: 1, max: 4000 });
     const gesture = fc.record({
       translation: createPoint(2000),
       scaleFactor: fc
@@ -164,7 +164,7 @@ describe('applyVisaGesture', () => {
 
     fc.assert(
       fc.property(
-        fc.record({ width: side, height: side }),
+        fc.record({ width: sideLength, height: sideLength }),
         fc.array(gesture, { minLength: 1, maxLength: 30, size: 'max' }),
         (size, gestures) => {
           let adjust = CENTERED;

@@ -1,8 +1,7 @@
 import { clampValue, toRadians } from '@/helpers/math';
-import type { Matrix, Point, Quad, Size } from '@/types/geometry';
+import type { Matrix, Point, Size } from '@/types/geometry';
 import type { VisaAdjust } from '@/types/visa';
 
-import { getRectCorners, mapQuad } from '../geometry';
 import { invertMatrix, transformPoint } from '../matrix';
 import {
   MAX_ROTATION_DEG,
@@ -68,16 +67,6 @@ export const getVisaMatrix = (adjust: VisaAdjust, sourceSize: Size): Matrix => {
     sine, cosine, VISA_OUTPUT_SIZE.height / 2 - sine * centerX - cosine * centerY,
     0, 0, 1,
   ];
-};
-
-/** Returns the window's corners in source pixels, clockwise from the output's top-left. */
-export const getCropCorners = (adjust: VisaAdjust, sourceSize: Size): Quad => {
-  'worklet';
-  const outputToSource = invertMatrix(getVisaMatrix(adjust, sourceSize));
-  return mapQuad(
-    getRectCorners({ left: 0, top: 0, ...VISA_OUTPUT_SIZE }),
-    (corner) => transformPoint(outputToSource, corner),
-  );
 };
 
 /** Limits rotation, then scale, then offset, so that the window lies inside the source. */

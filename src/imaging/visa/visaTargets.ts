@@ -15,8 +15,8 @@ export const VISA_SCALE_RANGE = { min: 1, max: 6 };
 export const MAX_ROTATION_DEG = 15;
 
 /**
- * Roll in the output, and the detector's yaw and pitch. ISO/IEC 19794-5 asks for 5° of yaw and
- * pitch; these limits add the detector's error, which is largest for pitch.
+ * The limits of the roll in the output and of the detector's yaw and pitch. Pitch has the widest,
+ * since it varies most with the shape of a face.
  */
 export const MAX_POSE_DEG = { roll: 5, yaw: 15, pitch: 20 };
 
