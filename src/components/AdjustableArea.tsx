@@ -2,9 +2,20 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import {
   type ComposedGesture,
+  Gesture,
   GestureDetector,
   type GestureType,
+  type PanGesture,
 } from 'react-native-gesture-handler';
+
+/** The distance in points after which a touch counts as horizontal or as vertical. */
+const DIRECTION_THRESHOLD = 6;
+
+/** Returns a pan that leaves vertical swipes to the enclosing scroll view. */
+export const createHorizontalPan = (): PanGesture =>
+  Gesture.Pan()
+    .activeOffsetX([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])
+    .failOffsetY([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD]);
 
 interface AdjustableAreaProps extends Pick<ViewProps, 'onLayout' | 'children'> {
   label: string;
@@ -13,6 +24,7 @@ interface AdjustableAreaProps extends Pick<ViewProps, 'onLayout' | 'children'> {
   /** The range is `-limit` to `limit`. */
   limit: number;
   gesture: GestureType | ComposedGesture;
+  isDisabled: boolean;
   /** A screen reader's alternative to `gesture`. */
   onStep: (direction: 1 | -1) => void;
 }
@@ -24,25 +36,27 @@ export const AdjustableArea = ({
   valueText,
   limit,
   gesture,
+  isDisabled,
   onStep,
   ...viewProps
 }: AdjustableAreaProps): ReactNode => (
-  <GestureDetector gesture={gesture} touchAction="pan-y">
+  <GestureDetector gesture={gesture}>
     <View
       accessible
       collapsable={false}
       // On iOS, role="slider" sets no adjustable trait.
       accessibilityRole="adjustable"
       aria-label={label}
+      aria-disabled={isDisabled}
       aria-valuemin={-limit}
       aria-valuemax={limit}
       aria-valuenow={value}
       aria-valuetext={valueText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
-      className="min-h-12 flex-1 items-center justify-center overflow-hidden"
+      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+        if (!isDisabled) onStep(actionName === 'increment' ? 1 : -1);
+      }}
+      className={`min-h-12 items-center justify-center overflow-hidden ${isDisabled ? 'opacity-40' : ''}`}
       {...viewProps}
     />
   </GestureDetector>

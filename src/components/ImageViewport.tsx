@@ -5,20 +5,22 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { Size } from '@/types/geometry';
 
-/** Fractions of the window's height. When the screen scrolls, the rest is room to scroll from. */
-const MIN_HEIGHT = 0.38;
-const SCROLLING_MIN_HEIGHT = 0.55;
+/** Fractions of the window's height. At large text the screen scrolls, so the picture gets more. */
+const MIN_HEIGHT_FRACTION = 0.38;
+const LARGE_TEXT_MIN_HEIGHT_FRACTION = 0.55;
 
 interface ImageViewportProps {
+  /** The minimum height, as a fraction of the window's height. */
+  minHeightFraction?: number;
   children: (size: Size) => ReactNode;
 }
 
 /** The picture area of the camera and the editors. It takes the height that the controls leave. */
-export const ImageViewport = ({ children }: ImageViewportProps): ReactNode => {
+export const ImageViewport = ({ minHeightFraction, children }: ImageViewportProps): ReactNode => {
   const [size, handleLayout] = useLayoutSize();
   const { height } = useWindowDimensions();
-  const minHeight =
-    height * (useLargeText() ? SCROLLING_MIN_HEIGHT : MIN_HEIGHT);
+  const defaultFraction = useLargeText() ? LARGE_TEXT_MIN_HEIGHT_FRACTION : MIN_HEIGHT_FRACTION;
+  const minHeight = height * (minHeightFraction ?? defaultFraction);
   return (
     <View
       testID="viewport"

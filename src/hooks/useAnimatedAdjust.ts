@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import {
   type SharedValue,
   useSharedValue,
@@ -8,13 +8,11 @@ import {
 import { TRANSITION } from '@/theme/motion';
 
 export interface AnimatedAdjust<Adjust> {
-  /** The true value. Gestures write it on the UI thread. */
+  /** The current value. Gestures write it on the UI thread. */
   adjust: SharedValue<Adjust>;
-  /** The editor draws the blend from `previousAdjust` to `adjust` at `progress`, 0 to 1. */
+  /** The editor interpolates from `previousAdjust` to `adjust` by `progress`, 0 to 1. */
   previousAdjust: SharedValue<Adjust>;
   progress: SharedValue<number>;
-  /** The value after the last `animateTo`, for controls that React renders. */
-  settledAdjust: Adjust;
   /** Changes the value from JavaScript: a button, an accessibility action or a detection. */
   animateTo(next: Adjust): void;
 }
@@ -25,7 +23,6 @@ export const useAnimatedAdjust = <Adjust>(
   const adjust = useSharedValue(initialAdjust);
   const previousAdjust = useSharedValue(initialAdjust);
   const progress = useSharedValue(1);
-  const [settledAdjust, setSettledAdjust] = useState(initialAdjust);
 
   const animateTo = useCallback(
     (next: Adjust) => {
@@ -33,10 +30,9 @@ export const useAnimatedAdjust = <Adjust>(
       progress.set(0);
       adjust.set(next);
       progress.set(withTiming(1, TRANSITION));
-      setSettledAdjust(next);
     },
     [adjust, previousAdjust, progress],
   );
 
-  return { adjust, previousAdjust, progress, settledAdjust, animateTo };
+  return { adjust, previousAdjust, progress, animateTo };
 };

@@ -8,12 +8,21 @@ import { VISA_OUTPUT_SIZE } from '@/imaging/visa/visaTargets';
 import type { Point, Rect, Size } from '@/types/geometry';
 import type { VisaAdjust } from '@/types/visa';
 
-/** A step that changes nothing, about the window's center. Callers override what they change. */
-export const NEUTRAL_STEP: VisaGesture = {
+const IDENTITY_STEP: VisaGesture = {
   translation: { x: 0, y: 0 },
   scaleFactor: 1,
   rotationDeg: 0,
   focalPoint: { x: VISA_OUTPUT_SIZE.width / 2, y: VISA_OUTPUT_SIZE.height / 2 },
+};
+
+/** Applies the given parts of a gesture step. `focalPoint` defaults to the window's center. */
+export const applyGestureStep = (
+  adjust: VisaAdjust,
+  sourceSize: Size,
+  step: Partial<VisaGesture>,
+): VisaAdjust => {
+  'worklet';
+  return applyVisaGesture(adjust, sourceSize, { ...IDENTITY_STEP, ...step });
 };
 
 /** Simultaneous drag, pinch and twist on the UI thread. `frame` is in the detector's points. */
@@ -21,6 +30,7 @@ export const useCropGesture = (
   adjust: SharedValue<VisaAdjust>,
   sourceSize: Size,
   frame: Rect,
+  isEnabled: boolean,
 ): ComposedGesture =>
   useMemo(() => {
     const pixelsPerPoint = VISA_OUTPUT_SIZE.width / frame.width;
@@ -33,17 +43,12 @@ export const useCropGesture = (
     };
     const applyStep = (step: Partial<VisaGesture>): void => {
       'worklet';
-      adjust.set(
-        applyVisaGesture(adjust.get(), sourceSize, {
-          ...NEUTRAL_STEP,
-          ...step,
-        }),
-      );
+      adjust.set(applyGestureStep(adjust.get(), sourceSize, step));
     };
 
     return Gesture.Simultaneous(
       Gesture.Pan()
-        .withTestId('crop-pan')
+        .withTestId('crop-pan').enabled(isEnabled)
         .averageTouches(true)
         .minDistance(1)
         .onChange(({ changeX, changeY }) => {
@@ -56,7 +61,7 @@ export const useCropGesture = (
           });
         }),
       Gesture.Pinch()
-        .withTestId('crop-pinch')
+        .withTestId('crop-pinch').enabled(isEnabled)
         .onChange(({ scaleChange, focalX, focalY }) => {
           'worklet';
           applyStep({
@@ -65,7 +70,7 @@ export const useCropGesture = (
           });
         }),
       Gesture.Rotation()
-        .withTestId('crop-rotation')
+        .withTestId('crop-rotation').enabled(isEnabled)
         .onChange(({ rotationChange, anchorX, anchorY }) => {
           'worklet';
           applyStep({
@@ -74,4 +79,4 @@ export const useCropGesture = (
           });
         }),
     );
-  }, [adjust, sourceSize, frame]);
+  }, [adjust, sourceSize, frame, isEnabled]);

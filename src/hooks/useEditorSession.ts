@@ -104,7 +104,7 @@ export const useEditorSession = <Edited extends Project>(
   return {
     ...animatedAdjust,
     detection,
-    isLocked: detection.status === 'pending' || task.busyOperation === 'render',
+    isLocked: detection.status === 'pending' || task.busyOperation === 'rotate',
     task,
     retryDetection,
     resetAdjust: () =>
@@ -114,7 +114,7 @@ export const useEditorSession = <Edited extends Project>(
             animateTo(proposeAdjust(await runDetection())),
           ),
     rotatePhoto: () =>
-      task.runExclusive('render', () => rotateSource(context, project.id)),
+      task.runExclusive('rotate', () => rotateSource(context, project.id)),
     saveAndPreview: () =>
       task.runExclusive('autosave', async () => {
         await saveChanges();

@@ -16,7 +16,6 @@ export const useMoveActions = (
 ): AccessibilityProps => {
   const { t } = useTranslation();
   return {
-    accessible: true,
     accessibilityActions: DIRECTIONS.map(({ name }) => ({
       name,
       label: t(`editor.${name}`),

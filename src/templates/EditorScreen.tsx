@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { goHome, useProjectId } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
-import { useSourceImage } from '@/hooks/useSourceImage';
+import { useEditorInput } from '@/hooks/useEditorInput';
 import { type Task, useTask } from '@/hooks/useTask';
 
 import { NotFoundScreen } from './NotFoundScreen';
@@ -26,27 +26,27 @@ interface SourceLoaderProps {
 const SourceLoader = ({ projectId, task }: SourceLoaderProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();
-  // The editor owns the adjustment from here on, so its own autosaves cause no render.
-  const [project] = useState(() => getProject(context, projectId));
-  const image = useSourceImage(project);
+  const input = useEditorInput(projectId);
 
-  if (image.status === 'loaded') {
+  if (input.status === 'loaded') {
+    const { project, image } = input;
     return project.kind === 'visa' ? (
-      <VisaEditorScreen project={project} image={image.value} />
+      <VisaEditorScreen project={project} image={image} />
     ) : (
-      <PassportEditorScreen project={project} image={image.value} />
+      <PassportEditorScreen project={project} image={image} />
     );
   }
+  const { kind } = getProject(context, projectId);
   return (
     <Screen
-      header={<ScreenHeader title={t(`kind.${project.kind}`)} />}
+      header={<ScreenHeader title={t(`kind.${kind}`)} />}
       toast={<FailureToast task={task} />}
     >
-      {image.status === 'loading' ? (
+      {input.status === 'loading' ? (
         <LoadingState message={t('editor.opening')} />
       ) : (
         <UnreadableSource
-          error={image.error}
+          error={input.error}
           onDelete={() =>
             task.runExclusive('delete', () =>
               deleteProject(context, projectId).then(goHome),
@@ -58,7 +58,7 @@ const SourceLoader = ({ projectId, task }: SourceLoaderProps): ReactNode => {
   );
 };
 
-/** Opens the editor of the project's kind, and starts over when a retake replaces the source. */
+/** Opens the editor of the project's kind, and remounts it when the source is replaced. */
 export const EditorScreen = (): ReactNode => {
   const projectId = useProjectId();
   const task = useTask();
@@ -66,7 +66,7 @@ export const EditorScreen = (): ReactNode => {
     useActionContext().projects,
     (projects) => projects[projectId]?.sourcePath,
   );
-  // The record goes before its files, and "not found" must not flash in between.
+  // The record is deleted before its files, and `NotFoundScreen` must not render in between.
   if (!sourcePath && task.busyOperation === 'delete') return null;
   return sourcePath ? (
     <SourceLoader key={sourcePath} projectId={projectId} task={task} />

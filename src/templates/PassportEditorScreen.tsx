@@ -1,19 +1,21 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EditorLayout } from '@/components/editor/EditorLayout';
+import { EditorStatus } from '@/components/editor/EditorStatus';
+import { getDetectionStatus, type Status } from '@/components/editor/status';
 import { IconControl } from '@/components/IconControl';
-import { ImageViewport } from '@/components/ImageViewport';
 import { BrightnessSlider } from '@/components/passport/BrightnessSlider';
 import { PageCanvas } from '@/components/passport/PageCanvas';
-import { PageStatus } from '@/components/passport/PageStatus';
+import { getCornerStatus, getPageStatus } from '@/components/passport/pageStatus';
 import { getSourceSize } from '@/helpers/project';
 import { useEditorSession } from '@/hooks/useEditorSession';
-import { useLiveWarnings } from '@/hooks/useLiveWarnings';
+import { useLiveValue } from '@/hooks/useLiveValue';
 import { getCornerProblem } from '@/imaging/passport/corners';
-import { getPageWarnings } from '@/imaging/passport/pageWarnings';
+import { getPageProblems } from '@/imaging/passport/pageWarnings';
+import { getSizeCorners } from '@/imaging/passport/quad';
 import type { QuarterTurns } from '@/types/passport';
 import type { PassportProject } from '@/types/project';
 
@@ -28,20 +30,39 @@ export const PassportEditorScreen = ({
 }: PassportEditorScreenProps): ReactNode => {
   const { t } = useTranslation();
   const session = useEditorSession(project);
-  const { adjust, animateTo, detection } = session;
+  const { adjust, animateTo, detection, isLocked } = session;
   const sourceSize = useMemo(() => getSourceSize(project), [project]);
+  const [showsWholePhoto, setShowsWholePhoto] = useState(false);
+  const isDetected = detection.status === 'done';
+  const hasFailed = detection.status === 'failed';
+  const page = isDetected ? detection.page : null;
+  const visibleArea = useMemo(
+    () => (page && !showsWholePhoto ? page.corners : getSizeCorners(sourceSize)),
+    [page, showsWholePhoto, sourceSize],
+  );
 
-  const cornerProblems = useLiveWarnings(() => {
+  const { cornerProblem, problems } = useLiveValue(() => {
     'worklet';
-    const problem = getCornerProblem(adjust.get().corners);
-    return problem && [problem];
+    const current = adjust.get();
+    const problem = getCornerProblem(current.corners);
+    return {
+      cornerProblem: problem,
+      // A problem's region changes on every frame of a drag, and the chips do not use it.
+      problems:
+        isDetected && !problem
+          ? getPageProblems(current, sourceSize, page).map(
+              ({ warning, remedy }) => ({ warning, remedy }),
+            )
+          : null,
+    };
   });
-  const warnings = useLiveWarnings(() => {
-    'worklet';
-    return detection.status === 'done'
-      ? getPageWarnings(adjust.get(), sourceSize, detection.page)
-      : null;
-  });
+
+  const getStatus = (): Status => {
+    if (cornerProblem && !isLocked) return getCornerStatus(t, cornerProblem);
+    return problems
+      ? getPageStatus(t, problems)
+      : getDetectionStatus(t, 'passport', hasFailed);
+  };
 
   const rotateClockwise = (): void => {
     const current = adjust.get();
@@ -55,30 +76,41 @@ export const PassportEditorScreen = ({
     <EditorLayout
       project={project}
       session={session}
-      canPreview={detection.status !== 'pending' && cornerProblems === null}
+      canPreview={!cornerProblem}
+      renderPicture={(viewportSize) => (
+        <PageCanvas
+          image={image}
+          sourceSize={sourceSize}
+          viewportSize={viewportSize}
+          visibleArea={visibleArea}
+          session={session}
+        />
+      )}
     >
-      <ImageViewport>
-        {(viewportSize) => (
-          <PageCanvas
-            image={image}
-            sourceSize={sourceSize}
-            viewportSize={viewportSize}
-            animatedAdjust={session}
-          />
-        )}
-      </ImageViewport>
-      <PageStatus cornerProblem={cornerProblems?.[0]} warnings={warnings} />
-      <View className="flex-row items-center gap-4 px-4 pb-2">
+      <EditorStatus
+        status={getStatus()}
+        onRetry={hasFailed ? session.retryDetection : undefined}
+      />
+      <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-2 px-4 pb-2">
         <IconControl
           icon="rotate-right"
           container="surface"
-          label={t('passportEditor.rotate')}
+          label={t('editor.rotate')}
+          isDisabled={isLocked}
           onPress={rotateClockwise}
         />
-        <BrightnessSlider
-          adjust={adjust}
-          initialBrightness={project.adjust.brightness}
+        <IconControl
+          icon={showsWholePhoto ? 'magnify-scan' : 'magnify-minus-outline'}
+          container="surface"
+          label={
+            showsWholePhoto
+              ? t('passportEditor.zoomToPage')
+              : t('passportEditor.showWholePhoto')
+          }
+          isDisabled={!page}
+          onPress={() => setShowsWholePhoto(!showsWholePhoto)}
         />
+        <BrightnessSlider adjust={adjust} isDisabled={isLocked} />
       </View>
     </EditorLayout>
   );

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EditorLayout } from '@/components/editor/EditorLayout';
+import { EditorStatus } from '@/components/editor/EditorStatus';
 import { IconControl } from '@/components/IconControl';
-import { ImageViewport } from '@/components/ImageViewport';
 import { CropCanvas } from '@/components/visa/CropCanvas';
-import { FramingStatus } from '@/components/visa/FramingStatus';
 import { RotationDial } from '@/components/visa/RotationDial';
+import { useFramingStatus } from '@/components/visa/useFramingStatus';
 import { getSourceSize } from '@/helpers/project';
-import { NEUTRAL_STEP } from '@/hooks/useCropGesture';
+import { applyGestureStep } from '@/hooks/useCropGesture';
 import { useEditorSession } from '@/hooks/useEditorSession';
-import { applyVisaGesture } from '@/imaging/visa/visaCrop';
 import type { VisaProject } from '@/types/project';
 
 /** Small enough that no press skips the head size range or the top margin band. */
@@ -29,50 +28,58 @@ export const VisaEditorScreen = ({
 }: VisaEditorScreenProps): ReactNode => {
   const { t } = useTranslation();
   const session = useEditorSession(project);
-  const { adjust, animateTo, detection } = session;
+  const { adjust, animateTo, detection, isLocked } = session;
   const sourceSize = useMemo(() => getSourceSize(project), [project]);
+  const status = useFramingStatus(session, sourceSize);
 
   const zoomBy = (scaleFactor: number): void =>
-    animateTo(
-      applyVisaGesture(adjust.get(), sourceSize, {
-        ...NEUTRAL_STEP,
-        scaleFactor,
-      }),
-    );
+    animateTo(applyGestureStep(adjust.get(), sourceSize, { scaleFactor }));
 
   return (
     <EditorLayout
       project={project}
       session={session}
-      canPreview={detection.status !== 'pending'}
-    >
-      <ImageViewport>
-        {(viewportSize) => (
+      renderPicture={(viewportSize) => (
+        <>
           <CropCanvas
             image={image}
             sourceSize={sourceSize}
             viewportSize={viewportSize}
-            animatedAdjust={session}
+            session={session}
+            needsGuides={status.pills.some(({ tone }) => tone !== 'success')}
           />
-        )}
-      </ImageViewport>
-      <FramingStatus
-        adjust={adjust}
-        sourceSize={sourceSize}
-        detection={detection}
+          <View className="absolute bottom-2 right-2">
+            <IconControl
+              icon="rotate-right"
+              container="surface"
+              label={t('editor.rotate')}
+              isDisabled={isLocked}
+              onPress={session.rotatePhoto}
+            />
+          </View>
+        </>
+      )}
+    >
+      <EditorStatus
+        status={status}
+        onRetry={
+          detection.status === 'failed' ? session.retryDetection : undefined
+        }
       />
       <View className="flex-row items-end gap-3 px-4 pb-2">
         <IconControl
           icon="magnify-minus-outline"
           container="surface"
           label={t('visaEditor.zoomOut')}
+          isDisabled={isLocked}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
-        <RotationDial sourceSize={sourceSize} animatedAdjust={session} />
+        <RotationDial sourceSize={sourceSize} session={session} />
         <IconControl
           icon="magnify-plus-outline"
           container="surface"
           label={t('visaEditor.zoomIn')}
+          isDisabled={isLocked}
           onPress={() => zoomBy(ZOOM_STEP)}
         />
       </View>

@@ -1,63 +1,94 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { openRetake } from '@/hooks/navigation';
 import type { EditorSession } from '@/hooks/useEditorSession';
+import { useLargeText } from '@/hooks/useLargeText';
+import type { Size } from '@/types/geometry';
 import type { Project } from '@/types/project';
 
 import { ActionButton } from '../ActionButton';
 import { ButtonRow } from '../ButtonRow';
 import { FailureToast } from '../FailureToast';
-import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
+import { ImageViewport } from '../ImageViewport';
+import { ScreenFrame } from '../ScreenFrame';
+import { BusyOverlay } from './BusyOverlay';
+import { EditorHeader } from './EditorHeader';
+
+/** Leaves the lower half of the smallest phone to the scrolling panel. */
+const MIN_PICTURE_FRACTION = 0.34;
 
 interface EditorLayoutProps {
   project: Project;
   session: Pick<
     EditorSession<Project>,
-    'task' | 'resetAdjust' | 'saveAndPreview'
+    'isLocked' | 'task' | 'resetAdjust' | 'saveAndPreview'
   >;
-  canPreview: boolean;
+  /** False when the adjustment cannot be rendered. */
+  canPreview?: boolean;
+  renderPicture: (viewportSize: Size) => ReactNode;
+  /** The chips and controls below the picture. */
   children: ReactNode;
 }
 
+/**
+ * The picture is pinned outside the scroll view. A swipe therefore either edits or scrolls, and
+ * the picture stays visible while a control changes it.
+ */
 export const EditorLayout = ({
   project,
-  session,
-  canPreview,
+  session: { isLocked, task, resetAdjust, saveAndPreview },
+  canPreview = true,
+  renderPicture,
   children,
 }: EditorLayoutProps): ReactNode => {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
+  const buttons = (
+    <View className="px-4 pb-4 pt-2">
+      <ButtonRow>
+        <ActionButton
+          variant="tonal"
+          label={t('common.retake')}
+          onPress={() => openRetake(project)}
+        />
+        <ActionButton
+          label={t('common.preview')}
+          isDisabled={isLocked || !canPreview}
+          onPress={saveAndPreview}
+        />
+      </ButtonRow>
+    </View>
+  );
+
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t(`kind.${project.kind}`)}>
-          <ActionButton
-            variant="text"
-            icon="restore"
-            label={t('common.reset')}
-            onPress={session.resetAdjust}
-          />
-        </ScreenHeader>
-      }
-      toast={<FailureToast task={session.task} />}
-      footer={
-        <ButtonRow>
-          <ActionButton
-            variant="tonal"
-            label={t('common.retake')}
-            onPress={() => openRetake(project)}
-          />
-          <ActionButton
-            icon="eye-outline"
-            label={t('common.preview')}
-            isDisabled={!canPreview}
-            onPress={session.saveAndPreview}
-          />
-        </ButtonRow>
-      }
+    <ScreenFrame
+      toast={<FailureToast task={task} />}
+      footer={!isLargeText && buttons}
     >
-      {children}
-    </Screen>
+      <EditorHeader
+        title={t(`kind.${project.kind}`)}
+        canReset={!isLocked}
+        onReset={resetAdjust}
+      />
+      <ImageViewport minHeightFraction={MIN_PICTURE_FRACTION}>
+        {(viewportSize) => (
+          <>
+            {renderPicture(viewportSize)}
+            {isLocked && <BusyOverlay />}
+          </>
+        )}
+      </ImageViewport>
+      <ScrollView
+        testID="editor-panel"
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        className="shrink grow-0"
+      >
+        {children}
+        {isLargeText && buttons}
+      </ScrollView>
+    </ScreenFrame>
   );
 };

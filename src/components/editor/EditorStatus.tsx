@@ -1,43 +1,67 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLargeText } from '@/hooks/useLargeText';
 
+import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
-import { Pill, type PillProps } from '../Pill';
+import { Pill } from '../Pill';
+import { hasWarningPill, type Status } from './status';
+
+/** Two rows of chips and a line of advice, or one row and two lines. */
+const INITIAL_MIN_HEIGHT = 104;
 
 interface EditorStatusProps {
-  pills: PillProps[];
-  /** What to do next. */
-  advice: string;
+  status: Status;
+  /** Adds the button that repeats a failed detection. */
+  onRetry?: () => void;
 }
 
-/** The live chips. It reserves room for a second line, so the picture does not jump mid-gesture. */
+/** The live chips. The area never shrinks, so the picture does not resize back and forth in a drag. */
 export const EditorStatus = ({
-  pills,
-  advice,
+  status,
+  onRetry,
 }: EditorStatusProps): ReactNode => {
+  const { t } = useTranslation();
   const { haptics } = useActionContext().services;
-  const isGood = pills.every(({ tone }) => tone === 'success');
+  const isLargeText = useLargeText();
+  const [minHeight, setMinHeight] = useState(INITIAL_MIN_HEIGHT);
+  const { pills, advice } = status;
+  const hasWarning = hasWarningPill(status);
+  const hasPassed = !hasWarning && pills.some(({ tone }) => tone === 'success');
   const hadWarning = useRef(false);
-  const hasWarning = pills.some(
-    ({ tone }) => tone === 'warning' || tone === 'error',
-  );
 
   useAnnouncement(pills.map(({ label }) => label).join(', '));
 
   useEffect(() => {
-    if (isGood && hadWarning.current) haptics.playFeedback('selection');
+    if (hasPassed && hadWarning.current) haptics.playFeedback('selection');
     hadWarning.current = hasWarning;
-  }, [isGood, hasWarning, haptics]);
+  }, [hasPassed, hasWarning, haptics]);
 
   return (
-    <View className="min-h-[108px] justify-center gap-1.5 px-4 pb-1 pt-2">
-      <View className="flex-row flex-wrap justify-center gap-1.5">
+    <View
+      className="justify-center gap-2 px-4 pb-1 pt-3"
+      // At large text the picture is at its minimum already, and spare height would only scroll.
+      style={!isLargeText && { minHeight }}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setMinHeight(Math.max(minHeight, Math.floor(layout.height)))
+      }
+    >
+      <View className="flex-row flex-wrap items-center justify-center gap-1.5">
         {pills.map((pill) => (
           <Pill key={pill.label} {...pill} />
         ))}
+        {onRetry && (
+          <ActionButton
+            variant="text"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+        )}
       </View>
       <AppText variant="detail" color="muted" isCentered>
         {advice}

@@ -1,14 +1,17 @@
 import {
   FilterMode,
   Group,
-  Image,
+  ImageShader,
   MipmapMode,
+  Rect,
   type SkImage,
 } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import type { Matrix } from '@/types/geometry';
+
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface SourceLayerProps {
   image: SkImage;
@@ -18,21 +21,16 @@ interface SourceLayerProps {
   children?: ReactNode;
 }
 
+/** Uses a shader because Skia's `Image` draws with the strict constraint, which disables mipmaps. */
 export const SourceLayer = ({
   image,
   matrix,
   children,
 }: SourceLayerProps): ReactNode => (
   <Group matrix={matrix}>
-    <Image
-      image={image}
-      x={0}
-      y={0}
-      width={image.width()}
-      height={image.height()}
-      sampling={{ filter: FilterMode.Linear, mipmap: MipmapMode.Linear }}
-    >
+    <Rect x={0} y={0} width={image.width()} height={image.height()}>
+      <ImageShader image={image} tx="clamp" ty="clamp" sampling={SAMPLING} />
       {children}
-    </Image>
+    </Rect>
   </Group>
 );

@@ -1,31 +1,30 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
-  useAnimatedReaction,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { formatSigned } from '@/helpers/formatSigned';
 import { clampValue } from '@/helpers/math';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useLiveValue } from '@/hooks/useLiveValue';
 import { usePalette } from '@/hooks/useTheme';
 import { MAX_BRIGHTNESS } from '@/imaging/passport/passportTargets';
 import type { PassportAdjust } from '@/types/passport';
 
-import { AdjustableArea } from '../AdjustableArea';
-import { AppIcon } from '../AppIcon';
+import { AdjustableArea, createHorizontalPan } from '../AdjustableArea';
 import { AppText } from '../AppText';
 
 const THUMB_SIZE = 24;
 const TRACK_HEIGHT = 4;
 const ACCESSIBILITY_STEP = 5;
 
-/** Fits "+30" at a font scale of 1, so the track keeps its length while the value changes. */
-const VALUE_WIDTH = 32;
+/** In points. Without a limit, a short vertical swipe would count as a tap. */
+const MAX_TAP_DISTANCE = 6;
 
 const setBrightness = (
   adjust: SharedValue<PassportAdjust>,
@@ -42,28 +41,24 @@ const setBrightness = (
 
 interface BrightnessSliderProps {
   adjust: SharedValue<PassportAdjust>;
-  initialBrightness: number;
+  isDisabled: boolean;
 }
 
 /** A system slider reports to JavaScript. This one changes the picture on the UI thread. */
 export const BrightnessSlider = ({
   adjust,
-  initialBrightness,
+  isDisabled,
 }: BrightnessSliderProps): ReactNode => {
   const { t } = useTranslation();
   const { primary } = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const [trackSize, handleTrackLayout] = useLayoutSize();
-  const [shownBrightness, setShownBrightness] = useState(initialBrightness);
+  const brightness = useLiveValue(() => {
+    'worklet';
+    return adjust.get().brightness;
+  });
   const centerX = (trackSize?.width ?? THUMB_SIZE) / 2;
   const pointsPerUnit = (centerX - THUMB_SIZE / 2) / MAX_BRIGHTNESS;
-
-  useAnimatedReaction(
-    () => adjust.get().brightness,
-    (current, previous) => {
-      if (current !== previous) scheduleOnRN(setShownBrightness, current);
-    },
-  );
 
   const gesture = useMemo(() => {
     const moveThumb = ({ x }: { x: number }): void => {
@@ -71,13 +66,10 @@ export const BrightnessSlider = ({
       setBrightness(adjust, (x - centerX) / pointsPerUnit);
     };
     return Gesture.Race(
-      Gesture.Pan()
-        .withTestId('brightness')
-        .activeOffsetX([-2, 2])
-        .onUpdate(moveThumb),
-      Gesture.Tap().onStart(moveThumb),
+      createHorizontalPan().withTestId('brightness').enabled(!isDisabled).onUpdate(moveThumb),
+      Gesture.Tap().enabled(!isDisabled).maxDistance(MAX_TAP_DISTANCE).onStart(moveThumb),
     );
-  }, [adjust, centerX, pointsPerUnit]);
+  }, [adjust, centerX, pointsPerUnit, isDisabled]);
 
   const fillStyle = useAnimatedStyle(() => {
     const offset = adjust.get().brightness * pointsPerUnit;
@@ -88,18 +80,25 @@ export const BrightnessSlider = ({
   }));
 
   return (
-    <View className="flex-1 flex-row items-center gap-2">
-      <AppIcon name="brightness-6" size={20} color="muted" />
+    <View className={isLargeText ? 'w-full' : 'flex-1'}>
+      {/* The slider's touch area extends under this row. */}
+      <View aria-hidden className="-mb-3 flex-row justify-between gap-2 px-3">
+        <AppText variant="caption" color="muted">
+          {t('passportEditor.brightness')}
+        </AppText>
+        <AppText variant="caption" style={{ flexShrink: 0 }}>{formatSigned(brightness)}</AppText>
+      </View>
       <AdjustableArea
         label={t('passportEditor.brightness')}
-        value={shownBrightness}
-        valueText={formatSigned(shownBrightness)}
+        value={brightness}
+        valueText={formatSigned(brightness)}
         limit={MAX_BRIGHTNESS}
         gesture={gesture}
+        isDisabled={isDisabled}
         onStep={(direction) =>
           setBrightness(
             adjust,
-            shownBrightness + direction * ACCESSIBILITY_STEP,
+            brightness + direction * ACCESSIBILITY_STEP,
           )
         }
         onLayout={handleTrackLayout}
@@ -116,13 +115,6 @@ export const BrightnessSlider = ({
           style={[styles.thumb, { backgroundColor: primary }, thumbStyle]}
         />
       </AdjustableArea>
-      <AppText
-        aria-hidden
-        variant="detailLabel"
-        style={{ width: VALUE_WIDTH * fontScale, textAlign: 'right' }}
-      >
-        {formatSigned(shownBrightness)}
-      </AppText>
     </View>
   );
 };

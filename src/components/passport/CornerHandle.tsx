@@ -18,7 +18,7 @@ import { MIN_TOUCH_TARGET, OVERLAY_COLORS } from '@/theme/tokens';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
 import type { PassportAdjust } from '@/types/passport';
 
-/** ImageViewport points per accessibility action. */
+/** Viewport points per accessibility action. */
 const MOVE_STEP = 4;
 
 interface CornerHandleProps {
@@ -27,7 +27,7 @@ interface CornerHandleProps {
   sourceSize: Size;
   animatedAdjust: AnimatedAdjust<PassportAdjust>;
   viewportMatrix: DerivedValue<Matrix>;
-  viewportCorners: DerivedValue<Quad>;
+  handleCenters: DerivedValue<Quad>;
   /** The index of the dragged corner, or null. */
   activeIndex: SharedValue<number | null>;
 }
@@ -38,15 +38,17 @@ export const CornerHandle = ({
   sourceSize,
   animatedAdjust: { adjust, animateTo },
   viewportMatrix,
-  viewportCorners,
+  handleCenters,
   activeIndex,
 }: CornerHandleProps): ReactNode => {
-  const startPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const startCorner = useSharedValue<Point>({ x: 0, y: 0 });
 
+  /** Moves the corner from `sourcePoint` by a distance in viewport points. */
   const moveCorner = useCallback(
-    (from: Point, deltaX: number, deltaY: number): PassportAdjust => {
+    (sourcePoint: Point, deltaX: number, deltaY: number): PassportAdjust => {
       'worklet';
-      const viewportPoint = { x: from.x + deltaX, y: from.y + deltaY };
+      const { x, y } = transformPoint(viewportMatrix.get(), sourcePoint);
+      const viewportPoint = { x: x + deltaX, y: y + deltaY };
       const corner = clampCorner(
         transformPoint(invertMatrix(viewportMatrix.get()), viewportPoint),
         sourceSize,
@@ -68,26 +70,23 @@ export const CornerHandle = ({
         .withTestId(`corner-${index}`)
         .minDistance(0)
         .onBegin(() => {
-          startPoint.set(getCorner(viewportCorners.get(), index));
+          startCorner.set(getCorner(adjust.get().corners, index));
           activeIndex.set(index);
         })
         .onUpdate(({ translationX, translationY }) =>
-          adjust.set(moveCorner(startPoint.get(), translationX, translationY)),
+          adjust.set(moveCorner(startCorner.get(), translationX, translationY)),
         )
         .onFinalize(() => activeIndex.set(null)),
-    [activeIndex, adjust, index, moveCorner, viewportCorners, startPoint],
+    [activeIndex, adjust, index, moveCorner, startCorner],
   );
 
   const moveActions = useMoveActions(({ x, y }) => {
-    const from = transformPoint(
-      viewportMatrix.get(),
-      getCorner(adjust.get().corners, index),
-    );
+    const from = getCorner(adjust.get().corners, index);
     animateTo(moveCorner(from, x * MOVE_STEP, y * MOVE_STEP));
   });
 
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = getCorner(viewportCorners.get(), index);
+    const { x, y } = getCorner(handleCenters.get(), index);
     // The other handles would otherwise show on top of the magnifier.
     const opacity = (activeIndex.get() ?? index) === index ? 1 : 0;
     return { opacity, transform: [{ translateX: x }, { translateY: y }] };
@@ -96,6 +95,7 @@ export const CornerHandle = ({
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
+        accessible
         role="button"
         aria-label={label}
         {...moveActions}

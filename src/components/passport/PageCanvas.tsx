@@ -1,6 +1,7 @@
 import {
   Canvas,
   ColorMatrix,
+  Group,
   Path,
   type SkImage,
 } from '@shopify/react-native-skia';
@@ -10,20 +11,22 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import { interpolateValue } from '@/helpers/math';
-import type { AnimatedAdjust } from '@/hooks/useAnimatedAdjust';
+import type { EditorSession } from '@/hooks/useEditorSession';
+import { useLiveValue } from '@/hooks/useLiveValue';
 import { mapQuad } from '@/imaging/geometry';
 import { transformPoint } from '@/imaging/matrix';
 import { getBrightnessMatrix } from '@/imaging/passport/brightness';
 import { getCornerProblem } from '@/imaging/passport/corners';
 import { getCorner, getSizeCorners } from '@/imaging/passport/quad';
 import { OVERLAY_COLORS } from '@/theme/tokens';
-import type { Size } from '@/types/geometry';
-import type { PassportAdjust } from '@/types/passport';
+import type { Quad, Size } from '@/types/geometry';
+import type { PassportProject } from '@/types/project';
 
 import { SourceLayer } from '../editor/SourceLayer';
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
-import { getOutlinePath, getViewportMatrix } from './viewportGeometry';
+import { useViewportMatrix } from './useViewportMatrix';
+import { getHandleCenters, getPolygonPath } from './viewportGeometry';
 
 const CORNER_NAMES = [
   'topLeft',
@@ -36,7 +39,9 @@ interface PageCanvasProps {
   image: SkImage;
   sourceSize: Size;
   viewportSize: Size;
-  animatedAdjust: AnimatedAdjust<PassportAdjust>;
+  /** The part of the source, in its pixels, that is shown in addition to the outline. */
+  visibleArea: Quad;
+  session: EditorSession<PassportProject>;
 }
 
 /** The photo with its outline, the four handles and the magnifier. */
@@ -44,15 +49,19 @@ export const PageCanvas = ({
   image,
   sourceSize,
   viewportSize,
-  animatedAdjust,
+  visibleArea,
+  session,
 }: PageCanvasProps): ReactNode => {
   const { t } = useTranslation();
-  const { adjust, previousAdjust, progress, settledAdjust } = animatedAdjust;
+  const { adjust, previousAdjust, progress, isLocked } = session;
   const activeIndex = useSharedValue<number | null>(null);
 
-  const viewportMatrix = useDerivedValue(() =>
-    getViewportMatrix(sourceSize, viewportSize, adjust.get().quarterTurns),
-  );
+  const quarterTurns = useLiveValue(() => {
+    'worklet';
+    return adjust.get().quarterTurns;
+  });
+
+  const viewportMatrix = useViewportMatrix({ adjust, activeIndex, visibleArea, viewportSize });
   const viewportCorners = useDerivedValue(() =>
     mapQuad(adjust.get().corners, (to, index) => {
       const from = getCorner(previousAdjust.get().corners, index);
@@ -62,15 +71,20 @@ export const PageCanvas = ({
       });
     }),
   );
+  const handleCenters = useDerivedValue(() => getHandleCenters(viewportCorners.get()));
+  // Joins each displaced handle to its corner.
+  const leaderPath = useDerivedValue(() =>
+    viewportCorners.get().map((corner, index) => getPolygonPath([corner, getCorner(handleCenters.get(), index)])).join(' '),
+  );
   const activeCorner = useDerivedValue(() => {
     const index = activeIndex.get();
     return index === null ? null : getCorner(viewportCorners.get(), index);
   });
   const outlinePath = useDerivedValue(() =>
-    getOutlinePath(viewportCorners.get()),
+    getPolygonPath(viewportCorners.get()),
   );
   const scrimPath = useDerivedValue(
-    () => getOutlinePath(getSizeCorners(viewportSize)) + outlinePath.get(),
+    () => getPolygonPath(getSizeCorners(viewportSize)) + outlinePath.get(),
   );
   const outlineColor = useDerivedValue(() =>
     getCornerProblem(adjust.get().corners)
@@ -93,34 +107,31 @@ export const PageCanvas = ({
         {/* Where the outline leaves the photo, the output is white. */}
         <Path path={outlinePath} color={OVERLAY_COLORS.paper} />
         {photo}
-        <Path
-          path={scrimPath}
-          fillType="evenOdd"
-          color={OVERLAY_COLORS.scrim}
-        />
-        <Path
-          path={outlinePath}
-          style="stroke"
-          strokeWidth={2}
-          strokeJoin="round"
-          color={outlineColor}
-        />
+        {!isLocked && (
+          <>
+            <Path path={scrimPath} fillType="evenOdd" color={OVERLAY_COLORS.scrim} />
+            <Group style="stroke" strokeWidth={2}>
+              <Path path={outlinePath} strokeJoin="round" color={outlineColor} />
+              <Path path={leaderPath} color={OVERLAY_COLORS.stroke} />
+            </Group>
+          </>
+        )}
         <Magnifier corner={activeCorner} viewportSize={viewportSize}>
           {photo}
         </Magnifier>
       </Canvas>
-      {CORNER_NAMES.map((name, position) => {
+      {!isLocked && CORNER_NAMES.map((name, position) => {
         // Each quarter turn moves every corner one position clockwise on screen.
-        const index = (position - settledAdjust.quarterTurns + 4) % 4;
+        const index = (position - quarterTurns + 4) % 4;
         return (
           <CornerHandle
             key={index}
             index={index}
             label={t(`passportEditor.corners.${name}`)}
             sourceSize={sourceSize}
-            animatedAdjust={animatedAdjust}
+            animatedAdjust={session}
             viewportMatrix={viewportMatrix}
-            viewportCorners={viewportCorners}
+            handleCenters={handleCenters}
             activeIndex={activeIndex}
           />
         );

@@ -1,42 +1,76 @@
+import { getDistance, mapQuad } from '@/imaging/geometry';
 import {
   composeMatrices,
   createRotationMatrix,
   createScaleMatrix,
   createTranslationMatrix,
 } from '@/imaging/matrix';
-import { clampCorner } from '@/imaging/passport/corners';
-import type { Matrix, Point, Quad, Size } from '@/types/geometry';
+import { MIN_TOUCH_TARGET } from '@/theme/tokens';
+import type { Matrix, Point, Quad, Rect, Size } from '@/types/geometry';
 import type { QuarterTurns } from '@/types/passport';
 
-/** Keeps the center of a handle at its limit this many points inside the viewport. */
-const HANDLE_INSET = 8;
+/** Keeps every handle's touch target inside the viewport and off the system's edge gestures. */
+export const VIEWPORT_PADDING = 32;
 
 export const MAGNIFIER_RADIUS = 56;
 const MAGNIFIER_MARGIN = 12;
 
-/** Maps source pixels to the viewport: turned as the output is, with every corner limit in view. */
+export const getBoundingRect = (points: Point[]): Rect => {
+  'worklet';
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const left = Math.min(...xValues);
+  const top = Math.min(...yValues);
+  return {
+    left,
+    top,
+    width: Math.max(...xValues) - left,
+    height: Math.max(...yValues) - top,
+  };
+};
+
+/** Maps source pixels to the viewport so that `bounds` fits it, turned as the output is. */
 export const getViewportMatrix = (
-  sourceSize: Size,
+  { left, top, width, height }: Rect,
   viewportSize: Size,
   quarterTurns: QuarterTurns,
 ): Matrix => {
   'worklet';
-  const overhang = -clampCorner({ x: -Infinity, y: 0 }, sourceSize).x;
   const isTurned = quarterTurns % 2 === 1;
-  const width =
-    (isTurned ? sourceSize.height : sourceSize.width) + 2 * overhang;
-  const height =
-    (isTurned ? sourceSize.width : sourceSize.height) + 2 * overhang;
   const scale = Math.min(
-    (viewportSize.width - 2 * HANDLE_INSET) / width,
-    (viewportSize.height - 2 * HANDLE_INSET) / height,
+    (viewportSize.width - 2 * VIEWPORT_PADDING) / (isTurned ? height : width),
+    (viewportSize.height - 2 * VIEWPORT_PADDING) / (isTurned ? width : height),
   );
   return [
-    createTranslationMatrix(-sourceSize.width / 2, -sourceSize.height / 2),
+    createTranslationMatrix(-left - width / 2, -top - height / 2),
     createRotationMatrix((quarterTurns * Math.PI) / 2),
     createScaleMatrix(scale, scale),
     createTranslationMatrix(viewportSize.width / 2, viewportSize.height / 2),
   ].reduce((first, second) => composeMatrices(first, second));
+};
+
+/** Returns each handle's center: its corner, moved away from any corner within a touch target. */
+export const getHandleCenters = (corners: Quad): Quad => {
+  'worklet';
+  return mapQuad(corners, (corner, index) =>
+    corners.reduce((center, other, otherIndex) => {
+      const distance = getDistance(corner, other);
+      if (otherIndex === index || distance >= MIN_TOUCH_TARGET) return center;
+      // Coincident corners define no direction, so they separate horizontally by index.
+      const direction =
+        distance === 0
+          ? { x: Math.sign(index - otherIndex), y: 0 }
+          : {
+              x: (corner.x - other.x) / distance,
+              y: (corner.y - other.y) / distance,
+            };
+      const shift = (MIN_TOUCH_TARGET - distance) / 2;
+      return {
+        x: center.x + direction.x * shift,
+        y: center.y + direction.y * shift,
+      };
+    }, corner),
+  );
 };
 
 /** Returns the top corner of the viewport that is across from the dragged corner. */
@@ -52,7 +86,8 @@ export const getMagnifierCenter = (
   };
 };
 
-export const getOutlinePath = (corners: Quad): string => {
+/** Returns SVG path data for the closed polygon through `points`. */
+export const getPolygonPath = (points: Point[]): string => {
   'worklet';
-  return `M${corners.map(({ x, y }) => `${x} ${y}`).join(' L')}Z`;
+  return `M${points.map(({ x, y }) => `${x} ${y}`).join(' L')}Z`;
 };

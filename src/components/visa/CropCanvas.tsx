@@ -1,40 +1,67 @@
-import { Canvas, Rect, type SkImage } from '@shopify/react-native-skia';
+import { Canvas, type SkImage } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { interpolateValue } from '@/helpers/math';
-import type { AnimatedAdjust } from '@/hooks/useAnimatedAdjust';
-import { NEUTRAL_STEP, useCropGesture } from '@/hooks/useCropGesture';
+import { applyGestureStep, useCropGesture } from '@/hooks/useCropGesture';
+import type { EditorSession } from '@/hooks/useEditorSession';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useMoveActions } from '@/hooks/useMoveActions';
 import { fitRect, FRAME_ASPECTS } from '@/imaging/guideFrame';
-import { composeMatrices } from '@/imaging/matrix';
-import { applyVisaGesture, getVisaMatrix } from '@/imaging/visa/visaCrop';
+import {
+  composeMatrices,
+  createScaleMatrix,
+  createTranslationMatrix,
+} from '@/imaging/matrix';
+import { getVisaMatrix } from '@/imaging/visa/visaCrop';
 import { VISA_OUTPUT_SIZE, VISA_TARGETS } from '@/imaging/visa/visaTargets';
+import { TRANSITION } from '@/theme/motion';
 import { OVERLAY_COLORS } from '@/theme/tokens';
-import type { Matrix, Size } from '@/types/geometry';
+import type { Size } from '@/types/geometry';
+import type { VisaProject } from '@/types/project';
 import type { VisaAdjust } from '@/types/visa';
 
 import { SourceLayer } from '../editor/SourceLayer';
 import { FrameScrim } from '../FrameScrim';
-import { GuideStroke } from '../GuideStroke';
+import { CropGuides } from './CropGuides';
 import { GuideLabel } from './GuideLabel';
-import { CHIN_LEVEL, getGuidePaths } from './guidePaths';
+import { CHIN_Y } from './guidePaths';
 
-/** How much of the viewport the window fills, along its tighter axis. */
-const WINDOW_FILL = 0.94;
+/** The fraction of the viewport that the window fills, along its tighter axis. */
+const WINDOW_FILL_FRACTION = 0.94;
 
 /** Output pixels per accessibility action. */
 const MOVE_STEP = 10;
+
+const FADED_GUIDE_OPACITY = 0.3;
+
+const { topMargin } = VISA_TARGETS;
+
+const interpolateAdjust = (
+  from: VisaAdjust,
+  to: VisaAdjust,
+  progress: number,
+): VisaAdjust => {
+  'worklet';
+  return {
+    ...to,
+    scale: interpolateValue(from.scale, to.scale, progress),
+    offsetX: interpolateValue(from.offsetX, to.offsetX, progress),
+    offsetY: interpolateValue(from.offsetY, to.offsetY, progress),
+    rotationDeg: interpolateValue(from.rotationDeg, to.rotationDeg, progress),
+  };
+};
 
 interface CropCanvasProps {
   image: SkImage;
   sourceSize: Size;
   viewportSize: Size;
-  animatedAdjust: AnimatedAdjust<VisaAdjust>;
+  session: EditorSession<VisaProject>;
+  /** When false, the guides fade and their labels are hidden. */
+  needsGuides: boolean;
 }
 
 /** The photo under the fixed 2:3 window and its five guides. */
@@ -42,53 +69,39 @@ export const CropCanvas = ({
   image,
   sourceSize,
   viewportSize,
-  animatedAdjust,
+  session: { adjust, previousAdjust, progress, animateTo, isLocked },
+  needsGuides,
 }: CropCanvasProps): ReactNode => {
   const { t } = useTranslation();
-  const isLargeText = useLargeText();
-  const { adjust, previousAdjust, progress, animateTo } = animatedAdjust;
+  // At large text sizes the labels would cover the face; the advice names the guides.
+  const hasLabels = !useLargeText() && needsGuides;
   const frame = useMemo(
-    () => fitRect(FRAME_ASPECTS.visa, viewportSize, WINDOW_FILL),
+    () => fitRect(FRAME_ASPECTS.visa, viewportSize, WINDOW_FILL_FRACTION),
     [viewportSize],
   );
-  const gesture = useCropGesture(adjust, sourceSize, frame);
-  const guidePaths = getGuidePaths(frame);
-  const { topMargin } = VISA_TARGETS;
+  const gesture = useCropGesture(adjust, sourceSize, frame, !isLocked);
+
+  const guideOpacity = useDerivedValue(() =>
+    withTiming<number>(needsGuides ? 1 : FADED_GUIDE_OPACITY, TRANSITION),
+  );
 
   const matrix = useDerivedValue(() => {
-    const from = previousAdjust.get();
-    const to = adjust.get();
-    const blend = (key: Exclude<keyof VisaAdjust, 'faceFound'>): number =>
-      interpolateValue(from[key], to[key], progress.get());
-    const shownAdjust = {
-      ...to,
-      scale: blend('scale'),
-      offsetX: blend('offsetX'),
-      offsetY: blend('offsetY'),
-      rotationDeg: blend('rotationDeg'),
-    };
     const scale = frame.width / VISA_OUTPUT_SIZE.width;
-    const outputToViewport: Matrix = [
-      scale,
-      0,
-      frame.left,
-      0,
-      scale,
-      frame.top,
-      0,
-      0,
-      1,
-    ];
     return composeMatrices(
-      getVisaMatrix(shownAdjust, sourceSize),
-      outputToViewport,
+      getVisaMatrix(
+        interpolateAdjust(previousAdjust.get(), adjust.get(), progress.get()),
+        sourceSize,
+      ),
+      composeMatrices(
+        createScaleMatrix(scale, scale),
+        createTranslationMatrix(frame.left, frame.top),
+      ),
     );
   });
 
   const moveActions = useMoveActions(({ x, y }) =>
     animateTo(
-      applyVisaGesture(adjust.get(), sourceSize, {
-        ...NEUTRAL_STEP,
+      applyGestureStep(adjust.get(), sourceSize, {
         translation: { x: x * MOVE_STEP, y: y * MOVE_STEP },
       }),
     ),
@@ -97,41 +110,30 @@ export const CropCanvas = ({
   return (
     <GestureDetector gesture={gesture}>
       <View
+        accessible
         collapsable={false}
         role="img"
         aria-label={t('visaEditor.photo')}
-        {...moveActions}
+        {...(!isLocked && moveActions)}
         className="flex-1"
         style={{ backgroundColor: OVERLAY_COLORS.label }}
       >
         <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
           <SourceLayer image={image} matrix={matrix} />
           <FrameScrim frame={frame} color={OVERLAY_COLORS.scrim} />
-          <Rect
-            x={frame.left}
-            y={frame.top + frame.height * topMargin.min}
-            width={frame.width}
-            height={frame.height * (topMargin.max - topMargin.min)}
-            color={OVERLAY_COLORS.band}
-          />
-          <GuideStroke
-            isDashed
-            path={`${guidePaths.chin} ${guidePaths.axis}`}
-          />
-          <GuideStroke path={`${guidePaths.head} ${guidePaths.shoulders}`} />
+          <CropGuides frame={frame} opacity={guideOpacity} />
         </Canvas>
-        {/* At large text sizes the labels would cover the face; the advice below names the guides. */}
-        {!isLargeText && (
+        {hasLabels && (
           <>
             <GuideLabel
               label={t('visaEditor.topOfHair')}
               frame={frame}
-              level={(topMargin.min + topMargin.max) / 2}
+              centerY={(topMargin.min + topMargin.max) / 2}
             />
             <GuideLabel
               label={t('visaEditor.chin')}
               frame={frame}
-              level={CHIN_LEVEL}
+              centerY={CHIN_Y}
             />
           </>
         )}

@@ -5,91 +5,40 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import { formatSigned } from '@/helpers/formatSigned';
-import { useLargeText } from '@/hooks/useLargeText';
+import { createRange } from '@/helpers/math';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
-
-import { AppText } from '../AppText';
 
 export const POINTS_PER_DEGREE = 10;
 
-const MAJOR_TICK_DEGREES = 5;
+const MAJOR_TICK_INTERVAL_DEG = 5;
 
-/** A number whose center is nearer than this to the dial's edge would be cut off, so it hides. */
-const MIN_EDGE_DISTANCE = 14;
-
-const listDegrees = (step: number): number[] =>
-  Array.from(
-    { length: (2 * MAX_ROTATION_DEG) / step + 1 },
-    (_, index) => index * step - MAX_ROTATION_DEG,
-  );
+const TICK_ANGLES = createRange(2 * MAX_ROTATION_DEG + 1).map(
+  (index) => index - MAX_ROTATION_DEG,
+);
 
 interface DialRulerProps {
   /** The angle under the needle. */
-  shownDegrees: DerivedValue<number>;
-  dialWidth: number;
+  rotationDeg: DerivedValue<number>;
 }
 
-interface DialNumberProps extends DialRulerProps {
-  degrees: number;
-  width: number;
-}
-
-const DialNumber = ({
-  degrees,
-  width,
-  shownDegrees,
-  dialWidth,
-}: DialNumberProps): ReactNode => {
-  const visibilityStyle = useAnimatedStyle(() => {
-    const edgeDistance =
-      dialWidth / 2 -
-      Math.abs(degrees - shownDegrees.get()) * POINTS_PER_DEGREE;
-    return { opacity: edgeDistance < MIN_EDGE_DISTANCE ? 0 : 1 };
-  });
-  return (
-    <Animated.View style={[{ width }, visibilityStyle]}>
-      <AppText variant="caption" color="muted" isCentered>
-        {`${formatSigned(degrees)}°`}
-      </AppText>
-    </Animated.View>
-  );
-};
-
-/** The dial's ticks and numbers. Large text leaves room for fewer numbers. */
+/** The dial's ticks, one per degree. */
 export const DialRuler = memo(function DialRuler({
-  shownDegrees,
-  dialWidth,
+  rotationDeg,
 }: DialRulerProps): ReactNode {
-  const numberStep = useLargeText() ? MAX_ROTATION_DEG : MAJOR_TICK_DEGREES;
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -shownDegrees.get() * POINTS_PER_DEGREE }],
+  const translationStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -rotationDeg.get() * POINTS_PER_DEGREE }],
   }));
   return (
-    <Animated.View
-      aria-hidden
-      style={[{ alignItems: 'center', gap: 8 }, slideStyle]}
-    >
-      <View className="flex-row">
-        {listDegrees(numberStep).map((degrees) => (
-          <DialNumber
-            key={degrees}
-            degrees={degrees}
-            width={numberStep * POINTS_PER_DEGREE}
-            shownDegrees={shownDegrees}
-            dialWidth={dialWidth}
-          />
-        ))}
-      </View>
-      <View className="flex-row items-end pb-1">
-        {listDegrees(1).map((degrees) => (
+    <Animated.View style={translationStyle}>
+      <View className="h-6 flex-row items-center">
+        {TICK_ANGLES.map((angle) => (
           <View
-            key={degrees}
+            key={angle}
             className="items-center"
             style={{ width: POINTS_PER_DEGREE }}
           >
             <View
-              className={`w-px bg-muted ${degrees % MAJOR_TICK_DEGREES === 0 ? 'h-4' : 'h-2'}`}
+              className={`w-px bg-muted ${angle % MAJOR_TICK_INTERVAL_DEG === 0 ? 'h-4' : 'h-2'}`}
             />
           </View>
         ))}

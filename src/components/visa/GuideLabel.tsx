@@ -8,24 +8,29 @@ import { AppText } from '../AppText';
 
 const LABEL_HEIGHT = 24;
 
+/** The label starts this many points left of the frame, which keeps it off the face. */
+const FRAME_OVERHANG = 40;
+
+/** The least distance in points to the viewport's left edge. */
+const MIN_LEFT = 8;
+
 interface GuideLabelProps {
   label: string;
   frame: Rect;
   /** The label's center, as a fraction of the frame's height. */
-  level: number;
+  centerY: number;
 }
 
-/** Sits at the viewport's left edge, which keeps it off the face on a small screen. */
 export const GuideLabel = ({
   label,
   frame,
-  level,
+  centerY,
 }: GuideLabelProps): ReactNode => (
   <View
     className="absolute justify-center rounded-full px-2"
     style={{
-      left: Math.max(8, frame.left - 40),
-      top: frame.top + frame.height * level - LABEL_HEIGHT / 2,
+      left: Math.max(MIN_LEFT, frame.left - FRAME_OVERHANG),
+      top: frame.top + frame.height * centerY - LABEL_HEIGHT / 2,
       minHeight: LABEL_HEIGHT,
       backgroundColor: OVERLAY_COLORS.label,
     }}

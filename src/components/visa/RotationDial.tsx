@@ -1,58 +1,62 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
+import { formatSigned } from '@/helpers/formatSigned';
 import { interpolateValue } from '@/helpers/math';
-import type { AnimatedAdjust } from '@/hooks/useAnimatedAdjust';
-import { NEUTRAL_STEP } from '@/hooks/useCropGesture';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { applyVisaGesture } from '@/imaging/visa/visaCrop';
+import { applyGestureStep } from '@/hooks/useCropGesture';
+import type { EditorSession } from '@/hooks/useEditorSession';
+import { useLiveValue } from '@/hooks/useLiveValue';
 import { MAX_ROTATION_DEG } from '@/imaging/visa/visaTargets';
 import type { Size } from '@/types/geometry';
+import type { VisaProject } from '@/types/project';
 import type { VisaAdjust } from '@/types/visa';
 
-import { AdjustableArea } from '../AdjustableArea';
+import { AdjustableArea, createHorizontalPan } from '../AdjustableArea';
+import { AppText } from '../AppText';
 import { DialRuler, POINTS_PER_DEGREE } from './DialRuler';
 
 interface RotationDialProps {
   sourceSize: Size;
-  animatedAdjust: AnimatedAdjust<VisaAdjust>;
+  session: EditorSession<VisaProject>;
 }
 
-/** A ruler that slides under a fixed needle, so the angle shows without a React render. */
+/** A ruler that slides under a fixed needle on the UI thread. Only its number is rendered by React. */
 export const RotationDial = ({
   sourceSize,
-  animatedAdjust,
+  session: { adjust, previousAdjust, progress, animateTo, isLocked },
 }: RotationDialProps): ReactNode => {
   const { t } = useTranslation();
-  const { adjust, previousAdjust, progress, settledAdjust, animateTo } =
-    animatedAdjust;
-  const startAdjust = useSharedValue(settledAdjust);
-  const [dialSize, handleLayout] = useLayoutSize();
-  const settledDegrees = Math.round(settledAdjust.rotationDeg);
+  const startAdjust = useSharedValue<VisaAdjust | null>(null);
+  const roundedRotationDeg = useLiveValue(() => {
+    'worklet';
+    return Math.round(adjust.get().rotationDeg);
+  });
+  const angleText = `${formatSigned(roundedRotationDeg)}°`;
 
   // Rotating zooms in to keep the window covered. Measuring from the start undoes that on return.
   const gesture = useMemo(
     () =>
-      Gesture.Pan()
+      createHorizontalPan()
         .withTestId('rotation-dial')
-        .activeOffsetX([-2, 2])
-        .onStart(() => startAdjust.set(adjust.get()))
+        .enabled(!isLocked)
+        .onStart(() => {
+          'worklet';
+          startAdjust.set(adjust.get());
+        })
         .onUpdate(({ translationX }) => {
-          const rotationDeg = -translationX / POINTS_PER_DEGREE;
+          'worklet';
           adjust.set(
-            applyVisaGesture(startAdjust.get(), sourceSize, {
-              ...NEUTRAL_STEP,
-              rotationDeg,
+            applyGestureStep(startAdjust.get() ?? adjust.get(), sourceSize, {
+              rotationDeg: -translationX / POINTS_PER_DEGREE,
             }),
           );
         }),
-    [adjust, startAdjust, sourceSize],
+    [adjust, startAdjust, sourceSize, isLocked],
   );
 
-  const shownDegrees = useDerivedValue(() =>
+  const animatedRotationDeg = useDerivedValue(() =>
     interpolateValue(
       previousAdjust.get().rotationDeg,
       adjust.get().rotationDeg,
@@ -61,25 +65,23 @@ export const RotationDial = ({
   );
 
   const rotateBy = (rotationDeg: number): void =>
-    animateTo(
-      applyVisaGesture(adjust.get(), sourceSize, {
-        ...NEUTRAL_STEP,
-        rotationDeg,
-      }),
-    );
+    animateTo(applyGestureStep(adjust.get(), sourceSize, { rotationDeg }));
 
   return (
-    <AdjustableArea
-      label={t('visaEditor.rotation')}
-      value={settledDegrees}
-      valueText={`${settledDegrees}°`}
-      limit={MAX_ROTATION_DEG}
-      gesture={gesture}
-      onStep={rotateBy}
-      onLayout={handleLayout}
-    >
-      <DialRuler shownDegrees={shownDegrees} dialWidth={dialSize?.width ?? 0} />
-      <View className="absolute bottom-0 h-6 w-[3px] rounded-full bg-primary" />
-    </AdjustableArea>
+    <View className="flex-1">
+      <AdjustableArea
+        label={t('visaEditor.rotation')}
+        value={roundedRotationDeg}
+        valueText={angleText}
+        limit={MAX_ROTATION_DEG}
+        gesture={gesture}
+        isDisabled={isLocked}
+        onStep={rotateBy}
+      >
+        <AppText variant="detailLabel">{angleText}</AppText>
+        <DialRuler rotationDeg={animatedRotationDeg} />
+        <View className="absolute bottom-0.5 h-6 w-[3px] rounded-full bg-primary" />
+      </AdjustableArea>
+    </View>
   );
 };

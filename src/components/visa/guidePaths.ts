@@ -2,11 +2,23 @@ import { VISA_TARGETS } from '@/imaging/visa/visaTargets';
 import type { Rect } from '@/types/geometry';
 
 /** Fractions of the frame's height, at the default framing. */
-const CROWN_LEVEL = VISA_TARGETS.topMargin.default;
-export const CHIN_LEVEL = CROWN_LEVEL + VISA_TARGETS.headHeight.default;
+const CROWN_Y = VISA_TARGETS.topMargin.default;
+export const CHIN_Y = CROWN_Y + VISA_TARGETS.headHeight.default;
 
-/** An adult head is about this wide for its height. */
+/** The width of an adult head divided by its height. */
 const HEAD_ASPECT = 0.74;
+
+/**
+ * The left shoulder as a quadratic curve from the frame's edge to the neck, in fractions of the
+ * frame. The right shoulder mirrors it.
+ */
+const SHOULDER = {
+  edge: { x: 0.01, y: 0.94 },
+  control: { x: 0.14, y: 0.87 },
+  neck: { x: 0.31, y: 0.83 },
+};
+
+const CENTER_X = 0.5;
 
 type GuideName = 'head' | 'shoulders' | 'chin' | 'axis';
 
@@ -19,17 +31,19 @@ export const getGuidePaths = ({
 }: Rect): Record<GuideName, string> => {
   const formatPoint = (x: number, y: number): string =>
     `${left + x * width} ${top + y * height}`;
-  const radiusY = ((CHIN_LEVEL - CROWN_LEVEL) * height) / 2;
+  const formatShoulder = (mapX: (x: number) => number): string => {
+    const [edge, control, neck] = [SHOULDER.edge, SHOULDER.control, SHOULDER.neck].map(({ x, y }) => formatPoint(mapX(x), y));
+    return `M${edge} Q${control} ${neck}`;
+  };
+  const radiusY = ((CHIN_Y - CROWN_Y) * height) / 2;
+  // Half an ellipse: no axis rotation (0), the small arc (0), clockwise (1).
   const arc = `A${radiusY * HEAD_ASPECT} ${radiusY} 0 0 1`;
-  const crown = formatPoint(0.5, CROWN_LEVEL);
-  const chin = formatPoint(0.5, CHIN_LEVEL);
+  const crown = formatPoint(CENTER_X, CROWN_Y);
+  const chin = formatPoint(CENTER_X, CHIN_Y);
   return {
     head: `M${crown} ${arc} ${chin} ${arc} ${crown}Z`,
-    shoulders: [
-      `M${formatPoint(0.01, 0.94)} Q${formatPoint(0.14, 0.87)} ${formatPoint(0.31, 0.83)}`,
-      `M${formatPoint(0.99, 0.94)} Q${formatPoint(0.86, 0.87)} ${formatPoint(0.69, 0.83)}`,
-    ].join(' '),
-    chin: `M${formatPoint(0, CHIN_LEVEL)} L${formatPoint(1, CHIN_LEVEL)}`,
-    axis: `M${formatPoint(0.5, 0)} L${crown} M${chin} L${formatPoint(0.5, 1)}`,
+    shoulders: `${formatShoulder((x) => x)} ${formatShoulder((x) => 1 - x)}`,
+    chin: `M${formatPoint(0, CHIN_Y)} L${formatPoint(1, CHIN_Y)}`,
+    axis: `M${formatPoint(CENTER_X, 0)} L${crown} M${chin} L${formatPoint(CENTER_X, 1)}`,
   };
 };

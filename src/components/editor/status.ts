@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+
+import type { Problem, Warning } from '@/types/checks';
+import type { ProjectKind } from '@/types/project';
+
+import type { PillProps } from '../Pill';
+
+/** What an editor says about the current adjustment. */
+export interface Status {
+  pills: PillProps[];
+  /** What to do next. */
+  advice: string;
+}
+
+export const createWarningPill = (
+  t: TFunction,
+  warning: Warning,
+): PillProps => ({ tone: 'warning', label: t(`warning.${warning}.title`) });
+
+export const getProblemAdvice = (
+  t: TFunction,
+  { warning, remedy }: Problem,
+): string => t(`warning.${warning}.advice`, { context: remedy });
+
+export const hasWarningPill = ({ pills }: Status): boolean =>
+  pills.some(({ tone }) => tone === 'warning' || tone === 'error');
+
+const DETECTING_ICONS = {
+  visa: 'face-recognition',
+  passport: 'line-scan',
+} as const;
+
+/** Returns the status of a detection that has no result: it is running or has failed. */
+export const getDetectionStatus = (
+  t: TFunction,
+  kind: ProjectKind,
+  hasFailed: boolean,
+): Status =>
+  hasFailed
+    ? {
+        pills: [{ tone: 'error', label: t(`${kind}Editor.failed.title`) }],
+        advice: t(`${kind}Editor.failed.advice`),
+      }
+    : {
+        pills: [
+          {
+            tone: 'neutral',
+            icon: DETECTING_ICONS[kind],
+            label: t(`${kind}Editor.detecting`),
+          },
+        ],
+        advice: t('editor.detectingAdvice'),
+      };
