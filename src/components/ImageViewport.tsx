@@ -16,10 +16,15 @@ interface ImageViewportProps {
 }
 
 /** The picture area of the camera and the editors. It takes the height that the controls leave. */
-export const ImageViewport = ({ minHeightFraction, children }: ImageViewportProps): ReactNode => {
+export const ImageViewport = ({
+  minHeightFraction,
+  children,
+}: ImageViewportProps): ReactNode => {
   const [size, handleLayout] = useLayoutSize();
   const { height } = useWindowDimensions();
-  const defaultFraction = useLargeText() ? LARGE_TEXT_MIN_HEIGHT_FRACTION : MIN_HEIGHT_FRACTION;
+  const defaultFraction = useLargeText()
+    ? LARGE_TEXT_MIN_HEIGHT_FRACTION
+    : MIN_HEIGHT_FRACTION;
   const minHeight = height * (minHeightFraction ?? defaultFraction);
   return (
     <View

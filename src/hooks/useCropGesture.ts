@@ -48,7 +48,8 @@ export const useCropGesture = (
 
     return Gesture.Simultaneous(
       Gesture.Pan()
-        .withTestId('crop-pan').enabled(isEnabled)
+        .withTestId('crop-pan')
+        .enabled(isEnabled)
         .averageTouches(true)
         .minDistance(1)
         .onChange(({ changeX, changeY }) => {
@@ -61,7 +62,8 @@ export const useCropGesture = (
           });
         }),
       Gesture.Pinch()
-        .withTestId('crop-pinch').enabled(isEnabled)
+        .withTestId('crop-pinch')
+        .enabled(isEnabled)
         .onChange(({ scaleChange, focalX, focalY }) => {
           'worklet';
           applyStep({
@@ -70,7 +72,8 @@ export const useCropGesture = (
           });
         }),
       Gesture.Rotation()
-        .withTestId('crop-rotation').enabled(isEnabled)
+        .withTestId('crop-rotation')
+        .enabled(isEnabled)
         .onChange(({ rotationChange, anchorX, anchorY }) => {
           'worklet';
           applyStep({

@@ -17,7 +17,7 @@ import { type Task, useTask } from './useTask';
 export interface EditorSession<Edited extends Project> extends AnimatedAdjust<
   Edited['adjust']
 > {
-  detection: Edited['detection'];
+  detection: Edited['detection'] | { status: 'pending' | 'failed' };
   /** True while detection or a rotation of the source is about to replace `adjust`. */
   isLocked: boolean;
   task: Task;
@@ -41,7 +41,9 @@ export const useEditorSession = <Edited extends Project>(
   const { adjust, animateTo } = animatedAdjust;
   const { saveChanges, markStored } = useAdjustStorage(project, adjust);
   const isDetected = useRef(project.detection.status === 'done');
-  const [detection, setDetection] = useState<Edited['detection']>(
+  const [detection, setDetection] = useState<
+    EditorSession<Edited>['detection']
+  >(
     project.detection.status === 'done'
       ? project.detection
       : { status: 'pending' },

@@ -46,6 +46,7 @@ const SourceLoader = ({ projectId, task }: SourceLoaderProps): ReactNode => {
         <LoadingState message={t('editor.opening')} />
       ) : (
         <UnreadableSource
+          kind={kind}
           error={input.error}
           onDelete={() =>
             task.runExclusive('delete', () =>

@@ -9,12 +9,15 @@ import { getDetectionStatus, type Status } from '@/components/editor/status';
 import { IconControl } from '@/components/IconControl';
 import { BrightnessSlider } from '@/components/passport/BrightnessSlider';
 import { PageCanvas } from '@/components/passport/PageCanvas';
-import { getCornerStatus, getPageStatus } from '@/components/passport/pageStatus';
+import {
+  getCornerStatus,
+  getPageStatus,
+} from '@/components/passport/pageStatus';
 import { getSourceSize } from '@/helpers/project';
 import { useEditorSession } from '@/hooks/useEditorSession';
 import { useLiveValue } from '@/hooks/useLiveValue';
 import { getCornerProblem } from '@/imaging/passport/corners';
-import { getPageProblems } from '@/imaging/passport/pageWarnings';
+import { getPageWarnings } from '@/imaging/passport/pageWarnings';
 import { getSizeCorners } from '@/imaging/passport/quad';
 import type { QuarterTurns } from '@/types/passport';
 import type { PassportProject } from '@/types/project';
@@ -37,7 +40,8 @@ export const PassportEditorScreen = ({
   const hasFailed = detection.status === 'failed';
   const page = isDetected ? detection.page : null;
   const visibleArea = useMemo(
-    () => (page && !showsWholePhoto ? page.corners : getSizeCorners(sourceSize)),
+    () =>
+      page && !showsWholePhoto ? page.corners : getSizeCorners(sourceSize),
     [page, showsWholePhoto, sourceSize],
   );
 
@@ -50,9 +54,10 @@ export const PassportEditorScreen = ({
       // A problem's region changes on every frame of a drag, and the chips do not use it.
       problems:
         isDetected && !problem
-          ? getPageProblems(current, sourceSize, page).map(
-              ({ warning, remedy }) => ({ warning, remedy }),
-            )
+          ? getPageWarnings(current, sourceSize, page).map((warning) => ({
+              warning,
+              remedy: 'adjust' as const,
+            }))
           : null,
     };
   });

@@ -36,7 +36,11 @@ export const EditorHeader = ({
 
   return useLargeText() ? (
     <View className="flex-row items-center p-1">
-      <IconControl icon="arrow-left" label={t('common.back')} onPress={goBack} />
+      <IconControl
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={goBack}
+      />
       <View className="flex-1">
         <AppText
           variant="title"

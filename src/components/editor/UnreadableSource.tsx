@@ -2,17 +2,20 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { ProjectKind } from '@/types/project';
 
 import { ActionButton } from '../ActionButton';
 import { DeleteDialog } from '../DeleteDialog';
 import { MessageState } from '../MessageState';
 
 interface UnreadableSourceProps {
+  kind: ProjectKind;
   error: unknown;
   onDelete: () => void;
 }
 
 export const UnreadableSource = ({
+  kind,
   error,
   onDelete,
 }: UnreadableSourceProps): ReactNode => {
@@ -31,12 +34,14 @@ export const UnreadableSource = ({
         label={t('editor.deleteProject')}
         onPress={() => setIsConfirming(true)}
       />
-      <DeleteDialog
-        isVisible={isConfirming}
-        title={t('home.deleteTitle')}
-        onConfirm={onDelete}
-        onDismiss={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <DeleteDialog
+          title={t('home.deleteTitle')}
+          message={t('home.deleteBody', { title: t(`kind.${kind}`) })}
+          onConfirm={onDelete}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
     </MessageState>
   );
 };

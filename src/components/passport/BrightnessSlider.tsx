@@ -66,8 +66,14 @@ export const BrightnessSlider = ({
       setBrightness(adjust, (x - centerX) / pointsPerUnit);
     };
     return Gesture.Race(
-      createHorizontalPan().withTestId('brightness').enabled(!isDisabled).onUpdate(moveThumb),
-      Gesture.Tap().enabled(!isDisabled).maxDistance(MAX_TAP_DISTANCE).onStart(moveThumb),
+      createHorizontalPan()
+        .withTestId('brightness')
+        .enabled(!isDisabled)
+        .onUpdate(moveThumb),
+      Gesture.Tap()
+        .enabled(!isDisabled)
+        .maxDistance(MAX_TAP_DISTANCE)
+        .onStart(moveThumb),
     );
   }, [adjust, centerX, pointsPerUnit, isDisabled]);
 
@@ -86,7 +92,9 @@ export const BrightnessSlider = ({
         <AppText variant="caption" color="muted">
           {t('passportEditor.brightness')}
         </AppText>
-        <AppText variant="caption" style={{ flexShrink: 0 }}>{formatSigned(brightness)}</AppText>
+        <AppText variant="caption" style={{ flexShrink: 0 }}>
+          {formatSigned(brightness)}
+        </AppText>
       </View>
       <AdjustableArea
         label={t('passportEditor.brightness')}
@@ -96,10 +104,7 @@ export const BrightnessSlider = ({
         gesture={gesture}
         isDisabled={isDisabled}
         onStep={(direction) =>
-          setBrightness(
-            adjust,
-            brightness + direction * ACCESSIBILITY_STEP,
-          )
+          setBrightness(adjust, brightness + direction * ACCESSIBILITY_STEP)
         }
         onLayout={handleTrackLayout}
       >

@@ -61,7 +61,12 @@ export const PageCanvas = ({
     return adjust.get().quarterTurns;
   });
 
-  const viewportMatrix = useViewportMatrix({ adjust, activeIndex, visibleArea, viewportSize });
+  const viewportMatrix = useViewportMatrix({
+    adjust,
+    activeIndex,
+    visibleArea,
+    viewportSize,
+  });
   const viewportCorners = useDerivedValue(() =>
     mapQuad(adjust.get().corners, (to, index) => {
       const from = getCorner(previousAdjust.get().corners, index);
@@ -71,10 +76,17 @@ export const PageCanvas = ({
       });
     }),
   );
-  const handleCenters = useDerivedValue(() => getHandleCenters(viewportCorners.get()));
+  const handleCenters = useDerivedValue(() =>
+    getHandleCenters(viewportCorners.get()),
+  );
   // Joins each displaced handle to its corner.
   const leaderPath = useDerivedValue(() =>
-    viewportCorners.get().map((corner, index) => getPolygonPath([corner, getCorner(handleCenters.get(), index)])).join(' '),
+    viewportCorners
+      .get()
+      .map((corner, index) =>
+        getPolygonPath([corner, getCorner(handleCenters.get(), index)]),
+      )
+      .join(' '),
   );
   const activeCorner = useDerivedValue(() => {
     const index = activeIndex.get();
@@ -109,9 +121,17 @@ export const PageCanvas = ({
         {photo}
         {!isLocked && (
           <>
-            <Path path={scrimPath} fillType="evenOdd" color={OVERLAY_COLORS.scrim} />
+            <Path
+              path={scrimPath}
+              fillType="evenOdd"
+              color={OVERLAY_COLORS.scrim}
+            />
             <Group style="stroke" strokeWidth={2}>
-              <Path path={outlinePath} strokeJoin="round" color={outlineColor} />
+              <Path
+                path={outlinePath}
+                strokeJoin="round"
+                color={outlineColor}
+              />
               <Path path={leaderPath} color={OVERLAY_COLORS.stroke} />
             </Group>
           </>
@@ -120,22 +140,23 @@ export const PageCanvas = ({
           {photo}
         </Magnifier>
       </Canvas>
-      {!isLocked && CORNER_NAMES.map((name, position) => {
-        // Each quarter turn moves every corner one position clockwise on screen.
-        const index = (position - quarterTurns + 4) % 4;
-        return (
-          <CornerHandle
-            key={index}
-            index={index}
-            label={t(`passportEditor.corners.${name}`)}
-            sourceSize={sourceSize}
-            animatedAdjust={session}
-            viewportMatrix={viewportMatrix}
-            handleCenters={handleCenters}
-            activeIndex={activeIndex}
-          />
-        );
-      })}
+      {!isLocked &&
+        CORNER_NAMES.map((name, position) => {
+          // Each quarter turn moves every corner one position clockwise on screen.
+          const index = (position - quarterTurns + 4) % 4;
+          return (
+            <CornerHandle
+              key={index}
+              index={index}
+              label={t(`passportEditor.corners.${name}`)}
+              sourceSize={sourceSize}
+              animatedAdjust={session}
+              viewportMatrix={viewportMatrix}
+              handleCenters={handleCenters}
+              activeIndex={activeIndex}
+            />
+          );
+        })}
     </View>
   );
 };

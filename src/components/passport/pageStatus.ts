@@ -22,7 +22,10 @@ export const getCornerStatus = (
 /** Returns the chips and the advice for `problems`, which are sorted worst first. */
 export const getPageStatus = (t: TFunction, problems: Problem[]): Status => {
   const warnings = problems.map(({ warning }) => warning);
-  const createPassedPills = (label: string, failures: Warning[]): PillProps[] =>
+  const createPassedPills = (
+    label: string,
+    failures: Warning[],
+  ): PillProps[] =>
     failures.some((warning) => warnings.includes(warning))
       ? []
       : [{ tone: 'success', label }];

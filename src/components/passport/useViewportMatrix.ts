@@ -35,11 +35,16 @@ export const useViewportMatrix = ({
   visibleArea,
   viewportSize,
 }: ViewportOptions): DerivedValue<Matrix> => {
-  const [initialBounds] = useState<Bounds>(() => getBoundingRect([...visibleArea, ...adjust.get().corners]));
+  const [initialBounds] = useState<Bounds>(() =>
+    getBoundingRect([...visibleArea, ...adjust.get().corners]),
+  );
   const bounds = useSharedValue(initialBounds);
 
   useAnimatedReaction(
-    () => (activeIndex.get() === null ? getBoundingRect([...visibleArea, ...adjust.get().corners]) : null),
+    () =>
+      activeIndex.get() === null
+        ? getBoundingRect([...visibleArea, ...adjust.get().corners])
+        : null,
     (target: Bounds | null) => {
       if (target) bounds.set(withTiming(target, TRANSITION));
     },

@@ -22,8 +22,10 @@ export interface FramingResult {
 
 const MOVE_ICONS = { moveUp: 'arrow-up', moveDown: 'arrow-down' } as const;
 
-const findMoveHint = ({ hints }: FramingResult) =>
-  hints.find((hint) => hint !== 'crownGuessed');
+const findMoveHint = ({
+  hints,
+}: FramingResult): keyof typeof MOVE_ICONS | undefined =>
+  hints.find((hint) => hint === 'moveUp' || hint === 'moveDown');
 
 const createPills = (t: TFunction, result: FramingResult): PillProps[] => {
   const { warnings, hints } = result;
@@ -96,6 +98,18 @@ export const getFramingStatus = (
     return {
       pills: [{ tone: 'warning', label: t('visaEditor.faceOutside') }],
       advice: t('warning.faceNotFound.advice'),
+    };
+  }
+  if (result.hints.includes('sideways')) {
+    return {
+      pills: [
+        {
+          tone: 'warning',
+          icon: 'rotate-right',
+          label: t('visaEditor.sideways.title'),
+        },
+      ],
+      advice: t('visaEditor.sideways.advice'),
     };
   }
   const pills = createPills(t, result);

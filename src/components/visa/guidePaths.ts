@@ -32,7 +32,11 @@ export const getGuidePaths = ({
   const formatPoint = (x: number, y: number): string =>
     `${left + x * width} ${top + y * height}`;
   const formatShoulder = (mapX: (x: number) => number): string => {
-    const [edge, control, neck] = [SHOULDER.edge, SHOULDER.control, SHOULDER.neck].map(({ x, y }) => formatPoint(mapX(x), y));
+    const [edge, control, neck] = [
+      SHOULDER.edge,
+      SHOULDER.control,
+      SHOULDER.neck,
+    ].map(({ x, y }) => formatPoint(mapX(x), y));
     return `M${edge} Q${control} ${neck}`;
   };
   const radiusY = ((CHIN_Y - CROWN_Y) * height) / 2;

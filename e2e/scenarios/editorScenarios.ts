@@ -1,0 +1,106 @@
+import type { Locator } from '@playwright/test';
+
+import type { Point } from '@/types/geometry';
+
+import { setControls } from '../support/app';
+import { dragElement, pinchElement, twistElement } from '../support/gestures';
+import type { ScreenScenario } from './driver';
+
+/** Each `setControls` with this delay completes one waiting operation and blocks the next. */
+const BLOCKED = { operationDelay: 600_000 };
+
+/** Returns `fraction` of the vector from `from` to `to`, two elements of the same size. */
+const getOffset = async (
+  from: Locator,
+  to: Locator,
+  fraction: number,
+): Promise<Point> => {
+  const start = (await from.boundingBox())!;
+  const end = (await to.boundingBox())!;
+  return { x: fraction * (end.x - start.x), y: fraction * (end.y - start.y) };
+};
+
+export const runVisaEditorScenario: ScreenScenario = async ({
+  page,
+  t,
+  launchApp,
+  tapButton,
+  importSample,
+  inspectState,
+}) => {
+  const viewport = page.getByTestId('viewport');
+  await launchApp({ failure: 'detection' });
+  await importSample('visa', 'portrait');
+  await inspectState('editor-visa-failed', t('visaEditor.failed.title'));
+  await setControls(page, { failure: 'none', ...BLOCKED });
+  await tapButton(t('common.retry'));
+  await inspectState('editor-visa-detecting', t('visaEditor.detecting'));
+  await setControls(page, { operationDelay: 0 });
+  await inspectState('editor-visa', t('visaEditor.headOk'));
+
+  await dragElement(viewport, { x: 0, y: 30 });
+  await inspectState('editor-visa-margin', t('visaEditor.margin.moveUp.title'));
+  await pinchElement(viewport, 1.3);
+  await twistElement(viewport, 25);
+  await inspectState('editor-visa-warnings', t('warning.headTilted.title'));
+
+  await tapButton(t('editor.rotate'));
+  // The preview's face detector may or may not find a sideways face.
+  await page
+    .getByText(t('visaEditor.sideways.title'))
+    .or(page.getByText(t('warning.faceNotFound.title')))
+    .waitFor();
+  await inspectState('editor-visa-sideways', t('kind.visa'));
+};
+
+export const runVisaSubjectsScenario: ScreenScenario = async ({
+  page,
+  t,
+  launchApp,
+  tapButton,
+  importSample,
+  inspectState,
+}) => {
+  await launchApp();
+  await importSample('visa', 'group');
+  await inspectState('editor-multiple-faces', t('warning.multipleFaces.title'));
+  await tapButton(t('common.retake'));
+  await tapButton(t('source.chooseFromLibraryHint'));
+  await page.getByTestId('photo-landscape').tap();
+  await inspectState('editor-no-face', t('visaEditor.noFaceAdvice'));
+};
+
+export const runPassportEditorScenario: ScreenScenario = async ({
+  t,
+  launchApp,
+  getButton,
+  tapButton,
+  importSample,
+  inspectState,
+}) => {
+  const corner = getButton(t('passportEditor.corners.bottomRight'));
+  const topRight = getButton(t('passportEditor.corners.topRight'));
+  await launchApp();
+  await importSample('passport', 'passport');
+  await inspectState('editor-passport', t('passportEditor.passedAdvice'));
+
+  await dragElement(corner, await getOffset(corner, topRight, 0.3), () =>
+    inspectState('editor-passport-magnifier', t('warning.mrzCropped.title')),
+  );
+  await dragElement(corner, await getOffset(corner, topRight, 0.95));
+  await inspectState(
+    'editor-passport-overlap',
+    t('passportEditor.sideTooShort.title'),
+  );
+
+  await tapButton(t('common.reset'));
+  await tapButton(t('passportEditor.showWholePhoto'));
+  await inspectState('editor-passport-whole', t('passportEditor.passedAdvice'));
+  await tapButton(t('passportEditor.zoomToPage'));
+  await tapButton(t('editor.rotate'));
+  await inspectState('editor-passport-rotated', t('kind.passport'));
+
+  await launchApp();
+  await importSample('passport', 'landscape');
+  await inspectState('editor-no-page', t('warning.pageNotFound.title'));
+};
