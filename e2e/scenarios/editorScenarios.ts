@@ -3,7 +3,8 @@ import type { Locator } from '@playwright/test';
 import type { Point } from '@/types/geometry';
 
 import { setControls } from '../support/app';
-import { dragElement, pinchElement, twistElement } from '../support/gestures';
+import { dragElement, twistElement } from '../support/gestures';
+import { tapElement } from '../support/tap';
 import type { ScreenScenario } from './driver';
 
 /** Each `setControls` with this delay completes one waiting operation and blocks the next. */
@@ -40,7 +41,6 @@ export const runVisaEditorScenario: ScreenScenario = async ({
 
   await dragElement(viewport, { x: 0, y: 30 });
   await inspectState('editor-visa-margin', t('visaEditor.margin.moveUp.title'));
-  await pinchElement(viewport, 1.3);
   await twistElement(viewport, 25);
   await inspectState('editor-visa-warnings', t('warning.headTilted.title'));
 
@@ -66,7 +66,13 @@ export const runVisaSubjectsScenario: ScreenScenario = async ({
   await inspectState('editor-multiple-faces', t('warning.multipleFaces.title'));
   await tapButton(t('common.retake'));
   await tapButton(t('source.chooseFromLibraryHint'));
-  await page.getByTestId('photo-landscape').tap();
+  await page.getByTestId('photo-landscape').waitFor();
+  await setControls(page, BLOCKED);
+  await tapElement(page.getByTestId('photo-landscape'));
+  await page.getByText(t('source.importing')).waitFor();
+  await setControls(page, BLOCKED);
+  await inspectState('editor-opening', t('editor.opening'));
+  await setControls(page, { operationDelay: 0 });
   await inspectState('editor-no-face', t('visaEditor.noFaceAdvice'));
 };
 

@@ -1,4 +1,5 @@
 import type { ScreenScenario } from './driver';
+import * as editorScenarios from './editorScenarios';
 import * as failureScenarios from './failureScenarios';
 import * as homeScenarios from './homeScenarios';
 import * as settingsScenarios from './settingsScenarios';
@@ -8,6 +9,7 @@ import * as sourceScenarios from './sourceScenarios';
 export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
   ...homeScenarios,
   ...sourceScenarios,
+  ...editorScenarios,
   ...settingsScenarios,
   ...failureScenarios,
 };

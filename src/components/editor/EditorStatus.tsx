@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useProblemText } from '@/hooks/useProblemText';
 
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -12,7 +13,7 @@ import { Pill } from '../Pill';
 import { hasWarningPill, type Status } from './status';
 
 /** Two rows of chips and a line of advice, or one row and two lines. */
-const INITIAL_MIN_HEIGHT = 104;
+const INITIAL_MIN_HEIGHT = 112;
 
 interface EditorStatusProps {
   status: Status;
@@ -27,6 +28,7 @@ export const EditorStatus = ({
 }: EditorStatusProps): ReactNode => {
   const { t } = useTranslation();
   const { haptics } = useActionContext().services;
+  const getProblemText = useProblemText();
   const isLargeText = useLargeText();
   const [minHeight, setMinHeight] = useState(INITIAL_MIN_HEIGHT);
   const { pills, advice } = status;
@@ -43,7 +45,7 @@ export const EditorStatus = ({
 
   return (
     <View
-      className="justify-center gap-2 px-4 pb-1 pt-3"
+      className="justify-center gap-2 px-4 py-3"
       // At large text the picture is at its minimum already, and spare height would only scroll.
       style={!isLargeText && { minHeight }}
       onLayout={({ nativeEvent: { layout } }) =>
@@ -64,7 +66,7 @@ export const EditorStatus = ({
         )}
       </View>
       <AppText variant="detail" color="muted" isCentered>
-        {advice}
+        {typeof advice === 'string' ? advice : getProblemText(advice).advice}
       </AppText>
     </View>
   );

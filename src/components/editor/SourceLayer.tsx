@@ -1,36 +1,47 @@
 import {
+  createPicture,
   FilterMode,
   Group,
-  ImageShader,
   MipmapMode,
-  Rect,
+  Picture,
   type SkImage,
 } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 
 import type { Matrix } from '@/types/geometry';
-
-const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface SourceLayerProps {
   image: SkImage;
   /** Maps source pixels to canvas points. */
   matrix: DerivedValue<Matrix>;
-  /** Skia color filters. */
-  children?: ReactNode;
 }
 
-/** Uses a shader because Skia's `Image` draws with the strict constraint, which disables mipmaps. */
-export const SourceLayer = ({
-  image,
-  matrix,
-  children,
-}: SourceLayerProps): ReactNode => (
-  <Group matrix={matrix}>
-    <Rect x={0} y={0} width={image.width()} height={image.height()}>
-      <ImageShader image={image} tx="clamp" ty="clamp" sampling={SAMPLING} />
-      {children}
-    </Rect>
-  </Group>
-);
+/**
+ * Draws `image` with mipmaps, through a recorded picture. Skia's `Image` element disables them with
+ * the strict constraint, and its `ImageShader` element takes them for cubic weights on CanvasKit.
+ */
+export const SourceLayer = ({ image, matrix }: SourceLayerProps): ReactNode => {
+  const picture = useMemo(
+    () =>
+      createPicture(
+        (canvas) =>
+          canvas.drawImageOptions(
+            image,
+            0,
+            0,
+            FilterMode.Linear,
+            MipmapMode.Linear,
+          ),
+        { width: image.width(), height: image.height() },
+      ),
+    [image],
+  );
+  useEffect(() => () => picture.dispose(), [picture]);
+
+  return (
+    <Group matrix={matrix}>
+      <Picture picture={picture} />
+    </Group>
+  );
+};

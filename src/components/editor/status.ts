@@ -8,19 +8,14 @@ import type { PillProps } from '../Pill';
 /** What an editor says about the current adjustment. */
 export interface Status {
   pills: PillProps[];
-  /** What to do next. */
-  advice: string;
+  /** What to do next: a message, or the problem whose advice applies. */
+  advice: string | Problem;
 }
 
 export const createWarningPill = (
   t: TFunction,
   warning: Warning,
 ): PillProps => ({ tone: 'warning', label: t(`warning.${warning}.title`) });
-
-export const getProblemAdvice = (
-  t: TFunction,
-  { warning, remedy }: Problem,
-): string => t(`warning.${warning}.advice`, { context: remedy });
 
 export const hasWarningPill = ({ pills }: Status): boolean =>
   pills.some(({ tone }) => tone === 'warning' || tone === 'error');

@@ -2,6 +2,7 @@ import {
   Canvas,
   ColorMatrix,
   Group,
+  Paint,
   Path,
   type SkImage,
 } from '@shopify/react-native-skia';
@@ -77,7 +78,7 @@ export const PageCanvas = ({
     }),
   );
   const handleCenters = useDerivedValue(() =>
-    getHandleCenters(viewportCorners.get()),
+    getHandleCenters(viewportCorners.get(), viewportSize),
   );
   // Joins each displaced handle to its corner.
   const leaderPath = useDerivedValue(() =>
@@ -108,9 +109,15 @@ export const PageCanvas = ({
   );
 
   const photo = (
-    <SourceLayer image={image} matrix={viewportMatrix}>
-      <ColorMatrix matrix={brightnessMatrix} />
-    </SourceLayer>
+    <Group
+      layer={
+        <Paint>
+          <ColorMatrix matrix={brightnessMatrix} />
+        </Paint>
+      }
+    >
+      <SourceLayer image={image} matrix={viewportMatrix} />
+    </Group>
   );
 
   return (

@@ -3,11 +3,7 @@ import type { TFunction } from 'i18next';
 import type { CornerProblem } from '@/imaging/passport/corners';
 import type { Problem, Warning } from '@/types/checks';
 
-import {
-  createWarningPill,
-  getProblemAdvice,
-  type Status,
-} from '../editor/status';
+import { createWarningPill, type Status } from '../editor/status';
 import type { PillProps } from '../Pill';
 
 /** Returns the status of corners that form no page. */
@@ -46,8 +42,6 @@ export const getPageStatus = (t: TFunction, problems: Problem[]): Status => {
       ]),
       ...warnings.map((warning) => createWarningPill(t, warning)),
     ],
-    advice: advisedProblem
-      ? getProblemAdvice(t, advisedProblem)
-      : t('passportEditor.passedAdvice'),
+    advice: advisedProblem ?? t('passportEditor.passedAdvice'),
   };
 };

@@ -49,8 +49,8 @@ export const getViewportMatrix = (
   ].reduce((first, second) => composeMatrices(first, second));
 };
 
-/** Returns each handle's center: its corner, moved away from any corner within a touch target. */
-export const getHandleCenters = (corners: Quad): Quad => {
+/** Moves each corner away from any other corner within a touch target of it. */
+const separateCorners = (corners: Quad): Quad => {
   'worklet';
   return mapQuad(corners, (corner, index) =>
     corners.reduce((center, other, otherIndex) => {
@@ -70,6 +70,41 @@ export const getHandleCenters = (corners: Quad): Quad => {
         y: center.y + direction.y * shift,
       };
     }, corner),
+  );
+};
+
+/** Returns the shift along one axis that keeps touch targets at `positions` within `length`. */
+const getInwardShift = (positions: number[], length: number): number => {
+  'worklet';
+  const radius = MIN_TOUCH_TARGET / 2;
+  return (
+    Math.max(0, radius - Math.min(...positions)) -
+    Math.max(0, Math.max(...positions) + radius - length)
+  );
+};
+
+/**
+ * Returns each handle's center: its corner, unless handles would overlap. Those are separated, and
+ * then moved together into the viewport.
+ */
+export const getHandleCenters = (corners: Quad, viewportSize: Size): Quad => {
+  'worklet';
+  const centers = separateCorners(corners);
+  const displaced = centers.filter(
+    (center, index) => center !== corners[index],
+  );
+  const shiftX = getInwardShift(
+    displaced.map(({ x }) => x),
+    viewportSize.width,
+  );
+  const shiftY = getInwardShift(
+    displaced.map(({ y }) => y),
+    viewportSize.height,
+  );
+  return mapQuad(centers, (center) =>
+    displaced.includes(center)
+      ? { x: center.x + shiftX, y: center.y + shiftY }
+      : center,
   );
 };
 

@@ -5,11 +5,7 @@ import type { SourceProblem } from '@/imaging/visa/sourceProblem';
 import type { FramingHint } from '@/imaging/visa/visaFraming';
 import type { Warning } from '@/types/checks';
 
-import {
-  createWarningPill,
-  getProblemAdvice,
-  type Status,
-} from '../editor/status';
+import { createWarningPill, type Status } from '../editor/status';
 import type { PillProps } from '../Pill';
 
 /** The findings on the face in the window. */
@@ -65,17 +61,17 @@ const createPills = (t: TFunction, result: FramingResult): PillProps[] => {
   return pills.filter((pill) => pill !== undefined);
 };
 
-const getAdvice = (t: TFunction, result: FramingResult): string => {
+const getAdvice = (t: TFunction, result: FramingResult): Status['advice'] => {
   const { warnings, hints, sourceProblem } = result;
   const [warning] = warnings
     .filter((id) => id !== 'multipleFaces')
     .sort(compareWarnings);
   const moveHint = findMoveHint(result);
   if (warning && sourceProblem)
-    return getProblemAdvice(t, { warning: sourceProblem, remedy: 'retake' });
+    return { warning: sourceProblem, remedy: 'retake' };
   if (warning === 'topMarginOutOfRange' && moveHint)
     return t(`visaEditor.margin.${moveHint}.advice`);
-  if (warning) return getProblemAdvice(t, { warning, remedy: 'adjust' });
+  if (warning) return { warning, remedy: 'adjust' };
   if (hints.includes('crownGuessed')) return t('visaEditor.crownGuessed');
   return warnings.includes('multipleFaces')
     ? t('visaEditor.multipleFaces')
