@@ -10,7 +10,7 @@ import type { Task } from './useTask';
 
 /**
  * Returns a function that imports the photo from `getSource`, if any, and opens its editor.
- * Leaving the screen cancels the import.
+ * Leaving the screen cancels a retake, which would replace a photo; any other import becomes a draft.
  */
 export const usePhotoImport = (
   request: ImportRequest,
@@ -25,7 +25,12 @@ export const usePhotoImport = (
       const { signal } = controller.current;
       const source = await getSource();
       if (!source) return;
-      const projectId = await importPhoto(context, source, request, signal);
+      const projectId = await importPhoto(
+        context,
+        source,
+        request,
+        request.retakeId ? signal : undefined,
+      );
       if (projectId && !signal.aborted) finishImport(projectId);
     });
 };

@@ -14,8 +14,8 @@ export const FRAME_ASPECTS: Record<ProjectKind, number> = {
 
 /** `fill` is the fraction of the viewfinder along its tighter axis; `centerY` of its height. */
 const FRAME_LAYOUTS: Record<ProjectKind, { fill: number; centerY: number }> = {
-  // The crop can then zoom out by a fifth and turn by 15° inside the capture.
-  visa: { fill: 0.68, centerY: 0.46 },
+  // A head fills the oval at arm's length, and the crop has room to zoom out and turn by 15°.
+  visa: { fill: 0.63, centerY: 0.46 },
   // This keeps a wide lens over 20 cm from the page. Pro iPhones cannot focus closer.
   passport: { fill: 0.54, centerY: 0.5 },
 };
