@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -45,6 +45,7 @@ export const EditorLayout = ({
 }: EditorLayoutProps): ReactNode => {
   const { t } = useTranslation();
   const isLargeText = useLargeText();
+  const panel = useRef<ScrollView>(null);
   const buttons = (
     <View className="px-4 pb-4 pt-2">
       <ButtonRow>
@@ -82,7 +83,9 @@ export const EditorLayout = ({
       </ImageViewport>
       <ScrollView
         testID="editor-panel"
+        ref={panel}
         persistentScrollbar
+        onLayout={() => panel.current?.flashScrollIndicators()}
         alwaysBounceVertical={false}
         className="shrink grow-0"
       >

@@ -48,9 +48,11 @@ export const EditorStatus = ({
       className="justify-center gap-2 px-4 py-3"
       // At large text the picture is at its minimum already, and spare height would only scroll.
       style={!isLargeText && { minHeight }}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setMinHeight(Math.max(minHeight, Math.floor(layout.height)))
-      }
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A drag does not change the failed state, so its height need not be kept.
+        if (!onRetry)
+          setMinHeight(Math.max(minHeight, Math.floor(layout.height)));
+      }}
     >
       <View className="flex-row flex-wrap items-center justify-center gap-1.5">
         {pills.map((pill) => (

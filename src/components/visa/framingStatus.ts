@@ -47,14 +47,16 @@ const createPills = (t: TFunction, result: FramingResult): PillProps[] => {
       }
     : createCrownPill('margin');
 
+  const isHeadCropped = warnings.includes('headCropped');
   const pills: (PillProps | undefined)[] = [
-    findWarningPill('headCropped', 'headTooSmall', 'headTooLarge') ??
-      createCrownPill('head'),
+    findWarningPill('headCropped'),
+    findWarningPill('headTooSmall', 'headTooLarge') ??
+      (isHeadCropped ? undefined : createCrownPill('head')),
     findWarningPill('offCenter') ?? {
       tone: 'success',
       label: t('visaEditor.centered'),
     },
-    warnings.includes('headCropped') ? undefined : marginPill,
+    isHeadCropped ? undefined : marginPill,
     findWarningPill('headTurned'),
     findWarningPill('headTilted'),
   ];
