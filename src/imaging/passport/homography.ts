@@ -4,6 +4,7 @@ import { composeMatrices, invertMatrix } from '../matrix';
 
 /** Maps the corners of the unit square to `quad` (Heckbert's closed form). */
 export const createUnitHomography = ([p0, p1, p2, p3]: Quad): Matrix => {
+  'worklet';
   const sumX = p0.x - p1.x + p2.x - p3.x;
   const sumY = p0.y - p1.y + p2.y - p3.y;
   const determinant =

@@ -1,27 +1,47 @@
 import type { Quad, Size } from '@/types/geometry';
 
 import { createUnitHomography } from './homography';
+import { PASSPORT_ASPECT } from './passportTargets';
+import { getRange } from './statistics';
 
-/**
- * A phone's main camera, as a fraction of the image's long side. Estimating the focal length
- * from the corners is ill-conditioned when two sides are nearly parallel.
- */
-const FOCAL_LENGTH_RATIO = 0.8;
+/** A phone's main camera, as a fraction of the image's long side. */
+export const DEFAULT_FOCAL_LENGTH_RATIO = 0.8;
 
-export const getFocalLength = ({ width, height }: Size): number =>
-  FOCAL_LENGTH_RATIO * Math.max(width, height);
+/** Cropping a photo has the same effect as zooming. */
+const ZOOMS = getRange(1, 4, 0.02);
+
+/** The relative error of a fitted outline's aspect. */
+const MAX_ASPECT_ERROR = 0.02;
 
 /**
  * Returns width / height of the physical rectangle that a pinhole camera projects to `corners`.
  * The homography's first two columns are the projections of the rectangle's two sides.
  */
-export const estimatePageAspect = (corners: Quad, sourceSize: Size): number => {
+export const getRectangleAspect = (
+  corners: Quad,
+  { width, height }: Size,
+  zoom: number,
+): number => {
+  'worklet';
   const [a, b, , d, e, , g, h] = createUnitHomography(corners);
+  const focalLength = zoom * DEFAULT_FOCAL_LENGTH_RATIO * Math.max(width, height);
   const getSideLength = (x: number, y: number, depth: number): number =>
     Math.hypot(
-      x - (depth * sourceSize.width) / 2,
-      y - (depth * sourceSize.height) / 2,
-      depth * getFocalLength(sourceSize),
+      x - (depth * width) / 2,
+      y - (depth * height) / 2,
+      depth * focalLength,
     );
   return getSideLength(a, d, g) / getSideLength(b, e, h);
+};
+
+const isPageAspect = (aspect: number): boolean =>
+  Math.abs(Math.max(aspect, 1 / aspect) / PASSPORT_ASPECT - 1) <= MAX_ASPECT_ERROR;
+
+/**
+ * Returns the aspect of `corners` at the smallest zoom that makes them a passport page, or without
+ * zoom if none does. The zoom matters only under perspective.
+ */
+export const estimatePageAspect = (corners: Quad, sourceSize: Size): number => {
+  const aspects = ZOOMS.map((zoom) => getRectangleAspect(corners, sourceSize, zoom));
+  return aspects.find(isPageAspect) ?? aspects[0]!;
 };

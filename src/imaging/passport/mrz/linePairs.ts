@@ -22,18 +22,21 @@ interface ScoredPair extends LinePair {
 const MIN_SPACING = 3.5;
 const MAX_SPACING = 7.5;
 
-const SIGNED_SPACINGS = getRange(MIN_SPACING, MAX_SPACING, 0.5).flatMap(
+const SPACING_STEP = 0.5;
+
+/** The second line may lie on either side of the first. */
+const SIGNED_SPACINGS = getRange(MIN_SPACING, MAX_SPACING, SPACING_STEP).flatMap(
   (spacing) => [spacing, -spacing],
 );
 
-/** Glare can break a row into pieces; this is about a quarter of one. */
+/** In pixels. Glare can break a row into pieces; the minimum is about a quarter of a row. */
 const MIN_SEGMENT_LENGTH = 22;
 const MAX_SEGMENT_LENGTH = ROW_LENGTH_RATIO * MAX_SPACING;
 
 /** Only this many of the longest segments are examined, which bounds the time on textured photos. */
 const MAX_SEGMENT_COUNT = 60;
 
-/** A quarter of a row, or half of one inside a paragraph. */
+/** A whole, isolated pair scores 1. This is a quarter of one, or half of one inside a paragraph. */
 const MIN_SCORE = 0.25;
 
 /** Ranks a pair with one line off the image like half of a complete pair. */
@@ -42,8 +45,10 @@ const CUT_OFF_SCORE = 0.5;
 /** From one row to the paper beyond the other, in row spacings. */
 const OUTER_FLANK_RATIO = 1.5;
 
-/** Reaches the paper beyond a third line. */
-const PROFILE_RADIUS = Math.ceil(2.5 * MAX_SPACING);
+/** In pixels. Reaches the paper beyond a third line, one spacing past `OUTER_FLANK_RATIO`. */
+const PROFILE_RADIUS = Math.ceil((OUTER_FLANK_RATIO + 1) * MAX_SPACING);
+
+/** Twelve cross sections, as fractions of a segment's length from its center. They omit its inexact ends. */
 const PROFILE_POSITIONS = getRange(-0.44, 0.44, 0.08);
 
 /** Returns the summed gray value at each whole-pixel offset across `segment`. */
@@ -88,14 +93,14 @@ const getOffsetCenter = (
   y: center.y + offset * direction.x,
 });
 
-const createPair = (segment: Segment, partnerOffset: number): LinePair => ({
+const createPair = (segment: Segment, lineOffset: number): LinePair => ({
   ...segment,
-  center: getOffsetCenter(segment, partnerOffset / 2),
-  spacing: Math.abs(partnerOffset),
+  center: getOffsetCenter(segment, lineOffset / 2),
+  spacing: Math.abs(lineOffset),
 });
 
 /** Looks for a second line beside `segment`. A long pair with no third line scores highest. */
-const findPartner = (image: GrayImage, segment: Segment): ScoredPair[] => {
+const findParallelLine = (image: GrayImage, segment: Segment): ScoredPair[] => {
   const profile = measureCrossProfile(image, segment);
   const contrasts = SIGNED_SPACINGS.map((spacing) =>
     Math.min(
@@ -117,7 +122,7 @@ const findPartner = (image: GrayImage, segment: Segment): ScoredPair[] => {
 };
 
 /** Pairs `segment`, taken as a whole row, with a second row that would lie beyond the image's border. */
-const findCutOffPartner = (
+const findCutOffLine = (
   pixels: PixelBuffer,
   segment: Segment,
 ): ScoredPair[] => {
@@ -134,6 +139,7 @@ const findCutOffPartner = (
     }));
 };
 
+/** Each line of a pair yields the pair once, with its center on the same midline. */
 const isSamePair = (first: LinePair, second: LinePair): boolean => {
   const x = second.center.x - first.center.x;
   const y = second.center.y - first.center.y;
@@ -152,8 +158,8 @@ export const findLinePairs = (pixels: PixelBuffer): LinePair[] => {
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_SEGMENT_COUNT)
     .flatMap((segment) => [
-      ...findPartner(smoothed, segment),
-      ...findCutOffPartner(pixels, segment),
+      ...findParallelLine(smoothed, segment),
+      ...findCutOffLine(pixels, segment),
     ])
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score)

@@ -1,6 +1,7 @@
 import type { Matrix, Point, Size } from '@/types/geometry';
 
 import { invertMatrix, transformPoint } from '../../matrix';
+import type { PixelBuffer } from '../../raster';
 import { isInside, type PixelSource } from '../pixelSource';
 import { type GrayImage, toGrayImage, WHITE } from './grayImage';
 import type { LinePair } from './linePairs';
@@ -13,6 +14,7 @@ import { smoothProfile } from './profile';
 
 /** A line pair resampled to a fixed scale, with its lines horizontal. */
 export interface Strip extends GrayImage {
+  pixels: PixelBuffer;
   toSource: Matrix;
   sourceSize: Size;
 }
@@ -66,7 +68,7 @@ export const sampleStrip = (source: PixelSource, pair: LinePair): Strip => {
     width,
     height: STRIP_HEIGHT,
   });
-  return { ...toGrayImage(pixels), toSource, sourceSize: source };
+  return { ...toGrayImage(pixels), pixels, toSource, sourceSize: source };
 };
 
 /** Returns whether the photo covers `point` of `strip`. */

@@ -1,13 +1,8 @@
-import { clampValue } from '@/helpers/math';
-
-import { getMedian, getRange, getSum } from '../statistics';
+import { getRange, getSum } from '../statistics';
 import { findGrid, findPeaks, type Grid, type Peak } from './characterGrid';
 import { COLUMN_COUNT, LAST_COLUMN } from './mrzGeometry';
-import { interpolateProfile } from './profile';
-import { isVisible, measureRow, type RowProfile, type Strip } from './strip';
-
-/** From -1 for a blank column to 1 for a printed one; null when it is cut off or hidden by glare. */
-type PrintEvidence = (column: number) => number | null;
+import { createPrintEvidence, type PrintEvidence } from './printEvidence';
+import { measureRow, type Strip } from './strip';
 
 /** A run of evenly spaced print whose two ends are not yet known. */
 export interface TrackedRow {
@@ -37,43 +32,6 @@ export const ROW_COLUMNS = getRange(0, LAST_COLUMN);
 /** The page's unprinted margins, relative to the first column. */
 export const MARGIN_COLUMNS = [-2, -1, COLUMN_COUNT, COLUMN_COUNT + 1];
 
-/** Columns near enough to the seed to be typical of the row. */
-const SEED_COLUMNS = getRange(-10, 10);
-
-/** A filler has more than this fraction of the row's typical ink. */
-const FULL_INK_RATIO = 0.6;
-
-/** Glare is brighter than the rest of the row and nearly clipped, unlike the lit side of a shadow. */
-const GLARE_RATIO = 1.1;
-const MIN_GLARE_LEVEL = 230;
-
-const createPrintEvidence = (
-  strip: Strip,
-  { ink, paper }: RowProfile,
-  grid: Grid,
-): PrintEvidence => {
-  const readColumn = (values: Float32Array, column: number): number =>
-    interpolateProfile(
-      values,
-      clampValue(grid(column).x - 0.5, 0, values.length - 2),
-    );
-  const getTypicalValue = (values: Float32Array): number =>
-    getMedian(SEED_COLUMNS.map((column) => readColumn(values, column)));
-  const fullInk = FULL_INK_RATIO * getTypicalValue(ink);
-  const glareLevel = Math.max(
-    MIN_GLARE_LEVEL,
-    GLARE_RATIO * getTypicalValue(paper),
-  );
-
-  return (column) => {
-    if (!isVisible(strip, grid(column))) return null;
-    const evidence = 2 * Math.min(1, readColumn(ink, column) / fullInk) - 1;
-    return evidence < 0 && readColumn(paper, column) > glareLevel
-      ? null
-      : evidence;
-  };
-};
-
 /** Returns the starts with the most print in their 44 columns and the least in the margins. */
 const findRowStarts = (
   grid: Grid,
@@ -81,7 +39,10 @@ const findRowStarts = (
 ): RowStart[] => {
   const minColumn = FIRST_COLUMNS[0]! + Math.min(...MARGIN_COLUMNS);
   const evidence = getRange(minColumn, Math.max(...MARGIN_COLUMNS)).map(
-    (column) => getPrintEvidence(column) ?? 0,
+    (column) => {
+      const value = getPrintEvidence(column);
+      return typeof value === 'number' ? value : 0;
+    },
   );
   const sumEvidence = (columns: number[], firstColumn: number): number =>
     getSum(

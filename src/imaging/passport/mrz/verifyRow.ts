@@ -6,6 +6,7 @@ import {
   matchCharacters,
 } from './characterGrid';
 import { COLUMN_COUNT } from './mrzGeometry';
+import type { Evidence } from './printEvidence';
 import { MARGIN_COLUMNS, ROW_COLUMNS, type TrackedRow } from './trackRow';
 
 /** A verified row of 44 characters, with columns from 0. */
@@ -29,16 +30,35 @@ const MIN_MEDIAN_SHARPNESS = 0.07;
 /** Rejects a row that continues at both ends, but allows the page's edge to read as print. */
 const MAX_MARGIN_EVIDENCE = 0.5;
 
+/** A thumb is about 20 mm wide. */
+const MAX_COVERED_COLUMN_COUNT = 10;
+
+/** Less evidence than this is blank paper rather than faint print. */
+const MIN_FAINT_EVIDENCE = -0.5;
+
+/** Drops the hidden columns and counts those that are not paper as blank. */
+const toNumbers = (evidence: Evidence[]): number[] =>
+  evidence.flatMap((value) => value === 'hidden' ? [] : value === 'notPaper' ? -1 : value);
+
+/**
+ * Drops the columns under a thumb too. Print runs up to a thumb, whereas the shorter row of an
+ * identity card has a margin of blank paper before the table.
+ */
+const getKnownEvidence = (evidence: Evidence[]): number[] => {
+  const numbers = evidence.filter((value) => typeof value === 'number');
+  const coveredCount = evidence.filter((value) => value === 'notPaper').length;
+  const isCovered = coveredCount <= MAX_COVERED_COLUMN_COUNT && numbers.every((value) => value > MIN_FAINT_EVIDENCE);
+  return isCovered ? numbers : toNumbers(evidence);
+};
+
 /** Returns the 44 columns from `firstColumn` if they are printed, evenly spaced and between margins. */
 export const verifyRow = (
   row: TrackedRow,
   firstColumn: number,
 ): MrzRow | null => {
-  const getKnownEvidence = (columns: number[]): number[] =>
-    columns.flatMap(
-      (column) => row.getPrintEvidence(firstColumn + column) ?? [],
-    );
-  const evidence = getKnownEvidence(ROW_COLUMNS);
+  const getEvidence = (columns: number[]): Evidence[] =>
+    columns.map((column) => row.getPrintEvidence(firstColumn + column));
+  const evidence = getKnownEvidence(getEvidence(ROW_COLUMNS));
   const printedCount = evidence.filter((value) => value > 0).length;
   const characters = matchCharacters(
     row.peaks,
@@ -49,7 +69,7 @@ export const verifyRow = (
     evidence.length >= MIN_KNOWN_COLUMN_COUNT &&
     printedCount >= MIN_PRINTED_FRACTION * evidence.length &&
     characters.length >= MIN_ALIGNED_FRACTION * evidence.length &&
-    getMean(getKnownEvidence(MARGIN_COLUMNS)) < MAX_MARGIN_EVIDENCE &&
+    getMean(toNumbers(getEvidence(MARGIN_COLUMNS))) < MAX_MARGIN_EVIDENCE &&
     getMedian(characters.map(({ sharpness }) => sharpness)) >=
       MIN_MEDIAN_SHARPNESS;
   return isMrzRow ? { grid: fitGrid(characters), characters } : null;

@@ -4,7 +4,6 @@ import { composeMatrices } from '../../matrix';
 import { getPixelIndex } from '../pixelSource';
 import { getRange } from '../statistics';
 import {
-  type EdgeOffsets,
   getEdgePoint,
   type Line,
   type PageEdge,
@@ -20,8 +19,19 @@ export interface EdgeBand {
 
 export const OFFSET_STEP_MM = 0.5;
 
-/** Where the scan lines cross the edge. They avoid the page's rounded corners. */
-const SCAN_FRACTIONS = getRange(0.05, 0.95, 0.03);
+/** The unprinted margin, which a fold crosses and a line of text does not, is scanned more densely. */
+const MARGIN_FRACTIONS = [0.02, 0.03, 0.04];
+
+/** Where the scan lines cross the edge. */
+const SCAN_FRACTIONS = [
+  ...MARGIN_FRACTIONS,
+  ...getRange(0.05, 0.95, 0.03),
+  ...MARGIN_FRACTIONS.map((fraction) => 1 - fraction),
+];
+
+/** Evidence is even along an edge and uneven along text, so its standard deviation lowers the support. */
+const SPREAD_WEIGHT = 0.3;
+const TYPICAL_SPREAD = 0.15;
 
 /** The support of a line through slightly patterned paper. A real edge has more. */
 export const MIN_EDGE_SUPPORT = 0.35;
@@ -103,18 +113,24 @@ export const measureEdgeBand = (
   return { radius, scans };
 };
 
-/** Returns the mean evidence along a line. A part outside the photo counts neither for nor against it. */
+/** Returns the mean evidence along the line between two offsets. A part outside the photo counts neither for nor against it. */
 export const measureSupport = (
   { radius, scans }: EdgeBand,
-  { startOffset, endOffset }: EdgeOffsets,
+  startOffset: number,
+  endOffset: number,
 ): number => {
   const startIndex = (radius + startOffset) / OFFSET_STEP_MM;
   const indexChange = (endOffset - startOffset) / OFFSET_STEP_MM;
   let sum = 0;
+  let squareSum = 0;
   for (let scan = 0; scan < scans.length; scan++) {
     const index = Math.round(startIndex + indexChange * SCAN_FRACTIONS[scan]!);
     const evidence = scans[scan]![index] ?? NaN;
-    sum += evidence >= 0 ? evidence : MIN_EDGE_SUPPORT;
+    const value = evidence >= 0 ? evidence : MIN_EDGE_SUPPORT;
+    sum += value;
+    squareSum += value * value;
   }
-  return sum / scans.length;
+  const mean = sum / scans.length;
+  const spread = Math.sqrt(Math.max(0, squareSum / scans.length - mean * mean));
+  return mean - SPREAD_WEIGHT * (spread - TYPICAL_SPREAD);
 };

@@ -1,13 +1,8 @@
 import type { Matrix } from '@/types/geometry';
 
-import { findBest, getRange } from '../statistics';
+import { getRange } from '../statistics';
 import { measureEdgeBand, measureSupport, OFFSET_STEP_MM } from './edgeBand';
-import {
-  type EdgeOffsets,
-  getEdgePoint,
-  type Line,
-  type PageEdge,
-} from './pageEdges';
+import { getEdgePoint, type Line, type PageEdge } from './pageEdges';
 import type { PageView } from './pageView';
 
 export interface EdgeMatch {
@@ -17,31 +12,21 @@ export interface EdgeMatch {
   score: number;
 }
 
-/** The support that a line forfeits at one standard deviation from its prediction. */
+/**
+ * The support that a line loses at one standard deviation from its prediction. The cost is
+ * quadratic, so at three the line needs 0.45 more: the gap between plain paper and a clear edge.
+ */
 export const DEVIATION_COST = 0.05;
 
 /** About three standard deviations of an edge's prediction. */
 const MAX_OUTSET_MM = 10;
 
-/** The difference between a line's two offsets, from a bent page or an inexact prediction. */
+/** A slant is the difference between a line's two offsets, from a bent page or an inexact prediction. */
 const SLANT_UNCERTAINTY_MM = 2.5;
-const SLANTS_MM = getRange(-5, 5, 2 * OFFSET_STEP_MM);
+const MAX_SLANT_MM = 2 * SLANT_UNCERTAINTY_MM;
 
-/** Covers the outermost line and the samples that its evidence needs. */
-const BAND_RADIUS_MM = 13;
-
-const getCandidates = ({ maxInset }: PageEdge): EdgeOffsets[] =>
-  getRange(-maxInset, MAX_OUTSET_MM, OFFSET_STEP_MM)
-    .flatMap((offset) =>
-      SLANTS_MM.map((slant) => ({
-        startOffset: offset - slant / 2,
-        endOffset: offset + slant / 2,
-      })),
-    )
-    .filter(
-      ({ startOffset, endOffset }) =>
-        Math.min(startOffset, endOffset) >= -maxInset,
-    );
+/** One step moves each end of the line by one sample. */
+const SLANTS_MM = getRange(-MAX_SLANT_MM, MAX_SLANT_MM, 2 * OFFSET_STEP_MM);
 
 /** Returns the best supported line near the predicted `edge`. */
 export const fitEdge = (
@@ -49,20 +34,25 @@ export const fitEdge = (
   pageToSource: Matrix,
   edge: PageEdge,
 ): EdgeMatch => {
-  const band = measureEdgeBand(view, pageToSource, edge, BAND_RADIUS_MM);
-  const getScore = (offsets: EdgeOffsets): number => {
-    const offset = (offsets.startOffset + offsets.endOffset) / 2;
-    const slant = offsets.endOffset - offsets.startOffset;
-    const deviation =
-      (offset / edge.uncertainty) ** 2 + (slant / SLANT_UNCERTAINTY_MM) ** 2;
-    return measureSupport(band, offsets) - DEVIATION_COST * deviation;
-  };
-  const best = findBest(getCandidates(edge), getScore);
+  // The band covers the farthest end of any line, and the sample beyond it.
+  const radius = Math.max(MAX_OUTSET_MM, edge.maxInset) + MAX_SLANT_MM / 2 + OFFSET_STEP_MM;
+  const band = measureEdgeBand(view, pageToSource, edge, radius);
+
+  let best = { startOffset: 0, endOffset: 0, score: -Infinity };
+  for (const offset of getRange(-edge.maxInset, MAX_OUTSET_MM, OFFSET_STEP_MM)) {
+    for (const slant of SLANTS_MM) {
+      const startOffset = offset - slant / 2;
+      const endOffset = offset + slant / 2;
+      if (Math.min(startOffset, endOffset) < -edge.maxInset) continue;
+      const cost = DEVIATION_COST * ((offset / edge.uncertainty) ** 2 + (slant / SLANT_UNCERTAINTY_MM) ** 2);
+      // Support is at most 1, so this line cannot be the best.
+      if (1 - cost <= best.score) continue;
+      const score = measureSupport(band, startOffset, endOffset) - cost;
+      if (score > best.score) best = { startOffset, endOffset, score };
+    }
+  }
   return {
-    line: [
-      getEdgePoint(edge, 0, best.startOffset),
-      getEdgePoint(edge, 1, best.endOffset),
-    ],
-    score: getScore(best),
+    line: [getEdgePoint(edge, 0, best.startOffset), getEdgePoint(edge, 1, best.endOffset)],
+    score: best.score,
   };
 };

@@ -1,3 +1,4 @@
+import { toRadians } from '@/helpers/math';
 import type { Matrix, Point, Quad, Size } from '@/types/geometry';
 
 import { getDistance, getMidpoint, mapQuad } from '../../geometry';
@@ -16,11 +17,17 @@ import {
   TOP_EDGE,
 } from './pageEdges';
 import type { PagePose } from './pagePose';
-import { predictPage } from './pagePrediction';
+import { FRONTAL_VIEWPOINT, predictPage } from './pagePrediction';
 import { findBorder } from './photoBorder';
 
 /** In a cropped scan, print near the border scores less than this and a real edge more. */
 const MIN_SCORE_BESIDE_BORDER = 0.6;
+
+/** The standard deviation that a tilt of 45° adds to the top edge's prediction. */
+const FORESHORTENING_UNCERTAINTY_MM = 7;
+
+/** In standard deviations. */
+const MAX_TOP_DEVIATION = 3;
 
 const intersectLines = ([start, end]: Line, other: Line): Point => {
   const startSide = getCrossProduct(...other, start);
@@ -34,15 +41,15 @@ const intersectLines = ([start, end]: Line, other: Line): Point => {
 /** Returns the homography from page millimeters to source pixels. A scan cropped at both sides is not tilted. */
 const getPageToSource = (
   sourceSize: Size,
-  { mrz, tiltDeg, scorePerSide }: PagePose,
+  { mrz, viewpoint, scorePerSide }: PagePose,
 ): Matrix => {
-  const frontalToSource = predictPage(mrz, sourceSize, 0);
+  const frontalToSource = predictPage(mrz, sourceSize, FRONTAL_VIEWPOINT);
   const isScan =
     scorePerSide < MIN_SCORE_BESIDE_BORDER &&
     [LEFT_EDGE, RIGHT_EDGE].every((edge) =>
       findBorder(sourceSize, frontalToSource, edge),
     );
-  return isScan ? frontalToSource : predictPage(mrz, sourceSize, tiltDeg);
+  return isScan ? frontalToSource : predictPage(mrz, sourceSize, viewpoint);
 };
 
 /** Returns the source's own corners, starting at the one nearest the page's top-left. */
@@ -53,14 +60,22 @@ const getWholeSource = (sourceSize: Size, pageToSource: Matrix): Quad => {
   return shiftCorners(corners, corners.indexOf(nearest));
 };
 
-/** The top edge is often a faint fold, so its prediction is refined from the fitted bottom corners. */
-const predictTopEdge = (bottomLeft: Point, bottomRight: Point): PageEdge => {
+/**
+ * The top edge is often a faint fold, so its prediction is refined from the three fitted edges.
+ * Foreshortening makes the page's height less certain.
+ */
+const predictTopEdge = (left: Line, right: Line, bottom: Line, tiltDeg: number): PageEdge => {
+  const bottomLeft = intersectLines(bottom, left);
+  const bottomRight = intersectLines(bottom, right);
   const height = getDistance(bottomLeft, bottomRight) / PASSPORT_ASPECT;
   const y = getMidpoint(bottomLeft, bottomRight).y - height;
+  const line: Line = [{ x: 0, y }, { x: 1, y }];
+  const uncertainty = Math.hypot(TOP_EDGE.uncertainty, FORESHORTENING_UNCERTAINTY_MM * Math.tan(toRadians(tiltDeg)));
   return {
-    ...TOP_EDGE,
-    start: { x: TOP_EDGE.start.x, y },
-    end: { x: TOP_EDGE.end.x, y },
+    start: intersectLines(line, left),
+    end: intersectLines(line, right),
+    uncertainty,
+    maxInset: Math.round(MAX_TOP_DEVIATION * uncertainty),
   };
 };
 
@@ -82,15 +97,13 @@ export const fitOutline = (sourceSize: Size, pose: PagePose): Quad => {
   const left = findEdge(LEFT_EDGE);
   const right = findEdge(RIGHT_EDGE);
   const bottom = findEdge(BOTTOM_EDGE);
-  const bottomLeft = intersectLines(bottom, left);
-  const bottomRight = intersectLines(bottom, right);
-  const top = findEdge(predictTopEdge(bottomLeft, bottomRight));
+  const top = findEdge(predictTopEdge(left, right, bottom, pose.viewpoint.tiltDeg));
   return mapQuad(
     [
       intersectLines(top, left),
       intersectLines(top, right),
-      bottomRight,
-      bottomLeft,
+      intersectLines(bottom, right),
+      intersectLines(bottom, left),
     ],
     (corner) => transformPoint(pageToSource, corner),
   );

@@ -15,12 +15,6 @@ export interface PageEdge {
   maxInset: number;
 }
 
-/** A straight line near an edge, as its distances outside the edge's two ends. */
-export interface EdgeOffsets {
-  startOffset: number;
-  endOffset: number;
-}
-
 const TOP_LEFT = { x: 0, y: 0 };
 const TOP_RIGHT = { x: PAGE_WIDTH_MM, y: 0 };
 const BOTTOM_RIGHT = { x: PAGE_WIDTH_MM, y: PAGE_HEIGHT_MM };

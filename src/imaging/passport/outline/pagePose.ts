@@ -5,25 +5,32 @@ import { type Mrz, reverseMrz } from '../mrz/mrzGeometry';
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../passportTargets';
 import { isInside, type PixelSource } from '../pixelSource';
 import { getMean, getRange } from '../statistics';
+import { DEVIATION_COST } from './edgeFit';
 import { predictPage } from './pagePrediction';
-import { estimateTilt, type TiltEstimate } from './pageTilt';
+import { estimateViewpoint, type ViewpointEstimate } from './estimateViewpoint';
 import { type PageView, samplePageView } from './pageView';
 
 /** Where the page lies, for one reading direction of its MRZ. */
-export interface PagePose extends TiltEstimate {
+export interface PagePose extends ViewpointEstimate {
   mrz: Mrz;
   view: PageView;
   /** High when the page lies inside the photo and has side edges. */
   score: number;
 }
 
-/** The lead in score that the opposite direction needs to overrule the fillers of a typical MRZ. */
-const LEAD_PER_CONFIDENCE = 0.15;
-const MIN_LEAD = 0.05;
+/** The score margin that the reversed direction needs at least: one standard deviation's cost. */
+const MIN_MARGIN = DEVIATION_COST;
 
-/** The score of a page with two clear side edges. */
+/**
+ * The additional margin per unit of `directionConfidence`. A typical MRZ is reversed only when
+ * the other direction has about one more clear side edge.
+ */
+const MARGIN_PER_CONFIDENCE = 0.15;
+
+/** The score of a page with two clear side edges. A higher threshold is not worth a second estimate. */
 const CLEAR_PAGE_SCORE = 0.8;
 
+/** The points at which the page is tested for lying inside the photo. */
 const CENTER_LINE_MM = getRange(0.1, 0.9, 0.1).map((fraction) => ({
   x: PAGE_WIDTH_MM / 2,
   y: fraction * PAGE_HEIGHT_MM,
@@ -35,14 +42,14 @@ const estimatePose = async (
 ): Promise<PagePose> => {
   await yieldToEventLoop();
   const view = samplePageView(source, mrz);
-  const tilt = estimateTilt(view, mrz, source);
-  const pageToSource = predictPage(mrz, source, tilt.tiltDeg);
+  const estimate = estimateViewpoint(view, mrz, source);
+  const pageToSource = predictPage(mrz, source, estimate.viewpoint);
   const visibleFraction = getMean(
     CENTER_LINE_MM.map((point) =>
       Number(isInside(transformPoint(pageToSource, point), source)),
     ),
   );
-  return { ...tilt, mrz, view, score: tilt.scorePerSide * visibleFraction };
+  return { ...estimate, mrz, view, score: estimate.scorePerSide * visibleFraction };
 };
 
 /** Reverses `mrz` if the page is clearly on its other side, as can happen when it has few fillers. */
@@ -51,9 +58,9 @@ export const findPose = async (
   mrz: Mrz,
 ): Promise<PagePose> => {
   const pose = await estimatePose(source, mrz);
-  const scoreToBeat =
-    pose.score + MIN_LEAD + LEAD_PER_CONFIDENCE * mrz.directionConfidence;
-  if (scoreToBeat >= CLEAR_PAGE_SCORE) return pose;
+  const reversalThreshold =
+    pose.score + MIN_MARGIN + MARGIN_PER_CONFIDENCE * mrz.directionConfidence;
+  if (reversalThreshold >= CLEAR_PAGE_SCORE) return pose;
   const reversed = await estimatePose(source, reverseMrz(mrz));
-  return reversed.score > scoreToBeat ? reversed : pose;
+  return reversed.score > reversalThreshold ? reversed : pose;
 };

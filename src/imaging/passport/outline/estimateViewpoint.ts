@@ -1,0 +1,80 @@
+import type { Matrix, Size } from '@/types/geometry';
+
+import { mapQuad } from '../../geometry';
+import { composeMatrices, invertMatrix, transformPoint } from '../../matrix';
+import { type Mrz, ROW_SPACING_MM } from '../mrz/mrzGeometry';
+import { DEFAULT_FOCAL_LENGTH_RATIO } from '../pageAspect';
+import { getMean, getRange } from '../statistics';
+import { DEVIATION_COST } from './edgeFit';
+import { LEFT_EDGE, RIGHT_EDGE } from './pageEdges';
+import { FRONTAL_VIEWPOINT, predictPage, type Viewpoint } from './pagePrediction';
+import type { PageView } from './pageView';
+import { createSideScorer, getLean } from './sideEdge';
+
+export interface ViewpointEstimate {
+  viewpoint: Viewpoint;
+  /** A side edge's mean support, less the cost of the deviations. */
+  scorePerSide: number;
+}
+
+/** People hold the phone nearer the page's bottom more often than its top. */
+const TILTS_DEG = getRange(-36, 54, 3);
+
+/** A zoomed or cropped photo foreshortens the page as much, but its sides converge less. */
+const ZOOMS = [1, 1.4, 2, 3];
+
+const SHEARS_MM = getRange(-8, 8, 1);
+
+/** Standard deviations. The zoom's is that of its logarithm. */
+const TILT_UNCERTAINTY_DEG = 40;
+const ZOOM_UNCERTAINTY = 1.2;
+const SHEAR_UNCERTAINTY_MM = 3;
+
+/** Issuers' row spacings differ from the standard by about this much. */
+const ROW_SPACING_UNCERTAINTY_MM = 0.4;
+
+/** Returns the distance between the MRZ's rows in millimeters, if `pageToSource` is right. */
+const measureRowSpacing = (mrz: Mrz, pageToSource: Matrix): number => {
+  const sourceToPage = invertMatrix(pageToSource);
+  const [topLeft, topRight, bottomRight, bottomLeft] = mapQuad(
+    mrz.characterCenters,
+    (center) => transformPoint(sourceToPage, center),
+  );
+  return getMean([bottomLeft.y - topLeft.y, bottomRight.y - topRight.y]);
+};
+
+/** Returns the viewpoint that best explains the MRZ's row spacing and the page's two side edges. */
+export const estimateViewpoint = (
+  view: PageView,
+  mrz: Mrz,
+  sourceSize: Size,
+): ViewpointEstimate => {
+  const frontalToSource = predictPage(mrz, sourceSize, FRONTAL_VIEWPOINT);
+  const sourceToFrontal = invertMatrix(frontalToSource);
+  const scoreLeft = createSideScorer(view, frontalToSource, LEFT_EDGE);
+  const scoreRight = createSideScorer(view, frontalToSource, RIGHT_EDGE);
+
+  let best: ViewpointEstimate = { viewpoint: FRONTAL_VIEWPOINT, scorePerSide: -Infinity };
+  for (const zoom of ZOOMS) {
+    for (const tiltDeg of TILTS_DEG) {
+      const viewpoint = { tiltDeg, focalLengthRatio: zoom * DEFAULT_FOCAL_LENGTH_RATIO, shear: 0 };
+      const tiltedToSource = predictPage(mrz, sourceSize, viewpoint);
+      const spacingError = measureRowSpacing(mrz, tiltedToSource) - ROW_SPACING_MM;
+      const deviation =
+        (tiltDeg / TILT_UNCERTAINTY_DEG) ** 2 +
+        (Math.log(zoom) / ZOOM_UNCERTAINTY) ** 2 +
+        (spacingError / ROW_SPACING_UNCERTAINTY_MM) ** 2;
+      const tiltedToFrontal = composeMatrices(tiltedToSource, sourceToFrontal);
+      const leftLean = getLean(LEFT_EDGE, tiltedToFrontal);
+      const rightLean = getLean(RIGHT_EDGE, tiltedToFrontal);
+      for (const shear of SHEARS_MM) {
+        const cost = DEVIATION_COST * (deviation + (shear / SHEAR_UNCERTAINTY_MM) ** 2);
+        const scorePerSide = (scoreLeft(leftLean + shear) + scoreRight(rightLean + shear) - cost) / 2;
+        if (scorePerSide > best.scorePerSide) {
+          best = { viewpoint: { ...viewpoint, shear }, scorePerSide };
+        }
+      }
+    }
+  }
+  return best;
+};
