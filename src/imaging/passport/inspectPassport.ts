@@ -14,7 +14,7 @@ import type { DetectedPage, PassportAdjust } from '@/types/passport';
 import { samplePassport } from '../checks/checkPassportQuality';
 import { checkGlare } from '../checks/glare';
 import { checkBlur } from '../checks/sharpness';
-import { getPageWarnings } from './pageWarnings';
+import { getPageProblems } from './pageProblems';
 
 export interface PassportContext {
   adjust: PassportAdjust;
@@ -37,7 +37,7 @@ export const inspectPassport = async (
   output: SkImage,
   { adjust, sourceSize, page }: PassportContext,
 ): Promise<Inspection> => {
-  const checks = getPageWarnings(adjust, sourceSize, page).map((warning) =>
+  const checks = getPageProblems(adjust, sourceSize, page).map(({warning}) =>
     createResult('page', warning, 'warning'),
   );
   if (!page) return { checks };

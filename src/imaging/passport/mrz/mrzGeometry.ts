@@ -16,6 +16,10 @@ const CHARACTER_WIDTH_MM = 1.7;
 /** From the center of a row's first character to that of its last. */
 export const ROW_SPAN_MM = LAST_COLUMN * COLUMN_PITCH_MM;
 
+/** The outline of the printed characters. */
+export const MRZ_WIDTH_MM = ROW_SPAN_MM + CHARACTER_WIDTH_MM;
+export const MRZ_HEIGHT_MM = ROW_SPACING_MM + CHARACTER_HEIGHT_MM;
+
 /** A row's length in units of the row spacing. */
 export const ROW_LENGTH_RATIO =
   (COLUMN_COUNT * COLUMN_PITCH_MM) / ROW_SPACING_MM;
@@ -39,8 +43,8 @@ export const reverseMrz = (mrz: Mrz): Mrz => ({
 /** Returns the outline of the printed characters. */
 export const getMrzOutline = ({ characterCenters }: Mrz): Quad => {
   const homography = createUnitHomography(characterCenters);
-  const width = 1 + CHARACTER_WIDTH_MM / ROW_SPAN_MM;
-  const height = 1 + CHARACTER_HEIGHT_MM / ROW_SPACING_MM;
+  const width = MRZ_WIDTH_MM / ROW_SPAN_MM;
+  const height = MRZ_HEIGHT_MM / ROW_SPACING_MM;
   return mapQuad(
     getRectCorners({
       left: (1 - width) / 2,
