@@ -1,6 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { decodeImage } from '@/imaging/decode';
+import type { Inspection } from '@/types/checks';
+import { seedVerdict } from './seedVerdict';
 import type { ProjectKind } from '@/types/project';
 
 import { SAMPLE_IDS, type SampleId } from '../samples';
@@ -68,3 +70,12 @@ export const waitForPaywallClose = async (): Promise<void> => {
 
 export const decodeSavedPhoto = ({ photoLibrary }: TestServices): SkImage =>
   decodeImage(graphics, photoLibrary.savedPhotos.at(-1)!.bytes, 'srgb');
+
+/** Starts the app on the Preview of a project that has `inspection` as its verdict, above Home. */
+export const renderVerdict = async (
+  inspection: Partial<Inspection> = {},
+  { services = createTestServices(), ...options }: OpenOptions = {},
+): Promise<TestServices> => {
+  const { id } = await seedVerdict(services, inspection, options);
+  return renderApp(services, { ...options, initialUrl: `/preview/${id}` });
+};

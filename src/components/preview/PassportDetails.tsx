@@ -29,7 +29,7 @@ export const PassportDetails = ({
   ] as const;
 
   return (
-    <View className="gap-2 rounded-card bg-surface px-4 py-3">
+    <View testID="passport-details" className="gap-2 rounded-card bg-surface px-4 py-3">
       <AppText variant="detailLabel" role="heading">
         {t('passport.readTitle')}
       </AppText>
