@@ -98,3 +98,8 @@ body {
     zoom: var(--font-scale);
   }
 }
+
+/* Gesture Handler sets `none` on the web. On a phone a vertical swipe on a slider scrolls. */
+[role='slider'] {
+  touch-action: pan-y !important;
+}

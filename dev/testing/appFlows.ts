@@ -1,4 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { screen } from '@testing-library/react-native';
 
 import { decodeImage } from '@/imaging/decode';
 import type { Inspection } from '@/types/checks';

@@ -2,6 +2,7 @@ import type { ScreenScenario } from './driver';
 import * as editorScenarios from './editorScenarios';
 import * as failureScenarios from './failureScenarios';
 import * as homeScenarios from './homeScenarios';
+import * as previewScenarios from './previewScenarios';
 import * as settingsScenarios from './settingsScenarios';
 import * as sourceScenarios from './sourceScenarios';
 
@@ -9,6 +10,7 @@ import * as sourceScenarios from './sourceScenarios';
 export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
   ...homeScenarios,
   ...sourceScenarios,
+  ...previewScenarios,
   ...editorScenarios,
   ...settingsScenarios,
   ...failureScenarios,
