@@ -1,95 +1,129 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { yieldToEventLoop } from '@/helpers/scheduling';
 import type {
   CheckResult,
   CheckStatus,
   CheckTopic,
   Warning,
 } from '@/types/checks';
-import type { HeadGeometry } from '@/types/visa';
 import type { Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
+import type { HeadGeometry } from '@/types/visa';
 
-import type { PixelBuffer } from '../raster';
-import { checkBackground } from './background';
-import { checkFaceOverexposure, checkFaceUnderexposure } from './faceExposure';
-import { toLumaImage } from './luma';
+import { MAX_VISA_ENLARGEMENT } from '../visa/visaTargets';
+import { checkBackground } from './background/checkBackground';
+import { estimateBackgroundColor, sampleScene } from './background/scene';
+import { toCheckResult } from './checkResult';
+import { checkEyeVisibility } from './eyeVisibility';
+import { checkColorCast, checkMonochrome, hasTintedLight } from './faceColor';
+import {
+  checkEvenLighting,
+  checkOverexposure,
+  checkUnderexposure,
+} from './faceExposure';
+import { measureFace } from './faceMeasures';
+import { EYES_RECT, FACE_RECT, getFaceRegion, sampleFace } from './faceSamples';
+import { getColorLuma } from './pixelColor';
 import { checkResolution } from './resolution';
-import { sampleRegion, sampleSharpness, WHOLE_IMAGE } from './sampleRegion';
-import { checkBlur, type SharpnessSample } from './sharpness';
-
-export interface VisaSamples {
-  face: SharpnessSample;
-  eyes: PixelBuffer;
-  cheeks: PixelBuffer;
-  frame: PixelBuffer;
-}
-
-/** Fractions of the output. Each holds its part of any head within the framing targets. */
-const FACE_REGION: Rect = { left: 0.27, top: 0.32, width: 0.46, height: 0.36 };
-const EYE_REGION: Rect = { left: 0.33, top: 0.25, width: 0.34, height: 0.37 };
-const CHEEK_REGION: Rect = { left: 0.35, top: 0.4, width: 0.3, height: 0.24 };
-
-/** Averaging 4 × 4 pixels removes sensor noise from the wall. */
-const FRAME_SCALE = 0.25;
-
-/** A source crop of 333 × 500 px. A smaller enlargement is not visible. */
-const MAX_ENLARGEMENT = 1.2;
-
-export const sampleVisa = (
-  graphics: Graphics,
-  outputImage: SkImage,
-): VisaSamples => ({
-  face: sampleSharpness(graphics, outputImage, FACE_REGION, 1),
-  eyes: sampleRegion(graphics, outputImage, EYE_REGION, 1),
-  cheeks: sampleRegion(graphics, outputImage, CHEEK_REGION, 1),
-  frame: sampleRegion(graphics, outputImage, WHOLE_IMAGE, FRAME_SCALE),
-});
+import { checkBlur } from './sharpness';
 
 export interface VisaQualityInput {
-  /** In output pixels. It only says where to look; with null, the checks of the face are skipped. */
+  /** In output pixels. It only says where to look; with null, the checks that need it are skipped. */
   head: HeadGeometry | null;
   /** Output pixels per source pixel. */
   enlargement: number;
 }
 
-const toResult = (
-  topic: CheckTopic,
-  warning: Warning,
-  status: CheckStatus,
-): CheckResult =>
-  status === 'warning'
-    ? { topic, status, warning, remedy: 'retake' }
-    : { topic, status };
+type Outcome = [warning: Warning, status: CheckStatus, region?: Rect];
 
-/** Checks `output`, the decoded 400 × 600 px JPG. */
+const HEAD_TOPICS: CheckTopic[] = [
+  'eyes',
+  'sharpness',
+  'exposure',
+  'color',
+  'background',
+];
+
+/** Returns the first warning of `outcomes`, since the later ones would follow from the same cause. */
+const combineOutcomes = (
+  topic: CheckTopic,
+  outcomes: [Outcome, ...Outcome[]],
+): CheckResult => {
+  const [warning, status, region] =
+    outcomes.find((outcome) => outcome[1] === 'warning') ??
+    outcomes.find((outcome) => outcome[1] === 'skipped') ??
+    outcomes[0];
+  return toCheckResult(topic, status, {
+    warning,
+    remedy: 'retake',
+    ...(region && { region }),
+  });
+};
+
+const isInsideFrame = ({ left, top, width, height }: Rect): boolean =>
+  left >= 0 && top >= 0 && left + width <= 1 && top + height <= 1;
+
+/** Checks `output`, the decoded 400 × 600 px JPG, and returns one result per topic. */
 export const checkVisaQuality = async (
   graphics: Graphics,
   output: SkImage,
   { head, enlargement }: VisaQualityInput,
 ): Promise<CheckResult[]> => {
-  const { face, eyes, cheeks, frame } = sampleVisa(graphics, output);
-  const underexposure = checkFaceUnderexposure(
-    toLumaImage(eyes),
-    toLumaImage(frame),
-  );
+  const resolution = combineOutcomes('resolution', [
+    ['lowResolution', checkResolution(enlargement, MAX_VISA_ENLARGEMENT)],
+  ]);
+  const size = { width: output.width(), height: output.height() };
+  if (!head || !isInsideFrame(getFaceRegion(head, FACE_RECT, size)))
+    return [
+      resolution,
+      ...HEAD_TOPICS.map((topic) => ({ topic, status: 'skipped' as const })),
+    ];
+
+  const samples = sampleFace(graphics, output, head);
+  const scene = sampleScene(graphics, output, head);
+  await yieldToEventLoop();
+  // An enlarged photo is soft for that reason alone.
+  const blur =
+    resolution.status === 'warning' ? 'skipped' : checkBlur(samples.features);
+  await yieldToEventLoop();
+
+  const face = measureFace(samples);
+  const faceRegion = getFaceRegion(head, FACE_RECT, size);
+  const backgroundColor = estimateBackgroundColor(scene);
+  const eyes = checkEyeVisibility(face);
+  const underexposure = checkUnderexposure(face, getColorLuma(backgroundColor));
+  const monochrome = checkMonochrome(face);
   return [
-    toResult(
-      'resolution',
-      'lowResolution',
-      checkResolution(enlargement, MAX_ENLARGEMENT),
-    ),
-    toResult('sharpness', 'blur', head ? checkBlur(face) : 'skipped'),
-    toResult('exposure', 'underexposed', head ? underexposure : 'skipped'),
-    toResult(
-      'exposure',
-      'overexposed',
-      head ? checkFaceOverexposure(cheeks) : 'skipped',
-    ),
-    toResult(
-      'background',
-      'backgroundNotPlain',
-      head ? checkBackground(frame, underexposure === 'warning') : 'skipped',
-    ),
+    resolution,
+    combineOutcomes('eyes', [
+      ['eyesHidden', eyes, getFaceRegion(head, EYES_RECT, size)],
+    ]),
+    combineOutcomes('sharpness', [['blur', blur]]),
+    combineOutcomes('exposure', [
+      // Dark lenses hide the sclera, by which the light is judged.
+      [
+        'underexposed',
+        eyes === 'warning' && underexposure === 'warning'
+          ? 'skipped'
+          : underexposure,
+        faceRegion,
+      ],
+      ['unevenLighting', checkEvenLighting(face), faceRegion],
+      ['overexposed', checkOverexposure(face), faceRegion],
+    ]),
+    combineOutcomes('color', [
+      ['notColor', monochrome],
+      [
+        'colorCast',
+        monochrome === 'passed'
+          ? checkColorCast(face, backgroundColor)
+          : 'skipped',
+      ],
+    ]),
+    await checkBackground(scene, backgroundColor, {
+      isDim: underexposure === 'warning',
+      isTinted: hasTintedLight(face, backgroundColor),
+    }),
   ];
 };

@@ -1,0 +1,148 @@
+import { createRange } from '@/helpers/math';
+
+import { type Color, getColor, getColorDifference } from '../pixelColor';
+import { getRow, readColors, type Scene } from './scene';
+import type { Segmentation } from './segmentation';
+
+/** The width of the strip that is examined along each side of the frame. */
+const STRIP_WIDTH = 0.25;
+
+/** The strip ends outside the ears, and is not examined when too little of it remains. */
+const MIN_STRIP_OFFSET = 0.78;
+const MIN_STRIP_WIDTH = 0.1;
+
+/** A shorter run of silhouette pixels in a column is a strand of hair. */
+const MIN_RUN_OFFSETS = [0, 1, 2];
+
+/** Raised shoulders reach the frame's side at this depth or below. */
+const MIN_SHOULDER_DEPTH = 0.28;
+
+/**
+ * The top of a sofa, a shelf or a headboard, by its depth and its slope toward the frame's side.
+ * Hair is steep beside the eyes. The top of the head and the shoulders are flatter, but never level.
+ */
+const FURNITURE_EDGES = [
+  { minDepth: -0.5, maxDepth: MIN_SHOULDER_DEPTH, maxSlope: 0.5 },
+  { minDepth: -Infinity, maxDepth: 0.65, maxSlope: 0.1 },
+];
+
+/** Clothes are sampled on a grid below the chin. */
+const CLOTHES = {
+  depths: [1.15, 1.3, 1.45, 1.6],
+  columnCount: 21,
+  spacing: 0.09,
+};
+const MAX_COLOR_DIFFERENCE = 32;
+
+/** In squares of `eyeToChin`: about 4 cm². */
+const MIN_OBJECT_AREA = 0.025;
+
+/** Highlights in hair and the print on a head covering make up less of a strip than this. */
+const MIN_OBJECT_FRACTION = 0.4;
+
+/** Stray hair ends within this height above a traced crown. */
+const CROWN_MARGIN = 0.1;
+
+const sampleClothesColors = (scene: Scene): Color[] =>
+  readColors(
+    scene,
+    CLOTHES.depths.flatMap((depth) =>
+      createRange(CLOTHES.columnCount).map((column) => ({
+        x:
+          scene.eyeCenter.x +
+          (column - (CLOTHES.columnCount - 1) / 2) *
+            CLOTHES.spacing *
+            scene.eyeToChin,
+        y: Math.min(scene.frame.height - 1, getRow(scene, depth)),
+      })),
+    ),
+  );
+
+/** `columns` runs inward from a side of the frame. */
+const hasFurnitureEdge = (
+  { frame, eyeCenter, eyeToChin }: Scene,
+  { rowCount, silhouette }: Segmentation,
+  columns: number[],
+): boolean => {
+  const findTopRow = (column: number): number =>
+    createRange(rowCount).find((row) =>
+      MIN_RUN_OFFSETS.every(
+        (offset) => silhouette[(row + offset) * frame.width + column],
+      ),
+    ) ?? rowCount;
+  const outerRow = findTopRow(columns[0]!);
+  const innerRow = findTopRow(columns.at(-1)!);
+  const depth = (outerRow - eyeCenter.y) / eyeToChin;
+  const slope = (outerRow - innerRow) / columns.length;
+  return (
+    innerRow > 0 &&
+    outerRow < rowCount &&
+    FURNITURE_EDGES.some(
+      ({ minDepth, maxDepth, maxSlope }) =>
+        depth >= minDepth && depth <= maxDepth && slope <= maxSlope,
+    )
+  );
+};
+
+/** Returns the silhouette's pixel indexes in `columns` if they are an object, and otherwise none. */
+const findSideObject = (
+  scene: Scene,
+  segmentation: Segmentation,
+  columns: number[],
+): number[] => {
+  const { frame, eyeToChin } = scene;
+  const { rowCount, foreground, silhouette, hairColors } = segmentation;
+  if (columns.length < MIN_STRIP_WIDTH * eyeToChin) return [];
+  const indexes = createRange(rowCount)
+    .flatMap((row) => columns.map((column) => row * frame.width + column))
+    .filter((index) => silhouette[index] && foreground[index]);
+  const minArea = MIN_OBJECT_AREA * eyeToChin ** 2;
+  if (indexes.length < minArea) return [];
+  if (hasFurnitureEdge(scene, segmentation, columns)) return indexes;
+
+  const personColors = [...hairColors, ...sampleClothesColors(scene)];
+  const firstShoulderIndex = getRow(scene, MIN_SHOULDER_DEPTH) * frame.width;
+  const objectIndexes = indexes.filter((index) => {
+    const color = getColor(frame, index);
+    return !(index < firstShoulderIndex ? hairColors : personColors).some(
+      (other) => getColorDifference(color, other) <= MAX_COLOR_DIFFERENCE,
+    );
+  });
+  return objectIndexes.length >=
+    Math.max(minArea, MIN_OBJECT_FRACTION * indexes.length)
+    ? objectIndexes
+    : [];
+};
+
+/** Returns the silhouette's pixel indexes above the crown if they run off the top of the frame. */
+const findTopObject = (
+  { frame, eyeToChin, crownY, isCrownTraced }: Scene,
+  { silhouette }: Segmentation,
+): number[] => {
+  const rowCount = Math.floor(crownY - CROWN_MARGIN * eyeToChin);
+  if (!isCrownTraced || rowCount < 1) return [];
+  const indexes = createRange(rowCount * frame.width).filter(
+    (index) => silhouette[index],
+  );
+  const topRowCount = indexes.filter((index) => index < frame.width).length;
+  return topRowCount >= STRIP_WIDTH * eyeToChin ? indexes : [];
+};
+
+/** Returns the pixel indexes of each object that joins the person's silhouette and runs off the frame. */
+export const findAttachedObjects = (
+  scene: Scene,
+  segmentation: Segmentation,
+): number[][] => {
+  const leftColumns = createRange(Math.ceil(STRIP_WIDTH * scene.eyeToChin));
+  const rightColumns = leftColumns.map(
+    (inset) => scene.frame.width - 1 - inset,
+  );
+  const isBesideHead = (column: number): boolean =>
+    Math.abs(column - scene.eyeCenter.x) > MIN_STRIP_OFFSET * scene.eyeToChin;
+  return [
+    ...[leftColumns, rightColumns].map((columns) =>
+      findSideObject(scene, segmentation, columns.filter(isBesideHead)),
+    ),
+    findTopObject(scene, segmentation),
+  ].filter((indexes) => indexes.length > 0);
+};

@@ -1,0 +1,97 @@
+import { yieldToEventLoop } from '@/helpers/scheduling';
+import type { CheckResult } from '@/types/checks';
+import type { Rect } from '@/types/geometry';
+
+import { getPercentile } from '../luma';
+import { type Color, getChroma, getColorLuma } from '../pixelColor';
+import { findAttachedObjects } from './attachedObjects';
+import { findDetachedObjects } from './detachedObjects';
+import { getBounds } from './masks';
+import { getRow, type Scene } from './scene';
+import { type Segmentation, segmentScene } from './segmentation';
+import { findHardShadows } from './shadows';
+
+export interface Lighting {
+  /** The photo is too dark to tell a white wall from a gray one. */
+  isDim: boolean;
+  /** The light is too tinted to tell a white wall from a colored one. */
+  isTinted: boolean;
+}
+
+/** A white wall underexposed by 1.5 stops. Darker walls look gray. */
+const MIN_BACKGROUND_LUMA = 165;
+
+/** Cream and pale blue are near 35. */
+const MAX_BACKGROUND_CHROMA = 48;
+
+/** In squares of `eyeToChin`. With less, the person fills the frame. */
+const MIN_VISIBLE_AREA = 0.4;
+
+const JAW_DEPTH = 0.65;
+
+const createWarning = (region?: Rect): CheckResult => ({
+  topic: 'background',
+  status: 'warning',
+  warning: 'backgroundNotPlain',
+  remedy: 'retake',
+  ...(region && { region }),
+});
+
+/** Returns the bounds of the largest of `objects`, in fractions of the frame. */
+const getLargestRegion = ({ frame }: Scene, objects: number[][]): Rect => {
+  const largest = objects.reduce((first, second) =>
+    second.length > first.length ? second : first,
+  );
+  const { left, top, width, height } = getBounds(largest, frame.width);
+  return {
+    left: left / frame.width,
+    top: top / frame.height,
+    width: width / frame.width,
+    height: height / frame.height,
+  };
+};
+
+/** Returns whether something reaches both sides of the frame beside the jaw: shoulders, or a sofa of their color. */
+const hasHighShoulders = (
+  scene: Scene,
+  { silhouette }: Segmentation,
+): boolean => {
+  const { width } = scene.frame;
+  const isCovered = (depth: number): boolean => {
+    const rowStart = getRow(scene, depth) * width;
+    return silhouette[rowStart] === 1 && silhouette[rowStart + width - 1] === 1;
+  };
+  return isCovered(JAW_DEPTH) && !isCovered(0);
+};
+
+/** Checks for a plain, light background above the shoulders. `color` is its estimated color. */
+export const checkBackground = async (
+  scene: Scene,
+  color: Color,
+  { isDim, isTinted }: Lighting,
+): Promise<CheckResult> => {
+  const isDark = getColorLuma(color) < MIN_BACKGROUND_LUMA;
+  const isColored = getChroma(color) > MAX_BACKGROUND_CHROMA;
+  if ((isDark && !isDim) || (isColored && !isTinted)) return createWarning();
+
+  const segmentation = segmentScene(scene, color);
+  await yieldToEventLoop();
+  const objects = [
+    ...findAttachedObjects(scene, segmentation),
+    ...findDetachedObjects(scene, segmentation),
+    ...findHardShadows(scene, segmentation),
+  ];
+  if (objects.length > 0)
+    return createWarning(getLargestRegion(scene, objects));
+
+  const visibleLuma = segmentation.luma.filter(
+    (_, index) => !segmentation.silhouette[index],
+  );
+  if (visibleLuma.length < MIN_VISIBLE_AREA * scene.eyeToChin ** 2)
+    return { topic: 'background', status: 'skipped' };
+  if (!isDim && getPercentile(visibleLuma, 0.5) < MIN_BACKGROUND_LUMA)
+    return createWarning();
+  const isConclusive =
+    !isDark && !isColored && !hasHighShoulders(scene, segmentation);
+  return { topic: 'background', status: isConclusive ? 'passed' : 'skipped' };
+};
