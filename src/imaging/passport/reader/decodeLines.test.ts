@@ -1,0 +1,59 @@
+import { createMrz } from '@dev/testing/passports/identities';
+
+import { decodeLines } from './decodeLines';
+import { CLASSES } from './networkOutputs';
+
+const LINES = createMrz({ documentNumber: '16783456' });
+
+/** Returns certain cells for `LINES`, except for `overrides` of `[row, column, probabilities]`. */
+const createCells = (...overrides) => {
+  const rows = LINES.map((line) =>
+    [...line].map((character) => ({ [character]: 1 })),
+  );
+  for (const [row, column, probabilities] of overrides) {
+    rows[row][column] = probabilities;
+  }
+  return rows.map((row) =>
+    row.map((probabilities) => ({
+      pose: null,
+      probabilities: Float32Array.from(
+        CLASSES,
+        (character) => probabilities[character] ?? 0,
+      ),
+    })),
+  );
+};
+
+const getLines = (...overrides) => decodeLines(createCells(...overrides)).lines;
+
+describe('decodeLines', () => {
+  it('reads O rather than 0 in a field of letters', () => {
+    expect(getLines([0, 4, { 0: 0.8, O: 0.2 }])).toEqual(LINES);
+  });
+
+  it('accepts a less certain digit whose alternative would fail its check digit', () => {
+    expect(getLines([1, 3, { 8: 0.8, 3: 0.2 }])).toEqual(LINES);
+  });
+
+  it('rejects an equally certain digit whose alternative has the same residue', () => {
+    expect(getLines([1, 1, { 6: 0.8, G: 0.2 }])).toBeNull();
+  });
+
+  it('rejects an equally certain letter of the name', () => {
+    expect(getLines([0, 7, { M: 0.8, N: 0.2 }])).toBeNull();
+  });
+
+  it('rejects two less certain digits, whose errors could cancel', () => {
+    expect(
+      getLines([1, 3, { 8: 0.7, 3: 0.3 }], [1, 4, { 3: 0.7, 8: 0.3 }]),
+    ).toBeNull();
+  });
+
+  it('does not select the second choice that would satisfy the check digits', () => {
+    expect(getLines([1, 3, { 3: 0.8, 8: 0.2 }])).toBeNull();
+  });
+
+  it('rejects a certain digit in the name', () => {
+    expect(getLines([0, 7, { 5: 1 }])).toBeNull();
+  });
+});

@@ -1,0 +1,34 @@
+import { findBest } from '../statistics';
+import type { Band } from './band';
+import type { CellPose } from './cell';
+import { countCharacters, getRawLines, isMrzText } from './rawText';
+import { classifyCells, type Flip } from './recognize';
+
+export const NO_FLIP: Flip = { isFlippedX: false, isFlippedY: false };
+
+const OTHER_FLIPS: Flip[] = [
+  { isFlippedX: true, isFlippedY: true },
+  { isFlippedX: true, isFlippedY: false },
+  { isFlippedX: false, isFlippedY: true },
+];
+
+/** A flip must recognize this many times the upright reading's characters, so that noise cannot select one. */
+const MIN_FLIP_GAIN = 1.15;
+
+/** Returns the flip under which the most characters are recognized, and those characters. */
+export const findOrientation = async (
+  band: Band,
+  poses: CellPose[][],
+  uprightLines: string[],
+): Promise<{ flip: Flip; rawLines: string[] }> => {
+  const readings = [{ flip: NO_FLIP, rawLines: uprightLines }];
+  for (const flip of OTHER_FLIPS) {
+    const rawLines = getRawLines(await classifyCells(band, poses, flip));
+    if (isMrzText(rawLines)) readings.push({ flip, rawLines });
+  }
+  return findBest(
+    readings,
+    ({ flip, rawLines }) =>
+      countCharacters(rawLines) * (flip === NO_FLIP ? MIN_FLIP_GAIN : 1),
+  );
+};

@@ -1,0 +1,99 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Graphics } from '@/types/graphics';
+import type { MrzRead } from '@/types/mrz';
+
+import { searchStrips } from '../mrz/findMrz';
+import { COLUMN_COUNT } from '../mrz/mrzGeometry';
+import { createPixelSource, type PixelSource } from '../pixelSource';
+import { findBest } from '../statistics';
+import { sampleBand } from './band';
+import { getCellsRegion, getRowsCorners } from './cellBounds';
+import { decodeLines } from './decodeLines';
+import { diagnoseFailure, type Diagnosis } from './diagnose';
+import { type LocatedRows, locateRows } from './locateRows';
+import { findOrientation, NO_FLIP } from './orientation';
+import {
+  countCharacters,
+  getRawLines,
+  isMrzText,
+  isOtherDocument,
+} from './rawText';
+import { alignCells, classifyCells } from './recognize';
+
+interface Attempt {
+  read: MrzRead;
+  /** The recognized characters, or Infinity when `read` is certain. */
+  characterCount: number;
+}
+
+/** With this many characters both rows were located, so the search ends. */
+const CONCLUSIVE_CHARACTER_COUNT = 1.5 * COLUMN_COUNT;
+
+/** Returns null when incomplete rows turn out not to be an MRZ. */
+const readRows = async (
+  source: PixelSource,
+  { centers, isComplete }: LocatedRows,
+): Promise<Attempt | null> => {
+  const band = sampleBand(source, centers);
+  const isVertical = Math.abs(band.toSource[3]) > Math.abs(band.toSource[0]);
+  const poses = await alignCells(band);
+  const cells = await classifyCells(band, poses, NO_FLIP);
+  const { lines, doubtful } = decodeLines(cells);
+  if (lines && !isVertical) {
+    const corners = getRowsCorners(band, poses, source);
+    return {
+      read: { status: 'read', lines, corners },
+      characterCount: Infinity,
+    };
+  }
+
+  const { flip, rawLines } = await findOrientation(
+    band,
+    poses,
+    getRawLines(cells),
+  );
+  if (!isComplete && !isMrzText(rawLines)) return null;
+  if (isOtherDocument(rawLines)) {
+    return { read: { status: 'notPassport' }, characterCount: Infinity };
+  }
+  const characterCount = countCharacters(rawLines);
+  const isMirrored = flip.isFlippedX !== flip.isFlippedY;
+  if (!isMirrored && (flip.isFlippedX || isVertical)) {
+    return { read: { status: 'notUpright' }, characterCount };
+  }
+  const { cause, poses: markedPoses }: Diagnosis = isMirrored
+    ? { cause: 'mirrored', poses: poses.flat() }
+    : diagnoseFailure(
+        band,
+        poses.flat(),
+        doubtful.map(({ pose }) => pose),
+        source,
+      );
+  const region = getCellsRegion(band, markedPoses, source);
+  return { read: { status: 'unreadable', cause, region }, characterCount };
+};
+
+/**
+ * Reads the machine-readable zone (MRZ) of `output`, the decoded JPG of a page. It yields between
+ * steps, so `output` must stay undisposed until the promise settles.
+ */
+export const readMrz = async (
+  graphics: Graphics,
+  output: SkImage,
+): Promise<MrzRead> => {
+  const source = createPixelSource(graphics, output);
+  const attempts: Attempt[] = [
+    { read: { status: 'absent' }, characterCount: -1 },
+  ];
+  await searchStrips(source, async (strip) => {
+    const rows = locateRows(strip);
+    const attempt = rows && (await readRows(source, rows));
+    if (!attempt) return null;
+    attempts.push(attempt);
+    return attempt.characterCount >= CONCLUSIVE_CHARACTER_COUNT
+      ? attempt
+      : null;
+  });
+  return findBest(attempts, ({ characterCount }) => characterCount).read;
+};
