@@ -104,7 +104,10 @@ export const runPassportEditorScenario: ScreenScenario = async ({
   await inspectState('editor-passport-whole', t('passportEditor.passedAdvice'));
   await tapButton(t('passportEditor.zoomToPage'));
   await tapButton(t('editor.rotate'));
-  await inspectState('editor-passport-rotated', t('kind.passport'));
+  await inspectState(
+    'editor-passport-rotated',
+    t('warning.pageNotUpright.title'),
+  );
 
   await launchApp();
   await importSample('passport', 'landscape');

@@ -1,3 +1,6 @@
+// Jest keeps the first instance of a mock, so this must load before `renderApp` registers its own.
+import 'react-native-reanimated';
+
 import { renderEditor } from '@dev/testing/appFlows';
 import { findUnsafeCaptures, isWorklet } from '@dev/testing/inspectWorklets';
 import { pressButton } from '@dev/testing/userActions';

@@ -186,6 +186,14 @@ describe('rotation and brightness', () => {
     expect(getStoredPassport(services).adjust.quarterTurns).toBe(1);
   });
 
+  it('shows pageNotUpright after a quarter turn', async () => {
+    await renderEditor({ kind: 'passport' });
+
+    await pressButton('Rotate right');
+
+    expect(screen.getByText('Page isn’t upright')).toBeVisible();
+  });
+
   it('limits the brightness to +30', async () => {
     await renderEditor({ kind: 'passport' });
 

@@ -17,7 +17,7 @@ import { getSourceSize } from '@/helpers/project';
 import { useEditorSession } from '@/hooks/useEditorSession';
 import { useLiveValue } from '@/hooks/useLiveValue';
 import { getCornerProblem } from '@/imaging/passport/corners';
-import { getPageWarnings } from '@/imaging/passport/pageWarnings';
+import { getPageProblems } from '@/imaging/passport/pageProblems';
 import { getSizeCorners } from '@/imaging/passport/quad';
 import type { QuarterTurns } from '@/types/passport';
 import type { PassportProject } from '@/types/project';
@@ -54,10 +54,9 @@ export const PassportEditorScreen = ({
       // A problem's region changes on every frame of a drag, and the chips do not use it.
       problems:
         isDetected && !problem
-          ? getPageWarnings(current, sourceSize, page).map((warning) => ({
-              warning,
-              remedy: 'adjust' as const,
-            }))
+          ? getPageProblems(current, sourceSize, page).map(
+              ({ warning, remedy }) => ({ warning, remedy }),
+            )
           : null,
     };
   });

@@ -9,8 +9,8 @@ import Animated, {
 
 import { formatSigned } from '@/helpers/formatSigned';
 import { clampValue } from '@/helpers/math';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLiveValue } from '@/hooks/useLiveValue';
 import { usePalette } from '@/hooks/useTheme';
 import { MAX_BRIGHTNESS } from '@/imaging/passport/passportTargets';

@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { CornerProblem } from '@/imaging/passport/corners';
-import type { Problem, Warning } from '@/types/checks';
+import type { Problem } from '@/types/checks';
 
 import { createWarningPill, type Status } from '../editor/status';
-import type { PillProps } from '../Pill';
 
 /** Returns the status of corners that form no page. */
 export const getCornerStatus = (
@@ -15,33 +14,24 @@ export const getCornerStatus = (
   advice: t(`passportEditor.${cornerProblem}.advice`),
 });
 
-/** Returns the chips and the advice for `problems`, which are sorted worst first. */
-export const getPageStatus = (t: TFunction, problems: Problem[]): Status => {
-  const warnings = problems.map(({ warning }) => warning);
-  const createPassedPills = (
-    label: string,
-    failures: Warning[],
-  ): PillProps[] =>
-    failures.some((warning) => warnings.includes(warning))
-      ? []
-      : [{ tone: 'success', label }];
-  // A retake makes the editor's fixes pointless, so its advice comes first.
-  const advisedProblem =
-    problems.find(({ remedy }) => remedy === 'retake') ?? problems[0];
-
+/** Returns the chips and the advice for the result of `getPageProblems`. */
+export const getPageStatus = (t: TFunction, [problem]: Problem[]): Status => {
+  if (!problem) {
+    return {
+      pills: [
+        { tone: 'success', label: t('passportEditor.pageFound') },
+        { tone: 'success', label: t('passportEditor.mrzInside') },
+      ],
+      advice: t('passportEditor.passedAdvice'),
+    };
+  }
+  // The checks stop at the first problem, so nothing else counts as passed.
   return {
-    pills: [
-      ...createPassedPills(t('passportEditor.pageFound'), [
-        'pageNotFound',
-        'pageCropped',
-        'excessBackground',
-      ]),
-      ...createPassedPills(t('passportEditor.mrzInside'), [
-        'pageNotFound',
-        'mrzCropped',
-      ]),
-      ...warnings.map((warning) => createWarningPill(t, warning)),
-    ],
-    advice: advisedProblem ?? t('passportEditor.passedAdvice'),
+    pills: [createWarningPill(t, problem.warning)],
+    // Corners placed by hand can replace the detection.
+    advice:
+      problem.warning === 'pageNotFound'
+        ? { ...problem, remedy: 'adjust' }
+        : problem,
   };
 };

@@ -42,7 +42,7 @@ describe('getHandleCenters', () => {
       left: 100,
       top: 32,
       width: 200,
-      height: 0,
+      height: 2,
     });
 
     const { top } = getBoundingRect(getHandleCenters(corners, viewportSize));
