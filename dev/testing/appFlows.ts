@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 
 import { decodeImage } from '@/imaging/decode';
 import type { Inspection } from '@/types/checks';
-import { seedVerdict } from './seedVerdict';
 import type { ProjectKind } from '@/types/project';
 
 import { SAMPLE_IDS, type SampleId } from '../samples';
@@ -11,6 +10,7 @@ import { createTestServices, type TestServices } from './createTestServices';
 import { graphics } from './graphics';
 import { renderApp, type RenderOptions } from './renderApp';
 import { type SeedOptions, seedProject } from './seedProjects';
+import { seedVerdict } from './seedVerdict';
 import {
   advanceTime,
   flushPendingUpdates,

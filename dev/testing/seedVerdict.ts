@@ -1,5 +1,10 @@
 import { CHECKS_VERSION } from '@/helpers/verdict';
-import type { CheckResult, CheckTopic, Inspection, Problem } from '@/types/checks';
+import type {
+  CheckResult,
+  CheckTopic,
+  Inspection,
+  Problem,
+} from '@/types/checks';
 import type { Project } from '@/types/project';
 
 import type { TestServices } from './createTestServices';

@@ -46,6 +46,12 @@ export const getButton = (name: string | RegExp): ReactTestInstance =>
 export const queryButton = (name: string | RegExp): ReactTestInstance | null =>
   screen.queryByRole('button', { name });
 
+/** Returns the accessible names that match `pattern`, in the order of the screen. */
+export const getButtonNames = (pattern: RegExp): string[] =>
+  screen
+    .getAllByRole('button', { name: pattern })
+    .map(({ props }) => props.accessibilityLabel);
+
 export const pressElement = async (
   element: ReactTestInstance,
 ): Promise<void> => {

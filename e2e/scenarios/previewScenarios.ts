@@ -79,8 +79,10 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
   await driver.launchApp();
   await driver.importSample('visa', 'landscape');
   await page.getByText(t('warning.faceNotFound.title')).waitFor();
-  await setControls(page, { failure: 'render' });
+  await setControls(page, { failure: 'render', ...HOLD_OPERATIONS });
   await tapExactButton(driver, t('common.preview'));
+  await inspectState('preview-rendering', t('preview.rendering'));
+  await setControls(page, { operationDelay: 0 });
   await inspectState('preview-render-failed', t('preview.errorTitle'));
   await setControls(page, { failure: 'none' });
   await tapButton(t('common.retry'));
@@ -88,6 +90,12 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
     'preview-no-face',
     t('warning.faceNotFound.advice_retake'),
   );
+  await setControls(page, HOLD_OPERATIONS);
+  await tapButton(t('preview.save'));
+  await inspectState('preview-saving', t('preview.save'));
+  await tapExactButton(driver, t('common.back'));
+  await setControls(page, { operationDelay: 0 });
+  await inspectState('editor-saved-toast', t('preview.saved'));
 };
 
 export const runPassportPreviewScenario: ScreenScenario = async (driver) => {

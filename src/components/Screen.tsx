@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useLargeText } from '@/hooks/useLargeText';
 import { useScrollOverflow } from '@/hooks/useScrollOverflow';
@@ -27,29 +27,20 @@ export const Screen = ({
   );
 
   return (
-    // An edge-to-edge Android window does not shrink for the keyboard; iOS uses scroll insets.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      style={{ flex: 1 }}
-    >
-      <ScreenFrame toast={toast} footer={!isLargeText && bottomBar}>
-        {!isLargeText && header}
-        <ScrollView
-          {...overflowProps}
-          automaticallyAdjustKeyboardInsets
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
-          {isLargeText && header}
-          {children}
-          {isLargeText && bottomBar}
-        </ScrollView>
-        {isScrollable && footer && !isLargeText && (
-          <View className="absolute inset-x-0 bottom-0 h-px bg-raised" />
-        )}
-      </ScreenFrame>
-    </KeyboardAvoidingView>
+    <ScreenFrame toast={toast} footer={!isLargeText && bottomBar}>
+      {!isLargeText && header}
+      <ScrollView
+        {...overflowProps}
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        {isLargeText && header}
+        {children}
+        {isLargeText && bottomBar}
+      </ScrollView>
+      {isScrollable && footer && !isLargeText && (
+        <View className="absolute inset-x-0 bottom-0 h-px bg-raised" />
+      )}
+    </ScreenFrame>
   );
 };

@@ -16,7 +16,10 @@ const replaceTappedAction = () => {
   // The previous tap is module state, so each test uses its own position.
   pageX += 100;
   render(createControl(jest.fn(), 'save'));
-  fireEvent.press(screen.getByRole('button'), { timeStamp: 0, nativeEvent: { pageX, pageY: 0 } });
+  fireEvent.press(screen.getByRole('button'), {
+    timeStamp: 0,
+    nativeEvent: { pageX, pageY: 0 },
+  });
   const onPress = jest.fn();
   screen.rerender(createControl(onPress, 'next'));
   return onPress;
@@ -25,7 +28,10 @@ const replaceTappedAction = () => {
 it('ignores a tap 250 ms later at the same position', () => {
   const onPress = replaceTappedAction();
 
-  fireEvent.press(screen.getByRole('button'), { timeStamp: 250, nativeEvent: { pageX, pageY: 0 } });
+  fireEvent.press(screen.getByRole('button'), {
+    timeStamp: 250,
+    nativeEvent: { pageX, pageY: 0 },
+  });
 
   expect(onPress).not.toHaveBeenCalled();
 });
@@ -36,7 +42,10 @@ it.each([
 ])('accepts an immediate activation by %s', (_, eventName) => {
   const onPress = replaceTappedAction();
 
-  fireEvent(screen.getByRole('button'), eventName, { timeStamp: 250, nativeEvent: {} });
+  fireEvent(screen.getByRole('button'), eventName, {
+    timeStamp: 250,
+    nativeEvent: {},
+  });
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });

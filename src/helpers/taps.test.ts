@@ -10,8 +10,18 @@ it.each([
   ['another control 33 points away', { x: 133 }, false],
   ['another control after 500 ms', { timestamp: 500 }, false],
   ['the same control', { control: previous.control }, false],
-  ['a control that appeared 299 ms ago', { timestamp: 3000, control: { appearedAt: NOW - 299 } }, true],
-  ['a control that appeared 300 ms ago', { timestamp: 3000, control: { appearedAt: NOW - 300 } }, false],
+  [
+    'a control that appeared 299 ms ago',
+    { timestamp: 3000, control: { appearedAt: NOW - 299 } },
+    true,
+  ],
+  [
+    'a control that appeared 300 ms ago',
+    { timestamp: 3000, control: { appearedAt: NOW - 300 } },
+    false,
+  ],
 ])('isAccidentalTap on %s with %j returns %s', (_, changes, expected) => {
-  expect(isAccidentalTap({ ...secondTap, ...changes }, previous, NOW)).toBe(expected);
+  expect(isAccidentalTap({ ...secondTap, ...changes }, previous, NOW)).toBe(
+    expected,
+  );
 });

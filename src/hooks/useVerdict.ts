@@ -39,9 +39,15 @@ export const useVerdict = (
     judgement.status === 'loading' && project.detection.status !== 'done';
 
   if (verdict && !isDetecting) {
+    const summary = summarizeVerdict(verdict, today);
+    // A detector that failed has not searched for the page.
+    const problems = summary.problems.filter(
+      ({ warning }) =>
+        warning !== 'pageNotFound' || project.detection.status === 'done',
+    );
     return {
       status: 'judged',
-      summary: summarizeVerdict(verdict, today),
+      summary: { ...summary, problems },
       suggestsSmallerHead: verdict.suggestsSmallerHead ?? false,
       retry,
     };

@@ -1,8 +1,11 @@
-import { renderPreview, renderVerdict, waitForPaywallClose } from '@dev/testing/appFlows';
+import {
+  renderPreview,
+  renderVerdict,
+  waitForPaywallClose,
+} from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { getStoredVisa, seedSettings } from '@dev/testing/seedProjects';
 import { seedVerdict } from '@dev/testing/seedVerdict';
-import { router } from 'expo-router';
 import { getAnnouncements } from '@dev/testing/systemEvents';
 import {
   advanceTime,
@@ -13,6 +16,7 @@ import {
   queryButton,
 } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 describe('Save JPG', () => {
   it('saves the file that Preview shows', async () => {
@@ -84,11 +88,16 @@ describe('Save JPG', () => {
   it('saves an exported project again with no free saves left', async () => {
     const services = createTestServices();
     seedSettings(services, { freeExportsUsed: 2 });
-    await renderVerdict({}, {
-      services,
-      fields: { firstExportedAt: '2026-03-05T12:00:00.000Z' },
-    });
-    expect(screen.getByText(/again is free. A retake needs a new save/)).toBeVisible();
+    await renderVerdict(
+      {},
+      {
+        services,
+        fields: { firstExportedAt: '2026-03-05T12:00:00.000Z' },
+      },
+    );
+    expect(
+      screen.getByText(/again is free. A retake needs a new save/),
+    ).toBeVisible();
 
     await pressButton('Save JPG');
 
@@ -102,7 +111,7 @@ describe('Save JPG', () => {
     await pressButton('Save JPG');
 
     await pressButton(/^Unlock/);
-    await flushPendingUpdates();
+    await waitForPaywallClose();
 
     expect(services.photoLibrary.savedPhotos).toHaveLength(1);
   });
@@ -119,7 +128,9 @@ describe('Save JPG without add-only access', () => {
   it('shares the file and stores the status shared', async () => {
     const services = await renderDeniedSave();
 
-    expect(services.sharing.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]);
+    expect(services.sharing.sharedFiles).toMatchObject([
+      { mimeType: 'image/jpeg' },
+    ]);
     expect(getStoredVisa(services).status).toBe('shared');
   });
 
@@ -144,7 +155,9 @@ describe('leaving during a slow save', () => {
     const { photoLibrary } = await renderVerdict();
     jest
       .spyOn(photoLibrary, 'savePhoto')
-      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 3000)).then(finishSave));
+      .mockImplementation(() =>
+        new Promise((resolve) => setTimeout(resolve, 3000)).then(finishSave),
+      );
     await pressButton('Save JPG');
     await pressButton('Back');
     await advanceTime(3000);
@@ -168,7 +181,11 @@ describe('leaving during a slow save', () => {
 describe('next step', () => {
   const saveLastFile = async (status) => {
     const services = createTestServices();
-    const passport = await seedVerdict(services, {}, { kind: 'passport', fields: { status } });
+    const passport = await seedVerdict(
+      services,
+      {},
+      { kind: 'passport', fields: { status } },
+    );
     await renderPreview({ services });
     await pressButton('Save JPG');
     return passport;
@@ -180,7 +197,9 @@ describe('next step', () => {
 
     await pressButton('Next: passport page');
 
-    expect(screen).toHavePathnameWithParams('/source?kind=passport&travelerId=traveler-1');
+    expect(screen).toHavePathnameWithParams(
+      '/source?kind=passport&travelerId=traveler-1',
+    );
   });
 
   it('opens the editor of the other file when that is a draft', async () => {
@@ -321,7 +340,9 @@ describe('sharing', () => {
 
     await pressButton('Share');
 
-    expect(screen.getByText(/Sharing this file uses a free save/)).toBeVisible();
+    expect(
+      screen.getByText(/Sharing this file uses a free save/),
+    ).toBeVisible();
   });
 
   it('opens the paywall when no free save is left', async () => {

@@ -1,11 +1,23 @@
-import { chooseSample, renderEditor, renderPreview, renderVerdict } from '@dev/testing/appFlows';
-import { createTestServices } from '@dev/testing/createTestServices';
+import {
+  chooseSample,
+  renderEditor,
+  renderPreview,
+  renderVerdict,
+} from '@dev/testing/appFlows';
 import { pinchPhoto } from '@dev/testing/gestures';
 import { getStoredPassport, getStoredVisa } from '@dev/testing/seedProjects';
-import { flushPendingUpdates, getButton, pressButton, queryButton } from '@dev/testing/userActions';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  flushPendingUpdates,
+  getButton,
+  pressButton,
+  queryButton,
+} from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 const getOutputImage = () =>
@@ -16,7 +28,9 @@ describe('output', () => {
     const services = await renderPreview();
 
     const uri = services.fileSystem.getUri(getStoredVisa(services).outputPath!);
-    expect(getOutputImage()).toHaveProp('source', [expect.objectContaining({ uri })]);
+    expect(getOutputImage()).toHaveProp('source', [
+      expect.objectContaining({ uri }),
+    ]);
   });
 
   it('rounds the file size up to whole kilobytes', async () => {
@@ -28,7 +42,9 @@ describe('output', () => {
   it('names the traveler and the file in the title', async () => {
     await renderVerdict();
 
-    expect(screen.getByRole('heading', { name: 'Traveler 1 · Visa photo' })).toBeVisible();
+    expect(
+      screen.getByRole('heading', { name: 'Traveler 1 · Visa photo' }),
+    ).toBeVisible();
   });
 
   it('shows a new file after Back to edit and a change', async () => {
@@ -46,17 +62,27 @@ describe('output', () => {
     await renderVerdict();
     await pressButton('View full screen');
 
-    act(() => fireGestureHandler(getByGestureTestId('viewer-pinch'), [{ state: State.BEGAN, scale: 1 }, { state: State.ACTIVE, scale: 1 }, { scale: 10 }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('viewer-pinch'), [
+        { state: State.BEGAN, scale: 1 },
+        { state: State.ACTIVE, scale: 1 },
+        { scale: 10 },
+      ]),
+    );
     await flushPendingUpdates();
 
-    expect(getAnimatedStyle(screen.getByTestId('zoomed-image')).transform).toContainEqual({ scale: 6 });
+    expect(
+      getAnimatedStyle(screen.getByTestId('zoomed-image')).transform,
+    ).toContainEqual({ scale: 6 });
   });
 });
 
 describe('render failure', () => {
   it('renders again on Try again', async () => {
     const { fileSystem } = await renderEditor();
-    jest.spyOn(fileSystem, 'writeFile').mockRejectedValueOnce(new Error('I/O error'));
+    jest
+      .spyOn(fileSystem, 'writeFile')
+      .mockRejectedValueOnce(new Error('I/O error'));
     await pressButton('Preview');
 
     await pressButton('Try again');

@@ -2,15 +2,28 @@ import { renderPreview, renderVerdict } from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { createMrz } from '@dev/testing/passports/identities';
 import { renderApp } from '@dev/testing/renderApp';
-import { getStoredPassport, getStoredVisa, seedProject, seedTraveler } from '@dev/testing/seedProjects';
+import {
+  getStoredPassport,
+  getStoredVisa,
+  seedProject,
+  seedTraveler,
+} from '@dev/testing/seedProjects';
 import { createWarning, PASSED_CHECKS } from '@dev/testing/seedVerdict';
 import { getAnnouncements } from '@dev/testing/systemEvents';
-import { getButton, pressButton, queryButton } from '@dev/testing/userActions';
+import {
+  getButton,
+  getButtonNames,
+  pressButton,
+  queryButton,
+} from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 
-const HEAD_TOO_SMALL = createWarning('framing', { warning: 'headTooSmall', remedy: 'adjust' });
+const HEAD_TOO_SMALL = createWarning('framing', {
+  warning: 'headTooSmall',
+  remedy: 'adjust',
+});
 const BLUR = createWarning('sharpness', { warning: 'blur', remedy: 'retake' });
 
 describe('passed checks', () => {
@@ -32,11 +45,14 @@ describe('passed checks', () => {
   it.each([
     [true, 1],
     [false, 0],
-  ])('with suggestsSmallerHead %s shows %i tips', async (suggestsSmallerHead, count) => {
-    await renderVerdict({ suggestsSmallerHead });
+  ])(
+    'with suggestsSmallerHead %s shows %i tips',
+    async (suggestsSmallerHead, count) => {
+      await renderVerdict({ suggestsSmallerHead });
 
-    expect(screen.queryAllByText(/zoom out a little/)).toHaveLength(count);
-  });
+      expect(screen.queryAllByText(/zoom out a little/)).toHaveLength(count);
+    },
+  );
 });
 
 describe('problems', () => {
@@ -51,11 +67,16 @@ describe('problems', () => {
   it('announces the worst problem with its advice', async () => {
     await renderVerdict({ checks: [HEAD_TOO_SMALL, BLUR] });
 
-    expect(getAnnouncements()).toContain('Looks blurry. Hold the phone still in good light and retake.');
+    expect(getAnnouncements()).toContain(
+      'Looks blurry. Hold the phone still in good light and retake.',
+    );
   });
 
   it('gives no zoom advice when a retake is needed', async () => {
-    await renderVerdict({ checks: [HEAD_TOO_SMALL, BLUR], suggestsSmallerHead: true });
+    await renderVerdict({
+      checks: [HEAD_TOO_SMALL, BLUR],
+      suggestsSmallerHead: true,
+    });
 
     expect(screen.getByText('Head too small')).toBeVisible();
     expect(screen.queryByText(/zoom|drag/i)).toBeNull();
@@ -65,7 +86,9 @@ describe('problems', () => {
     ['adjust', /^Turn the dial/],
     ['retake', /^This photo can’t be leveled/],
   ] as const)('words headTilted for the remedy %s', async (remedy, advice) => {
-    await renderVerdict({ checks: [createWarning('pose', { warning: 'headTilted', remedy })] });
+    await renderVerdict({
+      checks: [createWarning('pose', { warning: 'headTilted', remedy })],
+    });
 
     expect(screen.getByText(advice)).toBeVisible();
   });
@@ -92,7 +115,9 @@ describe('checks that did not run', () => {
   };
 
   it('names a skipped topic and does not report "No problems found"', async () => {
-    await renderVerdict({ checks: [...PASSED_CHECKS, { topic: 'framing', status: 'skipped' }] });
+    await renderVerdict({
+      checks: [...PASSED_CHECKS, { topic: 'framing', status: 'skipped' }],
+    });
 
     expect(screen.getByText(/^Not checked.*: Head framing$/)).toBeVisible();
     expect(screen.queryByText('No problems found')).toBeNull();
@@ -100,17 +125,21 @@ describe('checks that did not run', () => {
 
   it('reports a detector error and not "Face not found"', async () => {
     const services = createTestServices();
-    jest.spyOn(services.faceDetection, 'detectFaces').mockRejectedValue(new Error('Not linked'));
+    jest
+      .spyOn(services.faceDetection, 'detectFaces')
+      .mockRejectedValue(new Error('Not linked'));
 
     await renderUndetected(services);
 
-    expect(screen.getByText('The face search didn’t run')).toBeVisible();
+    expect(screen.getByText('Face detection didn’t run')).toBeVisible();
     expect(screen.queryByText(/Face not found|No problems found/)).toBeNull();
   });
 
   it('runs the detector again on Try again', async () => {
     const services = createTestServices();
-    jest.spyOn(services.faceDetection, 'detectFaces').mockRejectedValueOnce(new Error('Not linked'));
+    jest
+      .spyOn(services.faceDetection, 'detectFaces')
+      .mockRejectedValueOnce(new Error('Not linked'));
     await renderUndetected(services);
 
     await pressButton('Try again');
@@ -120,8 +149,13 @@ describe('checks that did not run', () => {
 
   it('reports a file that cannot be read, and judges it on Try again', async () => {
     const services = createTestServices();
-    const { id } = await seedProject(services, { isJudged: true, fields: { verdict: null } });
-    const readFile = jest.spyOn(services.fileSystem, 'readFile').mockRejectedValue(new Error('I/O error'));
+    const { id } = await seedProject(services, {
+      isJudged: true,
+      fields: { verdict: null },
+    });
+    const readFile = jest
+      .spyOn(services.fileSystem, 'readFile')
+      .mockRejectedValue(new Error('I/O error'));
     await renderApp(services, { initialUrl: `/preview/${id}` });
     expect(screen.getByText('Couldn’t check this file')).toBeVisible();
     readFile.mockRestore();
@@ -133,9 +167,16 @@ describe('checks that did not run', () => {
 });
 
 describe('passport', () => {
-  const ALEX = { surname: 'SAMPLE', givenNames: 'ALEX', birthDate: '1990-01-01' };
+  const ALEX = {
+    surname: 'SAMPLE',
+    givenNames: 'ALEX',
+    birthDate: '1990-01-01',
+  };
   const renderRead = (overrides = {}) =>
-    renderVerdict({ mrz: createMrz(overrides) }, { kind: 'passport', fields: { holder: ALEX } });
+    renderVerdict(
+      { mrz: createMrz(overrides) },
+      { kind: 'passport', fields: { holder: ALEX } },
+    );
 
   it('shows the fields of the MRZ and the last arrival date', async () => {
     await renderRead({ expiryDate: '450101' });
@@ -148,23 +189,35 @@ describe('passport', () => {
   it.each([
     [-1, 'This passport has expired'],
     [3, 'Under six months left'],
-  ])('with an expiry in %i months offers another passport and no retake', async (monthCount, title) => {
-    await renderRead({ expiryDate: format(addMonths(new Date(), monthCount), 'yyMMdd') });
+  ])(
+    'with an expiry in %i months offers another passport and no retake',
+    async (monthCount, title) => {
+      await renderRead({
+        expiryDate: format(addMonths(new Date(), monthCount), 'yyMMdd'),
+      });
 
-    expect(screen.getByText(title)).toBeVisible();
-    expect(getButton('Use another passport')).toBeVisible();
-    expect(queryButton('Retake')).toBeNull();
-  });
+      expect(screen.getByText(title)).toBeVisible();
+      expect(getButton('Use another passport')).toBeVisible();
+      expect(queryButton('Retake')).toBeNull();
+    },
+  );
 
   it('names the cause of an unreadable MRZ and outlines its region', async () => {
     const region = { left: 0.5, top: 0.8, width: 0.1, height: 0.1 };
-    const check = createWarning('mrz', { warning: 'mrzUnreadable', remedy: 'retake', cause: 'glare', region });
+    const check = createWarning('mrz', {
+      warning: 'mrzUnreadable',
+      remedy: 'retake',
+      cause: 'glare',
+      region,
+    });
 
     await renderVerdict({ checks: [check] }, { kind: 'passport' });
 
     expect(screen.getByText('Glare hides the bottom lines')).toBeVisible();
     // The picture is 358 points wide, and the outline is 6 points outside the region.
-    expect(screen.getByTestId('problem-region', { includeHiddenElements: true })).toHaveStyle({ left: 173 });
+    expect(
+      screen.getByTestId('problem-region', { includeHiddenElements: true }),
+    ).toHaveStyle({ left: 173 });
   });
 
   describe('of another holder', () => {
@@ -172,14 +225,17 @@ describe('passport', () => {
       const services = createTestServices();
       seedTraveler(services, { typedName: 'Kim' });
       seedTraveler(services, { id: 'alex', typedName: 'Alex' });
-      seedTraveler(services, { id: 'sam', typedName: 'Sam' });
-      return renderVerdict({ mrz: createMrz() }, { services, kind: 'passport', fields: { holder: null } });
+      seedTraveler(services, { id: 'robin', typedName: 'Robin' });
+      return renderVerdict(
+        { mrz: createMrz() },
+        { services, kind: 'passport', fields: { holder: null } },
+      );
     };
 
     it('suggests only the travelers whose name matches', async () => {
       await renderOtherHolder();
 
-      expect(screen.getAllByRole('button', { name: /^Move to/ })).toEqual([getButton('Move to Alex')]);
+      expect(getButtonNames(/^Move to/)).toEqual(['Move to Alex']);
     });
 
     it.each([

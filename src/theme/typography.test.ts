@@ -2,7 +2,8 @@ import { getTextStyle } from './typography';
 
 /** Returns the size of body text, in points, after the system has applied `fontScale`. */
 const getDrawnSize = (text, fontScale) =>
-  getTextStyle('body', true, { width: 320, fontScale }, text).fontSize! * fontScale;
+  getTextStyle('body', true, { width: 320, fontScale }, text).fontSize! *
+  fontScale;
 
 it.each([
   ['Save', 2, 32],

@@ -86,7 +86,11 @@ export const PassportFields = ({
     problems;
   const { title, advice } = getProblemText(problem);
   return (
-    <StatusCard tone="warning" title={title} detail={advice}>
+    <StatusCard
+      tone="warning"
+      title={t('guide.notRead')}
+      detail={`${title}\n${advice}`}
+    >
       {problem.remedy === 'adjust' && (
         <ActionButton
           variant="surface"

@@ -35,6 +35,7 @@ export const ExportToast = ({
       />
     );
   }
+  if (task.busyOperation === 'save') return null;
   if (task.failure || !outcome || outcome === 'shared')
     return <FailureToast task={task} />;
 

@@ -61,9 +61,7 @@ export const OutputPicture = ({
   return (
     <View
       className={
-        isSideBySide
-          ? 'flex-row items-end justify-center gap-4'
-          : 'items-center gap-2'
+        isSideBySide ? 'flex-row items-end gap-4' : 'items-center gap-2'
       }
     >
       <Touchable
