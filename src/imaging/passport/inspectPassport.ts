@@ -1,20 +1,24 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type {
-  CheckResult,
-  CheckStatus,
-  CheckTopic,
-  Inspection,
-  Warning,
-} from '@/types/checks';
-import type { Size } from '@/types/geometry';
+import { yieldToEventLoop } from '@/helpers/scheduling';
+import type { CheckResult, Inspection, Problem } from '@/types/checks';
+import type { Quad, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
+import type { MrzRead } from '@/types/mrz';
 import type { DetectedPage, PassportAdjust } from '@/types/passport';
 
-import { samplePassport } from '../checks/checkPassportQuality';
-import { checkGlare } from '../checks/glare';
-import { checkBlur } from '../checks/sharpness';
-import { getPageProblems } from './pageProblems';
+import { getDistance, mapQuad } from '../geometry';
+import { transformPoint } from '../matrix';
+import { checkPageQuality } from './checks/checkPageQuality';
+import { combineResults, toWarningResult } from './checks/combineResults';
+import { getUprightCorners } from './corners';
+import { createUnitHomography } from './homography';
+import { COLUMN_PITCH_MM, MRZ_WIDTH_MM } from './mrz/mrzGeometry';
+import { toOutputFractions } from './pageLayout';
+import { findOutlineProblem, getOverhangMm, PAGE_NOT_FOUND } from './pageProblems';
+import { getSizeCorners } from './quad';
+import { readMrz } from './reader/readMrz';
+import { getRegion } from './region';
 
 export interface PassportContext {
   adjust: PassportAdjust;
@@ -22,31 +26,82 @@ export interface PassportContext {
   page: DetectedPage | null;
 }
 
-const createResult = (
-  topic: CheckTopic,
-  warning: Warning,
-  status: CheckStatus,
-): CheckResult =>
-  status === 'warning'
-    ? { topic, status, warning, remedy: 'retake' }
-    : { topic, status };
+/** Source pixels per millimeter: 130 dpi, or 13 px per MRZ character. */
+const MIN_PIXELS_PER_MM = 5.1;
 
-/** Returns every check result for `output`, the decoded JPG of a page. */
+/** A wider white gap beyond the photo's border reaches the area that the quality checks sample. */
+const MAX_SAMPLED_GAP_MM = 5;
+
+const PAGE_NOT_UPRIGHT: Problem = { warning: 'pageNotUpright', remedy: 'adjust' };
+
+const getPixelsPerMm = ([start, end]: Quad): number => getDistance(start, end) / MRZ_WIDTH_MM;
+
+/**
+ * Returns the MRZ's outline in source pixels. A read overrules the detection, except where the two
+ * agree: the detected outline then gives exactly the result that the editor showed.
+ */
+const locateMrz = (read: MrzRead, { adjust, page }: PassportContext): Quad | undefined => {
+  if (read.status !== 'read') return page?.mrzCorners;
+  const outputToSource = createUnitHomography(getUprightCorners(adjust));
+  const corners = mapQuad(read.corners, (corner) => transformPoint(outputToSource, corner));
+  const tolerance = (COLUMN_PITCH_MM / 2) * getPixelsPerMm(corners);
+  return page?.mrzCorners.every((corner, index) => getDistance(corner, corners[index]!) <= tolerance)
+    ? page.mrzCorners
+    : corners;
+};
+
+/** Returns the only result for an output in which the page's position is unknown. */
+const getUnlocatedResult = (read: MrzRead): CheckResult => {
+  if (read.status === 'notUpright') return toWarningResult('page', PAGE_NOT_UPRIGHT);
+  if (read.status !== 'unreadable') return toWarningResult('page', PAGE_NOT_FOUND);
+  const { cause, region } = read;
+  return toWarningResult('mrz', {
+    remedy: 'retake',
+    region,
+    ...(cause === 'cutOff' ? { warning: 'mrzCropped' } : { warning: 'mrzUnreadable', cause }),
+  });
+};
+
+/** `mrzFractions` is the MRZ's outline in the output. */
+const getMrzProblem = (read: MrzRead, mrzFractions: Quad): Problem | null => {
+  if (read.status === 'read') return null;
+  const { cause, region } =
+    read.status === 'unreadable' ? read : ({ cause: 'unknown', region: getRegion(mrzFractions, 0) } as const);
+  return { warning: 'mrzUnreadable', remedy: 'retake', cause, region };
+};
+
+/**
+ * Returns every check result for `output`, the decoded JPG of a page. It yields between steps, so
+ * `output` must stay undisposed until the promise settles.
+ */
 export const inspectPassport = async (
   graphics: Graphics,
   output: SkImage,
-  { adjust, sourceSize, page }: PassportContext,
+  context: PassportContext,
 ): Promise<Inspection> => {
-  const checks = getPageProblems(adjust, sourceSize, page).map(({warning}) =>
-    createResult('page', warning, 'warning'),
-  );
-  if (!page) return { checks };
-  const samples = samplePassport(graphics, output);
-  return {
-    checks: [
-      ...checks,
-      createResult('sharpness', 'blur', checkBlur(samples.print)),
-      createResult('glare', 'glare', checkGlare(samples.page)),
-    ],
-  };
+  const { adjust, sourceSize, page } = context;
+  const read = await readMrz(graphics, output);
+  if (read.status === 'notPassport') {
+    return { checks: [toWarningResult('page', { warning: 'notPassport', remedy: 'retake' })] };
+  }
+  const mrzCorners = locateMrz(read, context);
+  if (!mrzCorners) return { checks: [getUnlocatedResult(read)] };
+
+  const corners = getUprightCorners(adjust);
+  const pageCorners = page && mrzCorners === page.mrzCorners ? getUprightCorners(page) : null;
+  const outlineProblem =
+    findOutlineProblem(adjust, sourceSize, mrzCorners, pageCorners) ??
+    (read.status === 'notUpright' ? PAGE_NOT_UPRIGHT : null);
+  const fillsOutput =
+    (!outlineProblem || outlineProblem.warning === 'pageCropped') &&
+    getOverhangMm(corners, getSizeCorners(sourceSize), mrzCorners) <= MAX_SAMPLED_GAP_MM;
+
+  await yieldToEventLoop();
+  const checks = combineResults({
+    outlineProblem,
+    mrzProblem: getMrzProblem(read, toOutputFractions(mrzCorners, corners)),
+    quality: fillsOutput ? checkPageQuality(graphics, output, adjust.brightness) : null,
+    isSmall: getPixelsPerMm(mrzCorners) < MIN_PIXELS_PER_MM,
+  });
+  return read.status === 'read' ? { checks, mrz: read.lines } : { checks };
 };

@@ -27,6 +27,8 @@ const MIN_HEIGHT_ABOVE_MRZ_MM = 63;
 /** A page with 12 mm of table on every side fills this fraction of the output. */
 const MIN_PAGE_AREA_FRACTION = 0.65;
 
+export const PAGE_NOT_FOUND: Problem = { warning: 'pageNotFound', remedy: 'retake' };
+
 const UNIT_CORNERS = getSizeCorners({ width: 1, height: 1 });
 
 /** In fractions of the output. */
@@ -34,7 +36,7 @@ const HEADING_REGION: Rect = { left: 0, top: 0, width: 1, height: 0.12 };
 const CORNER_MARGIN = 0.12;
 
 /** Returns how many millimeters one of `points` lies outside `boundary`, at the scale of `mrzCorners`. */
-const getOverhangMm = (points: Point[], boundary: Quad, mrzCorners: Quad): number => {
+export const getOverhangMm = (points: Point[], boundary: Quad, mrzCorners: Quad): number => {
   'worklet';
   return (getOverhang(points, boundary) * MRZ_WIDTH_MM) / getDistance(mrzCorners[0], mrzCorners[1]);
 };
@@ -118,7 +120,7 @@ export const getPageProblems = (
   page: DetectedPage | null,
 ): Problem[] => {
   'worklet';
-  if (!page) return [{ warning: 'pageNotFound', remedy: 'retake' }];
+  if (!page) return [PAGE_NOT_FOUND];
   const problem = findOutlineProblem(adjust, sourceSize, page.mrzCorners, getUprightCorners(page));
   return problem ? [problem] : [];
 };

@@ -12,7 +12,7 @@ import { getUprightCorners } from './corners';
 import { createHomography } from './homography';
 import { estimatePageAspect } from './pageAspect';
 import { PASSPORT_OUTPUT_LONG_SIDE } from './passportTargets';
-import { getSideLengths, getSignedArea, getSizeCorners } from './quad';
+import { getSideLengths, getSizeCorners } from './quad';
 
 interface Warp {
   /** The input points that become the output's corners. */
@@ -125,18 +125,4 @@ export const renderPassport = (
     warpWithPrefilter(graphics, image, { ...warp, size: supersampledSize }),
     (supersampled) => halveImage(graphics, supersampled, size),
   );
-};
-
-/** Returns the mean number of output pixels per source pixel along an axis. */
-export const getPassportEnlargement = (
-  adjust: PassportAdjust,
-  sourceSize: Size,
-): number => {
-  const corners = getUprightCorners(adjust);
-  const { width, height } = getOutputSize(
-    corners,
-    sourceSize,
-    PASSPORT_OUTPUT_LONG_SIDE,
-  );
-  return Math.sqrt((width * height) / getSignedArea(corners));
 };
