@@ -16,7 +16,7 @@ import { checkBackground } from './background/checkBackground';
 import { estimateBackgroundColor, sampleScene } from './background/scene';
 import { toCheckResult } from './checkResult';
 import { checkEyeVisibility } from './eyeVisibility';
-import { checkColorCast, checkMonochrome, hasTintedLight } from './faceColor';
+import { checkColorCast, checkMonochrome } from './faceColor';
 import {
   checkEvenLighting,
   checkOverexposure,
@@ -94,6 +94,8 @@ export const checkVisaQuality = async (
   const eyes = checkEyeVisibility(face);
   const underexposure = checkUnderexposure(face, getColorLuma(backgroundColor));
   const monochrome = checkMonochrome(face);
+  const colorCast =
+    monochrome === 'passed' ? checkColorCast(face, backgroundColor) : 'skipped';
   return [
     resolution,
     combineOutcomes('eyes', [
@@ -114,16 +116,11 @@ export const checkVisaQuality = async (
     ]),
     combineOutcomes('color', [
       ['notColor', monochrome],
-      [
-        'colorCast',
-        monochrome === 'passed'
-          ? checkColorCast(face, backgroundColor)
-          : 'skipped',
-      ],
+      ['colorCast', colorCast],
     ]),
     await checkBackground(scene, backgroundColor, {
       isDim: underexposure === 'warning',
-      isTinted: hasTintedLight(face, backgroundColor),
+      isTinted: colorCast === 'warning',
     }),
   ];
 };

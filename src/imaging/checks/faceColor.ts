@@ -41,7 +41,7 @@ const isWarm = (color: Color, minSaturation: number): boolean =>
 const isCool = ([red, , blue]: Color): boolean => blue > MIN_COOL_RATIO * red;
 
 /** Returns whether the light has tinted both the face and `background`. */
-export const hasTintedLight = (
+const hasTintedLight = (
   { sclera, skin }: FaceMeasures,
   background: Color,
 ): boolean =>

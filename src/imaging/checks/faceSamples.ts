@@ -23,7 +23,7 @@ type Pair = [left: PixelBuffer, right: PixelBuffer];
 export interface FaceSamples {
   /** The openings of the eyes. */
   eyes: Pair;
-  /** Just below the eyes: behind any lens, and outside the shadow of the brows. */
+  /** Just below the eyes: behind any lens, and more than twice as tall as the rim of clear glasses. */
   lowerLids: Pair;
   cheeks: Pair;
   /** Both cheeks and the nose, which neither hair nor a beard covers. */
@@ -50,9 +50,9 @@ export const EYES_RECT: Rect = {
 const EYE_RECT: Rect = { left: 0.15, top: -0.05, width: 0.3, height: 0.1 };
 const LOWER_LID_RECT: Rect = {
   left: 0.17,
-  top: 0.1,
+  top: 0.05,
   width: 0.22,
-  height: 0.08,
+  height: 0.16,
 };
 const CHEEK_RECT: Rect = { left: 0.18, top: 0.25, width: 0.24, height: 0.2 };
 const SKIN_RECT: Rect = { left: -0.35, top: 0.15, width: 0.7, height: 0.27 };

@@ -61,14 +61,14 @@ const sampleClothesColors = (scene: Scene): Color[] =>
 /** `columns` runs inward from a side of the frame. */
 const hasFurnitureEdge = (
   { frame, eyeCenter, eyeToChin }: Scene,
-  { rowCount, silhouette }: Segmentation,
+  { rowCount, foreground, silhouette }: Segmentation,
   columns: number[],
 ): boolean => {
   const findTopRow = (column: number): number =>
     createRange(rowCount).find((row) =>
-      MIN_RUN_OFFSETS.every(
-        (offset) => silhouette[(row + offset) * frame.width + column],
-      ),
+      MIN_RUN_OFFSETS.map(
+        (offset) => (row + offset) * frame.width + column,
+      ).every((index) => silhouette[index] && foreground[index]),
     ) ?? rowCount;
   const outerRow = findTopRow(columns[0]!);
   const innerRow = findTopRow(columns.at(-1)!);

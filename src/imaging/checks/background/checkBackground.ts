@@ -19,7 +19,7 @@ export interface Lighting {
 }
 
 /** A white wall underexposed by 1.5 stops. Darker walls look gray. */
-const MIN_BACKGROUND_LUMA = 165;
+const MIN_BACKGROUND_LUMA = 160;
 
 /** Cream and pale blue are near 35. */
 const MAX_BACKGROUND_CHROMA = 48;
@@ -27,7 +27,11 @@ const MAX_BACKGROUND_CHROMA = 48;
 /** In squares of `eyeToChin`. With less, the person fills the frame. */
 const MIN_VISIBLE_AREA = 0.4;
 
-const JAW_DEPTH = 0.65;
+/** Shadows and the falloff of a flash may darken this much of the background. */
+const MAX_DARK_FRACTION = 0.25;
+
+/** Level with the mouth. */
+const JAW_DEPTH = 0.6;
 
 const createWarning = (region?: Rect): CheckResult => ({
   topic: 'background',
@@ -89,9 +93,12 @@ export const checkBackground = async (
   );
   if (visibleLuma.length < MIN_VISIBLE_AREA * scene.eyeToChin ** 2)
     return { topic: 'background', status: 'skipped' };
-  if (!isDim && getPercentile(visibleLuma, 0.5) < MIN_BACKGROUND_LUMA)
+  if (
+    !isDim &&
+    getPercentile(visibleLuma, MAX_DARK_FRACTION) < MIN_BACKGROUND_LUMA
+  )
     return createWarning();
   const isConclusive =
-    !isDark && !isColored && !hasHighShoulders(scene, segmentation);
+    !isDark && !isTinted && !hasHighShoulders(scene, segmentation);
   return { topic: 'background', status: isConclusive ? 'passed' : 'skipped' };
 };

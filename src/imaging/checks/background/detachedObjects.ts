@@ -25,8 +25,9 @@ const MIN_EDGE_STRENGTH = 20;
  */
 const MIN_LINE_CONTRAST = { faint: 6, strong: 25 };
 
-/** A diagonal of 3.5 cm. A nail or a stain is smaller. */
+/** Diagonals. A nail or a stain is under 3.5 cm; a shape that runs off the frame may show less. */
 const MIN_OBJECT_SIZE = 0.3;
+const MIN_CROPPED_SHAPE_SIZE = 0.2;
 
 /** Returns the pixels above the shoulders that are at least `margin` from the solid part of the silhouette. */
 const findClearPixels = (
@@ -88,21 +89,28 @@ export const findDetachedObjects = (
     if (isShape || isLine) shapesAndLines[index] = 1;
   }
 
-  const findLargeComponents = (mask: Mask): number[][] =>
+  const findLargeComponents = (
+    mask: Mask,
+    minCroppedSize: number,
+  ): number[][] =>
     findComponents(mask, width).filter((component) => {
       const bounds = getBounds(component, width);
+      const minSize = component.some(isOnBorder)
+        ? minCroppedSize
+        : MIN_OBJECT_SIZE;
+      // A source's outermost row is often darker than the rest.
       return (
-        Math.hypot(bounds.width, bounds.height) >=
-          MIN_OBJECT_SIZE * scene.eyeToChin && !component.every(isOnBorder)
+        Math.hypot(bounds.width, bounds.height) >= minSize * scene.eyeToChin &&
+        !component.every(isOnBorder)
       );
     });
   const isBackgroundLine = (index: number): boolean =>
     outsideStrands[index] === 1 &&
     (isOnBorder(index) || getLineContrast(index) >= MIN_LINE_CONTRAST.strong);
   return [
-    ...findLargeComponents(shapes),
-    ...findLargeComponents(shapesAndLines).filter((component) =>
-      component.some(isBackgroundLine),
+    ...findLargeComponents(shapes, MIN_CROPPED_SHAPE_SIZE),
+    ...findLargeComponents(shapesAndLines, MIN_OBJECT_SIZE).filter(
+      (component) => component.some(isBackgroundLine),
     ),
   ];
 };

@@ -1,0 +1,147 @@
+import { drawOverImage } from '@dev/testing/degradeImage';
+import { createPaint } from '@dev/testing/drawImage';
+import {
+  createRectDrawer,
+  drawVisaPhoto,
+  getOutcomes,
+} from '@dev/testing/drawVisaPhoto';
+import { graphics } from '@dev/testing/graphics';
+
+import { checkVisaQuality } from '../checkVisaQuality';
+
+const DARK_HAIR = '#1c1410';
+
+const getOutcome = async (options) => {
+  const { image, head } = drawVisaPhoto(options);
+  return (await getOutcomes(image, head)).background;
+};
+
+const createOvalDrawer = (color, x, y, width, height) => (canvas) =>
+  canvas.drawOval({ x, y, width, height }, createPaint(color));
+
+describe('checkBackground', () => {
+  it.each(['white', '#b9b9b9', '#ebe0c8', '#d0e0f0'])(
+    'passes wall %s',
+    async (wallColor) => {
+      expect(await getOutcome({ wallColor })).toBe('passed');
+    },
+  );
+
+  it.each(['#181818', '#787878', '#c82828', '#f0dc64', '#82bef0'])(
+    'warns about wall %s',
+    async (wallColor) => {
+      expect(await getOutcome({ wallColor })).toBe('backgroundNotPlain');
+    },
+  );
+
+  it.each([
+    [
+      'a sofa of the color of the hair',
+      createRectDrawer('#33231d', 0, 250, 400, 350),
+    ],
+    ['a sofa beside the jaw', createRectDrawer('#8c3c3c', 0, 340, 400, 260)],
+    ['a shelf behind the head', createRectDrawer('#5a4030', 0, 140, 400, 40)],
+    ['a light headboard', createRectDrawer('#c8c4bc', 0, 180, 400, 420)],
+    ['a door frame', createRectDrawer('#785032', 350, 0, 50, 600)],
+    ['a post above the head', createRectDrawer('#505050', 160, 0, 80, 200)],
+    ['a picture on the left', createRectDrawer('#46645a', 0, 40, 50, 110)],
+    ['a picture on the right', createRectDrawer('#46645a', 350, 40, 50, 110)],
+    ['a socket', createRectDrawer('#bcbcb8', 8, 270, 34, 60)],
+    ['a faint joint between tiles', createRectDrawer('#d8d7d3', 0, 40, 400, 4)],
+    [
+      'a hard shadow beside the head',
+      createOvalDrawer('#8a8986', 105, 90, 270, 340),
+    ],
+    ['a shadow over one side', createRectDrawer('#9c9c9c', 200, 0, 200, 600)],
+  ])('warns about %s', async (_, drawBackground) => {
+    expect(await getOutcome({ drawBackground })).toBe('backgroundNotPlain');
+  });
+
+  it('returns the bounds of the object as the region', async () => {
+    const { image, head } = drawVisaPhoto({
+      drawBackground: createRectDrawer('#46645a', 340, 30, 40, 60),
+    });
+    const results = await checkVisaQuality(graphics, image, {
+      head,
+      enlargement: 1,
+    });
+    expect(results.find(({ topic }) => topic === 'background').region).toEqual({
+      left: expect.closeTo(340 / 400, 1),
+      top: expect.closeTo(30 / 600, 1),
+      width: expect.closeTo(0.14, 1),
+      height: expect.closeTo(0.13, 1),
+    });
+  });
+
+  it.each([
+    ['a shaved head', { hairstyle: 'bald' }],
+    ['a bun', { hairstyle: 'bun', crownHeight: 1.3 }],
+    ['white hair', { hairColor: '#d8d8d4', hairWidth: 1.8 }],
+    ['hair wider than the frame', { hairWidth: 2.5, crownHeight: 1.2 }],
+    [
+      'long hair',
+      {
+        hairColor: DARK_HAIR,
+        drawBackground: createOvalDrawer(DARK_HAIR, 20, 80, 360, 700),
+      },
+    ],
+  ])('passes %s', async (_, options) => {
+    expect(await getOutcome(options)).toBe('passed');
+  });
+
+  it.each(['#b02060', '#101010', '#8c8c8c', '#d2c3aa', 'white'])(
+    'passes a head covering in %s',
+    async (hairColor) => {
+      const drawBackground = createOvalDrawer(hairColor, 25, 76, 350, 760);
+      expect(await getOutcome({ hairColor, drawBackground })).toBe('passed');
+    },
+  );
+
+  it('passes a loose strand of hair', async () => {
+    const { image, head } = drawVisaPhoto();
+    const strand = drawOverImage(
+      image,
+      createRectDrawer(DARK_HAIR, 36, 220, 2, 130),
+    );
+    expect((await getOutcomes(strand, head)).background).toBe('passed');
+  });
+
+  it('passes the falloff of a flash on a white wall', async () => {
+    const drawBackground = (canvas) => {
+      for (let level = 180; level <= 255; level++)
+        canvas.drawCircle(
+          260,
+          250,
+          (256 - level) * 5,
+          createPaint(`rgb(${level}, ${level}, ${level})`),
+        );
+    };
+    expect(await getOutcome({ drawBackground })).toBe('passed');
+  });
+
+  it('passes a crease in a sheet', async () => {
+    expect(
+      await getOutcome({
+        drawBackground: createRectDrawer('#dcdbd7', 20, 40, 90, 4),
+      }),
+    ).toBe('passed');
+  });
+
+  it('is skipped when a sofa of the color of the clothes cannot be told from shoulders', async () => {
+    expect(
+      await getOutcome({
+        drawBackground: createOvalDrawer('#2f5563', -200, 300, 800, 600),
+      }),
+    ).toBe('skipped');
+  });
+
+  it('is skipped when the head fills the frame', async () => {
+    expect(
+      await getOutcome({
+        eyeToChin: 330,
+        eyeCenter: { x: 200, y: 260 },
+        hairstyle: 'bald',
+      }),
+    ).toBe('skipped');
+  });
+});
