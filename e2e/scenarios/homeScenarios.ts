@@ -106,7 +106,7 @@ export const runExportAllScenario: ScreenScenario = async (driver) => {
     .getByRole('button', { name: t('common.close') })
     .tap({ position: { x: 20, y: 20 } });
   await tapElement(page.getByRole('radio').first());
-  await inspectState('home-family', t('home.next.formGuide'));
+  await inspectState('home-family', t('preview.next.formGuide'));
 };
 
 export const runPreferencesScenario: ScreenScenario = async (driver) => {

@@ -4,6 +4,8 @@ import type { PillProps } from '@/components/Pill';
 import { getProjectAlert } from '@/helpers/readiness';
 import type { Project, ProjectStatus } from '@/types/project';
 
+import { useProblemText } from './useProblemText';
+
 /** Only `saved` has a check mark, since the share sheet does not report its result. */
 const STATUS_STYLES: Record<ProjectStatus, Omit<PillProps, 'label'>> = {
   draft: { tone: 'neutral', icon: 'pencil' },
@@ -12,10 +14,11 @@ const STATUS_STYLES: Record<ProjectStatus, Omit<PillProps, 'label'>> = {
 };
 
 interface StatusDescription {
-  /** The alert if there is one, otherwise the status. */
+  /** The alert's remedy if there is an alert, otherwise the status. */
   pill: PillProps;
-  statusText: string;
-  alertText: string | null;
+  hasAlert: boolean;
+  /** The status, then the alert's title if there is one. */
+  statusTexts: string[];
 }
 
 /** Returns a function that describes a project's status and alert on `today`. */
@@ -23,21 +26,26 @@ export const useProjectStatus = (
   today: Date,
 ): ((project: Project) => StatusDescription) => {
   const { t } = useTranslation();
+  const getProblemText = useProblemText();
+
   return (project) => {
     const statusText = t(`status.${project.status}`);
     const alert = getProjectAlert(project, today);
     if (!alert) {
       const pill = { ...STATUS_STYLES[project.status], label: statusText };
-      return { pill, statusText, alertText: null };
+      return { pill, hasAlert: false, statusTexts: [statusText] };
     }
-    const [label, alertText] =
+    const [title, label] =
       alert.type === 'problem'
         ? [
-            t(`home.remedy.${alert.problem.remedy}`),
-            t(`warning.${alert.problem.warning}.title`),
+            getProblemText(alert.problem).title,
+            t(`remedy.${alert.problem.remedy}`),
           ]
-        : [t('home.unconfirmedHolder'), t('home.unconfirmedHolder')];
-    const pill = { tone: 'warning', icon: 'alert', label } as const;
-    return { pill, statusText, alertText };
+        : [t('home.unconfirmedHolder'), t('home.confirmHolder')];
+    return {
+      pill: { tone: 'warning', icon: 'alert', label },
+      hasAlert: true,
+      statusTexts: [statusText, title],
+    };
   };
 };

@@ -97,7 +97,9 @@ describe('project list', () => {
       ],
     });
 
-    expect(getRows()[0]).toHaveAccessibleName(/, Saved, Face not found/);
+    expect(getRows()[0]).toHaveAccessibleName(
+      /, Saved, Face not found, Retake$/,
+    );
   });
 
   it('updates the date when the app returns on the next day', async () => {

@@ -23,7 +23,6 @@ export const ExampleImage = ({
   const { width, height } = fitRect(FRAME_ASPECTS[kind], maxSize);
   return (
     <Image
-      alt=""
       source={EXAMPLE_ASSETS[kind]}
       style={{ width, height, borderRadius: 6 }}
     />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { openSourcePicker } from '@/hooks/navigation';
-import { useLargeText } from '@/hooks/useLargeText';
 import { useProjectStatus } from '@/hooks/useProjectStatus';
 import { usePalette } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
@@ -22,6 +21,8 @@ import { ExampleImage } from './ExampleImage';
 const IMAGE_MAX_WIDTH = 0.35;
 const IMAGE_MAX_HEIGHT = 0.28;
 
+const PLACEHOLDER_OPACITY = 0.45;
+
 interface KindCardProps {
   kind: ProjectKind;
   /** Without a traveler the card shows an example. */
@@ -32,7 +33,6 @@ interface KindCardProps {
 export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isLargeText = useLargeText();
   const describeStatus = useProjectStatus(useToday());
   const { width } = useWindowDimensions();
   const maxSize = {
@@ -41,25 +41,31 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
   };
   const title = t(`kind.${kind}`);
   const project = traveler?.latestProjects[kind];
-  const { pill, statusText, alertText } = project
-    ? describeStatus(project)
-    : { pill: null, statusText: t('home.notCreated'), alertText: null };
+  const status = project && describeStatus(project);
+  const statusTexts = status?.statusTexts ?? [t('home.notCreated')];
 
   return (
     <Touchable
       borderless
       testID={`card-${kind}`}
       role="button"
-      aria-label={[title, statusText, alertText].filter(Boolean).join(', ')}
+      aria-label={[title, ...statusTexts].join(', ')}
       onPress={() => openSourcePicker({ kind, travelerId: traveler?.id })}
-      style={[
-        { borderRadius: RADII.card, backgroundColor: palette.surface },
-        !isLargeText && { flex: 1 },
-      ]}
+      style={{
+        flexGrow: 1,
+        borderRadius: RADII.card,
+        backgroundColor: palette.surface,
+      }}
     >
       <View className="p-2">
-        <View className="items-center rounded-image bg-background p-2.5">
-          <View className="justify-center" style={{ height: maxSize.height }}>
+        <View aria-hidden className="rounded-image bg-background p-2.5">
+          <View
+            className="items-center justify-center"
+            style={{
+              height: maxSize.height,
+              opacity: traveler && !project ? PLACEHOLDER_OPACITY : 1,
+            }}
+          >
             {traveler ? (
               <Thumbnail
                 kind={kind}
@@ -70,32 +76,26 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
               <ExampleImage kind={kind} maxSize={maxSize} />
             )}
           </View>
-          {!traveler && (
-            <View
-              className={`rounded-full bg-surface px-2 py-0.5 ${isLargeText ? 'mt-2' : 'absolute bottom-1 left-1'}`}
-            >
-              <AppText variant="caption" color="muted">
-                {t('home.example')}
-              </AppText>
-            </View>
-          )}
-          <View className="absolute bottom-1 right-1 rounded-full bg-surface p-1">
-            <AppIcon name="plus" size={16} color="primary" />
-          </View>
         </View>
         <View className="px-1.5 pb-1.5 pt-2.5">
           <AppText variant="label">{title}</AppText>
-          <View className="flex-row items-center gap-1.5">
-            {pill?.icon && (
+          <View className="flex-row items-center gap-1">
+            {status?.pill.icon && (
               <AppIcon
-                name={pill.icon}
+                name={status.pill.icon}
                 size={16}
-                color={TONES[pill.tone].content}
+                color={TONES[status.pill.tone].content}
               />
             )}
-            <AppText variant="detail" color={alertText ? 'warning' : 'muted'}>
-              {pill?.label ?? statusText}
-            </AppText>
+            <View className="flex-1">
+              <AppText
+                variant="detail"
+                color={status?.hasAlert ? 'warning' : 'muted'}
+              >
+                {statusTexts.join(' · ')}
+              </AppText>
+            </View>
+            <AppIcon name="plus" size={20} color="primary" />
           </View>
         </View>
       </View>

@@ -1,18 +1,35 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLargeText } from '@/hooks/useLargeText';
 import type { TravelerProfile } from '@/types/traveler';
 
+import { AppText } from '../AppText';
 import { KindCard } from './KindCard';
 
 interface KindCardsProps {
   traveler?: TravelerProfile;
 }
 
-export const KindCards = ({ traveler }: KindCardsProps): ReactNode => (
-  <View className={useLargeText() ? 'gap-3' : 'flex-row gap-3'}>
-    <KindCard kind="visa" traveler={traveler} />
-    <KindCard kind="passport" traveler={traveler} />
-  </View>
-);
+/** The two cards. Without a traveler they show labeled examples. */
+export const KindCards = ({ traveler }: KindCardsProps): ReactNode => {
+  const { t } = useTranslation();
+  const isLargeText = useLargeText();
+  return (
+    <View className={isLargeText ? 'gap-3' : 'flex-row gap-3'}>
+      {(['visa', 'passport'] as const).map((kind) => (
+        <View key={kind} className={isLargeText ? '' : 'flex-1'}>
+          {!traveler && (
+            <View className="pointer-events-none z-10 -mb-3 self-center rounded-full bg-raised px-2.5 py-0.5">
+              <AppText variant="caption" color="muted">
+                {t('home.example')}
+              </AppText>
+            </View>
+          )}
+          <KindCard kind={kind} traveler={traveler} />
+        </View>
+      ))}
+    </View>
+  );
+};

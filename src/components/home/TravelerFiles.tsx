@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getNextStep } from '@/helpers/travelers';
 import { openFormGuide, openNextStep } from '@/hooks/navigation';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useTravelerName } from '@/hooks/useTravelerName';
 import type { TravelerProfile } from '@/types/traveler';
 
@@ -25,30 +26,33 @@ export const TravelerFiles = ({
 }: TravelerFilesProps): ReactNode => {
   const { t } = useTranslation();
   const name = useTravelerName()(traveler);
+  const isLargeText = useLargeText();
   const step = getNextStep(traveler);
 
   const getStepLabel = (): string => {
     switch (step.type) {
       case 'create':
-        return t(`home.next.${step.kind}`);
+        return t(`preview.next.${step.kind}`);
       case 'finish':
         return t(`home.finish.${step.project.kind}`);
       case 'formGuide':
-        return t('home.next.formGuide');
+        return t('preview.next.formGuide');
     }
   };
 
   return (
     <View className="px-4">
-      <View className="flex-row flex-wrap items-center justify-between pl-1">
-        <AppText variant="title" role="heading">
+      <View
+        className={`pl-1 ${isLargeText ? '' : 'flex-row items-center justify-between'}`}
+      >
+        <AppText variant="title" role="heading" style={{ paddingVertical: 8 }}>
           {traveler.fullName ?? name}
         </AppText>
-        <View className="-mr-1 ml-auto max-w-full flex-row flex-wrap items-center justify-end">
+        <View className="flex-row flex-wrap items-center justify-between">
           {step.type !== 'formGuide' && (
             <ActionButton
               variant="text"
-              label={t('home.formGuide')}
+              label={t('guide.title')}
               onPress={() => openFormGuide(traveler.id)}
             />
           )}

@@ -18,7 +18,7 @@ import type { ProjectSheetView } from './ProjectSheet';
 import { SwipeToDelete } from './SwipeToDelete';
 import { Thumbnail } from './Thumbnail';
 
-const THUMBNAIL_SIZE = { width: 44, height: 44 };
+const THUMBNAIL_SIZE = { width: 40, height: 40 };
 
 interface ProjectRowProps {
   project: Project;
@@ -44,15 +44,14 @@ export const ProjectRow = memo(function ProjectRow({
   const palette = usePalette();
   const isLargeText = useLargeText();
   const { id, kind } = project;
-  const { pill, statusText, alertText } = useProjectStatus(today)(project);
+  const { pill, hasAlert, statusTexts } = useProjectStatus(today)(project);
   const kindText = t(`kind.${kind}`);
   const createdAt = new Date(project.createdAt);
   const dayCount = differenceInCalendarDays(today, createdAt);
   const dateText =
     [t('home.today'), t('home.yesterday')][dayCount] ??
     formatDate(createdAt, language);
-  const details = [kindText, dateText, alertText && statusText];
-  const label = [travelerName, kindText, dateText, statusText, alertText];
+  const labelParts = [travelerName, kindText, dateText, ...statusTexts];
   const fileTitle = t('traveler.fileTitle', {
     name: travelerName,
     file: kindText,
@@ -70,7 +69,10 @@ export const ProjectRow = memo(function ProjectRow({
         <Touchable
           testID="project-row"
           role="button"
-          aria-label={label.filter(Boolean).join(', ')}
+          aria-label={(hasAlert
+            ? [...labelParts, pill.label]
+            : labelParts
+          ).join(', ')}
           accessibilityActions={[
             { name: 'move', label: t('travelers.move') },
             { name: 'delete', label: t('common.delete') },
@@ -84,7 +86,7 @@ export const ProjectRow = memo(function ProjectRow({
           style={{ backgroundColor: palette.surface }}
         >
           <View
-            className={`gap-3 px-3 py-2.5 ${isLargeText ? 'items-start' : 'flex-row items-center pr-12'}`}
+            className={`gap-2.5 p-3 ${isLargeText ? 'items-start' : 'flex-row items-center pr-10'}`}
           >
             <View className="rounded-image bg-background p-1">
               <View
@@ -98,18 +100,28 @@ export const ProjectRow = memo(function ProjectRow({
                 />
               </View>
             </View>
-            <View className={isLargeText ? 'w-full' : 'flex-1'}>
-              <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+            <View
+              className={`flex-row flex-wrap items-center gap-1 ${isLargeText ? 'w-full' : 'flex-1'}`}
+            >
+              <View className={isLargeText ? 'w-full' : 'grow basis-32'}>
                 <AppText variant="label">{travelerName}</AppText>
-                <Pill {...pill} />
+                <AppText variant="detail" color="muted">
+                  {`${kindText} · ${dateText}`}
+                </AppText>
+                {hasAlert && (
+                  <AppText variant="detail" color="warning">
+                    {statusTexts.join(' · ')}
+                  </AppText>
+                )}
               </View>
-              <AppText variant="detail" color="muted">
-                {details.filter(Boolean).join(' · ')}
-              </AppText>
+              <Pill {...pill} />
             </View>
           </View>
         </Touchable>
-        <View testID="project-options" className="absolute right-0 top-3">
+        <View
+          testID="project-options"
+          className={`absolute right-0 ${isLargeText ? 'top-3' : 'inset-y-0 justify-center'}`}
+        >
           <IconControl
             icon="dots-vertical"
             color="muted"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteAllProjects } from '@/actions/deleteProject';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAppToast } from '@/hooks/useAppToast';
-import { useProjectList, useTravelers } from '@/hooks/useStores';
+import { useTravelers } from '@/hooks/useStores';
 import type { Task } from '@/hooks/useTask';
 
 import { DeleteDialog } from '../DeleteDialog';
@@ -14,14 +14,14 @@ interface DeleteAllRowProps {
   task: Task;
 }
 
-/** It is inactive while there is no project, damaged record or traveler. */
+/** Inactive while there is no traveler, and so no project, and no damaged record. */
 export const DeleteAllRow = ({ task }: DeleteAllRowProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();
   const showToast = useAppToast();
-  const travelerCount = useTravelers().length;
-  const projectCount =
-    useProjectList().length + context.projects.getUnreadableIds().length;
+  const isEmpty =
+    useTravelers().length === 0 &&
+    context.projects.getUnreadableIds().length === 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const isBusy = task.busyOperation === 'delete';
 
@@ -31,7 +31,7 @@ export const DeleteAllRow = ({ task }: DeleteAllRowProps): ReactNode => {
       showToast({ tone: 'success', message: t('settings.deletedAll') });
     });
 
-  if (projectCount + travelerCount === 0 && !isBusy) {
+  if (isEmpty && !isBusy) {
     return (
       <ListRow
         icon="trash-can-outline"
@@ -54,7 +54,7 @@ export const DeleteAllRow = ({ task }: DeleteAllRowProps): ReactNode => {
       {isConfirming && (
         <DeleteDialog
           title={t('settings.deleteAllTitle')}
-          message={t('settings.deleteAllBody', { projectCount })}
+          message={t('settings.deleteAllBody')}
           onConfirm={deleteAll}
           onDismiss={() => setIsConfirming(false)}
         />

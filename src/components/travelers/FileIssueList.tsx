@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FileIssue } from '@/helpers/readiness';
 import { openEditor, openPreview, openSourcePicker } from '@/hooks/navigation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useProblemText } from '@/hooks/useProblemText';
 import { useTravelerName } from '@/hooks/useTravelerName';
 import type { ColorName } from '@/theme/tokens';
 import { AppError } from '@/types/errors';
@@ -44,12 +45,13 @@ export const FileIssueList = ({
 }: FileIssueListProps): ReactNode => {
   const { t } = useTranslation();
   const getName = useTravelerName();
+  const getProblemText = useProblemText();
   const getErrorMessage = useErrorMessage();
 
   const describeIssue = (issue: FileIssue): string => {
     switch (issue.type) {
       case 'problem':
-        return t(`warning.${issue.problem.warning}.title`);
+        return getProblemText(issue.problem).title;
       case 'unconfirmedHolder':
         return t('home.unconfirmedHolder');
       case 'missing':

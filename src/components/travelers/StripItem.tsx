@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { RADII } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-
-/** At font scale 1 it holds a word of twelve letters. */
-const MAX_WIDTH = 108;
-
-/** A fraction of the window's width, which leaves the next item partly visible. */
-const MAX_WIDTH_FRACTION = 0.85;
 
 const MAX_LINE_COUNT = 6;
 
@@ -19,25 +13,25 @@ interface StripItemProps extends Pick<
   'role' | 'aria-label' | 'aria-checked' | 'children'
 > {
   label: string;
+  width: number;
   onPress: () => void;
 }
 
 /** A round picture above a label that wraps. */
 export const StripItem = ({
   label,
+  width,
   children,
   ...pressableProps
 }: StripItemProps): ReactNode => {
-  const { width, fontScale } = useWindowDimensions();
   const isSelected = pressableProps['aria-checked'];
-  const maxWidth = Math.min(MAX_WIDTH * fontScale, width * MAX_WIDTH_FRACTION);
   return (
     <Touchable
       borderless
       {...pressableProps}
       style={{ borderRadius: RADII.button }}
     >
-      <View className="items-center gap-0.5 p-1" style={{ maxWidth }}>
+      <View className="items-center gap-0.5 px-0.5 py-1" style={{ width }}>
         <View
           className={`rounded-full border-2 p-0.5 ${isSelected ? 'border-primary' : 'border-background'}`}
         >

@@ -33,7 +33,6 @@ export const TravelerSheet = ({
   const task = useTask();
   const name = useTravelerName()(traveler);
   const [view, setView] = useState<SheetView>('menu');
-  const projectCount = traveler.projects.length;
 
   const confirmDeletion = (): void =>
     task.runTask('delete', () =>
@@ -49,7 +48,7 @@ export const TravelerSheet = ({
       return (
         <DeleteDialog
           title={t('travelers.deleteTitle')}
-          message={t('travelers.deleteBody', { name, projectCount })}
+          message={t('travelers.deleteBody', { name })}
           onConfirm={confirmDeletion}
           onDismiss={onClose}
         />
@@ -63,7 +62,7 @@ export const TravelerSheet = ({
               title={t('travelers.rename')}
               onPress={() => setView('rename')}
             />
-            {projectCount > 0 && (
+            {traveler.projects.length > 0 && (
               <ListRow
                 icon="folder-zip-outline"
                 title={t('travelers.export')}

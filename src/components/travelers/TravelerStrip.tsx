@@ -1,8 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import {
+  FlatList,
+  type ScaledSize,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
+import { clampValue } from '@/helpers/math';
 import { getTravelerState, type TravelerState } from '@/helpers/readiness';
 import { openSourcePicker } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useToday';
@@ -24,12 +35,40 @@ const STATE_BADGES: Record<
   ready: { name: 'check-circle', color: 'primary' },
 };
 
+const HORIZONTAL_PADDING = 12;
+const MIN_ITEM_WIDTH = 72;
+
+/** An upper estimate for a label at font scale 1, in points. */
+const GLYPH_WIDTH = 10;
+const MAX_WORD_LENGTH = 14;
+
+/** A fraction of the window's width, which leaves the next item partly visible. */
+const MAX_WIDTH_FRACTION = 0.8;
+
+/** Returns one width for all `labels`, at which the longest word fits on a line. */
+const getItemWidth = (
+  labels: string[],
+  { width, fontScale }: ScaledSize,
+): number => {
+  const wordLengths = labels
+    .join(' ')
+    .split(/[ -]/)
+    .map(({ length }) => length);
+  const wordLength = Math.min(Math.max(...wordLengths), MAX_WORD_LENGTH);
+  return clampValue(
+    wordLength * GLYPH_WIDTH * fontScale,
+    MIN_ITEM_WIDTH,
+    width * MAX_WIDTH_FRACTION,
+  );
+};
+
 interface TravelerStripProps {
   travelers: TravelerProfile[];
   selectedId: string;
   onSelect: (travelerId: string) => void;
 }
 
+/** A `FlatList`, since a horizontal `FlashList` keeps its height when a name starts to wrap. */
 export const TravelerStrip = ({
   travelers,
   selectedId,
@@ -38,19 +77,21 @@ export const TravelerStrip = ({
   const { t } = useTranslation();
   const getName = useTravelerName();
   const today = useToday();
-  const list = useRef<FlashListRef<TravelerProfile>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const list = useRef<FlatList<TravelerProfile>>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const windowSize = useWindowDimensions();
+  const itemWidth = getItemWidth(travelers.map(getName), windowSize);
   const selectedIndex = travelers.findIndex(({ id }) => id === selectedId);
 
   useEffect(() => {
-    if (!isLoaded) return;
-    void list.current?.scrollToIndex({
+    if (contentWidth === 0) return;
+    list.current?.scrollToIndex({
       index: selectedIndex,
       viewPosition: 0.5,
     });
-  }, [isLoaded, selectedIndex]);
+  }, [contentWidth, selectedIndex]);
 
-  const renderTraveler = (traveler: TravelerProfile): ReactNode => {
+  const renderTraveler = (traveler: TravelerProfile): ReactElement => {
     const state = getTravelerState(traveler, today);
     return (
       <StripItem
@@ -58,6 +99,7 @@ export const TravelerStrip = ({
         aria-checked={traveler.id === selectedId}
         aria-label={`${getName(traveler)}, ${t(`travelers.state.${state}`)}`}
         label={getName(traveler)}
+        width={itemWidth}
         onPress={() => onSelect(traveler.id)}
       >
         <TravelerAvatar traveler={traveler} />
@@ -73,6 +115,7 @@ export const TravelerStrip = ({
       role="button"
       aria-label={t('travelers.addLabel')}
       label={t('travelers.add')}
+      width={getItemWidth([t('travelers.add')], windowSize)}
       onPress={() => openSourcePicker({ kind: 'visa' })}
     >
       <View className="size-14 items-center justify-center rounded-full bg-raised">
@@ -83,16 +126,22 @@ export const TravelerStrip = ({
 
   return (
     <View role="radiogroup" aria-label={t('travelers.title')}>
-      <FlashList
+      <FlatList
         ref={list}
         horizontal
         showsHorizontalScrollIndicator={false}
         data={travelers}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <>{renderTraveler(item)}</>}
+        renderItem={({ item }) => renderTraveler(item)}
         ListFooterComponent={addButton}
-        contentContainerStyle={{ paddingHorizontal: 12 }}
-        onLoad={() => setIsLoaded(true)}
+        contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING }}
+        getItemLayout={(_, index) => ({
+          index,
+          length: itemWidth,
+          offset: HORIZONTAL_PADDING + index * itemWidth,
+        })}
+        windowSize={3}
+        onContentSizeChange={(width) => setContentWidth(Math.round(width))}
       />
     </View>
   );
