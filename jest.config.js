@@ -1,10 +1,12 @@
 const GESTURE_HANDLER_SOURCE = 'react-native-gesture-handler/src';
 
-const createProject = (platform) => ({
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-  testMatch: ['<rootDir>/{src,dev,bench,plugins}/**/*.test.{ts,tsx}'],
+  testMatch,
+  // A global lookup in Jest's sandbox is slow, and the pixel loops call Math.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: [
     '@shopify/react-native-skia/jestSetup.js',
     'react-native-gesture-handler/jestSetup',
@@ -24,7 +26,16 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', [
+      '<rootDir>/{src,dev,bench,plugins}/**/*.test.{ts,tsx}',
+    ]),
+    // Only these depend on the platform.
+    createProject('android', [
+      '<rootDir>/src/services/**/*.test.{ts,tsx}',
+      '<rootDir>/src/templates/RootStack.test.tsx',
+    ]),
+  ],
   // The first test of a file includes Babel's transform of React Native on a cold cache.
   testTimeout: 120_000,
 };
