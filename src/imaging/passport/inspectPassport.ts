@@ -62,6 +62,14 @@ const getUnlocatedResult = (read: MrzRead): CheckResult => {
   });
 };
 
+/** Adds what the read found to `problem`: the real direction, or that a cut reaches the MRZ. */
+const refineOutlineProblem = (problem: Problem | null, read: MrzRead): Problem | null => {
+  if (!problem) return read.status === 'notUpright' ? PAGE_NOT_UPRIGHT : null;
+  return problem.warning === 'pageCropped' && read.status === 'unreadable' && read.cause === 'cutOff'
+    ? { ...problem, warning: 'mrzCropped', region: read.region }
+    : problem;
+};
+
 /** `mrzFractions` is the MRZ's outline in the output. */
 const getMrzProblem = (read: MrzRead, mrzFractions: Quad): Problem | null => {
   if (read.status === 'read') return null;
@@ -89,9 +97,7 @@ export const inspectPassport = async (
 
   const corners = getUprightCorners(adjust);
   const pageCorners = page && mrzCorners === page.mrzCorners ? getUprightCorners(page) : null;
-  const outlineProblem =
-    findOutlineProblem(adjust, sourceSize, mrzCorners, pageCorners) ??
-    (read.status === 'notUpright' ? PAGE_NOT_UPRIGHT : null);
+  const outlineProblem = refineOutlineProblem(findOutlineProblem(adjust, sourceSize, mrzCorners, pageCorners), read);
   const fillsOutput =
     (!outlineProblem || outlineProblem.warning === 'pageCropped') &&
     getOverhangMm(corners, getSizeCorners(sourceSize), mrzCorners) <= MAX_SAMPLED_GAP_MM;

@@ -15,6 +15,9 @@ import { getRegion } from './region';
 /** The uncertainty of the MRZ outline: a fifth of a character. */
 const MAX_MRZ_CUT_MM = 0.5;
 
+/** A row that the photo's border cuts is located too far inside, so the MRZ must stay clear of it. */
+const MIN_MRZ_CLEARANCE_MM = 0.5;
+
 /** A page's rounded corner ends about this far inside the intersection of its edges. */
 const MAX_GAP_MM = 1.25;
 
@@ -95,7 +98,7 @@ export const findOutlineProblem = (
   const corners = getUprightCorners(adjust);
   const sourceCorners = getSizeCorners(sourceSize);
   const region = getRegion(toOutputFractions(mrzCorners, corners), 0);
-  if (getOverhangMm(mrzCorners, sourceCorners, mrzCorners) > MAX_MRZ_CUT_MM) {
+  if (getOverhangMm(mrzCorners, sourceCorners, mrzCorners) > -MIN_MRZ_CLEARANCE_MM) {
     return { warning: 'mrzCropped', remedy: 'retake', region };
   }
   if (!isUpright(corners, mrzCorners)) return { warning: 'pageNotUpright', remedy: 'adjust' };

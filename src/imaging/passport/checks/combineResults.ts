@@ -29,7 +29,7 @@ const isExplained = ({ cause }: Problem, { outlineProblem, quality }: PageFindin
   if (cause === 'mirrored' || cause === 'covered') return false;
   const exposure = quality?.exposure;
   if (exposure?.status === 'warning' && exposure.remedy === 'adjust' && cause !== 'checkDigits') return true;
-  return outlineProblem?.remedy === 'adjust' && (cause === 'unknown' || cause === 'cutOff');
+  return outlineProblem?.remedy === 'adjust' && cause === 'unknown';
 };
 
 const getMrzResult = (findings: PageFindings): CheckResult => {

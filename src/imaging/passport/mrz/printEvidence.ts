@@ -1,6 +1,6 @@
 import { clampValue } from '@/helpers/math';
 
-import { type Color, getColor, getColorDifference } from '../../checks/pixelColor';
+import { type Color, getColor, getColorDifference, getMedianColor } from '../../checks/pixelColor';
 import { getMedian, getRange } from '../statistics';
 import type { Grid } from './characterGrid';
 import { interpolateProfile } from './profile';
@@ -39,11 +39,9 @@ export const createPrintEvidence = (
     );
   const readColor = (column: number, offsetY: number): Color => {
     const { x, y } = grid(column);
-    return getColor(
-      strip.pixels,
-      Math.floor(clampValue(x, 0, strip.width - 1)),
-      Math.floor(clampValue(y + offsetY, 0, strip.height - 1)),
-    );
+    const pixelX = Math.floor(clampValue(x, 0, strip.width - 1));
+    const pixelY = Math.floor(clampValue(y + offsetY, 0, strip.height - 1));
+    return getColor(strip.pixels, pixelY * strip.width + pixelX);
   };
   const getTypicalValue = (values: Float32Array): number =>
     getMedian(SEED_COLUMNS.map((column) => readProfile(values, column)));
@@ -51,9 +49,7 @@ export const createPrintEvidence = (
   const paperLevel = getTypicalValue(paper);
   const glareLevel = Math.max(MIN_GLARE_LEVEL, GLARE_RATIO * paperLevel);
 
-  const gapColors = SEED_COLUMNS.map((column) => readColor(column, -STRIP_ROW_SPACING / 2));
-  const getPaperChannel = (channel: 0 | 1 | 2): number => getMedian(gapColors.map((color) => color[channel]));
-  const paperColor: Color = [getPaperChannel(0), getPaperChannel(1), getPaperChannel(2)];
+  const paperColor = getMedianColor(SEED_COLUMNS.map((column) => readColor(column, -STRIP_ROW_SPACING / 2)));
 
   return (column) => {
     if (!isVisible(strip, grid(column))) return 'hidden';

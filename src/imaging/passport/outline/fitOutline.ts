@@ -18,7 +18,7 @@ import {
 } from './pageEdges';
 import type { PagePose } from './pagePose';
 import { FRONTAL_VIEWPOINT, predictPage } from './pagePrediction';
-import { findBorder } from './photoBorder';
+import { findBorder, isCroppedScan } from './photoBorder';
 
 /** In a cropped scan, print near the border scores less than this and a real edge more. */
 const MIN_SCORE_BESIDE_BORDER = 0.6;
@@ -82,10 +82,7 @@ const predictTopEdge = (left: Line, right: Line, bottom: Line, tiltDeg: number):
 /** Returns the page's corners in source pixels, clockwise from its own top-left. */
 export const fitOutline = (sourceSize: Size, pose: PagePose): Quad => {
   const pageToSource = getPageToSource(sourceSize, pose);
-  const isCroppedScan = [TOP_EDGE, RIGHT_EDGE, BOTTOM_EDGE, LEFT_EDGE].every(
-    (edge) => findBorder(sourceSize, pageToSource, edge),
-  );
-  if (isCroppedScan) return getWholeSource(sourceSize, pageToSource);
+  if (isCroppedScan(sourceSize, pageToSource)) return getWholeSource(sourceSize, pageToSource);
 
   // The visible edge, else the photo's border where that is the edge, else the prediction.
   const findEdge = (edge: PageEdge): Line => {

@@ -2,8 +2,9 @@ import type { Matrix, Size } from '@/types/geometry';
 
 import { getDistance, mapQuad } from '../../geometry';
 import { invertMatrix, transformPoint } from '../../matrix';
+import { isInside } from '../pixelSource';
 import { getCorner, getCrossProduct, getSizeCorners } from '../quad';
-import type { Line, PageEdge } from './pageEdges';
+import { BOTTOM_EDGE, getEdgePoint, LEFT_EDGE, type Line, type PageEdge, RIGHT_EDGE, TOP_EDGE } from './pageEdges';
 
 /** In standard deviations of the edge's prediction. */
 const MAX_BORDER_DEVIATION = 1.5;
@@ -29,4 +30,14 @@ export const findBorder = (
       .map((corner, index): Line => [corner, getCorner(corners, index + 1)])
       .find(isAlongEdge) ?? null
   );
+};
+
+/** Returns whether the photo's border runs along three edges, and along the fourth or inside it. */
+export const isCroppedScan = (sourceSize: Size, pageToSource: Matrix): boolean => {
+  const [edge, ...otherEdges] = [TOP_EDGE, RIGHT_EDGE, BOTTOM_EDGE, LEFT_EDGE].filter(
+    (candidate) => !findBorder(sourceSize, pageToSource, candidate),
+  );
+  if (!edge) return true;
+  const midpoint = transformPoint(pageToSource, getEdgePoint(edge, 0.5, 0));
+  return otherEdges.length === 0 && !isInside(midpoint, sourceSize);
 };
