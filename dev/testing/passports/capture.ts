@@ -4,7 +4,7 @@ import { readPixels, withDisposal } from '@/imaging/raster';
 import type { Matrix, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
-import { TILE_MODE_CLAMP, withPaint } from './paint';
+import { createImage, withPaint } from './paint';
 import type { Random } from './random';
 
 /** A camera's view of a page and its faults. */
@@ -20,6 +20,9 @@ export interface Capture {
   noise: number;
   jpegQuality: number;
 }
+
+/** Skia's `TileMode.Clamp`, which `Graphics` does not include. */
+const TILE_MODE_CLAMP = 0;
 
 const drawBlurred = (
   graphics: Graphics,
@@ -61,7 +64,6 @@ export const captureJpeg = (
   random: Random,
   draw: (canvas: SkCanvas) => void,
 ): Uint8Array => {
-  const { Skia, AlphaType, ColorType, ImageFormat } = graphics;
   const { size, gain, noise, jpegQuality } = capture;
   const levels = new Uint8ClampedArray(drawBlurred(graphics, capture, draw));
   for (let offset = 0; offset < levels.length; offset += 4) {
@@ -70,14 +72,8 @@ export const captureJpeg = (
       levels[index] = gain * levels[index]! + error;
     }
   }
-  const info = {
-    ...size,
-    alphaType: AlphaType.Opaque,
-    colorType: ColorType.RGBA_8888,
-  };
-  return withDisposal(Skia.Data.fromBytes(new Uint8Array(levels)), (data) =>
-    withDisposal(Skia.Image.MakeImage(info, data, 4 * size.width)!, (image) =>
-      image.encodeToBytes(ImageFormat.JPEG, jpegQuality),
-    ),
+  const pixels = { ...size, data: new Uint8Array(levels) };
+  return withDisposal(createImage(graphics, pixels), (image) =>
+    image.encodeToBytes(graphics.ImageFormat.JPEG, jpegQuality),
   );
 };

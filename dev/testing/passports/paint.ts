@@ -1,6 +1,6 @@
-import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 
-import { withDisposal } from '@/imaging/raster';
+import { type PixelBuffer, withDisposal } from '@/imaging/raster';
 import type { Point } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
@@ -13,8 +13,23 @@ export interface Spot {
   color: string;
 }
 
-/** Skia's `TileMode.Clamp`, which `Graphics` does not include. */
-export const TILE_MODE_CLAMP = 0;
+const SPOT_BITMAP_SIDE = 96;
+
+/** The caller disposes the result. */
+export const createImage = (
+  { Skia, AlphaType, ColorType }: Graphics,
+  { data, width, height }: PixelBuffer,
+): SkImage => {
+  const info = {
+    width,
+    height,
+    alphaType: AlphaType.Unpremul,
+    colorType: ColorType.RGBA_8888,
+  };
+  return withDisposal(Skia.Data.fromBytes(data), (bytes) =>
+    Skia.Image.MakeImage(info, bytes, 4 * width)!,
+  );
+};
 
 export const withPaint = (
   { Skia }: Graphics,
@@ -51,26 +66,39 @@ export const getSpotOpacity = (spot: Spot, { x, y }: Point): number => {
   return Math.min(1, Math.max(0, 1 - distance) / (1 - spot.coreFraction));
 };
 
+/** Draws through a bitmap, since CanvasKit rejects a gradient's color array under Jest. */
 export const drawSpot = (
   graphics: Graphics,
   canvas: SkCanvas,
-  { center, radiusX, radiusY, coreFraction, color }: Spot,
+  spot: Spot,
 ): void => {
-  const { Skia } = graphics;
-  const shader = Skia.Shader.MakeRadialGradient(
-    Skia.Point(0, 0),
-    1,
-    [Skia.Color(color), Skia.Color(color).slice().fill(0, 3)],
-    [coreFraction, 1],
-    TILE_MODE_CLAMP,
+  const { center, radiusX, radiusY, color } = spot;
+  const rect = {
+    x: center.x - radiusX,
+    y: center.y - radiusY,
+    width: 2 * radiusX,
+    height: 2 * radiusY,
+  };
+  const rgba = graphics.Skia.Color(color).map((value) => 255 * value);
+  const data = new Uint8Array(4 * SPOT_BITMAP_SIDE ** 2);
+  for (let index = 0; index < SPOT_BITMAP_SIDE ** 2; index++) {
+    const column = (index % SPOT_BITMAP_SIDE) + 0.5;
+    const row = Math.floor(index / SPOT_BITMAP_SIDE) + 0.5;
+    data.set(rgba, 4 * index);
+    data[4 * index + 3]! *= getSpotOpacity(spot, {
+      x: rect.x + (rect.width * column) / SPOT_BITMAP_SIDE,
+      y: rect.y + (rect.height * row) / SPOT_BITMAP_SIDE,
+    });
+  }
+  const size = { width: SPOT_BITMAP_SIDE, height: SPOT_BITMAP_SIDE };
+  const { FilterMode, MipmapMode } = graphics;
+  withDisposal(createImage(graphics, { ...size, data }), (image) =>
+    canvas.drawImageRectOptions(
+      image,
+      { x: 0, y: 0, ...size },
+      rect,
+      FilterMode.Linear,
+      MipmapMode.None,
+    ),
   );
-  canvas.save();
-  canvas.translate(center.x, center.y);
-  canvas.scale(radiusX, radiusY);
-  withPaint(graphics, 'black', (paint) => {
-    paint.setShader(shader);
-    canvas.drawCircle(0, 0, 1, paint);
-  });
-  canvas.restore();
-  shader.dispose();
 };

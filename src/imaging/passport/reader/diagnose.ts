@@ -1,12 +1,12 @@
-import type { Point, Size } from '@/types/geometry';
+import type { Size } from '@/types/geometry';
 import type { MrzFailureCause } from '@/types/mrz';
 
-import { CLIPPED_LEVEL } from '../../checks/luma';
-import { transformPoint } from '../../matrix';
-import { getPixelIndex } from '../pixelSource';
 import { findBest, getMedian } from '../statistics';
-import { type Band, BAND_PITCH } from './band';
+import { type Band } from './band';
 import { CELL_WIDTH, type CellPose, sampleCell } from './cell';
+import type { DecodedCharacter } from './decodeLines';
+import { findLocalCause, measurePaperColor } from './localCause';
+import { NO_CHARACTER } from './networkOutputs';
 
 export interface Diagnosis {
   cause: MrzFailureCause;
@@ -15,74 +15,13 @@ export interface Diagnosis {
 }
 
 /** The causes that affect single cells. */
-const LOCAL_CAUSES = ['cutOff', 'glare', 'covered'] as const;
+const LOCAL_CAUSES: MrzFailureCause[] = ['cutOff', 'glare', 'covered'];
 
 /** A local cause must explain this fraction of the doubtful cells. */
 const MIN_EXPLAINED_FRACTION = 0.3;
 
-/** Where a cell's paper is probed, in band pixels: around the character, in the gaps between columns. */
-const PROBE_OFFSETS = [-7, 7].flatMap((x) =>
-  [-8, -3, 3, 8].map((y) => ({ x, y })),
-);
-
-/** Probes, of eight, that must differ from the typical paper. */
-const MIN_PROBE_COUNT = 2;
-
-/** A page corner outside the photo leaves a white gap of up to this many columns in the output. */
-const MAX_GAP_COLUMNS = 3;
-
-/** Relative to the typical paper: every channel's gain under glare, and any channel's change under an object. */
-const MIN_GLARE_GAIN = 1.1;
-const MIN_COVER_CHANGE = 0.2;
-
 /** The steepest step between two pixels of a sharp cell is above this fraction of its contrast. */
-const MIN_SHARP_STEP = 0.5;
-
-/** Returns red, green and blue at each probe, or null outside the image. */
-const probePaper = ({ pixels }: Band, { x, y }: Point): (number[] | null)[] =>
-  PROBE_OFFSETS.map((offset) => {
-    const index = getPixelIndex(pixels, x + offset.x, y + offset.y);
-    return index < 0 ? null : [...pixels.data.subarray(index, index + 3)];
-  });
-
-const isNearBorder = (band: Band, center: Point, size: Size): boolean => {
-  const { x, y } = transformPoint(band.toSource, center);
-  const pitch = BAND_PITCH * Math.hypot(band.toSource[0], band.toSource[3]);
-  return (
-    Math.min(x, y, size.width - x, size.height - y) < MAX_GAP_COLUMNS * pitch
-  );
-};
-
-const findLocalCause = (
-  band: Band,
-  pose: CellPose,
-  paper: number[],
-  size: Size,
-): MrzFailureCause | null => {
-  const colors = probePaper(band, pose).filter((color) => color !== null);
-  const isFrequent = (
-    matchesColor: (color: number[], gains: number[]) => boolean,
-  ): boolean =>
-    colors.filter((color) =>
-      matchesColor(
-        color,
-        color.map((level, channel) => level / paper[channel]!),
-      ),
-    ).length >= MIN_PROBE_COUNT;
-  if (colors.length < PROBE_OFFSETS.length) return 'cutOff';
-  const isWhite =
-    Math.min(...paper) < CLIPPED_LEVEL &&
-    isFrequent((color) => Math.min(...color) >= CLIPPED_LEVEL);
-  if (isWhite) return isNearBorder(band, pose, size) ? 'cutOff' : 'glare';
-  if (isFrequent((_, gains) => Math.min(...gains) > MIN_GLARE_GAIN)) {
-    return 'glare';
-  }
-  return isFrequent((_, gains) =>
-    gains.some((gain) => Math.abs(gain - 1) > MIN_COVER_CHANGE),
-  )
-    ? 'covered'
-    : null;
-};
+const MIN_SHARP_STEP = 0.45;
 
 const getSteepestStep = (cell: Float32Array, stride: number): number =>
   cell
@@ -103,34 +42,31 @@ const measureSharpness = ({ gray }: Band, poses: CellPose[]): number =>
     }),
   );
 
-/** Returns why the `doubtful` cells among `poses` were not read, in an image of `size`. */
+/** Returns why the `doubtful` characters among `poses` were not read, in an image of `size`. */
 export const diagnoseFailure = (
   band: Band,
   poses: CellPose[],
-  doubtful: CellPose[],
+  doubtful: DecodedCharacter[],
   size: Size,
 ): Diagnosis => {
   if (doubtful.length === 0) return { cause: 'checkDigits', poses };
-  const colors = poses
-    .flatMap((pose) => probePaper(band, pose))
-    .filter((color) => color !== null);
-  const paper = [0, 1, 2].map((channel) =>
-    getMedian(colors.map((color) => color[channel]!)),
-  );
-  const causes = doubtful.map((pose) =>
+  const paper = measurePaperColor(band, poses);
+  const causes = doubtful.map(({ pose }) =>
     findLocalCause(band, pose, paper, size),
   );
-  const local = findBest(
-    LOCAL_CAUSES.map((cause) => ({
-      cause,
-      poses: doubtful.filter((_, index) => causes[index] === cause),
-    })),
-    (diagnosis) => diagnosis.poses.length,
-  );
-  if (local.poses.length >= MIN_EXPLAINED_FRACTION * doubtful.length) {
-    return local;
-  }
-  return measureSharpness(band, doubtful) < MIN_SHARP_STEP
+  const getAffected = (cause: MrzFailureCause): DecodedCharacter[] =>
+    doubtful.filter((_, index) => causes[index] === cause);
+  const cause = findBest(LOCAL_CAUSES, (name) => getAffected(name).length);
+  const affected = getAffected(cause);
+  // A shadow or tinted paper changes the color too, but hides no character.
+  const isExplained =
+    affected.length >= MIN_EXPLAINED_FRACTION * doubtful.length &&
+    (cause === 'cutOff' ||
+      affected.some(({ character }) => character === NO_CHARACTER));
+  if (isExplained) return { cause, poses: affected.map(({ pose }) => pose) };
+
+  const doubtfulPoses = doubtful.map(({ pose }) => pose);
+  return measureSharpness(band, doubtfulPoses) < MIN_SHARP_STEP
     ? { cause: 'blur', poses }
-    : { cause: 'unknown', poses: doubtful };
+    : { cause: 'unknown', poses: doubtfulPoses };
 };

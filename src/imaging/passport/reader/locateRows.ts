@@ -10,13 +10,14 @@ import { trackRow } from '../mrz/trackRow';
 import { findBest } from '../statistics';
 
 export interface LocatedRows {
-  /** Two rows of 44 character centers in source pixels, with x ascending. */
+  /** Two rows of centers in source pixels, with x ascending: 44 columns and a spare one at each end. */
   centers: Point[][];
   /** False for a single row or fewer than 44 columns, which may also be other text. */
   isComplete: boolean;
 }
 
 const COLUMNS = createRange(COLUMN_COUNT);
+const SAMPLED_COLUMNS = [-1, ...COLUMNS, COLUMN_COUNT];
 
 /** Printed minus blank columns, with the margins: about 26 printed columns of 44. */
 const MIN_START_SCORE = 10;
@@ -45,7 +46,9 @@ export const locateRows = (strip: Strip): LocatedRows | null => {
   const grids = rows?.map(({ grid }) => grid) ?? findPartialGrids(strip);
   if (!grids) return null;
   const centers = grids.map((grid) =>
-    COLUMNS.map((column) => transformPoint(strip.toSource, grid(column))),
+    SAMPLED_COLUMNS.map((column) =>
+      transformPoint(strip.toSource, grid(column)),
+    ),
   );
   const isReversed = strip.toSource[0] < 0;
   return {

@@ -1,3 +1,4 @@
+import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { findBest } from '../statistics';
 import { CLASSES, FILLER, NO_CHARACTER } from './networkOutputs';
 import type { Cell } from './recognize';
@@ -35,6 +36,15 @@ export const getRawLines = (cells: Cell[][]): string[] =>
 
 export const countCharacters = (rawLines: string[]): number =>
   rawLines.join('').replace(/[ ?]/g, '').length;
+
+/** Drops the two spare columns. The locator can be one column off when the page's edge looks like print. */
+export const selectPrintedColumns = (cells: Cell[][]): Cell[][] =>
+  findBest(
+    [1, 0, 2].map((start) =>
+      cells.map((row) => row.slice(start, start + COLUMN_COUNT)),
+    ),
+    (candidate) => countCharacters(getRawLines(candidate)),
+  );
 
 export const isMrzText = (rawLines: string[]): boolean =>
   countCharacters(rawLines) >= MIN_MRZ_CHARACTER_COUNT &&

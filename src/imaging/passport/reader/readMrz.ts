@@ -18,6 +18,7 @@ import {
   getRawLines,
   isMrzText,
   isOtherDocument,
+  selectPrintedColumns,
 } from './rawText';
 import { alignCells, classifyCells } from './recognize';
 
@@ -37,8 +38,10 @@ const readRows = async (
 ): Promise<Attempt | null> => {
   const band = sampleBand(source, centers);
   const isVertical = Math.abs(band.toSource[3]) > Math.abs(band.toSource[0]);
-  const poses = await alignCells(band);
-  const cells = await classifyCells(band, poses, NO_FLIP);
+  const cells = selectPrintedColumns(
+    await classifyCells(band, await alignCells(band), NO_FLIP),
+  );
+  const poses = cells.map((row) => row.map(({ pose }) => pose));
   const { lines, doubtful } = decodeLines(cells);
   if (lines && !isVertical) {
     const corners = getRowsCorners(band, poses, source);
@@ -64,12 +67,7 @@ const readRows = async (
   }
   const { cause, poses: markedPoses }: Diagnosis = isMirrored
     ? { cause: 'mirrored', poses: poses.flat() }
-    : diagnoseFailure(
-        band,
-        poses.flat(),
-        doubtful.map(({ pose }) => pose),
-        source,
-      );
+    : diagnoseFailure(band, poses.flat(), doubtful, source);
   const region = getCellsRegion(band, markedPoses, source);
   return { read: { status: 'unreadable', cause, region }, characterCount };
 };
