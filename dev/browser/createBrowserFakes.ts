@@ -68,9 +68,9 @@ export const createBrowserFakes = async (
       fileSystem,
       readUri,
       pictures: {
-        // The portrait from the distance at which the head fills the camera's oval.
-        front: { uri: `${SAMPLES_URL}/portrait-close-up.jpg`, size: null },
-        back: createSamplePhoto(SAMPLES_URL, 'passport'),
+        front: createSamplePhoto(SAMPLES_URL, 'portrait'),
+        // The booklet at the distance at which its data page fills the guide frame.
+        back: { uri: `${SAMPLES_URL}/passport-camera.jpg`, size: null },
       },
     }),
     clipboard: createFakeClipboard(notifyPreviewChange),

@@ -5,7 +5,6 @@ import { App } from '@/App';
 import { createBrowserFakes } from './createBrowserFakes';
 import { clearAllData, clearAppData } from './database';
 import { notifyPreviewChange } from './events';
-import { applyFontScale } from './fontScale';
 import { injectFaults } from './injectFaults';
 import type { LaunchOptions } from './launchOptions';
 import { createPreviewApi } from './previewApi';
@@ -17,7 +16,6 @@ export const loadPhoneApp = async ({
 }: LaunchOptions): Promise<ComponentType> => {
   if (actions.includes('erase')) await clearAllData();
   if (actions.includes('reinstall')) await clearAppData();
-  applyFontScale(controls.fontScale);
 
   const fakes = await createBrowserFakes(controls.os);
   const preview = await createPreviewApi(fakes, controls);

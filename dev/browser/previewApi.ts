@@ -9,6 +9,7 @@ import type { BrowserFakes } from './createBrowserFakes';
 import { database } from './database';
 import { notifyPreviewChange, RELEASE_OPERATIONS_EVENT } from './events';
 import { getBlobUrl, SAMPLES_URL } from './files';
+import { applyFontScale } from './fontScale';
 import { storeControls } from './launchOptions';
 import { persistPhoto } from './photoLibrary';
 
@@ -26,7 +27,7 @@ export interface PreviewState {
 export interface PreviewApi {
   getState(): PreviewState;
   getControls(): Controls;
-  /** Takes effect at once, except for `fontScale` and `os`, which need a reload. */
+  /** Takes effect at once, except for `os`, which needs a reload. */
   setControls(changes: Partial<Controls>): void;
   addPhoto(file: NamedFile): Promise<void>;
   setCameraPicture(facing: CameraFacing, bytes: Uint8Array): Promise<void>;
@@ -49,6 +50,7 @@ const applyControls = (
       createSamplePhotos(SAMPLES_URL, changes.librarySize),
     );
   }
+  if (changes.fontScale) applyFontScale(changes.fontScale);
   if (changes.store) billing.behavior = changes.store;
   if (changes.storeDelay !== undefined) billing.delayMs = changes.storeDelay;
   if (changes.priorPurchase) billing.purchaseState = changes.priorPurchase;

@@ -62,7 +62,6 @@ export const usePreview = (
     setControls(nextControls);
     storeControls(nextControls);
     const isReadAtLaunch =
-      changes.fontScale !== undefined ||
       changes.os !== undefined ||
       changes.failure === 'storageLoad' ||
       changes.priorPurchase === 'synced';
