@@ -19,7 +19,7 @@ interface FirstRunProps {
   task: Task;
 }
 
-const renderFact = (icon: IconName, text: ReactNode): ReactNode => (
+const renderIconLine = (icon: IconName, text: ReactNode): ReactNode => (
   <View className="flex-row gap-2.5">
     <AppIcon name={icon} size={20} color="muted" />
     <AppText variant="detail" color="muted">
@@ -59,9 +59,9 @@ export const FirstRun = ({ task }: FirstRunProps): ReactNode => {
         </View>
         <KindCards />
         <View className="gap-2 px-1">
-          {renderFact('lock-outline', t('home.staysOnPhone'))}
+          {renderIconLine('lock-outline', t('home.staysOnPhone'))}
           {!unlocked &&
-            renderFact(
+            renderIconLine(
               'tag-outline',
               freeExportsUsed === 0 ? t('home.freeOffer') : <FreeSavesLabel />,
             )}

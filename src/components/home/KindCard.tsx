@@ -18,8 +18,8 @@ import { Touchable } from '../Touchable';
 import { ExampleImage } from './ExampleImage';
 
 /** Fractions of the window's width. */
-const IMAGE_MAX_WIDTH = 0.35;
-const IMAGE_MAX_HEIGHT = 0.28;
+const IMAGE_WIDTH_FRACTION = 0.35;
+const IMAGE_HEIGHT_FRACTION = 0.28;
 
 const PLACEHOLDER_OPACITY = 0.45;
 
@@ -36,8 +36,8 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
   const describeStatus = useProjectStatus(useToday());
   const { width } = useWindowDimensions();
   const maxSize = {
-    width: width * IMAGE_MAX_WIDTH,
-    height: width * IMAGE_MAX_HEIGHT,
+    width: width * IMAGE_WIDTH_FRACTION,
+    height: width * IMAGE_HEIGHT_FRACTION,
   };
   const title = t(`kind.${kind}`);
   const project = traveler?.latestProjects[kind];

@@ -40,29 +40,29 @@ export const TravelerFiles = ({
     }
   };
 
+  const formGuideButton = step.type !== 'formGuide' && (
+    <ActionButton
+      variant="text"
+      label={t('guide.title')}
+      onPress={() => openFormGuide(traveler.id)}
+    />
+  );
+
   return (
     <View className="px-4">
-      <View
-        className={`pl-1 ${isLargeText ? '' : 'flex-row items-center justify-between'}`}
-      >
-        <AppText variant="title" role="heading" style={{ paddingVertical: 8 }}>
-          {traveler.fullName ?? name}
-        </AppText>
-        <View className="flex-row flex-wrap items-center justify-between">
-          {step.type !== 'formGuide' && (
-            <ActionButton
-              variant="text"
-              label={t('guide.title')}
-              onPress={() => openFormGuide(traveler.id)}
-            />
-          )}
-          <View testID="traveler-options">
-            <IconControl
-              icon="account-edit-outline"
-              label={t('home.options', { name })}
-              onPress={onOpenOptions}
-            />
-          </View>
+      <View className="flex-row items-center">
+        <View className="flex-1 py-2 pl-1">
+          <AppText variant="title" role="heading">
+            {traveler.fullName ?? name}
+          </AppText>
+        </View>
+        {!isLargeText && formGuideButton}
+        <View testID="traveler-options">
+          <IconControl
+            icon="account-edit-outline"
+            label={t('home.options', { name })}
+            onPress={onOpenOptions}
+          />
         </View>
       </View>
       <View className="gap-3">
@@ -72,6 +72,7 @@ export const TravelerFiles = ({
           label={getStepLabel()}
           onPress={() => openNextStep(traveler.id, step)}
         />
+        {isLargeText && formGuideButton}
         <FreeSavesLabel isCentered />
       </View>
     </View>

@@ -18,7 +18,7 @@ const createMrzLine = (top: `${number}%`): Shape[] =>
     width: '6%',
   }));
 
-/** Shapes with a height are outlines, and the others are lines. */
+/** A shape with `height` is drawn as an outline, and one without as a line. */
 const SHAPES: Record<ProjectKind, Shape[]> = {
   visa: [
     {
@@ -57,7 +57,7 @@ interface KindIllustrationProps {
   strokeWidth: number;
 }
 
-/** A line drawing on white paper that fills its parent. */
+/** The placeholder for a missing thumbnail. It fills its parent. */
 export const KindIllustration = ({
   kind,
   strokeWidth,

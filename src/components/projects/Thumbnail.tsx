@@ -11,12 +11,12 @@ import type { ProjectKind } from '@/types/project';
 import { KindIllustration } from './KindIllustration';
 
 /** Fractions of the thumbnail's long side. */
-const CORNER_RADIUS = 0.06;
-const STROKE_WIDTH = 0.02;
+const CORNER_RADIUS_FRACTION = 0.06;
+const STROKE_WIDTH_FRACTION = 0.02;
 
 interface ThumbnailProps {
   kind: ProjectKind;
-  /** Without a file that loads, the kind's illustration is shown. */
+  /** When it is absent or fails to load, `KindIllustration` is shown. */
   path: string | null | undefined;
   maxSize: Size;
 }
@@ -38,7 +38,7 @@ export const Thumbnail = ({
       style={{
         width,
         height,
-        borderRadius: longSide * CORNER_RADIUS,
+        borderRadius: longSide * CORNER_RADIUS_FRACTION,
         borderWidth: StyleSheet.hairlineWidth,
         borderColor: OVERLAY_COLORS.paperEdge,
       }}
@@ -55,7 +55,7 @@ export const Thumbnail = ({
       ) : (
         <KindIllustration
           kind={kind}
-          strokeWidth={Math.max(1, longSide * STROKE_WIDTH)}
+          strokeWidth={Math.max(1, longSide * STROKE_WIDTH_FRACTION)}
         />
       )}
     </View>
