@@ -39,10 +39,13 @@ export const matchHolder = (
   if (traveler.holder) return isDeepEqual(traveler.holder, holder);
   const typedWords = getLatinWords(traveler.typedName ?? '');
   if (typedWords.length === 0) return null;
-  const holderWords = getLatinWords(`${holder.givenNames} ${holder.surname}`);
-  // Every word must match, since a family shares its surname.
-  return typedWords.every((typedWord) =>
-    holderWords.some((word) => word.startsWith(typedWord)),
+  const givenNames = getLatinWords(holder.givenNames);
+  const surnames = getLatinWords(holder.surname);
+  // Every word must match, since a family shares its surname. A given name may be shortened.
+  return typedWords.every(
+    (word) =>
+      surnames.includes(word) ||
+      givenNames.some((name) => name.startsWith(word)),
   );
 };
 

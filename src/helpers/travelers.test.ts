@@ -109,6 +109,7 @@ describe('isExpectedHolder for the first traveler', () => {
       [{ typedName: 'Kim Sample' }],
       false,
     ],
+    ['a typed prefix of the surname', [{ typedName: 'Sam' }], false],
     ['a typed name in another script', [{ typedName: 'Алекс' }], true],
     ['the holder at another traveler', [{}, withPassport(ALEX)], false],
   ])('with %s', (_description, entries, expected) => {
