@@ -1,6 +1,7 @@
 import { getRectCorners } from '@/imaging/geometry';
 import { isInside } from '@/imaging/passport/pixelSource';
 
+import type { Random } from '../passports/random';
 import type { Scene } from './drawScene';
 import { createProjection } from './projection';
 
@@ -20,36 +21,33 @@ const FOCAL_LENGTH_RATIOS = [0.72, 0.8, 0.88, 1.5, 2.3];
 const VISIBLE_CORNERS_MM = getRectCorners({ left: -3, top: -3, width: 131, height: 94 });
 
 /**
- * Returns an open booklet whose data page lies wholly inside the photo. `random` returns values
- * from 0 to 1. With `hasThumb`, a thumb covers one end of the MRZ.
+ * Returns an open booklet whose data page lies wholly inside the photo.
+ * With `hasThumb`, a thumb covers one end of the MRZ.
  */
-export const createRandomScene = (random: () => number, hasThumb: boolean): Scene => {
-  const pickNumber = (min: number, max: number): number => min + random() * (max - min);
-  const pickItem = <Item>(items: Item[]): Item => items[Math.floor(random() * items.length)]!;
-
-  const size = pickItem(PHOTO_SIZES);
+export const createRandomScene = (random: Random, hasThumb: boolean): Scene => {
+  const size = random.nextItem(PHOTO_SIZES);
   const scene: Scene = {
     size,
-    center: { x: size.width * pickNumber(0.42, 0.58), y: size.height * pickNumber(0.42, 0.66) },
-    width: size.width * pickNumber(0.5, 0.9),
-    rollDeg: pickNumber(-12, 12) + pickItem([0, 0, 0, 0, 0, 90, 180, 270]),
-    pitchDeg: pickNumber(-10, 45),
-    yawDeg: pickNumber(-12, 12),
-    focalLengthRatio: pickItem(FOCAL_LENGTH_RATIOS),
-    tableColor: pickItem(TABLE_COLORS),
+    center: { x: size.width * random.nextFloat(0.42, 0.58), y: size.height * random.nextFloat(0.42, 0.66) },
+    width: size.width * random.nextFloat(0.5, 0.9),
+    rollDeg: random.nextFloat(-12, 12) + random.nextItem([0, 0, 0, 0, 0, 90, 180, 270]),
+    pitchDeg: random.nextFloat(-10, 45),
+    yawDeg: random.nextFloat(-12, 12),
+    focalLengthRatio: random.nextItem(FOCAL_LENGTH_RATIOS),
+    tableColor: random.nextItem(TABLE_COLORS),
     booklet: {
-      coverColor: pickItem(COVER_COLORS),
-      coverMargin: pickNumber(0, 2),
-      facingColor: pickItem(FACING_COLORS),
-      facingAngleDeg: pickNumber(0, 45),
-      foldOpacity: pickNumber(0.03, 0.35),
-      bow: pickItem([0, 1]) * pickNumber(1, 6),
+      coverColor: random.nextItem(COVER_COLORS),
+      coverMargin: random.nextFloat(0, 2),
+      facingColor: random.nextItem(FACING_COLORS),
+      facingAngleDeg: random.nextFloat(0, 45),
+      foldOpacity: random.nextFloat(0.03, 0.35),
+      bow: random.nextItem([0, 1]) * random.nextFloat(1, 6),
     },
     ...(hasThumb && {
       thumb: {
-        x: pickItem([pickNumber(2, 12), pickNumber(113, 123)]),
-        y: pickNumber(68, 82),
-        color: pickItem(SKIN_COLORS),
+        x: random.nextItem([random.nextFloat(2, 12), random.nextFloat(113, 123)]),
+        y: random.nextFloat(68, 82),
+        color: random.nextItem(SKIN_COLORS),
       },
     }),
   };

@@ -1,9 +1,11 @@
 import { toRadians } from '@/helpers/math';
+import { getRectCorners, mapQuad } from '@/imaging/geometry';
+import { createHomography } from '@/imaging/passport/homography';
 import {
   PAGE_HEIGHT_MM,
   PAGE_WIDTH_MM,
 } from '@/imaging/passport/passportTargets';
-import type { Point, Size } from '@/types/geometry';
+import type { Matrix, Point, Rect, Size } from '@/types/geometry';
 
 export interface CameraPose {
   /** The page's center, in image pixels. */
@@ -22,6 +24,8 @@ export interface CameraPose {
 
 /** Maps a point in page millimeters, `elevation` millimeters above the page's plane, to image pixels. */
 export type Projection = (point: Point, elevation?: number) => Point;
+
+export const PAGE_RECT: Rect = { left: 0, top: 0, width: PAGE_WIDTH_MM, height: PAGE_HEIGHT_MM };
 
 const rotateVector = (x: number, y: number, degrees: number): [number, number] => {
   const cosine = Math.cos(toRadians(degrees));
@@ -60,4 +64,10 @@ export const createProjection = (
       y: axisY + (center.y - axisY + y * pixelsPerMm) / depthRatio,
     };
   };
+};
+
+/** Returns `project` as a matrix, for the plane through the corners of `rect`. */
+export const createPlaneHomography = (project: Projection, rect = PAGE_RECT): Matrix => {
+  const corners = getRectCorners(rect);
+  return createHomography(corners, mapQuad(corners, (corner) => project(corner)));
 };

@@ -34,14 +34,13 @@ export const getRectangleAspect = (
   return getSideLength(a, d, g) / getSideLength(b, e, h);
 };
 
-const isPageAspect = (aspect: number): boolean =>
-  Math.abs(Math.max(aspect, 1 / aspect) / PASSPORT_ASPECT - 1) <= MAX_ASPECT_ERROR;
-
 /**
  * Returns the aspect of `corners` at the smallest zoom that makes them a passport page, or without
  * zoom if none does. The zoom matters only under perspective.
  */
 export const estimatePageAspect = (corners: Quad, sourceSize: Size): number => {
   const aspects = ZOOMS.map((zoom) => getRectangleAspect(corners, sourceSize, zoom));
-  return aspects.find(isPageAspect) ?? aspects[0]!;
+  const defaultAspect = aspects[0]!;
+  const pageAspect = defaultAspect >= 1 ? PASSPORT_ASPECT : 1 / PASSPORT_ASPECT;
+  return aspects.find((aspect) => Math.abs(aspect / pageAspect - 1) <= MAX_ASPECT_ERROR) ?? defaultAspect;
 };

@@ -1,5 +1,5 @@
 import { clampValue } from '@/helpers/math';
-import type { Quad, Size } from '@/types/geometry';
+import type { Point, Quad, Size } from '@/types/geometry';
 
 import { getDistance, getMidpoint, mapQuad } from '../geometry';
 import { invertMatrix, transformPoint } from '../matrix';
@@ -7,6 +7,7 @@ import { createUnitHomography } from './homography';
 import { MRZ_HEIGHT_MM, MRZ_WIDTH_MM } from './mrz/mrzGeometry';
 import { getRectangleAspect } from './pageAspect';
 import { PAGE_WIDTH_MM } from './passportTargets';
+import { getOverhang } from './quad';
 
 /** The output's physical size, measured with the MRZ, whose own size is fixed by ICAO 9303. */
 export interface PageLayout {
@@ -78,4 +79,10 @@ export const getLayoutDeviation = (layout: PageLayout): number => {
     ((mrz[0].x - mrz[3].x) * widthMm) / UNCERTAINTY_MM.shear,
     ((mrz[1].x - mrz[2].x) * widthMm) / UNCERTAINTY_MM.shear,
   );
+};
+
+/** Returns how many millimeters one of `points` lies outside `boundary`, at the scale of `mrzCorners`. */
+export const getOverhangMm = (points: Point[], boundary: Quad, mrzCorners: Quad): number => {
+  'worklet';
+  return (getOverhang(points, boundary) * MRZ_WIDTH_MM) / getDistance(mrzCorners[0], mrzCorners[1]);
 };

@@ -1,5 +1,5 @@
 import { getRectCorners } from '../geometry';
-import { getPageWarnings } from './pageWarnings';
+import { getPageProblems } from './pageProblems';
 
 const SOURCE_SIZE = { width: 2000, height: 1500 };
 
@@ -9,70 +9,63 @@ const createCorners = (left, top, right, bottom) =>
 /** A page at 10 px per millimeter. */
 const createPage = (left, top) => ({
   corners: createCorners(left, top, left + 1250, top + 880),
-  mrzCorners: createCorners(left + 60, top + 705, left + 1178, top + 805),
+  mrzCorners: createCorners(left + 60, top + 705, left + 1169, top + 795),
   quarterTurns: 0,
 });
 
 const page = createPage(100, 100);
 
-describe('getPageWarnings', () => {
-  it('returns nothing for the detected corners', () => {
-    expect(getPageWarnings(page.corners, SOURCE_SIZE, page)).toEqual([]);
-  });
+const getProblems = (changes, detectedPage = page, sourceSize = SOURCE_SIZE) =>
+  getPageProblems({ corners: detectedPage.corners, quarterTurns: 0, brightness: 0, ...changes }, sourceSize, detectedPage);
 
-  it('returns nothing for the same corners in counter-clockwise order', () => {
-    const corners = [...page.corners].reverse();
-    expect(getPageWarnings(corners, SOURCE_SIZE, page)).toEqual([]);
+describe('getPageProblems', () => {
+  it.each([
+    ['the detected corners', page.corners],
+    ['counter-clockwise corners', [...page.corners].reverse()],
+    ['a correction of 3 mm', createCorners(130, 130, 1320, 950)],
+    ['a margin of 8 mm', createCorners(20, 20, 1430, 1060)],
+  ])('returns nothing for %s', (_, corners) => {
+    expect(getProblems({ corners })).toEqual([]);
   });
 
   it('returns nothing for a cropped scan', () => {
-    const scan = createPage(0, 0);
-    expect(
-      getPageWarnings(scan.corners, { width: 1250, height: 880 }, scan),
-    ).toEqual([]);
+    expect(getProblems({}, createPage(0, 0), { width: 1250, height: 880 })).toEqual([]);
   });
 
-  it('returns nothing for a correction of 3 mm', () => {
-    const corners = createCorners(130, 130, 1320, 950);
-    expect(getPageWarnings(corners, SOURCE_SIZE, page)).toEqual([]);
+  it('returns only pageNotFound without a page', () => {
+    const adjust = { corners: createCorners(-50, 100, 1200, 980), quarterTurns: 0, brightness: 0 };
+    expect(getPageProblems(adjust, SOURCE_SIZE, null)).toMatchObject([{ warning: 'pageNotFound' }]);
   });
 
-  it('reports pageNotFound without a page', () => {
-    expect(getPageWarnings(page.corners, SOURCE_SIZE, null)).toEqual([
-      'pageNotFound',
-    ]);
+  it.each([1, 2, 3])('returns pageNotUpright after %d quarter turns', (quarterTurns) => {
+    expect(getProblems({ quarterTurns })).toEqual([{ warning: 'pageNotUpright', remedy: 'adjust' }]);
   });
 
-  it('reports a corner outside the source without a page', () => {
-    const corners = createCorners(-50, 100, 1200, 980);
-    expect(getPageWarnings(corners, SOURCE_SIZE, null)).toContain(
-      'pageCropped',
-    );
+  it.each([
+    ['excessBackground', "at the photo's edges", createCorners(0, 0, 2000, 1500)],
+    ['pageCropped', '10 mm below the top', createCorners(100, 200, 1350, 980)],
+    ['pageCropped', 'with one 20 mm inside', [{ x: 300, y: 100 }, ...page.corners.slice(1)]],
+    ['pageCropped', 'beyond the photo', createCorners(-40, 100, 1350, 980)],
+    ['mrzCropped', 'through the lower MRZ line', createCorners(100, 100, 1350, 880)],
+  ])('returns %s with remedy adjust for corners %s', (warning, _, corners) => {
+    expect(getProblems({ corners })).toMatchObject([{ warning, remedy: 'adjust' }]);
   });
 
-  it('reports only pageCropped when the margin runs off the source', () => {
-    const cutPage = createPage(-40, 100);
-    expect(getPageWarnings(cutPage.corners, SOURCE_SIZE, cutPage)).toEqual([
-      'pageCropped',
-    ]);
+  it.each([
+    ['pageCropped', 'heading', createPage(100, -120)],
+    ['mrzCropped', 'MRZ', createPage(-90, 100)],
+  ])('returns %s with remedy retake when the photo cuts the %s', (warning, _, cutPage) => {
+    expect(getProblems({}, cutPage)).toMatchObject([{ warning, remedy: 'retake' }]);
   });
 
-  it('reports mrzCropped when the MRZ runs off the source', () => {
-    const cutPage = createPage(-90, 100);
-    expect(getPageWarnings(cutPage.corners, SOURCE_SIZE, cutPage)).toContain(
-      'mrzCropped',
-    );
+  it('returns pageCropped when the detected outline itself cuts the heading', () => {
+    const shortPage = { ...page, corners: createCorners(100, 220, 1350, 980) };
+    expect(getProblems({}, shortPage)).toMatchObject([{ warning: 'pageCropped', region: { top: 0, width: 1 } }]);
   });
 
-  it('reports only pageCropped when the corners cut 10 mm off the top', () => {
-    const corners = createCorners(100, 200, 1350, 980);
-    expect(getPageWarnings(corners, SOURCE_SIZE, page)).toEqual([
-      'pageCropped',
-    ]);
-  });
-
-  it('reports mrzCropped when the corners cut the lower MRZ line', () => {
-    const corners = createCorners(100, 100, 1350, 885);
-    expect(getPageWarnings(corners, SOURCE_SIZE, page)).toContain('mrzCropped');
+  it('returns nothing for the true corners when the detection includes the facing page', () => {
+    const truePage = createPage(100, 400);
+    const tallPage = { ...truePage, corners: createCorners(100, 220, 1350, 1280) };
+    expect(getProblems({ corners: truePage.corners }, tallPage)).toEqual([]);
   });
 });

@@ -1,12 +1,12 @@
 import { graphics } from '@dev/testing/graphics';
 import { trackGraphics } from '@dev/testing/trackGraphics';
 
-import { createPageProjection } from '../../../bench/passport/projection';
+import { createPlaneHomography, createProjection } from '@dev/testing/scenes/projection';
 import { getRectCorners } from '../geometry';
 import { transformPoint } from '../matrix';
 import { readPixels } from '../raster';
 import { getSizeCorners } from './quad';
-import { getPassportEnlargement, renderPassport } from './renderPassport';
+import { renderPassport } from './renderPassport';
 
 const { Skia, AlphaType, ColorType } = graphics;
 
@@ -49,10 +49,10 @@ const getValueRange = ({ data }) => {
 };
 
 const projectPage = (size, pose) => {
-  const projection = createPageProjection(size, {
+  const projection = createPlaneHomography(createProjection(size, {
     center: { x: size.width / 2, y: size.height / 2 },
     ...pose,
-  });
+  }));
   const corners = PAGE_CORNERS_MM.map((corner) =>
     transformPoint(projection, corner),
   );
@@ -195,20 +195,5 @@ describe('renderPassport on 1 px stripes in a 4,000 px source', () => {
     const output = renderPixels(image, { corners }, longSide);
     const { min, max } = getValueRange(output);
     expect(max - min).toBeLessThan(maxRange);
-  });
-});
-
-describe('getPassportEnlargement', () => {
-  it.each([
-    [800, 2],
-    [3200, 0.5],
-  ])('for a page %d px wide returns %d', (width, expected) => {
-    const corners = getSizeCorners({ width, height: width * 0.7 });
-    expect(
-      getPassportEnlargement(
-        { corners, quarterTurns: 1, brightness: 0 },
-        { width: 4000, height: 3000 },
-      ),
-    ).toBeCloseTo(expected);
   });
 });

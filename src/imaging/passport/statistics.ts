@@ -1,10 +1,10 @@
+import { createRange } from '@/helpers/math';
 import type { Point } from '@/types/geometry';
 
 /** Returns `first`, `first + step`, … up to and including `last`. */
 export const getRange = (first: number, last: number, step = 1): number[] =>
-  Array.from(
-    { length: Math.round((last - first) / step) + 1 },
-    (_, index) => first + index * step,
+  createRange(Math.round((last - first) / step) + 1).map(
+    (index) => first + index * step,
   );
 
 export const getSum = (values: number[]): number =>
