@@ -34,7 +34,7 @@ export const applyLayer = (
     values.push(input[index]!);
     offsets.push(index * outputCount);
   }
-  // Four inputs per pass over `output` halve the time, with and without a JIT.
+  // Four inputs per pass over `output` save three quarters of its reads and writes.
   for (let first = 0; first < values.length; first += 4) {
     const [value0 = 0, value1 = 0, value2 = 0, value3 = 0] = values.slice(
       first,

@@ -1,4 +1,3 @@
-import { findBest } from '../statistics';
 import type { Band } from './band';
 import type { CellPose } from './cell';
 import { countCharacters, getRawLines, isMrzText } from './rawText';
@@ -21,14 +20,15 @@ export const findOrientation = async (
   poses: CellPose[][],
   uprightLines: string[],
 ): Promise<{ flip: Flip; rawLines: string[] }> => {
-  const readings = [{ flip: NO_FLIP, rawLines: uprightLines }];
+  let best = { flip: NO_FLIP, rawLines: uprightLines };
+  let bestCount = MIN_FLIP_GAIN * countCharacters(uprightLines);
   for (const flip of OTHER_FLIPS) {
+    if (bestCount >= poses.flat().length) break;
     const rawLines = getRawLines(await classifyCells(band, poses, flip));
-    if (isMrzText(rawLines)) readings.push({ flip, rawLines });
+    if (!isMrzText(rawLines) || countCharacters(rawLines) <= bestCount)
+      continue;
+    best = { flip, rawLines };
+    bestCount = countCharacters(rawLines);
   }
-  return findBest(
-    readings,
-    ({ flip, rawLines }) =>
-      countCharacters(rawLines) * (flip === NO_FLIP ? MIN_FLIP_GAIN : 1),
-  );
+  return best;
 };

@@ -35,17 +35,13 @@ const networkCache: Partial<Record<keyof typeof STORED_NETWORKS, Layer[]>> = {};
 const getNetwork = (name: keyof typeof STORED_NETWORKS): Layer[] =>
   (networkCache[name] ??= STORED_NETWORKS[name].map(decodeLayer));
 
-/** Maps the cells one row at a time, and yields before each row. */
+/** Yields, then runs one network pass over the cells. */
 const mapCells = async <Result>(
   poses: CellPose[][],
   mapPose: (pose: CellPose) => Result,
 ): Promise<Result[][]> => {
-  const results: Result[][] = [];
-  for (const row of poses) {
-    await yieldToEventLoop();
-    results.push(row.map(mapPose));
-  }
-  return results;
+  await yieldToEventLoop();
+  return poses.map((row) => row.map(mapPose));
 };
 
 const estimateAlignment = ({ gray }: Band, pose: CellPose): Alignment => {
