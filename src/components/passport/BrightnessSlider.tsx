@@ -88,7 +88,7 @@ export const BrightnessSlider = ({
   return (
     <View className={isLargeText ? 'w-full' : 'flex-1'}>
       {/* The slider's touch area extends under this row. */}
-      <View aria-hidden className="-mb-3 flex-row justify-between gap-2 px-3">
+      <View aria-hidden className="-mb-2 flex-row justify-between gap-2 px-3">
         <AppText variant="caption" color="muted">
           {t('passportEditor.brightness')}
         </AppText>
