@@ -127,7 +127,7 @@ export const runFormGuideScenario: ScreenScenario = async (driver) => {
   await driver.openPreview();
   await tapButton(t('preview.save'));
   await tapButton(t('common.done'));
-  await tapButton(t('home.formGuide'));
+  await tapButton(t('guide.title'));
   await inspectState('guide-no-passport', t('guide.noPassport'));
   await tapButton(t('guide.create.passport'));
   await driver.browseFile('passport-booklet.jpg');

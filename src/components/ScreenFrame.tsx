@@ -29,7 +29,7 @@ export const ScreenFrame = ({
       {/* At the largest text sizes a toast is taller than the screen. */}
       <ScrollView
         alwaysBounceVertical={false}
-        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '50%' }}
+        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '40%' }}
       >
         {appToast && <AppToast {...appToast} />}
         {toast}

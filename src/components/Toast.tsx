@@ -30,6 +30,12 @@ export const Toast = ({
   const backgroundColor =
     PALETTES.dark[useActiveScheme() === 'dark' ? 'raised' : 'surface'];
   useAnnouncement(message);
+  const text = (
+    <View className={isLargeText ? 'pb-2 pr-3' : 'shrink grow py-2.5'}>
+      <AppText variant="detail">{message}</AppText>
+    </View>
+  );
+
   return (
     <Snackbar
       visible
@@ -46,24 +52,17 @@ export const Toast = ({
       contentStyle={{ marginVertical: 2, marginLeft: 16, marginRight: 4 }}
     >
       <ColorSchemeContext value="dark">
-        <View
-          className={
-            isLargeText ? 'items-start pt-3' : 'flex-row items-center gap-3'
-          }
-        >
+        {/* At large text sizes the action comes first, since a long message scrolls. */}
+        <View className="flex-row items-center justify-between gap-3">
           <AppIcon
             name={TONES[tone].icon}
             size={20}
             color={TONES[tone].content}
           />
-          <AppText
-            variant="detail"
-            style={{ flexGrow: 1, paddingVertical: 10 }}
-          >
-            {message}
-          </AppText>
+          {!isLargeText && text}
           <ActionButton variant="text" label={actionLabel} onPress={onAction} />
         </View>
+        {isLargeText && text}
       </ColorSchemeContext>
     </Snackbar>
   );

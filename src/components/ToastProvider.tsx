@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import {
   AppToastContext,
@@ -6,13 +6,22 @@ import {
   ShowToastContext,
 } from '@/hooks/useAppToast';
 
+const SUCCESS_DURATION_MS = 6000;
+
 interface ToastProviderProps {
   children: ReactNode;
 }
 
-/** Holds the toast that outlives a screen. `ScreenFrame` draws it. */
+/** Holds the toast that outlives a screen. `ScreenFrame` draws it. Only a success times out. */
 export const ToastProvider = ({ children }: ToastProviderProps): ReactNode => {
   const [toast, setToast] = useState<AppToastMessage | null>(null);
+
+  useEffect(() => {
+    if (toast?.tone !== 'success') return undefined;
+    const timeout = setTimeout(() => setToast(null), SUCCESS_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
   return (
     <ShowToastContext value={setToast}>
       <AppToastContext value={toast}>{children}</AppToastContext>

@@ -171,6 +171,16 @@ describe('leaving during a slow save', () => {
     expect(screen.getByText('Saved to your photos')).toBeOnTheScreen();
   });
 
+  it('hides that report after 6 s in total, across screens', async () => {
+    await leaveDuringSave(() => 'asset-1');
+    await advanceTime(3000);
+    await pressButton('Settings');
+
+    await advanceTime(3000);
+
+    expect(screen.queryByText('Saved to your photos')).toBeNull();
+  });
+
   it('reports the failure on Home', async () => {
     await leaveDuringSave(() => Promise.reject(new Error('I/O error')));
 

@@ -3,6 +3,7 @@ import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { OVERLAY_COLORS } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
@@ -18,7 +19,9 @@ interface PrintMockProps {
 export const PrintMock = ({ uri, ref }: PrintMockProps): ReactNode => {
   const { t } = useTranslation();
   return (
-    <View className="items-start gap-1.5">
+    <View
+      className={`gap-1.5 ${useLargeText() ? 'items-center' : 'items-start'}`}
+    >
       <View aria-hidden style={{ boxShadow: OVERLAY_COLORS.paperShadow }}>
         <View
           ref={ref}
