@@ -105,9 +105,15 @@ export const ProjectRow = memo(function ProjectRow({
             >
               <View className={isLargeText ? 'w-full' : 'grow basis-32'}>
                 <AppText variant="label">{travelerName}</AppText>
-                <AppText variant="detail" color="muted">
-                  {`${kindText} · ${dateText}`}
-                </AppText>
+                <View className="flex-row flex-wrap">
+                  <AppText
+                    variant="detail"
+                    color="muted"
+                  >{`${kindText} · `}</AppText>
+                  <AppText variant="detail" color="muted">
+                    {dateText}
+                  </AppText>
+                </View>
                 {hasAlert && (
                   <AppText variant="detail" color="warning">
                     {statusTexts.join(' · ')}

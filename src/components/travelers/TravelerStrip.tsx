@@ -12,6 +12,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { clampValue } from '@/helpers/math';
 import { getTravelerState, type TravelerState } from '@/helpers/readiness';
@@ -39,7 +40,7 @@ const HORIZONTAL_PADDING = 12;
 const MIN_ITEM_WIDTH = 72;
 
 /** An upper estimate for a label at font scale 1, in points. */
-const GLYPH_WIDTH = 10;
+const GLYPH_WIDTH = 10.5;
 const MAX_WORD_LENGTH = 14;
 
 /** A fraction of the window's width, which leaves the next item partly visible. */
@@ -79,6 +80,7 @@ export const TravelerStrip = ({
   const today = useToday();
   const list = useRef<FlatList<TravelerProfile>>(null);
   const [contentWidth, setContentWidth] = useState(0);
+  const isMotionReduced = useReducedMotion();
   const windowSize = useWindowDimensions();
   const itemWidth = getItemWidth(travelers.map(getName), windowSize);
   const selectedIndex = travelers.findIndex(({ id }) => id === selectedId);
@@ -88,8 +90,9 @@ export const TravelerStrip = ({
     list.current?.scrollToIndex({
       index: selectedIndex,
       viewPosition: 0.5,
+      animated: !isMotionReduced,
     });
-  }, [contentWidth, selectedIndex]);
+  }, [contentWidth, isMotionReduced, selectedIndex]);
 
   const renderTraveler = (traveler: TravelerProfile): ReactElement => {
     const state = getTravelerState(traveler, today);
