@@ -31,9 +31,6 @@ const POINT_RANGES = {
  */
 const EAR_OFFSET = { below: 0.09, yawDepth: 0.3, pitchDepth: 0.5 };
 
-/** Landmarks that span less than this fraction of the box's height were not fitted to a face. */
-const MIN_BOX_FILL = 0.4;
-
 const getCentroid = (points: Point[]): Point => ({
   x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
   y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
@@ -89,24 +86,18 @@ export const readLandmarks = (points: Point[]): Landmarks => {
   };
 };
 
-/**
- * Averages the landmarks of a face and of its mirror image, which cancels the net's left-right
- * bias. Returns null when `box` is a false detection.
- */
+/** Averages the landmarks of a face and of its mirror image, which cancels the net's left-right bias. */
 export const mergeLandmarks = (
   box: Rect,
   direct: Landmarks,
   mirrored: Landmarks,
-): DetectedFace | null =>
-  direct.bounds.height < MIN_BOX_FILL * box.height
-    ? null
-    : {
-        box,
-        eyes: [
-          getMidpoint(direct.eyes[0], mirrored.eyes[0]),
-          getMidpoint(direct.eyes[1], mirrored.eyes[1]),
-        ],
-        chin: getMidpoint(direct.chin, mirrored.chin),
-        yawDeg: (direct.yawDeg + mirrored.yawDeg) / 2,
-        pitchDeg: (direct.pitchDeg + mirrored.pitchDeg) / 2,
-      };
+): DetectedFace => ({
+  box,
+  eyes: [
+    getMidpoint(direct.eyes[0], mirrored.eyes[0]),
+    getMidpoint(direct.eyes[1], mirrored.eyes[1]),
+  ],
+  chin: getMidpoint(direct.chin, mirrored.chin),
+  yawDeg: (direct.yawDeg + mirrored.yawDeg) / 2,
+  pitchDeg: (direct.pitchDeg + mirrored.pitchDeg) / 2,
+});

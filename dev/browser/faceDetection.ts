@@ -1,11 +1,8 @@
 import type { Graphics } from '@/types/graphics';
 import type { FaceDetectionService, FileSystemService } from '@/types/services';
 
-import {
-  createFakeFaceDetection,
-  type FaceApi,
-  getFaceNets,
-} from '../faceDetection.fake';
+import { createFakeFaceDetection, getFaceNets } from '../faceDetection.fake';
+import type { FaceApi } from '../faceNet';
 import { VENDOR_URL } from './files';
 
 /** Functions of face-api's TensorFlow.js bundle that its declarations omit. */

@@ -1,6 +1,6 @@
 import type { CanvasKit } from 'canvaskit-wasm';
 
-import type { FaceApi } from '../faceDetection.fake';
+import type { FaceApi } from '../faceNet';
 import type { PreviewApi } from './previewApi';
 
 declare global {

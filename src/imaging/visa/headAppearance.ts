@@ -1,6 +1,7 @@
 import { clampValue } from '@/helpers/math';
 
 import {
+  getColorDistance,
   getSampleIndex,
   type Ray,
   type RaySample,
@@ -47,6 +48,9 @@ const UNSEEN_DENSITY = { head: 0.007, background: 0.0025 };
 
 /** Odds beyond e² add no evidence, so that no single region decides the outline. */
 const MAX_LOG_ODDS = 2;
+
+/** In 8-bit levels: the shading across one plain wall. */
+const MAX_SHADING_DISTANCE = 40;
 
 const listHeadSamples = ({ samples }: Ray): Reference[] =>
   HEAD_RADII.flatMap((radius) => samples[getSampleIndex(radius)] ?? []).map(
@@ -104,6 +108,25 @@ const estimateDensity = (
     totalWeight += weight;
   }
   return totalWeight > 0 ? density / totalWeight : 0;
+};
+
+/** Returns `model` with only the background's most common color, as for a plain wall. */
+export const keepDominantBackground = ({
+  head,
+  background,
+}: AppearanceModel): AppearanceModel => {
+  const densities = background.map(({ sample }) =>
+    estimateDensity(background, sample),
+  );
+  const dominant = background[densities.indexOf(Math.max(...densities))];
+  return {
+    head,
+    background: background.filter(
+      ({ sample }) =>
+        dominant &&
+        getColorDistance(sample, dominant.sample) <= MAX_SHADING_DISTANCE,
+    ),
+  };
 };
 
 /** Returns 1 for a sample that looks like the head, down to -1 for the background. */

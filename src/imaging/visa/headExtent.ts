@@ -6,8 +6,12 @@ import type { CrownStatus, HeadGeometry } from '@/types/visa';
 
 import { type PixelBuffer, samplePixels } from '../raster';
 import { type FaceAxis, getFacePoint } from './faceAxis';
+import {
+  createAppearanceModel,
+  keepDominantBackground,
+} from './headAppearance';
 import { type OutlinePoint, traceHeadOutline } from './headOutline';
-import { getRayTransform, readRays } from './headRays';
+import { getRayTransform, type Ray, readRays } from './headRays';
 
 export type HeadExtent = Pick<HeadGeometry, 'crown' | 'crownStatus' | 'sides'>;
 
@@ -17,8 +21,8 @@ export type HeadExtent = Pick<HeadGeometry, 'crown' | 'crownStatus' | 'sides'>;
  */
 const MIN_CROWN_HEIGHT = { plausible: 0.6, certain: 0.7, guessed: 0.75 };
 
-/** Mean edge strength: `plausible` is a step of 5 levels, above noise, and `certain` one of 16. */
-const MIN_EDGE_STRENGTH = { plausible: 0.2, certain: 0.45 };
+/** Mean edge strengths, for steps of 5 levels (above noise), 16 and 30. */
+const MIN_EDGE_STRENGTH = { plausible: 0.2, certain: 0.45, sharp: 0.6 };
 
 /** A single point outside the source may be a stray hair. */
 const MIN_CROPPED_POINT_COUNT = 2;
@@ -35,6 +39,9 @@ const getMean = (values: number[]): number =>
 const getEdgeStrength = (points: OutlinePoint[]): number =>
   getMean(points.flatMap(({ edgeStrength }) => edgeStrength ?? []));
 
+const isSharp = (outline: OutlinePoint[]): boolean =>
+  getEdgeStrength(outline) >= MIN_EDGE_STRENGTH.sharp;
+
 /** Returns the point with the second-highest `getValue`, since the highest may be a stray hair. */
 const findExtremePoint = (
   outline: OutlinePoint[],
@@ -49,10 +56,10 @@ const getEars = (axis: FaceAxis): [Point, Point] => [
   getFacePoint(axis, 0, EAR_OFFSET),
 ];
 
-const getCrownStatus = (
-  outline: OutlinePoint[],
-  crownHeight: number,
-): CrownStatus => {
+const getCrownHeight = (outline: OutlinePoint[]): number =>
+  findExtremePoint(outline, ({ height }) => height).height;
+
+const getCrownStatus = (outline: OutlinePoint[]): CrownStatus => {
   const outsidePoints = outline.filter(
     ({ edgeStrength }) => edgeStrength === null,
   );
@@ -63,9 +70,21 @@ const getCrownStatus = (
     getMean(topPoints.flatMap(({ outerEvidence }) => outerEvidence ?? [])) <= 0;
   return isBackgroundOutside &&
     getEdgeStrength(topPoints) >= MIN_EDGE_STRENGTH.certain &&
-    crownHeight >= MIN_CROWN_HEIGHT.certain
+    getCrownHeight(outline) >= MIN_CROWN_HEIGHT.certain
     ? 'traced'
     : 'guessed';
+};
+
+/**
+ * Hair that fills most of the fan is learned as background, and gives a faint outline inside
+ * it. A second trace assumes a plain wall, and counts only if its outline is sharp.
+ */
+const findOutline = (rays: Ray[]): OutlinePoint[] => {
+  const model = createAppearanceModel(rays);
+  const outline = traceHeadOutline(rays, model);
+  if (isSharp(outline)) return outline;
+  const secondOutline = traceHeadOutline(rays, keepDominantBackground(model));
+  return isSharp(secondOutline) ? secondOutline : outline;
 };
 
 /** The pure part of `traceHeadExtent`. `pixels` is the source after `getRayTransform(axis)`. */
@@ -74,17 +93,17 @@ export const locateHeadExtent = (
   axis: FaceAxis,
   sourceSize: Size,
 ): HeadExtent | null => {
-  const outline = traceHeadOutline(readRays(pixels, axis, sourceSize));
-  const top = findExtremePoint(outline, ({ height }) => height);
+  const outline = findOutline(readRays(pixels, axis, sourceSize));
+  const crownHeight = getCrownHeight(outline);
   const left = findExtremePoint(outline, ({ offset }) => -offset);
   const right = findExtremePoint(outline, ({ offset }) => offset);
-  const crownStatus = getCrownStatus(outline, top.height);
+  const crownStatus = getCrownStatus(outline);
   const isPlausible =
     getEdgeStrength(outline) >= MIN_EDGE_STRENGTH.plausible &&
-    top.height >= MIN_CROWN_HEIGHT.plausible;
+    crownHeight >= MIN_CROWN_HEIGHT.plausible;
   if (!isPlausible && crownStatus !== 'cropped') return null;
   return {
-    crown: getFacePoint(axis, top.height),
+    crown: getFacePoint(axis, crownHeight),
     crownStatus,
     sides:
       crownStatus === 'guessed'

@@ -1,12 +1,9 @@
 import { clampValue } from '@/helpers/math';
 
 import { findBestPath } from './findBestPath';
+import { type AppearanceModel, getHeadEvidence } from './headAppearance';
 import {
-  type AppearanceModel,
-  createAppearanceModel,
-  getHeadEvidence,
-} from './headAppearance';
-import {
+  getColorDistance,
   getSampleIndex,
   getSamplePosition,
   type Ray,
@@ -55,11 +52,7 @@ const getEdgeStrength = ({ samples }: Ray, index: number): number | null => {
   const inner = samples[index - 1];
   const outer = samples[index + 1];
   if (!inner || !outer) return null;
-  const contrast = Math.hypot(
-    outer.luma - inner.luma,
-    outer.redGreen - inner.redGreen,
-    outer.yellowBlue - inner.yellowBlue,
-  );
+  const contrast = getColorDistance(inner, outer);
   return contrast / (contrast + HALF_STRENGTH_CONTRAST);
 };
 
@@ -86,8 +79,10 @@ const scoreRadii = (ray: Ray, model: AppearanceModel): number[] => {
 };
 
 /** Returns the smooth outline that best separates the head from the background, a point per ray. */
-export const traceHeadOutline = (rays: Ray[]): OutlinePoint[] => {
-  const model = createAppearanceModel(rays);
+export const traceHeadOutline = (
+  rays: Ray[],
+  model: AppearanceModel,
+): OutlinePoint[] => {
   const path = findBestPath(
     rays.map((ray) => scoreRadii(ray, model)),
     ROUGHNESS_WEIGHT / SAMPLES_PER_UNIT,

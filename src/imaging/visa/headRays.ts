@@ -122,6 +122,13 @@ const interpolateColor = (pixels: PixelBuffer, x: number, y: number): Color => {
   };
 };
 
+export const getColorDistance = (first: Color, second: Color): number =>
+  Math.hypot(
+    first.luma - second.luma,
+    first.redGreen - second.redGreen,
+    first.yellowBlue - second.yellowBlue,
+  );
+
 const getLumaDifference = (color: Color, other: Color | undefined): number =>
   other ? Math.abs(color.luma - other.luma) : 0;
 
