@@ -85,7 +85,10 @@ describe('traceHeadExtent', () => {
   it('locates the crown of hair that extends past the background samples', () => {
     const drawBackground = (canvas) =>
       canvas.drawCircle(545, 520, 330, createPaint('#3d2d27'));
-    const portrait = drawPortrait({ drawBackground, size: { width: 1100, height: 1200 } });
+    const portrait = drawPortrait({
+      drawBackground,
+      size: { width: 1100, height: 1200 },
+    });
     expect(traceExtent(portrait).crown.y).toBeLessThan(210);
   });
 
