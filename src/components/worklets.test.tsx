@@ -5,11 +5,6 @@ import { renderEditor } from '@dev/testing/appFlows';
 import { findUnsafeCaptures, isWorklet } from '@dev/testing/inspectWorklets';
 import { pressButton } from '@dev/testing/userActions';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
 
 // Jest and the browser run worklets on the JavaScript thread, where any call succeeds.
 
@@ -23,6 +18,9 @@ jest.mock('react-native-reanimated', () => {
     useDerivedValue: jest.fn(reanimated.useDerivedValue),
   };
 });
+
+const { useAnimatedReaction, useAnimatedStyle, useDerivedValue } =
+  jest.requireMock('react-native-reanimated');
 
 const isFunction = (value: unknown): boolean => typeof value === 'function';
 
