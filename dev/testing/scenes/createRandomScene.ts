@@ -18,7 +18,12 @@ const SKIN_COLORS = ['#e6b89c', '#c68e6a', '#8d5a3c', '#4e3022'];
 const FOCAL_LENGTH_RATIOS = [0.72, 0.8, 0.88, 1.5, 2.3];
 
 /** The page and 3 mm around it. */
-const VISIBLE_CORNERS_MM = getRectCorners({ left: -3, top: -3, width: 131, height: 94 });
+const VISIBLE_CORNERS_MM = getRectCorners({
+  left: -3,
+  top: -3,
+  width: 131,
+  height: 94,
+});
 
 /**
  * Returns an open booklet whose data page lies wholly inside the photo.
@@ -28,9 +33,14 @@ export const createRandomScene = (random: Random, hasThumb: boolean): Scene => {
   const size = random.nextItem(PHOTO_SIZES);
   const scene: Scene = {
     size,
-    center: { x: size.width * random.nextFloat(0.42, 0.58), y: size.height * random.nextFloat(0.42, 0.66) },
+    center: {
+      x: size.width * random.nextFloat(0.42, 0.58),
+      y: size.height * random.nextFloat(0.42, 0.66),
+    },
     width: size.width * random.nextFloat(0.5, 0.9),
-    rollDeg: random.nextFloat(-12, 12) + random.nextItem([0, 0, 0, 0, 0, 90, 180, 270]),
+    rollDeg:
+      random.nextFloat(-12, 12) +
+      random.nextItem([0, 0, 0, 0, 0, 90, 180, 270]),
     pitchDeg: random.nextFloat(-10, 45),
     yawDeg: random.nextFloat(-12, 12),
     focalLengthRatio: random.nextItem(FOCAL_LENGTH_RATIOS),
@@ -45,7 +55,10 @@ export const createRandomScene = (random: Random, hasThumb: boolean): Scene => {
     },
     ...(hasThumb && {
       thumb: {
-        x: random.nextItem([random.nextFloat(2, 12), random.nextFloat(113, 123)]),
+        x: random.nextItem([
+          random.nextFloat(2, 12),
+          random.nextFloat(113, 123),
+        ]),
         y: random.nextFloat(68, 82),
         color: random.nextItem(SKIN_COLORS),
       },

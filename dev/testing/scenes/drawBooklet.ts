@@ -1,12 +1,19 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { toRadians } from '@/helpers/math';
-import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '@/imaging/passport/passportTargets';
+import {
+  PAGE_HEIGHT_MM,
+  PAGE_WIDTH_MM,
+} from '@/imaging/passport/passportTargets';
 import type { Rect } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
 import { withPaint } from '../passports/paint';
-import { createPlaneHomography, PAGE_RECT, type Projection } from './projection';
+import {
+  createPlaneHomography,
+  PAGE_RECT,
+  type Projection,
+} from './projection';
 
 /** The rest of an open passport. Lengths are millimeters. */
 export interface Booklet {
@@ -29,12 +36,22 @@ export const fillRect = (
   graphics: Graphics,
   canvas: SkCanvas,
   project: Projection,
-  { left, top, width, height, color, radius = 0 }: Rect & { color: string; radius?: number },
+  {
+    left,
+    top,
+    width,
+    height,
+    color,
+    radius = 0,
+  }: Rect & { color: string; radius?: number },
 ): void => {
   canvas.save();
   canvas.concat(createPlaneHomography(project));
   withPaint(graphics, color, (paint) =>
-    canvas.drawRRect({ rect: { x: left, y: top, width, height }, rx: radius, ry: radius }, paint),
+    canvas.drawRRect(
+      { rect: { x: left, y: top, width, height }, rx: radius, ry: radius },
+      paint,
+    ),
   );
   canvas.restore();
 };
@@ -44,7 +61,12 @@ const getWordRects = (): Rect[] => {
   const words: Rect[] = [];
   for (let top = -8; top > -70; top -= 4.5) {
     for (let left = 10; left < 105; left += words.at(-1)!.width + 1.5) {
-      words.push({ left, top, width: 3 + (Math.abs(left * top) % 7), height: 1.6 });
+      words.push({
+        left,
+        top,
+        width: 3 + (Math.abs(left * top) % 7),
+        height: 1.6,
+      });
     }
   }
   return words;
@@ -58,7 +80,8 @@ export const drawBooklet = (
   { coverColor, coverMargin, facingColor, facingAngleDeg }: Booklet,
 ): void => {
   const angle = toRadians(facingAngleDeg);
-  const projectFacingPage: Projection = ({ x, y }) => project({ x, y: y * Math.cos(angle) }, -y * Math.sin(angle));
+  const projectFacingPage: Projection = ({ x, y }) =>
+    project({ x, y: y * Math.cos(angle) }, -y * Math.sin(angle));
   const cover = {
     left: -coverMargin,
     top: 0,

@@ -1,13 +1,22 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { getRectCorners, mapQuad } from '@/imaging/geometry';
-import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '@/imaging/passport/passportTargets';
+import {
+  PAGE_HEIGHT_MM,
+  PAGE_WIDTH_MM,
+} from '@/imaging/passport/passportTargets';
 import { withDisposal } from '@/imaging/raster';
 import type { Point, Quad, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
 import { type Booklet, drawBooklet, fillRect } from './drawBooklet';
-import { type CameraPose, createPlaneHomography, createProjection, PAGE_RECT, type Projection } from './projection';
+import {
+  type CameraPose,
+  createPlaneHomography,
+  createProjection,
+  PAGE_RECT,
+  type Projection,
+} from './projection';
 
 export interface Scene extends CameraPose {
   size: Size;
@@ -46,8 +55,18 @@ const drawDataPage = (
 ): void => {
   for (let top = 0; top < PAGE_HEIGHT_MM; top += STRIP_HEIGHT) {
     canvas.save();
-    canvas.concat(createPlaneHomography(project, { ...PAGE_RECT, top, height: STRIP_HEIGHT }));
-    canvas.clipRect(Skia.XYWHRect(0, top, PAGE_WIDTH_MM, STRIP_HEIGHT), CLIP_OP_INTERSECT, false);
+    canvas.concat(
+      createPlaneHomography(project, {
+        ...PAGE_RECT,
+        top,
+        height: STRIP_HEIGHT,
+      }),
+    );
+    canvas.clipRect(
+      Skia.XYWHRect(0, top, PAGE_WIDTH_MM, STRIP_HEIGHT),
+      CLIP_OP_INTERSECT,
+      false,
+    );
     canvas.scale(PAGE_WIDTH_MM / page.width(), PAGE_HEIGHT_MM / page.height());
     canvas.drawImageOptions(page, 0, 0, FilterMode.Linear, MipmapMode.None);
     canvas.restore();
@@ -55,31 +74,47 @@ const drawDataPage = (
 };
 
 /** Photographs `page`, the image of a flat data page, in `scene`. */
-export const drawScene = (graphics: Graphics, page: SkImage, scene: Scene): ScenePhoto => {
+export const drawScene = (
+  graphics: Graphics,
+  page: SkImage,
+  scene: Scene,
+): ScenePhoto => {
   const { size, tableColor, booklet, thumb } = scene;
   const project = createProjection(size, scene);
-  const projectDataPage = (point: Point): Point => project(point, getBowElevation(booklet?.bow ?? 0, point.y));
+  const projectDataPage = (point: Point): Point =>
+    project(point, getBowElevation(booklet?.bow ?? 0, point.y));
 
-  const image = withDisposal(graphics.Skia.Surface.Make(size.width, size.height)!, (surface) => {
-    const canvas = surface.getCanvas();
-    canvas.clear(graphics.Skia.Color(tableColor));
-    if (booklet) drawBooklet(graphics, canvas, project, booklet);
-    drawDataPage(graphics, canvas, projectDataPage, page);
-    if (booklet) {
-      const color = `rgba(0, 0, 0, ${booklet.foldOpacity})`;
-      fillRect(graphics, canvas, project, { ...PAGE_RECT, top: -0.5, height: 1, color });
-    }
-    if (thumb) {
-      const radius = THUMB_SIZE_MM.width / 2;
-      fillRect(graphics, canvas, project, {
-        ...THUMB_SIZE_MM,
-        left: thumb.x - radius,
-        top: thumb.y - radius,
-        color: thumb.color,
-        radius,
-      });
-    }
-    return surface.makeImageSnapshot();
-  });
-  return { image, corners: mapQuad(getRectCorners(PAGE_RECT), projectDataPage) };
+  const image = withDisposal(
+    graphics.Skia.Surface.Make(size.width, size.height)!,
+    (surface) => {
+      const canvas = surface.getCanvas();
+      canvas.clear(graphics.Skia.Color(tableColor));
+      if (booklet) drawBooklet(graphics, canvas, project, booklet);
+      drawDataPage(graphics, canvas, projectDataPage, page);
+      if (booklet) {
+        const color = `rgba(0, 0, 0, ${booklet.foldOpacity})`;
+        fillRect(graphics, canvas, project, {
+          ...PAGE_RECT,
+          top: -0.5,
+          height: 1,
+          color,
+        });
+      }
+      if (thumb) {
+        const radius = THUMB_SIZE_MM.width / 2;
+        fillRect(graphics, canvas, project, {
+          ...THUMB_SIZE_MM,
+          left: thumb.x - radius,
+          top: thumb.y - radius,
+          color: thumb.color,
+          radius,
+        });
+      }
+      return surface.makeImageSnapshot();
+    },
+  );
+  return {
+    image,
+    corners: mapQuad(getRectCorners(PAGE_RECT), projectDataPage),
+  };
 };

@@ -25,9 +25,18 @@ export interface CameraPose {
 /** Maps a point in page millimeters, `elevation` millimeters above the page's plane, to image pixels. */
 export type Projection = (point: Point, elevation?: number) => Point;
 
-export const PAGE_RECT: Rect = { left: 0, top: 0, width: PAGE_WIDTH_MM, height: PAGE_HEIGHT_MM };
+export const PAGE_RECT: Rect = {
+  left: 0,
+  top: 0,
+  width: PAGE_WIDTH_MM,
+  height: PAGE_HEIGHT_MM,
+};
 
-const rotateVector = (x: number, y: number, degrees: number): [number, number] => {
+const rotateVector = (
+  x: number,
+  y: number,
+  degrees: number,
+): [number, number] => {
   const cosine = Math.cos(toRadians(degrees));
   const sine = Math.sin(toRadians(degrees));
   return [x * cosine - y * sine, x * sine + y * cosine];
@@ -67,7 +76,13 @@ export const createProjection = (
 };
 
 /** Returns `project` as a matrix, for the plane through the corners of `rect`. */
-export const createPlaneHomography = (project: Projection, rect = PAGE_RECT): Matrix => {
+export const createPlaneHomography = (
+  project: Projection,
+  rect = PAGE_RECT,
+): Matrix => {
   const corners = getRectCorners(rect);
-  return createHomography(corners, mapQuad(corners, (corner) => project(corner)));
+  return createHomography(
+    corners,
+    mapQuad(corners, (corner) => project(corner)),
+  );
 };

@@ -4,10 +4,13 @@ import { join } from 'node:path';
 import { createPaint, drawImage } from '@dev/testing/drawImage';
 import { graphics } from '@dev/testing/graphics';
 import { drawScene } from '@dev/testing/scenes/drawScene';
+import {
+  createPlaneHomography,
+  createProjection,
+} from '@dev/testing/scenes/projection';
 import { trackGraphics } from '@dev/testing/trackGraphics';
 
 import { getIou } from '../../../bench/passport/overlap';
-import { createPlaneHomography, createProjection } from '@dev/testing/scenes/projection';
 import { decodeImage } from '../decode';
 import { getDistance, getRectCorners } from '../geometry';
 import { transformPoint } from '../matrix';
@@ -46,11 +49,13 @@ const createPhoto = ({
   drawAbove,
   ...pose
 } = {}) => {
-  const projection = createPlaneHomography(createProjection(size, {
-    center: { x: size.width / 2, y: size.height / 2 },
-    width: 900,
-    ...pose,
-  }));
+  const projection = createPlaneHomography(
+    createProjection(size, {
+      center: { x: size.width / 2, y: size.height / 2 },
+      width: 900,
+      ...pose,
+    }),
+  );
   const image = drawImage(size, background, (canvas) => {
     canvas.concat(projection);
     drawBelow?.(canvas);
@@ -186,18 +191,47 @@ describe('detectPassportPage on a photographed page', () => {
 });
 
 describe('detectPassportPage on an open booklet', () => {
-  const booklet = { coverColor: '#1b2a49', coverMargin: 1, facingColor: '#ead9cf', facingAngleDeg: 25, foldOpacity: 0.15, bow: 0 };
-  const scene = { size: PHOTO_SIZE, center: { x: 600, y: 950 }, width: 900, tableColor: TABLE_COLOR, booklet };
+  const booklet = {
+    coverColor: '#1b2a49',
+    coverMargin: 1,
+    facingColor: '#ead9cf',
+    facingAngleDeg: 25,
+    foldOpacity: 0.15,
+    bow: 0,
+  };
+  const scene = {
+    size: PHOTO_SIZE,
+    center: { x: 600, y: 950 },
+    width: 900,
+    tableColor: TABLE_COLOR,
+    booklet,
+  };
 
   it.each([
     ['tilted by 40° at 3× zoom', { pitchDeg: 40, focalLengthRatio: 2.3 }],
-    ['tilted and turned at 2× zoom', { pitchDeg: 32, yawDeg: -10, focalLengthRatio: 1.5 }],
+    [
+      'tilted and turned at 2× zoom',
+      { pitchDeg: 32, yawDeg: -10, focalLengthRatio: 1.5 },
+    ],
     ['bowed by 5 mm', { pitchDeg: 25, booklet: { ...booklet, bow: 5 } }],
-    ['with a thumb on the first columns', { thumb: { x: 8, y: 74, color: '#c68e6a' } }],
-    ['with a thumb on the last columns', { thumb: { x: 116, y: 74, color: '#4e3022' } }],
-    ['with a thumb on the middle columns', { thumb: { x: 60, y: 72, color: '#8d5a3c' } }],
+    [
+      'with a thumb on the first columns',
+      { thumb: { x: 8, y: 74, color: '#c68e6a' } },
+    ],
+    [
+      'with a thumb on the last columns',
+      { thumb: { x: 116, y: 74, color: '#4e3022' } },
+    ],
+    [
+      'with a thumb on the middle columns',
+      { thumb: { x: 60, y: 72, color: '#8d5a3c' } },
+    ],
   ])('finds the corners of a data page %s', async (_, changes) => {
-    expect(await measureCornerError(drawScene(graphics, PAGE, { ...scene, ...changes }))).toBeLessThan(0.025);
+    expect(
+      await measureCornerError(
+        drawScene(graphics, PAGE, { ...scene, ...changes }),
+      ),
+    ).toBeLessThan(0.025);
   });
 });
 
@@ -216,7 +250,11 @@ describe('detectPassportPage on a cropped scan', () => {
 
   it('returns the whole image without most of the bottom margin', async () => {
     const size = { width: 1250, height: 825 };
-    const { image } = createPhoto({ size, center: { x: 625, y: 440 }, width: 1250 });
+    const { image } = createPhoto({
+      size,
+      center: { x: 625, y: 440 },
+      width: 1250,
+    });
     expect((await detectPage(image)).corners).toEqual(getSizeCorners(size));
   });
 
@@ -261,9 +299,13 @@ describe('detectPassportPage without a passport', () => {
       'rows of 30 characters',
       (canvas) => fillRect(canvas, MRZ_PAPER_COLOR, 82.2, 66, 42.8, 22),
     ],
-    ['rows of 36 characters that end before the table', (canvas) => {
- fillRect(canvas, MRZ_PAPER_COLOR, 97.5, 66, 5, 22);
- fillRect(canvas, TABLE_COLOR, 102.5, -1, 24, 90); }],
+    [
+      'rows of 36 characters that end before the table',
+      (canvas) => {
+        fillRect(canvas, MRZ_PAPER_COLOR, 97.5, 66, 5, 22);
+        fillRect(canvas, TABLE_COLOR, 102.5, -1, 24, 90);
+      },
+    ],
     [
       'two solid lines',
       (canvas) => {

@@ -18,26 +18,41 @@ import { renderPassport } from './renderPassport';
 
 const MRZ = createMrz();
 const SIZE = { width: 1400, height: 1050 };
-const SCENE = { size: SIZE, center: { x: 700, y: 525 }, width: 900, tableColor: '#6b4a2f' };
+const SCENE = {
+  size: SIZE,
+  center: { x: 700, y: 525 },
+  width: 900,
+  tableColor: '#6b4a2f',
+};
 
 const drawPage = ({ lines = MRZ, glareCenter } = {}) =>
   drawFlatPage(graphics, (canvas) => {
     drawPassportPage(graphics, canvas, lines, createRandom(1));
     // Paper is exposed below white, as in a photo.
-    canvas.drawColor(graphics.Skia.Color('#00000028'));
+    canvas.drawColor(graphics.Skia.Color('#00000018'));
     if (glareCenter) {
-      drawSpot(graphics, canvas, { center: glareCenter, radiusX: 9, radiusY: 9, coreFraction: 0.7, color: 'white' });
+      drawSpot(graphics, canvas, {
+        center: glareCenter,
+        radiusX: 9,
+        radiusY: 9,
+        coreFraction: 0.7,
+        color: 'white',
+      });
     }
   });
 
 const PAGE = drawPage();
 
-const drawPhoto = (changes, page = PAGE) => drawScene(graphics, page, { ...SCENE, ...changes });
+const drawPhoto = (changes, page = PAGE) =>
+  drawScene(graphics, page, { ...SCENE, ...changes });
 
 const PHOTO = drawPhoto();
 
 /** `isDetected: false` imitates a detection that found no page. */
-const inspectPhoto = async ({ image }, { isDetected = true, inspector = graphics, ...changes } = {}) => {
+const inspectPhoto = async (
+  { image },
+  { isDetected = true, inspector = graphics, ...changes } = {},
+) => {
   const page = isDetected ? await detectPassportPage(graphics, image) : null;
   const adjust = { ...proposePassportAdjust(SIZE, page, null), ...changes };
   const output = renderPassport(graphics, image, adjust);
@@ -45,7 +60,9 @@ const inspectPhoto = async ({ image }, { isDetected = true, inspector = graphics
 };
 
 const findProblems = async (photo, options) =>
-  (await inspectPhoto(photo, options)).checks.filter(({ status }) => status === 'warning');
+  (await inspectPhoto(photo, options)).checks.filter(
+    ({ status }) => status === 'warning',
+  );
 
 describe('inspectPassport on a readable page', () => {
   it.each([
@@ -54,7 +71,14 @@ describe('inspectPassport on a readable page', () => {
   ])('returns the MRZ and passes every topic with %s', async (_, options) => {
     expect(await inspectPhoto(PHOTO, options)).toEqual({
       mrz: MRZ,
-      checks: ['page', 'mrz', 'resolution', 'sharpness', 'exposure', 'glare'].map((topic) => ({ topic, status: 'passed' })),
+      checks: [
+        'page',
+        'mrz',
+        'resolution',
+        'sharpness',
+        'exposure',
+        'glare',
+      ].map((topic) => ({ topic, status: 'passed' })),
     });
   });
 
@@ -72,28 +96,63 @@ describe('inspectPassport on a readable page', () => {
 describe('inspectPassport with a faulty adjust', () => {
   it.each([
     ['pageNotUpright', { quarterTurns: 2 }],
-    ['pageNotUpright', { quarterTurns: 1, isDetected: false, corners: PHOTO.corners }],
+    [
+      'pageNotUpright',
+      { quarterTurns: 1, isDetected: false, corners: PHOTO.corners },
+    ],
     ['excessBackground', { corners: getSizeCorners(SIZE) }],
     ['excessBackground', { corners: getSizeCorners(SIZE), isDetected: false }],
     ['overexposed', { brightness: 30 }],
-  ])('returns only %s, with remedy adjust (case %#)', async (warning, options) => {
-    expect(await findProblems(PHOTO, options)).toMatchObject([{ warning, remedy: 'adjust' }]);
-  });
+  ])(
+    'returns only %s, with remedy adjust (case %#)',
+    async (warning, options) => {
+      expect(await findProblems(PHOTO, options)).toMatchObject([
+        { warning, remedy: 'adjust' },
+      ]);
+    },
+  );
 });
 
 describe('inspectPassport with a faulty photo', () => {
-  const mirrorImage = (image) => transformImage(graphics, image, { matrix: [-1, 0, SIZE.width, 0, 1, 0, 0, 0, 1], size: SIZE });
+  const mirrorImage = (image) =>
+    transformImage(graphics, image, {
+      matrix: [-1, 0, SIZE.width, 0, 1, 0, 0, 0, 1],
+      size: SIZE,
+    });
 
   it.each([
-    [{ warning: 'mrzUnreadable', cause: 'covered' }, () => drawPhoto({ thumb: { x: 116, y: 74, color: '#a06a4a' } })],
-    [{ warning: 'mrzUnreadable', cause: 'glare' }, () => drawPhoto({}, drawPage({ glareCenter: { x: 50, y: 76 } }))],
-    [{ warning: 'mrzUnreadable', cause: 'mirrored' }, () => ({ image: mirrorImage(PHOTO.image) })],
-    [{ warning: 'glare' }, () => drawPhoto({}, drawPage({ glareCenter: { x: 80, y: 35 } }))],
-    [{ warning: 'pageCropped' }, () => drawPhoto({ center: { x: 700, y: 220 } })],
-    [{ warning: 'mrzCropped' }, () => drawPhoto({ center: { x: 700, y: 805 } })],
-  ])('returns only %j, with remedy retake and a region', async (problem, createPhoto) => {
-    expect(await findProblems(createPhoto())).toMatchObject([{ ...problem, remedy: 'retake', region: expect.anything() }]);
-  });
+    [
+      { warning: 'mrzUnreadable', cause: 'covered' },
+      () => drawPhoto({ thumb: { x: 116, y: 74, color: '#a06a4a' } }),
+    ],
+    [
+      { warning: 'mrzUnreadable', cause: 'glare' },
+      () => drawPhoto({}, drawPage({ glareCenter: { x: 50, y: 76 } })),
+    ],
+    [
+      { warning: 'mrzUnreadable', cause: 'mirrored' },
+      () => ({ image: mirrorImage(PHOTO.image) }),
+    ],
+    [
+      { warning: 'glare' },
+      () => drawPhoto({}, drawPage({ glareCenter: { x: 80, y: 35 } })),
+    ],
+    [
+      { warning: 'pageCropped' },
+      () => drawPhoto({ center: { x: 700, y: 220 } }),
+    ],
+    [
+      { warning: 'mrzCropped' },
+      () => drawPhoto({ center: { x: 700, y: 805 } }),
+    ],
+  ])(
+    'returns only %j, with remedy retake and a region',
+    async (problem, createPhoto) => {
+      expect(await findProblems(createPhoto())).toMatchObject([
+        { ...problem, remedy: 'retake', region: expect.anything() },
+      ]);
+    },
+  );
 
   it('returns one problem for a blurred photo', async () => {
     const photo = { image: blurImage(PHOTO.image, 3.5, 3.5) };
@@ -102,14 +161,28 @@ describe('inspectPassport with a faulty photo', () => {
 
   it('returns only pageNotFound without a document', async () => {
     expect(await inspectPhoto({ image: drawImage(SIZE, 'white') })).toEqual({
-      checks: [{ topic: 'page', status: 'warning', warning: 'pageNotFound', remedy: 'retake' }],
+      checks: [
+        {
+          topic: 'page',
+          status: 'warning',
+          warning: 'pageNotFound',
+          remedy: 'retake',
+        },
+      ],
     });
   });
 
   it('returns only notPassport for a visa', async () => {
     const visa = drawPage({ lines: createMrz({ documentCode: 'V<' }) });
     expect(await inspectPhoto(drawPhoto({}, visa))).toEqual({
-      checks: [{ topic: 'page', status: 'warning', warning: 'notPassport', remedy: 'retake' }],
+      checks: [
+        {
+          topic: 'page',
+          status: 'warning',
+          warning: 'notPassport',
+          remedy: 'retake',
+        },
+      ],
     });
   });
 });

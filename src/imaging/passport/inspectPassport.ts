@@ -32,40 +32,60 @@ const MIN_PIXELS_PER_MM = 5.1;
 /** A wider white gap beyond the photo's border reaches the area that the quality checks sample. */
 const MAX_SAMPLED_GAP_MM = 5;
 
-const PAGE_NOT_UPRIGHT: Problem = { warning: 'pageNotUpright', remedy: 'adjust' };
+const PAGE_NOT_UPRIGHT: Problem = {
+  warning: 'pageNotUpright',
+  remedy: 'adjust',
+};
 
-const getPixelsPerMm = ([start, end]: Quad): number => getDistance(start, end) / MRZ_WIDTH_MM;
+const getPixelsPerMm = ([start, end]: Quad): number =>
+  getDistance(start, end) / MRZ_WIDTH_MM;
 
 /**
  * Returns the MRZ's outline in source pixels. A read overrules the detection, except where the two
  * agree: the detected outline then gives exactly the result that the editor showed.
  */
-const locateMrz = (read: MrzRead, { adjust, page }: PassportContext): Quad | undefined => {
+const locateMrz = (
+  read: MrzRead,
+  { adjust, page }: PassportContext,
+): Quad | undefined => {
   if (read.status !== 'read') return page?.mrzCorners;
   const outputToSource = createUnitHomography(getUprightCorners(adjust));
-  const corners = mapQuad(read.corners, (corner) => transformPoint(outputToSource, corner));
+  const corners = mapQuad(read.corners, (corner) =>
+    transformPoint(outputToSource, corner),
+  );
   const tolerance = (COLUMN_PITCH_MM / 2) * getPixelsPerMm(corners);
-  return page?.mrzCorners.every((corner, index) => getDistance(corner, corners[index]!) <= tolerance)
+  return page?.mrzCorners.every(
+    (corner, index) => getDistance(corner, corners[index]!) <= tolerance,
+  )
     ? page.mrzCorners
     : corners;
 };
 
 /** Returns the only result for an output in which the page's position is unknown. */
 const getUnlocatedResult = (read: MrzRead): CheckResult => {
-  if (read.status === 'notUpright') return toWarningResult('page', PAGE_NOT_UPRIGHT);
-  if (read.status !== 'unreadable') return toWarningResult('page', PAGE_NOT_FOUND);
+  if (read.status === 'notUpright')
+    return toWarningResult('page', PAGE_NOT_UPRIGHT);
+  if (read.status !== 'unreadable')
+    return toWarningResult('page', PAGE_NOT_FOUND);
   const { cause, region } = read;
   return toWarningResult('mrz', {
     remedy: 'retake',
     region,
-    ...(cause === 'cutOff' ? { warning: 'mrzCropped' } : { warning: 'mrzUnreadable', cause }),
+    ...(cause === 'cutOff'
+      ? { warning: 'mrzCropped' }
+      : { warning: 'mrzUnreadable', cause }),
   });
 };
 
 /** Adds what the read found to `problem`: the real direction, or that a cut reaches the MRZ. */
-const refineOutlineProblem = (problem: Problem | null, read: MrzRead): Problem | null => {
+const refineOutlineProblem = (
+  problem: Problem | null,
+  read: MrzRead,
+): Problem | null => {
   if (!problem) return read.status === 'notUpright' ? PAGE_NOT_UPRIGHT : null;
-  return problem.warning === 'pageCropped' && read.status === 'unreadable' && read.cause === 'cutOff'
+  return problem.warning === 'pageCropped' &&
+    read.status === 'unreadable' &&
+    read.cause === 'cutOff'
     ? { ...problem, warning: 'mrzCropped', region: read.region }
     : problem;
 };
@@ -74,7 +94,9 @@ const refineOutlineProblem = (problem: Problem | null, read: MrzRead): Problem |
 const getMrzProblem = (read: MrzRead, mrzFractions: Quad): Problem | null => {
   if (read.status === 'read') return null;
   const { cause, region } =
-    read.status === 'unreadable' ? read : ({ cause: 'unknown', region: getRegion(mrzFractions, 0) } as const);
+    read.status === 'unreadable'
+      ? read
+      : ({ cause: 'unknown', region: getRegion(mrzFractions, 0) } as const);
   return { warning: 'mrzUnreadable', remedy: 'retake', cause, region };
 };
 
@@ -90,23 +112,34 @@ export const inspectPassport = async (
   const { adjust, sourceSize, page } = context;
   const read = await readMrz(graphics, output);
   if (read.status === 'notPassport') {
-    return { checks: [toWarningResult('page', { warning: 'notPassport', remedy: 'retake' })] };
+    return {
+      checks: [
+        toWarningResult('page', { warning: 'notPassport', remedy: 'retake' }),
+      ],
+    };
   }
   const mrzCorners = locateMrz(read, context);
   if (!mrzCorners) return { checks: [getUnlocatedResult(read)] };
 
   const corners = getUprightCorners(adjust);
-  const pageCorners = page && mrzCorners === page.mrzCorners ? getUprightCorners(page) : null;
-  const outlineProblem = refineOutlineProblem(findOutlineProblem(adjust, sourceSize, mrzCorners, pageCorners), read);
+  const pageCorners =
+    page && mrzCorners === page.mrzCorners ? getUprightCorners(page) : null;
+  const outlineProblem = refineOutlineProblem(
+    findOutlineProblem(adjust, sourceSize, mrzCorners, pageCorners),
+    read,
+  );
   const fillsOutput =
     (!outlineProblem || outlineProblem.warning === 'pageCropped') &&
-    getOverhangMm(corners, getSizeCorners(sourceSize), mrzCorners) <= MAX_SAMPLED_GAP_MM;
+    getOverhangMm(corners, getSizeCorners(sourceSize), mrzCorners) <=
+      MAX_SAMPLED_GAP_MM;
 
   await yieldToEventLoop();
   const checks = combineResults({
     outlineProblem,
     mrzProblem: getMrzProblem(read, toOutputFractions(mrzCorners, corners)),
-    quality: fillsOutput ? checkPageQuality(graphics, output, adjust.brightness) : null,
+    quality: fillsOutput
+      ? checkPageQuality(graphics, output, adjust.brightness)
+      : null,
     isSmall: getPixelsPerMm(mrzCorners) < MIN_PIXELS_PER_MM,
   });
   return read.status === 'read' ? { checks, mrz: read.lines } : { checks };

@@ -1,6 +1,9 @@
+import {
+  createPlaneHomography,
+  createProjection,
+} from '@dev/testing/scenes/projection';
 import * as fc from 'fast-check';
 
-import { createPlaneHomography, createProjection } from '@dev/testing/scenes/projection';
 import { transformPoint } from '../matrix';
 import { estimatePageAspect } from './pageAspect';
 import { PASSPORT_ASPECT } from './passportTargets';
@@ -11,11 +14,13 @@ const SOURCE_SIZE = { width: 3000, height: 4000 };
 const createTilt = (max) => fc.integer({ min: -max, max });
 
 const getAspectError = (pose) => {
-  const projection = createPlaneHomography(createProjection(SOURCE_SIZE, {
-    center: { x: 1400, y: 2200 },
-    width: 2200,
-    ...pose,
-  }));
+  const projection = createPlaneHomography(
+    createProjection(SOURCE_SIZE, {
+      center: { x: 1400, y: 2200 },
+      width: 2200,
+      ...pose,
+    }),
+  );
   const corners = getSizeCorners({ width: 125, height: 88 }).map((corner) =>
     transformPoint(projection, corner),
   );
@@ -48,13 +53,24 @@ describe('estimatePageAspect', () => {
     },
   );
 
-  it.each([1.5, 2.4])('is within 2%% at a 40° tilt and a focal length ratio of %d', (focalLengthRatio) => {
-    expect(getAspectError({ pitchDeg: 40, focalLengthRatio })).toBeLessThanOrEqual(0.02);
-  });
+  it.each([1.5, 2.4])(
+    'is within 2%% at a 40° tilt and a focal length ratio of %d',
+    (focalLengthRatio) => {
+      expect(
+        getAspectError({ pitchDeg: 40, focalLengthRatio }),
+      ).toBeLessThanOrEqual(0.02);
+    },
+  );
 
   it('keeps the aspect of a tilted square, which no zoom makes a page', () => {
-    const project = createProjection(SOURCE_SIZE, { center: { x: 1500, y: 2000 }, width: 2200, pitchDeg: 3 });
-    const corners = getSizeCorners({ width: 88, height: 88 }).map((corner) => project(corner));
+    const project = createProjection(SOURCE_SIZE, {
+      center: { x: 1500, y: 2000 },
+      width: 2200,
+      pitchDeg: 3,
+    });
+    const corners = getSizeCorners({ width: 88, height: 88 }).map((corner) =>
+      project(corner),
+    );
     expect(estimatePageAspect(corners, SOURCE_SIZE)).toBeCloseTo(1);
   });
 

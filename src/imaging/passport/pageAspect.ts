@@ -24,7 +24,8 @@ export const getRectangleAspect = (
 ): number => {
   'worklet';
   const [a, b, , d, e, , g, h] = createUnitHomography(corners);
-  const focalLength = zoom * DEFAULT_FOCAL_LENGTH_RATIO * Math.max(width, height);
+  const focalLength =
+    zoom * DEFAULT_FOCAL_LENGTH_RATIO * Math.max(width, height);
   const getSideLength = (x: number, y: number, depth: number): number =>
     Math.hypot(
       x - (depth * width) / 2,
@@ -39,8 +40,14 @@ export const getRectangleAspect = (
  * zoom if none does. The zoom matters only under perspective.
  */
 export const estimatePageAspect = (corners: Quad, sourceSize: Size): number => {
-  const aspects = ZOOMS.map((zoom) => getRectangleAspect(corners, sourceSize, zoom));
+  const aspects = ZOOMS.map((zoom) =>
+    getRectangleAspect(corners, sourceSize, zoom),
+  );
   const defaultAspect = aspects[0]!;
   const pageAspect = defaultAspect >= 1 ? PASSPORT_ASPECT : 1 / PASSPORT_ASPECT;
-  return aspects.find((aspect) => Math.abs(aspect / pageAspect - 1) <= MAX_ASPECT_ERROR) ?? defaultAspect;
+  return (
+    aspects.find(
+      (aspect) => Math.abs(aspect / pageAspect - 1) <= MAX_ASPECT_ERROR,
+    ) ?? defaultAspect
+  );
 };

@@ -1,14 +1,16 @@
 import type { Problem } from '@/types/checks';
 import type { Point, Quad, Rect, Size } from '@/types/geometry';
-import type { DetectedPage, PassportAdjust } from '@/types/passport';
 
-import { getDistance, mapQuad } from '../geometry';
+import { mapQuad } from '../geometry';
 import { transformPoint } from '../matrix';
-import { getUprightCorners } from './corners';
 import { createUnitHomography } from './homography';
-import { MRZ_WIDTH_MM } from './mrz/mrzGeometry';
-import { getOverhangMm, getHeightAboveMrz, getLayoutDeviation, measurePageLayout, type PageLayout, toOutputFractions } from './pageLayout';
-import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from './passportTargets';
+import {
+  getHeightAboveMrz,
+  getLayoutDeviation,
+  getOverhangMm,
+  measurePageLayout,
+  type PageLayout,
+} from './pageLayout';
 import { getOverhang, getSizeCorners } from './quad';
 import { getRegion } from './region';
 
@@ -28,11 +30,17 @@ const HEADING_REGION: Rect = { left: 0, top: 0, width: 1, height: 0.12 };
 const CORNER_MARGIN = 0.12;
 
 /** Returns the source points of the smallest outline that holds the MRZ and the heading. */
-const getRequiredCorners = (corners: Quad, { mrz, maxHeightMm }: PageLayout): Quad => {
+const getRequiredCorners = (
+  corners: Quad,
+  { mrz, maxHeightMm }: PageLayout,
+): Quad => {
   'worklet';
   const outputToSource = createUnitHomography(corners);
   return mapQuad(mrz, ({ x, y }, index) =>
-    transformPoint(outputToSource, { x, y: index < 2 ? y - MIN_HEIGHT_ABOVE_MRZ_MM / maxHeightMm : y }),
+    transformPoint(outputToSource, {
+      x,
+      y: index < 2 ? y - MIN_HEIGHT_ABOVE_MRZ_MM / maxHeightMm : y,
+    }),
   );
 };
 
@@ -48,24 +56,31 @@ export const findPageCut = (
   const sourceCorners = getSizeCorners(sourceSize);
   // The detection may be wrong, so it counts only if it fits the MRZ at least as well as `corners`.
   const trustedCorners =
-    pageCorners && getLayoutDeviation(measurePageLayout(pageCorners, sourceSize, mrzCorners)) <= getLayoutDeviation(layout)
+    pageCorners &&
+    getLayoutDeviation(
+      measurePageLayout(pageCorners, sourceSize, mrzCorners),
+    ) <= getLayoutDeviation(layout)
       ? pageCorners
       : [];
   const cutsPage = (points: Point[], boundary: Quad): boolean =>
     getOverhangMm(points, boundary, mrzCorners) > MAX_PAGE_CUT_MM;
   const cutCorners = UNIT_CORNERS.filter(
     (_, index) =>
-      getOverhangMm([corners[index]!], sourceCorners, mrzCorners) > MAX_GAP_MM ||
-      cutsPage(trustedCorners.slice(index, index + 1), corners),
+      getOverhangMm([corners[index]!], sourceCorners, mrzCorners) >
+        MAX_GAP_MM || cutsPage(trustedCorners.slice(index, index + 1), corners),
   );
-  const isHeadingCut = getHeightAboveMrz(layout, layout.maxHeightMm) < MIN_HEIGHT_ABOVE_MRZ_MM;
+  const isHeadingCut =
+    getHeightAboveMrz(layout, layout.maxHeightMm) < MIN_HEIGHT_ABOVE_MRZ_MM;
   if (!isHeadingCut && cutCorners.length === 0) return null;
 
   const isCutBySource =
-    cutsPage(trustedCorners, sourceCorners) || getOverhang(getRequiredCorners(corners, layout), sourceCorners) > 0;
+    cutsPage(trustedCorners, sourceCorners) ||
+    getOverhang(getRequiredCorners(corners, layout), sourceCorners) > 0;
   return {
     warning: 'pageCropped',
     remedy: isCutBySource ? 'retake' : 'adjust',
-    region: isHeadingCut ? HEADING_REGION : getRegion(cutCorners, CORNER_MARGIN),
+    region: isHeadingCut
+      ? HEADING_REGION
+      : getRegion(cutCorners, CORNER_MARGIN),
   };
 };

@@ -44,9 +44,18 @@ export const measurePageLayout = (
   const mrz = toOutputFractions(mrzCorners, corners);
   const aspect = getRectangleAspect(corners, sourceSize, 1);
   // In units of the output's width on both axes.
-  const [topLeft, topRight, bottomRight, bottomLeft] = mapQuad(mrz, ({ x, y }) => ({ x, y: y / aspect }));
-  const mrzWidth = getDistance(getMidpoint(topLeft, bottomLeft), getMidpoint(topRight, bottomRight));
-  const mrzHeight = getDistance(getMidpoint(topLeft, topRight), getMidpoint(bottomLeft, bottomRight));
+  const [topLeft, topRight, bottomRight, bottomLeft] = mapQuad(
+    mrz,
+    ({ x, y }) => ({ x, y: y / aspect }),
+  );
+  const mrzWidth = getDistance(
+    getMidpoint(topLeft, bottomLeft),
+    getMidpoint(topRight, bottomRight),
+  );
+  const mrzHeight = getDistance(
+    getMidpoint(topLeft, topRight),
+    getMidpoint(bottomLeft, bottomRight),
+  );
   const widthMm = MRZ_WIDTH_MM / mrzWidth;
   const heightsMm = [widthMm / aspect, MRZ_HEIGHT_MM / mrzHeight / aspect];
   return {
@@ -58,7 +67,10 @@ export const measurePageLayout = (
 };
 
 /** Returns the distance from the MRZ to the output's top, for an output of `heightMm`. */
-export const getHeightAboveMrz = ({ mrz }: PageLayout, heightMm: number): number => {
+export const getHeightAboveMrz = (
+  { mrz }: PageLayout,
+  heightMm: number,
+): number => {
   'worklet';
   return Math.min(mrz[0].y, mrz[1].y) * heightMm;
 };
@@ -82,7 +94,14 @@ export const getLayoutDeviation = (layout: PageLayout): number => {
 };
 
 /** Returns how many millimeters one of `points` lies outside `boundary`, at the scale of `mrzCorners`. */
-export const getOverhangMm = (points: Point[], boundary: Quad, mrzCorners: Quad): number => {
+export const getOverhangMm = (
+  points: Point[],
+  boundary: Quad,
+  mrzCorners: Quad,
+): number => {
   'worklet';
-  return (getOverhang(points, boundary) * MRZ_WIDTH_MM) / getDistance(mrzCorners[0], mrzCorners[1]);
+  return (
+    (getOverhang(points, boundary) * MRZ_WIDTH_MM) /
+    getDistance(mrzCorners[0], mrzCorners[1])
+  );
 };

@@ -16,7 +16,16 @@ const createPage = (left, top) => ({
 const page = createPage(100, 100);
 
 const getProblems = (changes, detectedPage = page, sourceSize = SOURCE_SIZE) =>
-  getPageProblems({ corners: detectedPage.corners, quarterTurns: 0, brightness: 0, ...changes }, sourceSize, detectedPage);
+  getPageProblems(
+    {
+      corners: detectedPage.corners,
+      quarterTurns: 0,
+      brightness: 0,
+      ...changes,
+    },
+    sourceSize,
+    detectedPage,
+  );
 
 describe('getPageProblems', () => {
   it.each([
@@ -29,43 +38,80 @@ describe('getPageProblems', () => {
   });
 
   it('returns nothing for a cropped scan', () => {
-    expect(getProblems({}, createPage(0, 0), { width: 1250, height: 880 })).toEqual([]);
+    expect(
+      getProblems({}, createPage(0, 0), { width: 1250, height: 880 }),
+    ).toEqual([]);
   });
 
   it('returns only pageNotFound without a page', () => {
-    const adjust = { corners: createCorners(-50, 100, 1200, 980), quarterTurns: 0, brightness: 0 };
-    expect(getPageProblems(adjust, SOURCE_SIZE, null)).toMatchObject([{ warning: 'pageNotFound' }]);
+    const adjust = {
+      corners: createCorners(-50, 100, 1200, 980),
+      quarterTurns: 0,
+      brightness: 0,
+    };
+    expect(getPageProblems(adjust, SOURCE_SIZE, null)).toMatchObject([
+      { warning: 'pageNotFound' },
+    ]);
   });
 
-  it.each([1, 2, 3])('returns pageNotUpright after %d quarter turns', (quarterTurns) => {
-    expect(getProblems({ quarterTurns })).toEqual([{ warning: 'pageNotUpright', remedy: 'adjust' }]);
-  });
+  it.each([1, 2, 3])(
+    'returns pageNotUpright after %d quarter turns',
+    (quarterTurns) => {
+      expect(getProblems({ quarterTurns })).toEqual([
+        { warning: 'pageNotUpright', remedy: 'adjust' },
+      ]);
+    },
+  );
 
   it.each([
-    ['excessBackground', "at the photo's edges", createCorners(0, 0, 2000, 1500)],
+    [
+      'excessBackground',
+      "at the photo's edges",
+      createCorners(0, 0, 2000, 1500),
+    ],
     ['pageCropped', '10 mm below the top', createCorners(100, 200, 1350, 980)],
-    ['pageCropped', 'with one 20 mm inside', [{ x: 300, y: 100 }, ...page.corners.slice(1)]],
+    [
+      'pageCropped',
+      'with one 20 mm inside',
+      [{ x: 300, y: 100 }, ...page.corners.slice(1)],
+    ],
     ['pageCropped', 'beyond the photo', createCorners(-40, 100, 1350, 980)],
-    ['mrzCropped', 'through the lower MRZ line', createCorners(100, 100, 1350, 880)],
+    [
+      'mrzCropped',
+      'through the lower MRZ line',
+      createCorners(100, 100, 1350, 880),
+    ],
   ])('returns %s with remedy adjust for corners %s', (warning, _, corners) => {
-    expect(getProblems({ corners })).toMatchObject([{ warning, remedy: 'adjust' }]);
+    expect(getProblems({ corners })).toMatchObject([
+      { warning, remedy: 'adjust' },
+    ]);
   });
 
   it.each([
     ['pageCropped', 'heading', createPage(100, -120)],
     ['mrzCropped', 'MRZ', createPage(-90, 100)],
-  ])('returns %s with remedy retake when the photo cuts the %s', (warning, _, cutPage) => {
-    expect(getProblems({}, cutPage)).toMatchObject([{ warning, remedy: 'retake' }]);
-  });
+  ])(
+    'returns %s with remedy retake when the photo cuts the %s',
+    (warning, _, cutPage) => {
+      expect(getProblems({}, cutPage)).toMatchObject([
+        { warning, remedy: 'retake' },
+      ]);
+    },
+  );
 
   it('returns pageCropped when the detected outline itself cuts the heading', () => {
     const shortPage = { ...page, corners: createCorners(100, 220, 1350, 980) };
-    expect(getProblems({}, shortPage)).toMatchObject([{ warning: 'pageCropped', region: { top: 0, width: 1 } }]);
+    expect(getProblems({}, shortPage)).toMatchObject([
+      { warning: 'pageCropped', region: { top: 0, width: 1 } },
+    ]);
   });
 
   it('returns nothing for the true corners when the detection includes the facing page', () => {
     const truePage = createPage(100, 400);
-    const tallPage = { ...truePage, corners: createCorners(100, 220, 1350, 1280) };
+    const tallPage = {
+      ...truePage,
+      corners: createCorners(100, 220, 1350, 1280),
+    };
     expect(getProblems({ corners: truePage.corners }, tallPage)).toEqual([]);
   });
 });

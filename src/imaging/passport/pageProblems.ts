@@ -1,16 +1,17 @@
 import type { Problem } from '@/types/checks';
-import type { Point, Quad, Rect, Size } from '@/types/geometry';
+import type { Quad, Size } from '@/types/geometry';
 import type { DetectedPage, PassportAdjust } from '@/types/passport';
 
-import { getDistance, mapQuad } from '../geometry';
-import { transformPoint } from '../matrix';
+import { getDistance } from '../geometry';
 import { getUprightCorners } from './corners';
-import { createUnitHomography } from './homography';
-import { MRZ_WIDTH_MM } from './mrz/mrzGeometry';
 import { findPageCut } from './pageCut';
-import { getOverhangMm, getHeightAboveMrz, getLayoutDeviation, measurePageLayout, type PageLayout, toOutputFractions } from './pageLayout';
+import {
+  getOverhangMm,
+  measurePageLayout,
+  toOutputFractions,
+} from './pageLayout';
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from './passportTargets';
-import { getOverhang, getSizeCorners } from './quad';
+import { getSizeCorners } from './quad';
 import { getRegion } from './region';
 
 /** The uncertainty of the MRZ outline: a fifth of a character. */
@@ -22,15 +23,26 @@ const MIN_MRZ_CLEARANCE_MM = 0.5;
 /** A page with 12 mm of table on every side fills this fraction of the output. */
 const MIN_PAGE_AREA_FRACTION = 0.65;
 
-export const PAGE_NOT_FOUND: Problem = { warning: 'pageNotFound', remedy: 'retake' };
+export const PAGE_NOT_FOUND: Problem = {
+  warning: 'pageNotFound',
+  remedy: 'retake',
+};
 
 /** Returns whether the MRZ runs within 45° of the output's bottom edge, from left to right. */
-const isUpright = ([, , bottomRight, bottomLeft]: Quad, [start, end]: Quad): boolean => {
+const isUpright = (
+  [, , bottomRight, bottomLeft]: Quad,
+  [start, end]: Quad,
+): boolean => {
   'worklet';
   const dotProduct =
     (end.x - start.x) * (bottomRight.x - bottomLeft.x) +
     (end.y - start.y) * (bottomRight.y - bottomLeft.y);
-  return dotProduct > Math.SQRT1_2 * getDistance(start, end) * getDistance(bottomLeft, bottomRight);
+  return (
+    dotProduct >
+    Math.SQRT1_2 *
+      getDistance(start, end) *
+      getDistance(bottomLeft, bottomRight)
+  );
 };
 
 /**
@@ -47,10 +59,13 @@ export const findOutlineProblem = (
   const corners = getUprightCorners(adjust);
   const sourceCorners = getSizeCorners(sourceSize);
   const region = getRegion(toOutputFractions(mrzCorners, corners), 0);
-  if (getOverhangMm(mrzCorners, sourceCorners, mrzCorners) > -MIN_MRZ_CLEARANCE_MM) {
+  if (
+    getOverhangMm(mrzCorners, sourceCorners, mrzCorners) > -MIN_MRZ_CLEARANCE_MM
+  ) {
     return { warning: 'mrzCropped', remedy: 'retake', region };
   }
-  if (!isUpright(corners, mrzCorners)) return { warning: 'pageNotUpright', remedy: 'adjust' };
+  if (!isUpright(corners, mrzCorners))
+    return { warning: 'pageNotUpright', remedy: 'adjust' };
   if (getOverhangMm(mrzCorners, corners, mrzCorners) > MAX_MRZ_CUT_MM) {
     return { warning: 'mrzCropped', remedy: 'adjust', region };
   }
@@ -58,8 +73,11 @@ export const findOutlineProblem = (
   const layout = measurePageLayout(corners, sourceSize, mrzCorners);
   const cut = findPageCut(corners, sourceSize, layout, mrzCorners, pageCorners);
   if (cut) return cut;
-  const areaFraction = (PAGE_WIDTH_MM * PAGE_HEIGHT_MM) / (layout.widthMm * layout.minHeightMm);
-  return areaFraction < MIN_PAGE_AREA_FRACTION ? { warning: 'excessBackground', remedy: 'adjust' } : null;
+  const areaFraction =
+    (PAGE_WIDTH_MM * PAGE_HEIGHT_MM) / (layout.widthMm * layout.minHeightMm);
+  return areaFraction < MIN_PAGE_AREA_FRACTION
+    ? { warning: 'excessBackground', remedy: 'adjust' }
+    : null;
 };
 
 /** Returns the problems that need no pixels, for the editor. `adjust.corners` must have no `CornerProblem`. */
@@ -70,6 +88,11 @@ export const getPageProblems = (
 ): Problem[] => {
   'worklet';
   if (!page) return [PAGE_NOT_FOUND];
-  const problem = findOutlineProblem(adjust, sourceSize, page.mrzCorners, getUprightCorners(page));
+  const problem = findOutlineProblem(
+    adjust,
+    sourceSize,
+    page.mrzCorners,
+    getUprightCorners(page),
+  );
   return problem ? [problem] : [];
 };

@@ -1,7 +1,10 @@
 import { graphics } from '@dev/testing/graphics';
+import {
+  createPlaneHomography,
+  createProjection,
+} from '@dev/testing/scenes/projection';
 import { trackGraphics } from '@dev/testing/trackGraphics';
 
-import { createPlaneHomography, createProjection } from '@dev/testing/scenes/projection';
 import { getRectCorners } from '../geometry';
 import { transformPoint } from '../matrix';
 import { readPixels } from '../raster';
@@ -49,10 +52,12 @@ const getValueRange = ({ data }) => {
 };
 
 const projectPage = (size, pose) => {
-  const projection = createPlaneHomography(createProjection(size, {
-    center: { x: size.width / 2, y: size.height / 2 },
-    ...pose,
-  }));
+  const projection = createPlaneHomography(
+    createProjection(size, {
+      center: { x: size.width / 2, y: size.height / 2 },
+      ...pose,
+    }),
+  );
   const corners = PAGE_CORNERS_MM.map((corner) =>
     transformPoint(projection, corner),
   );

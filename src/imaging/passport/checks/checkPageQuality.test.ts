@@ -1,10 +1,9 @@
 import { blurImage, changeExposure } from '@dev/testing/degradeImage';
 import { createPaint, drawImage } from '@dev/testing/drawImage';
 import { graphics } from '@dev/testing/graphics';
-import { trackGraphics } from '@dev/testing/trackGraphics';
 
-import { renderPassport } from '../renderPassport';
 import { getSizeCorners } from '../quad';
+import { renderPassport } from '../renderPassport';
 import { checkPageQuality } from './checkPageQuality';
 
 const PAGE_SIZE = { width: 1600, height: 1126 };
@@ -36,7 +35,11 @@ const checkPage = (image) => checkPageQuality(graphics, image, 0);
 const checkAtBrightness = (image, brightness) =>
   checkPageQuality(
     graphics,
-    renderPassport(graphics, image, { corners: getSizeCorners(PAGE_SIZE), quarterTurns: 0, brightness }),
+    renderPassport(graphics, image, {
+      corners: getSizeCorners(PAGE_SIZE),
+      quarterTurns: 0,
+      brightness,
+    }),
     brightness,
   );
 
@@ -44,12 +47,21 @@ const page = drawPage();
 const glarePage = addSpot(page, { x: 900, y: 400, radius: 64 });
 
 describe('checkPageQuality', () => {
-  it.each([PAGE_SIZE, { width: 1126, height: 1600 }])('passes a well-lit, sharp page of %j', (size) => {
-    expect(Object.values(checkPage(drawPage({ size }))).map(({ status }) => status)).toEqual(['passed', 'passed', 'passed']);
-  });
+  it.each([PAGE_SIZE, { width: 1126, height: 1600 }])(
+    'passes a well-lit, sharp page of %j',
+    (size) => {
+      expect(
+        Object.values(checkPage(drawPage({ size }))).map(
+          ({ status }) => status,
+        ),
+      ).toEqual(['passed', 'passed', 'passed']);
+    },
+  );
 
   it.each(['sharpness', 'glare'])('skips %s on an image of 4 rows', (topic) => {
-    expect(checkPage(drawPage({ size: { width: 1600, height: 4 } }))[topic].status).toBe('skipped');
+    expect(
+      checkPage(drawPage({ size: { width: 1600, height: 4 } }))[topic].status,
+    ).toBe('skipped');
   });
 });
 
@@ -60,11 +72,15 @@ describe('checkPageQuality sharpness', () => {
     [0, 7, 'warning'],
     [1.5, 1.5, 'passed'],
   ])('gives sigmas %d and %d the status %s', (sigmaX, sigmaY, expected) => {
-    expect(checkPage(blurImage(page, sigmaX, sigmaY)).sharpness.status).toBe(expected);
+    expect(checkPage(blurImage(page, sigmaX, sigmaY)).sharpness.status).toBe(
+      expected,
+    );
   });
 
   it('is skipped on a blank sheet', () => {
-    expect(checkPage(drawImage(PAGE_SIZE, '#d2d0c4')).sharpness.status).toBe('skipped');
+    expect(checkPage(drawImage(PAGE_SIZE, '#d2d0c4')).sharpness.status).toBe(
+      'skipped',
+    );
   });
 });
 
@@ -75,22 +91,44 @@ describe('checkPageQuality exposure', () => {
     [-2.2, 30, { status: 'passed' }],
     [-4, 0, { warning: 'underexposed', remedy: 'retake' }],
     [0, 30, { warning: 'overexposed', remedy: 'adjust' }],
-  ])('gives %d EV at brightness %d the result %j', (stops, brightness, expected) => {
-    expect(checkAtBrightness(changeExposure(page, stops), brightness).exposure).toMatchObject(expected);
-  });
+  ])(
+    'gives %d EV at brightness %d the result %j',
+    (stops, brightness, expected) => {
+      expect(
+        checkAtBrightness(changeExposure(page, stops), brightness).exposure,
+      ).toMatchObject(expected);
+    },
+  );
 
   it('passes a white scan with black print', () => {
-    expect(checkPage(drawPage({ paperColor: 'white' })).exposure.status).toBe('passed');
+    expect(checkPage(drawPage({ paperColor: 'white' })).exposure.status).toBe(
+      'passed',
+    );
   });
 
-  it.each([0, -30])('returns overexposed with remedy retake for pale print on clipped paper at brightness %d', (brightness) => {
-    const paleSpot = { x: 800, y: 563, radius: 2000, color: '#ffffffb0' };
-    const palePage = addSpot(drawPage({ paperColor: 'white' }), paleSpot);
-    expect(checkAtBrightness(palePage, brightness).exposure).toMatchObject({ warning: 'overexposed', remedy: 'retake' });
-  });
+  it.each([0, -30])(
+    'returns overexposed with remedy retake for pale print on clipped paper at brightness %d',
+    (brightness) => {
+      const paleSpot = { x: 800, y: 563, radius: 2000, color: '#ffffffb0' };
+      const palePage = addSpot(drawPage({ paperColor: 'white' }), paleSpot);
+      expect(checkAtBrightness(palePage, brightness).exposure).toMatchObject({
+        warning: 'overexposed',
+        remedy: 'retake',
+      });
+    },
+  );
 
   it('returns overexposed when the gain hides a reflection', () => {
-    expect(checkAtBrightness(addSpot(drawPage({ paperColor: '#d4d4d4' }), { x: 900, y: 400, radius: 64 }), 12).exposure.warning).toBe('overexposed');
+    expect(
+      checkAtBrightness(
+        addSpot(drawPage({ paperColor: '#d4d4d4' }), {
+          x: 900,
+          y: 400,
+          radius: 64,
+        }),
+        12,
+      ).exposure.warning,
+    ).toBe('overexposed');
   });
 });
 
@@ -100,7 +138,9 @@ describe('checkPageQuality glare', () => {
     ['the portrait', 290, 480],
     ['the MRZ', 700, 965],
   ])('marks a white spot on %s', (_, x, y) => {
-    const { left, top, width, height } = checkPage(addSpot(page, { x, y, radius: 64 })).glare.region;
+    const { left, top, width, height } = checkPage(
+      addSpot(page, { x, y, radius: 64 }),
+    ).glare.region;
     expect({ x: left + width / 2, y: top + height / 2 }).toEqual({
       x: expect.closeTo(x / PAGE_SIZE.width, 1),
       y: expect.closeTo(y / PAGE_SIZE.height, 1),
@@ -108,12 +148,16 @@ describe('checkPageQuality glare', () => {
   });
 
   it.each([-10, -30])('returns glare at brightness %d', (brightness) => {
-    expect(checkAtBrightness(glarePage, brightness).glare.warning).toBe('glare');
+    expect(checkAtBrightness(glarePage, brightness).glare.warning).toBe(
+      'glare',
+    );
   });
 
   it('returns glare for an unclipped spot on a dim page', () => {
     const spot = { x: 900, y: 400, radius: 64, color: '#dcdcdc' };
-    expect(checkPage(addSpot(changeExposure(page, -1), spot)).glare.warning).toBe('glare');
+    expect(
+      checkPage(addSpot(changeExposure(page, -1), spot)).glare.warning,
+    ).toBe('glare');
   });
 
   it.each([

@@ -13,10 +13,18 @@ import { getRegion } from '../region';
 import { findExposureProblem } from './exposure';
 import { findGlare } from './glare';
 
-export type PageQuality = Record<'sharpness' | 'exposure' | 'glare', CheckResult>;
+export type PageQuality = Record<
+  'sharpness' | 'exposure' | 'glare',
+  CheckResult
+>;
 
 /** From the heading to the second MRZ line. The margins may show fingers or the table. */
-const PRINTED_REGION: Rect = { left: 0.04, top: 0.04, width: 0.92, height: 0.88 };
+const PRINTED_REGION: Rect = {
+  left: 0.04,
+  top: 0.04,
+  width: 0.92,
+  height: 0.88,
+};
 
 /** An MRZ stroke is about 2 pixels wide at this resolution. */
 const PRINT_PIXELS_PER_MM = 6.4;
@@ -34,25 +42,56 @@ const getGlareRegion = (bounds: Point[]): Rect =>
   );
 
 /** Checks `output`, which a page fills in either orientation, rendered at the user's `brightness`. */
-export const checkPageQuality = (graphics: Graphics, output: SkImage, brightness: number): PageQuality => {
-  const millimetersPerPixel = PAGE_WIDTH_MM / Math.max(output.width(), output.height());
-  const print = sampleSharpness(graphics, output, PRINTED_REGION, PRINT_PIXELS_PER_MM * millimetersPerPixel);
-  const page = sampleRegion(graphics, output, PRINTED_REGION, millimetersPerPixel);
+export const checkPageQuality = (
+  graphics: Graphics,
+  output: SkImage,
+  brightness: number,
+): PageQuality => {
+  const millimetersPerPixel =
+    PAGE_WIDTH_MM / Math.max(output.width(), output.height());
+  const print = sampleSharpness(
+    graphics,
+    output,
+    PRINTED_REGION,
+    PRINT_PIXELS_PER_MM * millimetersPerPixel,
+  );
+  const page = sampleRegion(
+    graphics,
+    output,
+    PRINTED_REGION,
+    millimetersPerPixel,
+  );
   const gain = getBrightnessGain(brightness);
   const glare = findGlare(page, gain);
   const exposureProblem: Problem | null =
     findExposureProblem(page, gain) ??
     (glare.status === 'brightened'
-      ? { warning: 'overexposed', remedy: 'adjust', region: getGlareRegion(glare.bounds) }
+      ? {
+          warning: 'overexposed',
+          remedy: 'adjust',
+          region: getGlareRegion(glare.bounds),
+        }
       : null);
   return {
-    sharpness: toCheckResult('sharpness', checkBlur(print), { warning: 'blur', remedy: 'retake' }),
+    sharpness: toCheckResult('sharpness', checkBlur(print), {
+      warning: 'blur',
+      remedy: 'retake',
+    }),
     exposure: exposureProblem
       ? { topic: 'exposure', status: 'warning', ...exposureProblem }
       : { topic: 'exposure', status: 'passed' },
     glare:
       glare.status === 'warning'
-        ? { topic: 'glare', status: 'warning', warning: 'glare', remedy: 'retake', region: getGlareRegion(glare.bounds) }
-        : { topic: 'glare', status: glare.status === 'passed' ? 'passed' : 'skipped' },
+        ? {
+            topic: 'glare',
+            status: 'warning',
+            warning: 'glare',
+            remedy: 'retake',
+            region: getGlareRegion(glare.bounds),
+          }
+        : {
+            topic: 'glare',
+            status: glare.status === 'passed' ? 'passed' : 'skipped',
+          },
   };
 };

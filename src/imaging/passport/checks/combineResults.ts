@@ -16,41 +16,67 @@ export interface PageFindings {
 /** These causes describe faint or merged characters, which another problem can explain. */
 const INDIRECT_CAUSES: (MrzFailureCause | undefined)[] = ['unknown', 'blur'];
 
-export const toWarningResult = (topic: CheckTopic, problem: Problem): CheckResult => ({
+export const toWarningResult = (
+  topic: CheckTopic,
+  problem: Problem,
+): CheckResult => ({
   topic,
   status: 'warning',
   ...problem,
 });
 
-const toSkippedResult = (topic: CheckTopic): CheckResult => ({ topic, status: 'skipped' });
+const toSkippedResult = (topic: CheckTopic): CheckResult => ({
+  topic,
+  status: 'skipped',
+});
 
 /** Returns whether the outline or the user's brightness accounts for the failed read. */
-const isExplained = ({ cause }: Problem, { outlineProblem, quality }: PageFindings): boolean => {
+const isExplained = (
+  { cause }: Problem,
+  { outlineProblem, quality }: PageFindings,
+): boolean => {
   if (cause === 'mirrored' || cause === 'covered') return false;
   const exposure = quality?.exposure;
-  if (exposure?.status === 'warning' && exposure.remedy === 'adjust' && cause !== 'checkDigits') return true;
+  if (
+    exposure?.status === 'warning' &&
+    exposure.remedy === 'adjust' &&
+    cause !== 'checkDigits'
+  )
+    return true;
   return outlineProblem?.remedy === 'adjust' && cause === 'unknown';
 };
 
 const getMrzResult = (findings: PageFindings): CheckResult => {
   const { outlineProblem, mrzProblem } = findings;
-  if (outlineProblem?.warning === 'mrzCropped') return toWarningResult('mrz', outlineProblem);
+  if (outlineProblem?.warning === 'mrzCropped')
+    return toWarningResult('mrz', outlineProblem);
   if (!mrzProblem) return { topic: 'mrz', status: 'passed' };
-  return outlineProblem?.warning === 'pageNotUpright' || isExplained(mrzProblem, findings)
+  return outlineProblem?.warning === 'pageNotUpright' ||
+    isExplained(mrzProblem, findings)
     ? toSkippedResult('mrz')
     : toWarningResult('mrz', mrzProblem);
 };
 
 const getPageResult = ({ outlineProblem }: PageFindings): CheckResult => {
   if (!outlineProblem) return { topic: 'page', status: 'passed' };
-  return outlineProblem.warning === 'mrzCropped' ? toSkippedResult('page') : toWarningResult('page', outlineProblem);
+  return outlineProblem.warning === 'mrzCropped'
+    ? toSkippedResult('page')
+    : toWarningResult('page', outlineProblem);
 };
 
 /** A page whose MRZ reads has enough pixels, however few. */
-const getResolutionResult = ({ mrzProblem, isSmall }: PageFindings, mrz: CheckResult): CheckResult => {
+const getResolutionResult = (
+  { mrzProblem, isSmall }: PageFindings,
+  mrz: CheckResult,
+): CheckResult => {
   if (!mrzProblem || !isSmall) return { topic: 'resolution', status: 'passed' };
-  return mrz.status === 'warning' && mrz.warning === 'mrzUnreadable' && INDIRECT_CAUSES.includes(mrz.cause)
-    ? toWarningResult('resolution', { warning: 'lowResolution', remedy: 'retake' })
+  return mrz.status === 'warning' &&
+    mrz.warning === 'mrzUnreadable' &&
+    INDIRECT_CAUSES.includes(mrz.cause)
+    ? toWarningResult('resolution', {
+        warning: 'lowResolution',
+        remedy: 'retake',
+      })
     : toSkippedResult('resolution');
 };
 
@@ -59,7 +85,10 @@ export const combineResults = (findings: PageFindings): CheckResult[] => {
   const { quality, isSmall } = findings;
   const mrz = getMrzResult(findings);
   const cause = mrz.status === 'warning' ? mrz.cause : undefined;
-  const getQualityResult = (topic: keyof PageQuality, isRepeated: boolean): CheckResult =>
+  const getQualityResult = (
+    topic: keyof PageQuality,
+    isRepeated: boolean,
+  ): CheckResult =>
     quality && !isRepeated ? quality[topic] : toSkippedResult(topic);
   return [
     getPageResult(findings),

@@ -19,16 +19,25 @@ const MAX_INK_LEVEL = 160;
 const MAX_GAIN_ON_CLIPPED_PAPER = 1.15;
 
 /** Returns null when `page`, rendered with the user's `gain`, is well exposed. */
-export const findExposureProblem = (page: PixelBuffer, gain: number): Problem | null => {
+export const findExposureProblem = (
+  page: PixelBuffer,
+  gain: number,
+): Problem | null => {
   const luma = toLumaImage(page).data;
   const paperLevel = getPercentile(luma, PAPER_FRACTION);
   if (paperLevel < MIN_PAPER_LEVEL) {
-    const maxPaperLevel = (paperLevel / gain) * getBrightnessGain(MAX_BRIGHTNESS);
-    return { warning: 'underexposed', remedy: maxPaperLevel >= MIN_PAPER_LEVEL ? 'adjust' : 'retake' };
+    const maxPaperLevel =
+      (paperLevel / gain) * getBrightnessGain(MAX_BRIGHTNESS);
+    return {
+      warning: 'underexposed',
+      remedy: maxPaperLevel >= MIN_PAPER_LEVEL ? 'adjust' : 'retake',
+    };
   }
   if (paperLevel < CLIPPED_LEVEL * Math.min(1, gain)) return null;
   if (getPercentile(luma, INK_FRACTION) / gain > MAX_INK_LEVEL) {
     return { warning: 'overexposed', remedy: 'retake' };
   }
-  return gain > MAX_GAIN_ON_CLIPPED_PAPER ? { warning: 'overexposed', remedy: 'adjust' } : null;
+  return gain > MAX_GAIN_ON_CLIPPED_PAPER
+    ? { warning: 'overexposed', remedy: 'adjust' }
+    : null;
 };

@@ -7,7 +7,10 @@ import type { PixelBuffer } from '../../raster';
 /** `brightened` is a spot that the user's gain has clipped, which may or may not be a reflection. */
 export type Glare =
   | { status: Exclude<CheckStatus, 'warning'> }
-  | { status: 'warning' | 'brightened'; /** In fractions of the sample. */ bounds: [Point, Point] };
+  | {
+      status: 'warning' | 'brightened';
+      /** In fractions of the sample. */ bounds: [Point, Point];
+    };
 
 interface Spot extends Point {
   level: number;
@@ -40,7 +43,11 @@ const getWhiteness = ({ data, width, height }: PixelBuffer): Uint8Array => {
 };
 
 /** Returns the top-left of each `SPOT_SIDE` square whose lowest level is above `minLevel`. Any print inside lowers it. */
-const findSpots = (levels: Uint8Array, { width, height }: Size, minLevel: number): Spot[] => {
+const findSpots = (
+  levels: Uint8Array,
+  { width, height }: Size,
+  minLevel: number,
+): Spot[] => {
   const spots: Spot[] = [];
   for (let top = 0; top <= height - SPOT_SIDE; top++) {
     for (let left = 0; left <= width - SPOT_SIDE; left++) {
@@ -61,7 +68,10 @@ const getBounds = (spots: Spot[], { width, height }: Size): [Point, Point] => {
   const ys = spots.map(({ y }) => y);
   return [
     { x: Math.min(...xs) / width, y: Math.min(...ys) / height },
-    { x: (Math.max(...xs) + SPOT_SIDE) / width, y: (Math.max(...ys) + SPOT_SIDE) / height },
+    {
+      x: (Math.max(...xs) + SPOT_SIDE) / width,
+      y: (Math.max(...ys) + SPOT_SIDE) / height,
+    },
   ];
 };
 
@@ -70,22 +80,32 @@ const getBounds = (spots: Spot[], { width, height }: Size): [Point, Point] => {
  * millimeter. The limits apply to the levels before the user's `gain`, so it cannot hide a spot.
  */
 export const findGlare = (page: PixelBuffer, gain: number): Glare => {
-  if (Math.min(page.width, page.height) < SPOT_SIDE) return { status: 'skipped' };
+  if (Math.min(page.width, page.height) < SPOT_SIDE)
+    return { status: 'skipped' };
 
   const whiteness = getWhiteness(page);
   const paperLevel = getPercentile(whiteness, PAPER_FRACTION);
   const clippedLevel = CLIPPED_LEVEL * Math.min(1, gain);
-  const spots = findSpots(whiteness, page, Math.min(paperLevel, clippedLevel - 1));
+  const spots = findSpots(
+    whiteness,
+    page,
+    Math.min(paperLevel, clippedLevel - 1),
+  );
   const clippedSpots = spots.filter(({ level }) => level >= clippedLevel);
   const reflections = spots.filter(
     ({ level }) =>
-      (level - paperLevel) / gain >= (level >= clippedLevel ? MIN_CLIPPED_EXCESS : MIN_UNCLIPPED_EXCESS),
+      (level - paperLevel) / gain >=
+      (level >= clippedLevel ? MIN_CLIPPED_EXCESS : MIN_UNCLIPPED_EXCESS),
   );
-  if (reflections.length > 0) return { status: 'warning', bounds: getBounds(reflections, page) };
+  if (reflections.length > 0)
+    return { status: 'warning', bounds: getBounds(reflections, page) };
   if (clippedSpots.length === 0) return { status: 'passed' };
 
   // The spot would be a reflection if it was white before the gain.
-  const mayBeReflection = gain > 1 && CLIPPED_LEVEL - paperLevel / gain >= MIN_CLIPPED_EXCESS;
+  const mayBeReflection =
+    gain > 1 && CLIPPED_LEVEL - paperLevel / gain >= MIN_CLIPPED_EXCESS;
   // On paper that is itself nearly clipped, a reflection and a blank area look the same.
-  return mayBeReflection ? { status: 'brightened', bounds: getBounds(clippedSpots, page) } : { status: 'skipped' };
+  return mayBeReflection
+    ? { status: 'brightened', bounds: getBounds(clippedSpots, page) }
+    : { status: 'skipped' };
 };

@@ -25,9 +25,11 @@ const MAX_SPACING = 7.5;
 const SPACING_STEP = 0.5;
 
 /** The second line may lie on either side of the first. */
-const SIGNED_SPACINGS = getRange(MIN_SPACING, MAX_SPACING, SPACING_STEP).flatMap(
-  (spacing) => [spacing, -spacing],
-);
+const SIGNED_SPACINGS = getRange(
+  MIN_SPACING,
+  MAX_SPACING,
+  SPACING_STEP,
+).flatMap((spacing) => [spacing, -spacing]);
 
 /** In pixels. Glare can break a row into pieces; the minimum is about a quarter of a row. */
 const MIN_SEGMENT_LENGTH = 22;

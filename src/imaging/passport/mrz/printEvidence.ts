@@ -1,10 +1,20 @@
 import { clampValue } from '@/helpers/math';
 
-import { type Color, getColor, getColorDifference, getMedianColor } from '../../checks/pixelColor';
+import {
+  type Color,
+  getColor,
+  getColorDifference,
+  getMedianColor,
+} from '../../checks/pixelColor';
 import { getMedian, getRange } from '../statistics';
 import type { Grid } from './characterGrid';
 import { interpolateProfile } from './profile';
-import { isVisible, type RowProfile, type Strip, STRIP_ROW_SPACING } from './strip';
+import {
+  isVisible,
+  type RowProfile,
+  type Strip,
+  STRIP_ROW_SPACING,
+} from './strip';
 
 /**
  * From -1 for a column of blank paper to 1 for a printed one. A `hidden` column is off the photo
@@ -49,7 +59,9 @@ export const createPrintEvidence = (
   const paperLevel = getTypicalValue(paper);
   const glareLevel = Math.max(MIN_GLARE_LEVEL, GLARE_RATIO * paperLevel);
 
-  const paperColor = getMedianColor(SEED_COLUMNS.map((column) => readColor(column, -STRIP_ROW_SPACING / 2)));
+  const paperColor = getMedianColor(
+    SEED_COLUMNS.map((column) => readColor(column, -STRIP_ROW_SPACING / 2)),
+  );
 
   return (column) => {
     if (!isVisible(strip, grid(column))) return 'hidden';
@@ -57,6 +69,8 @@ export const createPrintEvidence = (
     if (evidence >= 0) return evidence;
     if (readProfile(paper, column) > glareLevel) return 'hidden';
     const difference = getColorDifference(readColor(column, 0), paperColor);
-    return difference > MAX_PAPER_DIFFERENCE * paperLevel ? 'notPaper' : evidence;
+    return difference > MAX_PAPER_DIFFERENCE * paperLevel
+      ? 'notPaper'
+      : evidence;
   };
 };

@@ -38,7 +38,9 @@ const MIN_FAINT_EVIDENCE = -0.5;
 
 /** Drops the hidden columns and counts those that are not paper as blank. */
 const toNumbers = (evidence: Evidence[]): number[] =>
-  evidence.flatMap((value) => value === 'hidden' ? [] : value === 'notPaper' ? -1 : value);
+  evidence
+    .filter((value) => value !== 'hidden')
+    .map((value) => (value === 'notPaper' ? -1 : value));
 
 /**
  * Drops the columns under a thumb too. Print runs up to a thumb, whereas the shorter row of an
@@ -47,7 +49,9 @@ const toNumbers = (evidence: Evidence[]): number[] =>
 const getKnownEvidence = (evidence: Evidence[]): number[] => {
   const numbers = evidence.filter((value) => typeof value === 'number');
   const coveredCount = evidence.filter((value) => value === 'notPaper').length;
-  const isCovered = coveredCount <= MAX_COVERED_COLUMN_COUNT && numbers.every((value) => value > MIN_FAINT_EVIDENCE);
+  const isCovered =
+    coveredCount <= MAX_COVERED_COLUMN_COUNT &&
+    numbers.every((value) => value > MIN_FAINT_EVIDENCE);
   return isCovered ? numbers : toNumbers(evidence);
 };
 

@@ -3,11 +3,7 @@ import type { Matrix } from '@/types/geometry';
 import { composeMatrices } from '../../matrix';
 import { getPixelIndex } from '../pixelSource';
 import { getRange } from '../statistics';
-import {
-  getEdgePoint,
-  type Line,
-  type PageEdge,
-} from './pageEdges';
+import { getEdgePoint, type Line, type PageEdge } from './pageEdges';
 import type { PageView } from './pageView';
 
 /** Evidence of an edge, from 0 to 1, along short scan lines that cross a predicted edge. */

@@ -35,16 +35,24 @@ export const fitEdge = (
   edge: PageEdge,
 ): EdgeMatch => {
   // The band covers the farthest end of any line, and the sample beyond it.
-  const radius = Math.max(MAX_OUTSET_MM, edge.maxInset) + MAX_SLANT_MM / 2 + OFFSET_STEP_MM;
+  const radius =
+    Math.max(MAX_OUTSET_MM, edge.maxInset) + MAX_SLANT_MM / 2 + OFFSET_STEP_MM;
   const band = measureEdgeBand(view, pageToSource, edge, radius);
 
   let best = { startOffset: 0, endOffset: 0, score: -Infinity };
-  for (const offset of getRange(-edge.maxInset, MAX_OUTSET_MM, OFFSET_STEP_MM)) {
+  for (const offset of getRange(
+    -edge.maxInset,
+    MAX_OUTSET_MM,
+    OFFSET_STEP_MM,
+  )) {
     for (const slant of SLANTS_MM) {
       const startOffset = offset - slant / 2;
       const endOffset = offset + slant / 2;
       if (Math.min(startOffset, endOffset) < -edge.maxInset) continue;
-      const cost = DEVIATION_COST * ((offset / edge.uncertainty) ** 2 + (slant / SLANT_UNCERTAINTY_MM) ** 2);
+      const cost =
+        DEVIATION_COST *
+        ((offset / edge.uncertainty) ** 2 +
+          (slant / SLANT_UNCERTAINTY_MM) ** 2);
       // Support is at most 1, so this line cannot be the best.
       if (1 - cost <= best.score) continue;
       const score = measureSupport(band, startOffset, endOffset) - cost;
@@ -52,7 +60,10 @@ export const fitEdge = (
     }
   }
   return {
-    line: [getEdgePoint(edge, 0, best.startOffset), getEdgePoint(edge, 1, best.endOffset)],
+    line: [
+      getEdgePoint(edge, 0, best.startOffset),
+      getEdgePoint(edge, 1, best.endOffset),
+    ],
     score: best.score,
   };
 };

@@ -7,7 +7,11 @@ import { DEFAULT_FOCAL_LENGTH_RATIO } from '../pageAspect';
 import { getMean, getRange } from '../statistics';
 import { DEVIATION_COST } from './edgeFit';
 import { LEFT_EDGE, RIGHT_EDGE } from './pageEdges';
-import { FRONTAL_VIEWPOINT, predictPage, type Viewpoint } from './pagePrediction';
+import {
+  FRONTAL_VIEWPOINT,
+  predictPage,
+  type Viewpoint,
+} from './pagePrediction';
 import type { PageView } from './pageView';
 import { createSideScorer, getLean } from './sideEdge';
 
@@ -23,7 +27,22 @@ const TILTS_DEG = getRange(-36, 54, 3);
 /** A zoomed or cropped photo foreshortens the page as much, but its sides converge less. */
 const ZOOMS = [1, 1.4, 2, 3];
 
-const SHEARS_MM = getRange(-8, 8, 1);
+/** The likeliest come first, so that their scores rule out most of the others unmeasured. */
+const VIEWPOINTS: Viewpoint[] = ZOOMS.flatMap((zoom) =>
+  [...TILTS_DEG]
+    .sort((first, second) => Math.abs(first) - Math.abs(second))
+    .map((tiltDeg) => ({
+      tiltDeg,
+      focalLengthRatio: zoom * DEFAULT_FOCAL_LENGTH_RATIO,
+      shear: 0,
+    })),
+);
+
+/** In order of magnitude. */
+const SHEARS_MM = [0, -1, 1, -2, 2, -3, 3, -4, 4, -6, 6];
+
+/** The support of a sharp edge between white paper and a dark table. */
+const MAX_SIDE_SCORE = 0.9;
 
 /** Standard deviations. The zoom's is that of its logarithm. */
 const TILT_UNCERTAINTY_DEG = 40;
@@ -43,6 +62,19 @@ const measureRowSpacing = (mrz: Mrz, pageToSource: Matrix): number => {
   return getMean([bottomLeft.y - topLeft.y, bottomRight.y - topRight.y]);
 };
 
+const getCost = (
+  { tiltDeg, focalLengthRatio }: Viewpoint,
+  rowSpacing: number,
+): number => {
+  const zoom = focalLengthRatio / DEFAULT_FOCAL_LENGTH_RATIO;
+  return (
+    DEVIATION_COST *
+    ((tiltDeg / TILT_UNCERTAINTY_DEG) ** 2 +
+      (Math.log(zoom) / ZOOM_UNCERTAINTY) ** 2 +
+      ((rowSpacing - ROW_SPACING_MM) / ROW_SPACING_UNCERTAINTY_MM) ** 2)
+  );
+};
+
 /** Returns the viewpoint that best explains the MRZ's row spacing and the page's two side edges. */
 export const estimateViewpoint = (
   view: PageView,
@@ -54,25 +86,33 @@ export const estimateViewpoint = (
   const scoreLeft = createSideScorer(view, frontalToSource, LEFT_EDGE);
   const scoreRight = createSideScorer(view, frontalToSource, RIGHT_EDGE);
 
-  let best: ViewpointEstimate = { viewpoint: FRONTAL_VIEWPOINT, scorePerSide: -Infinity };
-  for (const zoom of ZOOMS) {
-    for (const tiltDeg of TILTS_DEG) {
-      const viewpoint = { tiltDeg, focalLengthRatio: zoom * DEFAULT_FOCAL_LENGTH_RATIO, shear: 0 };
-      const tiltedToSource = predictPage(mrz, sourceSize, viewpoint);
-      const spacingError = measureRowSpacing(mrz, tiltedToSource) - ROW_SPACING_MM;
-      const deviation =
-        (tiltDeg / TILT_UNCERTAINTY_DEG) ** 2 +
-        (Math.log(zoom) / ZOOM_UNCERTAINTY) ** 2 +
-        (spacingError / ROW_SPACING_UNCERTAINTY_MM) ** 2;
-      const tiltedToFrontal = composeMatrices(tiltedToSource, sourceToFrontal);
-      const leftLean = getLean(LEFT_EDGE, tiltedToFrontal);
-      const rightLean = getLean(RIGHT_EDGE, tiltedToFrontal);
-      for (const shear of SHEARS_MM) {
-        const cost = DEVIATION_COST * (deviation + (shear / SHEAR_UNCERTAINTY_MM) ** 2);
-        const scorePerSide = (scoreLeft(leftLean + shear) + scoreRight(rightLean + shear) - cost) / 2;
-        if (scorePerSide > best.scorePerSide) {
-          best = { viewpoint: { ...viewpoint, shear }, scorePerSide };
-        }
+  let best: ViewpointEstimate = {
+    viewpoint: FRONTAL_VIEWPOINT,
+    scorePerSide: -Infinity,
+  };
+  const canImprove = (sideScoreSum: number, cost: number): boolean =>
+    (sideScoreSum - cost) / 2 > best.scorePerSide;
+
+  for (const viewpoint of VIEWPOINTS) {
+    const tiltedToSource = predictPage(mrz, sourceSize, viewpoint);
+    const cost = getCost(viewpoint, measureRowSpacing(mrz, tiltedToSource));
+    if (!canImprove(2 * MAX_SIDE_SCORE, cost)) continue;
+
+    const tiltedToFrontal = composeMatrices(tiltedToSource, sourceToFrontal);
+    const leftLean = getLean(LEFT_EDGE, tiltedToFrontal);
+    const rightLean = getLean(RIGHT_EDGE, tiltedToFrontal);
+    for (const shear of SHEARS_MM) {
+      const totalCost =
+        cost + DEVIATION_COST * (shear / SHEAR_UNCERTAINTY_MM) ** 2;
+      if (!canImprove(2 * MAX_SIDE_SCORE, totalCost)) break;
+      const leftScore = scoreLeft(leftLean + shear);
+      if (!canImprove(leftScore + MAX_SIDE_SCORE, totalCost)) continue;
+      const sideScoreSum = leftScore + scoreRight(rightLean + shear);
+      if (canImprove(sideScoreSum, totalCost)) {
+        best = {
+          viewpoint: { ...viewpoint, shear },
+          scorePerSide: (sideScoreSum - totalCost) / 2,
+        };
       }
     }
   }

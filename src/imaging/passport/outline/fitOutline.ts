@@ -64,13 +64,24 @@ const getWholeSource = (sourceSize: Size, pageToSource: Matrix): Quad => {
  * The top edge is often a faint fold, so its prediction is refined from the three fitted edges.
  * Foreshortening makes the page's height less certain.
  */
-const predictTopEdge = (left: Line, right: Line, bottom: Line, tiltDeg: number): PageEdge => {
+const predictTopEdge = (
+  left: Line,
+  right: Line,
+  bottom: Line,
+  tiltDeg: number,
+): PageEdge => {
   const bottomLeft = intersectLines(bottom, left);
   const bottomRight = intersectLines(bottom, right);
   const height = getDistance(bottomLeft, bottomRight) / PASSPORT_ASPECT;
   const y = getMidpoint(bottomLeft, bottomRight).y - height;
-  const line: Line = [{ x: 0, y }, { x: 1, y }];
-  const uncertainty = Math.hypot(TOP_EDGE.uncertainty, FORESHORTENING_UNCERTAINTY_MM * Math.tan(toRadians(tiltDeg)));
+  const line: Line = [
+    { x: 0, y },
+    { x: 1, y },
+  ];
+  const uncertainty = Math.hypot(
+    TOP_EDGE.uncertainty,
+    FORESHORTENING_UNCERTAINTY_MM * Math.tan(toRadians(tiltDeg)),
+  );
   return {
     start: intersectLines(line, left),
     end: intersectLines(line, right),
@@ -82,7 +93,8 @@ const predictTopEdge = (left: Line, right: Line, bottom: Line, tiltDeg: number):
 /** Returns the page's corners in source pixels, clockwise from its own top-left. */
 export const fitOutline = (sourceSize: Size, pose: PagePose): Quad => {
   const pageToSource = getPageToSource(sourceSize, pose);
-  if (isCroppedScan(sourceSize, pageToSource)) return getWholeSource(sourceSize, pageToSource);
+  if (isCroppedScan(sourceSize, pageToSource))
+    return getWholeSource(sourceSize, pageToSource);
 
   // The visible edge, else the photo's border where that is the edge, else the prediction.
   const findEdge = (edge: PageEdge): Line => {
@@ -94,7 +106,9 @@ export const fitOutline = (sourceSize: Size, pose: PagePose): Quad => {
   const left = findEdge(LEFT_EDGE);
   const right = findEdge(RIGHT_EDGE);
   const bottom = findEdge(BOTTOM_EDGE);
-  const top = findEdge(predictTopEdge(left, right, bottom, pose.viewpoint.tiltDeg));
+  const top = findEdge(
+    predictTopEdge(left, right, bottom, pose.viewpoint.tiltDeg),
+  );
   return mapQuad(
     [
       intersectLines(top, left),

@@ -6,8 +6,8 @@ import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../passportTargets';
 import { isInside, type PixelSource } from '../pixelSource';
 import { getMean, getRange } from '../statistics';
 import { DEVIATION_COST } from './edgeFit';
-import { predictPage } from './pagePrediction';
 import { estimateViewpoint, type ViewpointEstimate } from './estimateViewpoint';
+import { predictPage } from './pagePrediction';
 import { type PageView, samplePageView } from './pageView';
 
 /** Where the page lies, for one reading direction of its MRZ. */
@@ -49,7 +49,12 @@ const estimatePose = async (
       Number(isInside(transformPoint(pageToSource, point), source)),
     ),
   );
-  return { ...estimate, mrz, view, score: estimate.scorePerSide * visibleFraction };
+  return {
+    ...estimate,
+    mrz,
+    view,
+    score: estimate.scorePerSide * visibleFraction,
+  };
 };
 
 /** Reverses `mrz` if the page is clearly on its other side, as can happen when it has few fillers. */

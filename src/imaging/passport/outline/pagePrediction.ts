@@ -35,7 +35,8 @@ export const predictPage = (
   const [topLeft, topRight, bottomRight, bottomLeft] = characterCenters;
   const start = getMidpoint(topLeft, bottomLeft);
   const end = getMidpoint(topRight, bottomRight);
-  const focalLength = focalLengthRatio * Math.max(sourceSize.width, sourceSize.height);
+  const focalLength =
+    focalLengthRatio * Math.max(sourceSize.width, sourceSize.height);
   const center = { x: sourceSize.width / 2, y: sourceSize.height / 2 };
 
   // Camera coordinates, in units that put the first column at a depth of focalLength.
@@ -64,7 +65,17 @@ export const predictPage = (
     xAxis.y, yAxis.y, origin.y,
     xAxis.z / focalLength, yAxis.z / focalLength, 1,
   ];
-  const shearMatrix: Matrix = [1, -shear / MRZ_ORIGIN_MM.y, 0, 0, 1, 0, 0, 0, 1];
+  const shearMatrix: Matrix = [
+    1,
+    -shear / MRZ_ORIGIN_MM.y,
+    0,
+    0,
+    1,
+    0,
+    0,
+    0,
+    1,
+  ];
   return [
     createTranslationMatrix(-MRZ_ORIGIN_MM.x, -MRZ_ORIGIN_MM.y),
     shearMatrix,

@@ -4,7 +4,15 @@ import { getDistance, mapQuad } from '../../geometry';
 import { invertMatrix, transformPoint } from '../../matrix';
 import { isInside } from '../pixelSource';
 import { getCorner, getCrossProduct, getSizeCorners } from '../quad';
-import { BOTTOM_EDGE, getEdgePoint, LEFT_EDGE, type Line, type PageEdge, RIGHT_EDGE, TOP_EDGE } from './pageEdges';
+import {
+  BOTTOM_EDGE,
+  getEdgePoint,
+  LEFT_EDGE,
+  type Line,
+  type PageEdge,
+  RIGHT_EDGE,
+  TOP_EDGE,
+} from './pageEdges';
 
 /** In standard deviations of the edge's prediction. */
 const MAX_BORDER_DEVIATION = 1.5;
@@ -33,10 +41,16 @@ export const findBorder = (
 };
 
 /** Returns whether the photo's border runs along three edges, and along the fourth or inside it. */
-export const isCroppedScan = (sourceSize: Size, pageToSource: Matrix): boolean => {
-  const [edge, ...otherEdges] = [TOP_EDGE, RIGHT_EDGE, BOTTOM_EDGE, LEFT_EDGE].filter(
-    (candidate) => !findBorder(sourceSize, pageToSource, candidate),
-  );
+export const isCroppedScan = (
+  sourceSize: Size,
+  pageToSource: Matrix,
+): boolean => {
+  const [edge, ...otherEdges] = [
+    TOP_EDGE,
+    RIGHT_EDGE,
+    BOTTOM_EDGE,
+    LEFT_EDGE,
+  ].filter((candidate) => !findBorder(sourceSize, pageToSource, candidate));
   if (!edge) return true;
   const midpoint = transformPoint(pageToSource, getEdgePoint(edge, 0.5, 0));
   return otherEdges.length === 0 && !isInside(midpoint, sourceSize);

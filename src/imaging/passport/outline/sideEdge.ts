@@ -2,7 +2,12 @@ import type { Matrix } from '@/types/geometry';
 
 import { transformPoint } from '../../matrix';
 import { getRange } from '../statistics';
-import { measureEdgeBand, measureSupport, MIN_EDGE_SUPPORT, OFFSET_STEP_MM } from './edgeBand';
+import {
+  measureEdgeBand,
+  measureSupport,
+  MIN_EDGE_SUPPORT,
+  OFFSET_STEP_MM,
+} from './edgeBand';
 import { DEVIATION_COST } from './edgeFit';
 import type { PageEdge } from './pageEdges';
 import { MRZ_ORIGIN_MM } from './pagePrediction';
@@ -13,8 +18,6 @@ const MAX_LEAN_MM = 40;
 
 /** Covers `MAX_LEAN_MM` along the part of the edge that such a foreshortened page has. */
 const BAND_RADIUS_MM = 28;
-
-
 
 /**
  * A tilt turns a side edge about its point beside the MRZ. Returns its lean: how many millimeters
@@ -40,7 +43,8 @@ export const createSideScorer = (
   const outwardSign = Math.sign(edge.end.y - edge.start.y);
 
   const scoreLean = (lean: number): number => {
-    const getOffset = (y: number): number => outwardSign * lean * (1 - y / MRZ_ORIGIN_MM.y);
+    const getOffset = (y: number): number =>
+      outwardSign * lean * (1 - y / MRZ_ORIGIN_MM.y);
     const startOffset = getOffset(edge.start.y);
     const endOffset = getOffset(edge.end.y);
     const scores = shifts.map(
