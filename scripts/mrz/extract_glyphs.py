@@ -1,7 +1,7 @@
 """Writes dev/testing/passports/glyphs.json, the outlines of the MRZ characters in four fonts.
 
 Run from the repository root with Debian's python3-fonttools, fonts-ocr-b, fonts-dejavu-core and
-fonts-liberation installed. A glyph is a list of clockwise polygons (holes are counterclockwise),
+fonts-liberation2 installed. A glyph is a list of clockwise polygons (holes are counterclockwise),
 each "x,y x,y ...", in hundredths of the character pitch from the cell's center, with y down.
 """
 
@@ -17,7 +17,7 @@ FONT_PATHS = {
     "ocrB": "/usr/share/fonts/opentype/ocr-b/OCRB.otf",
     "ocrBSharp": "/usr/share/fonts/opentype/ocr-b/OCRBS.otf",
     "dejaVuSansMono": "/usr/share/fonts/truetype/dejavu/DejaVuSansMono.ttf",
-    "liberationSans": "/usr/share/fonts/truetype/liberation/LiberationSans-Regular.ttf",
+    "liberationSans": "/usr/share/fonts/truetype/liberation2/LiberationSans-Regular.ttf",
 }
 CHARACTERS = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ<"
 PITCH = 100

@@ -1,5 +1,6 @@
 import type { Random } from '@dev/testing/passports/random';
 
+import { clampValue } from '@/helpers/math';
 import {
   CELL_LENGTH,
   type CellPose,
@@ -41,6 +42,8 @@ const ALIGNED_ERROR = {
 
 /** Characters that resemble no character when they are upside down. */
 const ASYMMETRIC_CHARACTERS = '47AFJPRTUVY';
+
+const HUBER_DELTA = 0.5;
 
 const createPoseError = (random: Random, maxError: PoseError): PoseError => {
   const magnitude = random.nextItem([0.4, 1]);
@@ -102,7 +105,7 @@ const createAlignerExample = (
         const name = ALIGNER_OUTPUTS[index]!;
         if (name.startsWith('logScale') && !isAlphanumeric) return 0;
         const residual = value - target[name] / ALIGNER_UNITS[name];
-        return Math.max(-0.5, Math.min(0.5, residual));
+        return clampValue(residual, -HUBER_DELTA, HUBER_DELTA);
       }),
   };
 };

@@ -10,6 +10,9 @@ import { drawMrz, STANDARD_STYLE } from './drawMrz';
 import { drawSpot, fillPolygons, withPaint } from './paint';
 import type { Random } from './random';
 
+/** Skia's `ClipOp.Intersect`, which `Graphics` does not include. */
+const CLIP_OP_INTERSECT = 1;
+
 const PAGE_RECT = { x: 0, y: 0, width: PAGE_WIDTH_MM, height: PAGE_HEIGHT_MM };
 const PORTRAIT_RECT = { x: 6, y: 16, width: 32, height: 43 };
 
@@ -58,7 +61,7 @@ export const drawPaper = (
   topMm = 0,
 ): void => {
   canvas.save();
-  canvas.clipRect(PAGE_RECT, 1 /* ClipOp.Intersect */, true);
+  canvas.clipRect(PAGE_RECT, CLIP_OP_INTERSECT, true);
   canvas.drawColor(graphics.Skia.Color(createTint(random, 80, 94)));
   drawSpot(graphics, canvas, {
     center: { x: random.nextFloat(0, PAGE_WIDTH_MM), y: PAGE_HEIGHT_MM },

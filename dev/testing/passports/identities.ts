@@ -1,5 +1,6 @@
 import { states } from 'mrz';
 
+import { DIGITS, LETTERS } from '@/imaging/passport/reader/networkOutputs';
 import type { MrzLines } from '@/types/mrz';
 
 import type { Random } from './random';
@@ -16,8 +17,6 @@ export interface MrzFields {
   optionalData: string;
 }
 
-const DIGITS = '0123456789';
-const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const CHECK_WEIGHTS = [7, 3, 1];
 
 /** The holder in dev/samples/passport-page.jpg and passport-booklet.jpg. */

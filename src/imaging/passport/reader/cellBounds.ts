@@ -1,9 +1,9 @@
-import { clampValue } from '@/helpers/math';
 import type { Quad, Rect, Size } from '@/types/geometry';
 
 import { getRectCorners, mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
 import { LAST_COLUMN } from '../mrz/mrzGeometry';
+import { getRegion } from '../region';
 import { type Band, BAND_PITCH } from './band';
 import type { CellPose } from './cell';
 
@@ -33,20 +33,13 @@ export const getRowsCorners = (
   getCharacterCorners(band, lower![0]!, size)[3],
 ];
 
-/** Returns the part of the bounding box of `poses` that is inside the image, in fractions of its `size`. */
+/** Returns the bounding box of `poses`, in fractions of the image's `size`. */
 export const getCellsRegion = (
   band: Band,
   poses: CellPose[],
   size: Size,
-): Rect => {
-  const points = poses.flatMap((pose) => getCharacterCorners(band, pose, size));
-  const xs = points.map(({ x }) => clampValue(x, 0, 1));
-  const ys = points.map(({ y }) => clampValue(y, 0, 1));
-  const [left, top] = [Math.min(...xs), Math.min(...ys)];
-  return {
-    left,
-    top,
-    width: Math.max(...xs) - left,
-    height: Math.max(...ys) - top,
-  };
-};
+): Rect =>
+  getRegion(
+    poses.flatMap((pose) => getCharacterCorners(band, pose, size)),
+    0,
+  );
