@@ -3,17 +3,19 @@ import type { CheckStatus } from '@/types/checks';
 import type { FaceMeasures } from './faceMeasures';
 import { getColorLuma, getSaturation } from './pixelColor';
 
-/** No skin reaches this luma in dim light. A lower one proves nothing, since the skin may be dark. */
-const MIN_LIT_SKIN_LUMA = 160;
+/** No skin is this bright, or this far above the pupils, in dim light. Less proves nothing, since the skin may be dark. */
+const LIT_SKIN = { minLuma: 160, minContrast: 125 };
 
-/** A well-lit sclera is near 175, so this is about one stop less. */
-const MIN_SCLERA_LUMA = 125;
+/** A well-lit sclera is near 175. It is `dim` at one stop less and `dark` at 1.5 stops less. */
+const SCLERA_LUMA = { dim: 125, dark: 105 };
 
-/** The limit where the eyes show no sclera and the whitest part is an eyelid. */
-const MIN_EYELID_LUMA = 105;
+/** A more saturated color is an eyelid: the eyes show no sclera. */
 const MAX_SCLERA_TO_SKIN_SATURATION = 0.75;
 
-/** An open eye has a pupil of less than half the luma of its whitest part. */
+/** Skin that is this much darker than the sclera is dark by nature. */
+const MIN_DARK_SKIN_CONTRAST = 1.5;
+
+/** Pupil over sclera. Closed eyes have no such contrast. */
 const MAX_PUPIL_TO_SCLERA_RATIO = 0.6;
 
 /** A light source behind the head clips the background, and its flare turns the pupils gray. */
@@ -34,22 +36,28 @@ export const checkUnderexposure = (
   { sclera, pupilLuma, skin, skinHighlightLuma }: FaceMeasures,
   backgroundLuma: number,
 ): CheckStatus => {
-  if (skinHighlightLuma >= MIN_LIT_SKIN_LUMA) return 'passed';
+  if (
+    skinHighlightLuma >= LIT_SKIN.minLuma ||
+    skinHighlightLuma - pupilLuma >= LIT_SKIN.minContrast
+  )
+    return 'passed';
 
   const scleraLuma = getColorLuma(sclera);
   const isBacklit =
     backgroundLuma >= BACKLIGHT.minBackgroundLuma &&
     pupilLuma >= BACKLIGHT.minPupilLuma &&
     scleraLuma <= BACKLIGHT.maxScleraLuma;
-  if (!isBacklit && scleraLuma >= MIN_SCLERA_LUMA) return 'passed';
+  if (!isBacklit && scleraLuma >= SCLERA_LUMA.dim) return 'passed';
+  if (pupilLuma > MAX_PUPIL_TO_SCLERA_RATIO * scleraLuma) return 'skipped';
+  if (scleraLuma < SCLERA_LUMA.dark) return 'warning';
 
-  const hasOpenEyes = pupilLuma <= MAX_PUPIL_TO_SCLERA_RATIO * scleraLuma;
+  // A sclera that is only dim is weak evidence, which must not count against dark skin or narrow eyes.
+  if (scleraLuma >= MIN_DARK_SKIN_CONTRAST * getColorLuma(skin))
+    return 'skipped';
   const hasSclera =
     getSaturation(sclera) <=
     MAX_SCLERA_TO_SKIN_SATURATION * getSaturation(skin);
-  return hasOpenEyes && (isBacklit || hasSclera || scleraLuma < MIN_EYELID_LUMA)
-    ? 'warning'
-    : 'skipped';
+  return isBacklit || hasSclera ? 'warning' : 'skipped';
 };
 
 export const checkOverexposure = ({

@@ -98,7 +98,11 @@ const findSideObject = (
     .filter((index) => silhouette[index] && foreground[index]);
   const minArea = MIN_OBJECT_AREA * eyeToChin ** 2;
   if (indexes.length < minArea) return [];
-  if (hasFurnitureEdge(scene, segmentation, columns)) return indexes;
+  // Hair whose crown is inside the frame cannot fill a top corner.
+  const fillsCorner =
+    scene.isCrownTraced && scene.crownY > 0 && indexes[0] === columns[0];
+  if (fillsCorner || hasFurnitureEdge(scene, segmentation, columns))
+    return indexes;
 
   const personColors = [...hairColors, ...sampleClothesColors(scene)];
   const firstShoulderIndex = getRow(scene, MIN_SHOULDER_DEPTH) * frame.width;

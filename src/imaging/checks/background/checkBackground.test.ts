@@ -42,6 +42,10 @@ describe('checkBackground', () => {
     ['a sofa beside the jaw', createRectDrawer('#8c3c3c', 0, 340, 400, 260)],
     ['a shelf behind the head', createRectDrawer('#5a4030', 0, 140, 400, 40)],
     ['a light headboard', createRectDrawer('#c8c4bc', 0, 180, 400, 420)],
+    [
+      'a cabinet of the color of the hair',
+      createRectDrawer('#33231d', 0, 0, 90, 600),
+    ],
     ['a door frame', createRectDrawer('#785032', 350, 0, 50, 600)],
     ['a post above the head', createRectDrawer('#505050', 160, 0, 80, 200)],
     ['a picture on the left', createRectDrawer('#46645a', 0, 40, 50, 110)],
