@@ -29,7 +29,10 @@ export const PassportDetails = ({
   ] as const;
 
   return (
-    <View testID="passport-details" className="gap-2 rounded-card bg-surface px-4 py-3">
+    <View
+      testID="passport-details"
+      className="gap-2 rounded-card bg-surface px-4 py-3"
+    >
       <AppText variant="detailLabel" role="heading">
         {t('passport.readTitle')}
       </AppText>
