@@ -77,25 +77,20 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
             )}
           </View>
         </View>
-        <View className="px-1.5 pb-1.5 pt-2.5">
+        <View className="px-1 pb-1.5 pt-2.5">
           <AppText variant="label">{title}</AppText>
           <View className="flex-row items-center gap-1">
-            {status?.pill.icon && (
-              <AppIcon
-                name={status.pill.icon}
-                size={16}
-                color={TONES[status.pill.tone].content}
-              />
-            )}
-            <View className="flex-1">
-              <AppText
-                variant="detail"
-                color={status?.hasAlert ? 'warning' : 'muted'}
-              >
-                {statusTexts.join(' · ')}
-              </AppText>
-            </View>
-            <AppIcon name="plus" size={20} color="primary" />
+            <AppIcon
+              name={status?.pill.icon ?? 'plus-circle-outline'}
+              size={16}
+              color={status ? TONES[status.pill.tone].content : 'primary'}
+            />
+            <AppText
+              variant="detail"
+              color={status?.hasAlert ? 'warning' : 'muted'}
+            >
+              {statusTexts.join(' · ')}
+            </AppText>
           </View>
         </View>
       </View>
