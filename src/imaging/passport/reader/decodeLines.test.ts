@@ -39,18 +39,30 @@ describe('decodeLines', () => {
     expect(getLines([1, 1, { 6: 0.8, G: 0.2 }])).toBeNull();
   });
 
+  it('prefers a digit to an equally likely letter between digits', () => {
+    expect(getLines([1, 3, { 8: 0.5, R: 0.5 }])).toEqual(LINES);
+  });
+
   it('rejects an equally certain letter of the name', () => {
     expect(getLines([0, 7, { M: 0.8, N: 0.2 }])).toBeNull();
   });
 
-  it('rejects two less certain digits, whose errors could cancel', () => {
+  it('rejects three less certain digits, whose errors could cancel', () => {
     expect(
-      getLines([1, 3, { 8: 0.7, 3: 0.3 }], [1, 4, { 3: 0.7, 8: 0.3 }]),
+      getLines(
+        [1, 2, { 7: 0.7, 2: 0.3 }],
+        [1, 3, { 8: 0.7, 3: 0.3 }],
+        [1, 4, { 3: 0.7, 8: 0.3 }],
+      ),
     ).toBeNull();
   });
 
   it('does not select the second choice that would satisfy the check digits', () => {
     expect(getLines([1, 3, { 3: 0.8, 8: 0.2 }])).toBeNull();
+  });
+
+  it('rejects a certain letter in the padding after the name', () => {
+    expect(getLines([0, 43, { S: 1 }])).toBeNull();
   });
 
   it('rejects a certain digit in the name', () => {

@@ -13,7 +13,7 @@ export interface DecodedCharacter {
   pose: CellPose;
   /** The probability of all other classes over that of `character`. */
   errorOdds: number;
-  /** The part of `errorOdds` that no check digit would reveal. */
+  /** The same for the classes that no check digit would reveal. */
   uncheckedOdds: number;
 }
 
@@ -29,11 +29,14 @@ const MAX_ERROR_ODDS = 0.7;
 /** The limits of `uncheckedOdds` by row. The second holds the fields that the portal reads. */
 const MAX_UNCHECKED_ODDS = [0.15, 0.03];
 
-/** Two errors cancel in a check digit about one time in ten, so the row's total odds are limited too. */
-const MAX_DOUBLE_ERROR_ODDS = 0.15;
+/** Two errors cancel in a check digit about one time in ten, so this allows the same risk as one unchecked error. */
+const MAX_DOUBLE_ERROR_ODDS = 10 * MAX_UNCHECKED_ODDS[1]!;
 
 /** The characters to mark when the check digits or the total odds fail. */
 const SUSPECT_ODDS = 0.05;
+
+/** No name has this many fillers in a row; Germany's code and a missing surname make four. */
+const LETTER_IN_PADDING = /<{5}[A-Z]$/;
 
 /** Check digits cannot tell characters with the same residue apart, such as 6 and G. */
 const RESIDUES = [...CLASSES].map((character) =>
@@ -45,26 +48,26 @@ const decodeCharacter = (
   { getPrior, isChecked }: ColumnSyntax,
   isBesideLetter: boolean,
 ): DecodedCharacter => {
-  const weights = Array.from(
-    probabilities,
-    (probability, index) =>
-      probability * getPrior(CLASSES[index]!, isBesideLetter),
-  );
-  const maxWeight = Math.max(...weights);
-  const bestIndex = weights.indexOf(maxWeight);
-  const sumOdds = (isIncluded: (index: number) => boolean): number =>
-    getSum(weights.filter((_, index) => isIncluded(index))) / maxWeight - 1;
+  const getWeights = (expectsLetter: boolean): number[] =>
+    Array.from(
+      probabilities,
+      (probability, index) =>
+        probability * getPrior(CLASSES[index]!, expectsLetter),
+    );
+  const weights = getWeights(isBesideLetter);
+  const bestIndex = weights.indexOf(Math.max(...weights));
   const character = CLASSES[bestIndex]!;
+  // The neighbors must not settle a choice that no check digit verifies, such as 6 against G.
+  const neutralWeights = getWeights(true);
+  const uncheckedWeights = neutralWeights.filter(
+    (_, index) => !isChecked || RESIDUES[index] === RESIDUES[bestIndex],
+  );
+  const isAllowed = getPrior(character, isBesideLetter) > FORBIDDEN_WEIGHT;
   return {
-    character:
-      getPrior(character, isBesideLetter) > FORBIDDEN_WEIGHT
-        ? character
-        : NO_CHARACTER,
+    character: isAllowed ? character : NO_CHARACTER,
     pose,
-    errorOdds: sumOdds(() => true),
-    uncheckedOdds: sumOdds(
-      (index) => !isChecked || RESIDUES[index] === RESIDUES[bestIndex],
-    ),
+    errorOdds: getSum(weights) / weights[bestIndex]! - 1,
+    uncheckedOdds: getSum(uncheckedWeights) / neutralWeights[bestIndex]! - 1,
   };
 };
 
@@ -87,19 +90,20 @@ export const decodeLines = (cells: Cell[][]): Decoding => {
       ),
     ),
   );
+  const lines = rows.map((characters) =>
+    characters.map(({ character }) => character).join(''),
+  ) as MrzLines;
   const doubtful = rows.flatMap((characters, row) =>
     characters.filter(
-      ({ character, errorOdds, uncheckedOdds }) =>
+      ({ character, errorOdds, uncheckedOdds }, column) =>
         character === NO_CHARACTER ||
         errorOdds > MAX_ERROR_ODDS ||
-        uncheckedOdds > MAX_UNCHECKED_ODDS[row]!,
+        uncheckedOdds > MAX_UNCHECKED_ODDS[row]! ||
+        (row === 0 && LETTER_IN_PADDING.test(lines[0].slice(0, column + 1))),
     ),
   );
   if (doubtful.length > 0) return { lines: null, doubtful };
 
-  const lines = rows.map((characters) =>
-    characters.map(({ character }) => character).join(''),
-  ) as MrzLines;
   const dataRow = rows[1]!;
   return getDoubleErrorOdds(dataRow) <= MAX_DOUBLE_ERROR_ODDS &&
     hasValidCheckDigits(lines)

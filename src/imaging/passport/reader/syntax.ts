@@ -12,8 +12,8 @@ export interface ColumnSyntax {
 /** Not 0, so that a clearly printed character in the wrong field stays doubtful. */
 export const FORBIDDEN_WEIGHT = 0.001;
 
-/** Numbers are mostly digits, and the letter O is rare in them, most of all between digits. */
-const LETTER_WEIGHT = 0.4;
+/** Numbers are mostly digits. A letter is rarer between two digits, and O is the rarest letter. */
+const LETTER_WEIGHTS = { besideLetter: 0.4, betweenDigits: 0.1 };
 const LETTER_O_WEIGHTS = { besideLetter: 0.25, betweenDigits: 0.02 };
 
 const createPrior =
@@ -24,10 +24,9 @@ const createPrior =
       : FORBIDDEN_WEIGHT;
 
 const getNumberPrior: Prior = (character, isBesideLetter) => {
-  if (character === 'O') {
-    return LETTER_O_WEIGHTS[isBesideLetter ? 'besideLetter' : 'betweenDigits'];
-  }
-  return LETTERS.includes(character) ? LETTER_WEIGHT : 1;
+  if (!LETTERS.includes(character)) return 1;
+  const weights = character === 'O' ? LETTER_O_WEIGHTS : LETTER_WEIGHTS;
+  return isBesideLetter ? weights.besideLetter : weights.betweenDigits;
 };
 
 const createField = (
