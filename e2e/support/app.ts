@@ -46,7 +46,7 @@ export const restartApp = async (
   await waitForApp(page);
 };
 
-/** Changes controls while the app runs. `fontScale` needs `openApp`. */
+/** Changes controls while the app runs. */
 export const setControls = async (
   page: Page,
   changes: Partial<Controls>,
