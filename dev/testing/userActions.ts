@@ -6,9 +6,9 @@ export const VIEWPORT_SIZE = { width: 390, height: 480 };
 const FRAME_MS = 17;
 
 /** Enough for a chain of effects, timers and reactions, and well under the autosave delay. */
-const SETTLE_FRAME_COUNT = 10;
+const FLUSH_FRAME_COUNT = 10;
 
-export const SETTLE_DURATION_MS = SETTLE_FRAME_COUNT * FRAME_MS;
+export const SETTLE_DURATION_MS = FLUSH_FRAME_COUNT * FRAME_MS;
 
 const notifiedViews = new WeakSet<object>();
 
@@ -31,7 +31,7 @@ export const advanceTime = async (durationMs: number): Promise<void> => {
  * no layout engine and no image loader, so this also sends their events.
  */
 export const flushPendingUpdates = async (): Promise<void> => {
-  for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) {
+  for (let frame = 0; frame < FLUSH_FRAME_COUNT; frame += 1) {
     await advanceTime(FRAME_MS);
     emitNativeEvent('viewport', 'layout', {
       nativeEvent: { layout: VIEWPORT_SIZE },

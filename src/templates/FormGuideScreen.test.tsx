@@ -52,8 +52,8 @@ describe('files', () => {
     expect(
       getButtonNames(/^(Passport page|Visa photo|Passport as PDF),/),
     ).toEqual([
-      'Passport page, Shared · JPG, 286 KB',
-      'Visa photo, In your photos · JPG, 38 KB',
+      'Passport page, Shared · JPG,\u00A0286\u00A0KB',
+      'Visa photo, In your photos · JPG,\u00A038\u00A0KB',
       'Passport as PDF, Only if a later field asks for it',
     ]);
   });

@@ -37,16 +37,28 @@ const MAX_FONT_SIZE_RATIO = 1 / 8;
 /** The screen margins and the padding of a card and of a button inside it, in points. */
 const MAX_HORIZONTAL_INSET = 96;
 
-/** An upper estimate of a word's mean glyph width, as a fraction of the font size. */
+/** Upper estimates of the mean glyph width, as fractions of the font size. */
 const GLYPH_WIDTH_RATIO = 0.62;
+const CAPITAL_OR_DIGIT_WIDTH_RATIO = 0.75;
 
 /** Latin and Cyrillic words, numbers and host names. CJK text can wrap after any character. */
 const WORD_PATTERN = /[\w.\u00C0-\u04FF]+/g;
 
+/** Returns the width as a multiple of the font size. */
+const estimateWordWidth = (word: string): number =>
+  [...word].reduce(
+    (width, glyph) =>
+      width +
+      (/[A-Z\d]/.test(glyph)
+        ? CAPITAL_OR_DIGIT_WIDTH_RATIO
+        : GLYPH_WIDTH_RATIO),
+    0,
+  );
+
 /** Returns the largest font size, in points, at which each word of `text` fits on a line. */
 const getMaxFontSize = (text: string, windowWidth: number): number => {
-  const wordLengths = text.match(WORD_PATTERN)?.map(({ length }) => length);
-  const maxWordWidth = Math.max(1, ...(wordLengths ?? [])) * GLYPH_WIDTH_RATIO;
+  const wordWidths = text.match(WORD_PATTERN)?.map(estimateWordWidth) ?? [];
+  const maxWordWidth = Math.max(1, ...wordWidths);
   return Math.min(
     windowWidth * MAX_FONT_SIZE_RATIO,
     (windowWidth - MAX_HORIZONTAL_INSET) / maxWordWidth,

@@ -36,7 +36,7 @@ export const FileRow = ({
         style={!isLargeText && { flex: 1 }}
       >
         <View
-          className={`gap-3 py-2.5 pl-3 ${isLargeText ? 'pr-3' : 'flex-row items-center'}`}
+          className={`gap-3 py-2.5 pl-3 ${isLargeText ? 'pr-3' : 'flex-row items-center pr-1'}`}
         >
           <View className="size-12 items-center justify-center rounded-image bg-background">
             {picture}

@@ -13,6 +13,7 @@ import { IconControl } from '../IconControl';
 import { Thumbnail } from '../projects/Thumbnail';
 import { FileRow } from './FileRow';
 
+const NO_BREAK_SPACE = '\u00A0';
 const THUMBNAIL_SIZE = { width: 42, height: 42 };
 
 interface ProjectFileRowProps {
@@ -39,7 +40,8 @@ export const ProjectFileRow = ({
     getCurrentVerdict(project) !== null && project.detection.status === 'done';
   const details = [
     t(`guide.status.${status}`),
-    outputBytes && `JPG, ${getFileSizeText(outputBytes)}`,
+    outputBytes &&
+      `JPG, ${getFileSizeText(outputBytes)}`.replaceAll(' ', NO_BREAK_SPACE),
     !isChecked && t(isChecking ? 'guide.checking' : 'guide.notChecked'),
   ];
 

@@ -97,12 +97,14 @@ export const VerdictCard = ({
   const { summary } = verdict;
   const [worstProblem, ...otherProblems] = summary.problems;
   const hasDetectorFailed = project.detection.status === 'failed';
+  // Glare that the worst problem names as its cause is not also listed as unchecked.
+  const skippedTopics = summary.skippedTopics.filter(
+    (topic) => topic !== worstProblem?.cause,
+  );
   const skippedText = t('checks.skippedTopics', {
-    topics: summary.skippedTopics
-      .map((topic) => t(`checks.${topic}`))
-      .join(', '),
+    topics: skippedTopics.map((topic) => t(`checks.${topic}`)).join(', '),
   });
-  const hasSkippedTopics = summary.skippedTopics.length > 0;
+  const hasSkippedTopics = skippedTopics.length > 0;
   const isClear = !worstProblem && !hasDetectorFailed;
 
   return (
