@@ -65,15 +65,18 @@ const locateInCloseUp = async (
  */
 const verifyBox = async (
   input: NetInput,
-  candidate: Rect,
+  candidate: ScoredBox,
 ): Promise<Rect | null> => {
   const boxes = await locateInCloseUp(input, candidate, 0);
   const match = boxes.find((other) => isSameFace(candidate, other));
   if (!match) return null;
   const { score, ...box } = match;
-  for (const roll of score < SCORE_THRESHOLD.upright ? QUARTER_TURNS : []) {
+  const uprightScore = Math.max(score, candidate.score);
+  for (const roll of uprightScore < SCORE_THRESHOLD.upright
+    ? QUARTER_TURNS
+    : []) {
     const [turned] = await locateInCloseUp(input, candidate, roll);
-    if (turned && turned.score > score) return null;
+    if (turned && turned.score > uprightScore) return null;
   }
   return box;
 };
