@@ -1,4 +1,10 @@
-import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type {
+  ClipOp,
+  SkCanvas,
+  SkImage,
+  SkPaint,
+  TileMode,
+} from '@shopify/react-native-skia';
 
 import { withDisposal } from '@/imaging/raster';
 import type { Rect } from '@/types/geometry';
@@ -22,6 +28,10 @@ export interface Degrader {
 const GAMMA = 2.2;
 const LUMA_WEIGHTS = [0.299, 0.587, 0.114];
 
+/** Members of Skia's enums, which `Graphics` does not carry. */
+const CLIP_INTERSECT: ClipOp.Intersect = 1;
+const TILE_CLAMP: TileMode.Clamp = 0;
+
 const toSkiaRect = ({ left, top, width, height }: Rect) => ({
   x: left,
   y: top,
@@ -30,11 +40,7 @@ const toSkiaRect = ({ left, top, width, height }: Rect) => ({
 });
 
 /** Takes `graphics` as a parameter, since tests and benchmarks load different builds of Skia. */
-export const createDegrader = ({
-  Skia,
-  ClipOp,
-  TileMode,
-}: Graphics): Degrader => {
+export const createDegrader = ({ Skia }: Graphics): Degrader => {
   const drawOverImage: Degrader['drawOverImage'] = (image, draw) =>
     withDisposal(
       Skia.Surface.Make(image.width(), image.height())!,
@@ -53,7 +59,7 @@ export const createDegrader = ({
     drawOverImage(image, (canvas) => {
       const paint = Skia.Paint();
       setFilter(paint);
-      if (rect) canvas.clipRect(toSkiaRect(rect), ClipOp.Intersect, false);
+      if (rect) canvas.clipRect(toSkiaRect(rect), CLIP_INTERSECT, false);
       canvas.drawImage(image, 0, 0, paint);
     });
 
@@ -98,7 +104,7 @@ export const createDegrader = ({
     blurImage: (image, sigmaX, sigmaY) =>
       filterImage(image, (paint) =>
         paint.setImageFilter(
-          Skia.ImageFilter.MakeBlur(sigmaX, sigmaY, TileMode.Clamp, null),
+          Skia.ImageFilter.MakeBlur(sigmaX, sigmaY, TILE_CLAMP, null),
         ),
       ),
     changeExposure: (image, stops, rect) => {
