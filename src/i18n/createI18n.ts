@@ -6,7 +6,7 @@ import { createInstance, type i18n } from 'i18next';
 import type { Language } from '@/types/settings';
 
 import { LANGUAGE_DEFINITIONS } from './languages';
-import type { enMessages } from './locales/english';
+import type enMessages from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -16,7 +16,7 @@ import type { ResourceKey } from 'i18next';
 import type { Language } from '@/types/settings';
 
 import deMessages from './locales/de.json';
-import { enMessages } from './locales/english';
+import enMessages from './locales/en.json';
 import esMessages from './locales/es.json';
 import frMessages from './locales/fr.json';
 import hiMessages from './locales/hi.json';
