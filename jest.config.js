@@ -36,6 +36,11 @@ module.exports = {
       '<rootDir>/src/templates/RootStack.test.tsx',
     ]),
   ],
+  // Babel's instrumentation would put its counters into the closures of worklets.
+  coverageProvider: 'v8',
+  collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/types/**'],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: { global: { lines: 95, functions: 90, branches: 85 } },
   // The first test of a file includes Babel's transform of React Native on a cold cache.
   testTimeout: 120_000,
 };

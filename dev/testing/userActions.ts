@@ -8,7 +8,7 @@ const FRAME_MS = 17;
 /** Enough for a chain of effects, timers and reactions, and well under the autosave delay. */
 const FLUSH_FRAME_COUNT = 10;
 
-export const SETTLE_DURATION_MS = FLUSH_FRAME_COUNT * FRAME_MS;
+export const FLUSH_DURATION_MS = FLUSH_FRAME_COUNT * FRAME_MS;
 
 const notifiedViews = new WeakSet<object>();
 

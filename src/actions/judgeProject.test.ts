@@ -90,6 +90,17 @@ describe('judgeProject after a detector error', () => {
     ]);
   });
 
+  it('skips the page check of a passport instead of returning pageNotFound', async () => {
+    const passportId = await addProject(context, 'passport');
+    jest
+      .spyOn(context.services.fileSystem, 'readFile')
+      .mockRejectedValueOnce(new Error('readFile failed'));
+
+    const { checks } = await judgeProject(context, passportId);
+
+    expect(checks).toEqual([{ topic: 'page', status: 'skipped' }]);
+  });
+
   it('detects and judges again on the next call', async () => {
     await judgeProject(context, id);
 

@@ -16,7 +16,12 @@ import { ensureDetection } from './detectSubject';
 import { ensureOutput } from './renderProject';
 import { listTravelers } from './travelers';
 
-const inspectImage = (
+const isPageMissing = ({ checks }: Inspection): boolean =>
+  checks.some(
+    (check) => check.status === 'warning' && check.warning === 'pageNotFound',
+  );
+
+const inspectImage = async (
   graphics: Graphics,
   output: SkImage,
   project: Project,
@@ -29,7 +34,15 @@ const inspectImage = (
   }
   const { adjust, detection } = project;
   const page = detection.status === 'done' ? detection.page : null;
-  return inspectPassport(graphics, output, { adjust, sourceSize, page });
+  const inspection = await inspectPassport(graphics, output, {
+    adjust,
+    sourceSize,
+    page,
+  });
+  // A detector that failed has not searched for the page.
+  return detection.status !== 'done' && isPageMissing(inspection)
+    ? { checks: [{ topic: 'page', status: 'skipped' }] }
+    : inspection;
 };
 
 const inspectFile = async (

@@ -23,8 +23,8 @@ export const switchImportScreen = (
 export const openEditor = (projectId: string): void =>
   router.navigate(`/editor/${projectId}`);
 
-/** Returns to the editor that started the import, or replaces the import's screen with one. */
-export const finishImport = (projectId: string): void =>
+/** Returns to the project's editor, or replaces the current screen with it when none is open. */
+export const returnToEditor = (projectId: string): void =>
   router.dismissTo(`/editor/${projectId}`);
 
 export const openPreview = (projectId: string): void =>

@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react';
 import { importPhoto, type ImportRequest } from '@/actions/importPhoto';
 import type { PhotoSource } from '@/types/services';
 
-import { finishImport } from './navigation';
+import { returnToEditor } from './navigation';
 import { useActionContext } from './useActionContext';
 import type { Task } from './useTask';
 
@@ -31,6 +31,6 @@ export const usePhotoImport = (
         request,
         request.retakeId ? signal : undefined,
       );
-      if (projectId && !signal.aborted) finishImport(projectId);
+      if (projectId && !signal.aborted) returnToEditor(projectId);
     });
 };

@@ -39,15 +39,9 @@ export const useVerdict = (
     judgement.status === 'loading' && project.detection.status !== 'done';
 
   if (verdict && !isDetecting) {
-    const summary = summarizeVerdict(verdict, today);
-    // A detector that failed has not searched for the page.
-    const problems = summary.problems.filter(
-      ({ warning }) =>
-        warning !== 'pageNotFound' || project.detection.status === 'done',
-    );
     return {
       status: 'judged',
-      summary: { ...summary, problems },
+      summary: summarizeVerdict(verdict, today),
       suggestsSmallerHead: verdict.suggestsSmallerHead ?? false,
       retry,
     };

@@ -3,7 +3,6 @@ import type {
   SkImage,
   SkPaint,
   SkShader,
-  TileMode,
 } from '@shopify/react-native-skia';
 
 import type { RgbProfile, TransferFunction } from '@/types/color';
@@ -20,8 +19,6 @@ export const DISPLAY_P3: RgbProfile = {
     -0.01964, -0.07864, 1.09828,
   ],
 };
-
-const TILE_MODE_CLAMP: TileMode = 0;
 
 /** Skia has a built-in filter, which is faster, for the sRGB curve only. */
 const LINEARIZE_SKSL = `
@@ -83,14 +80,14 @@ const createConversionPaint = (
   image: SkImage,
   profile: RgbProfile,
 ): SkPaint => {
-  const { Skia, FilterMode, MipmapMode } = graphics;
+  const { Skia, FilterMode, MipmapMode, TileMode } = graphics;
   const paint = Skia.Paint();
   withDisposal(createColorFilter(graphics, profile), (filter) =>
     paint.setColorFilter(filter),
   );
   const imageShader = image.makeShaderOptions(
-    TILE_MODE_CLAMP,
-    TILE_MODE_CLAMP,
+    TileMode.Clamp,
+    TileMode.Clamp,
     FilterMode.Nearest,
     MipmapMode.None,
   );

@@ -5,6 +5,7 @@ import {
   ImageFormat,
   MipmapMode,
   Skia,
+  TileMode,
 } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/types/graphics';
@@ -16,4 +17,5 @@ export const graphicsService: Graphics = {
   FilterMode,
   ImageFormat,
   MipmapMode,
+  TileMode,
 };

@@ -16,9 +16,9 @@ import {
 import { changeAppState } from '@dev/testing/systemEvents';
 import {
   advanceTime,
+  FLUSH_DURATION_MS,
   getButton,
   pressButton,
-  SETTLE_DURATION_MS,
 } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
@@ -42,7 +42,7 @@ describe('autosave', () => {
     const { revision } = getStoredVisa(services);
     await pinchPhoto(1.4);
 
-    await advanceTime(450 - SETTLE_DURATION_MS);
+    await advanceTime(450 - FLUSH_DURATION_MS);
     expect(getStoredVisa(services).revision).toBe(revision);
 
     await advanceTime(100);

@@ -8,7 +8,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { MessageState } from '@/components/MessageState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { finishImport, useProjectId } from '@/hooks/navigation';
+import { returnToEditor, useProjectId } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -55,7 +55,7 @@ const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
           <ActionButton
             variant="text"
             label={t('preview.backToEdit')}
-            onPress={() => finishImport(id)}
+            onPress={() => returnToEditor(id)}
           />
         </MessageState>
       )}

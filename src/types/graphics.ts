@@ -12,4 +12,5 @@ export type Graphics = Pick<
   | 'FilterMode'
   | 'ImageFormat'
   | 'MipmapMode'
+  | 'TileMode'
 >;

@@ -15,14 +15,14 @@ const API_24_HAPTICS = [
 
 export const haptics = createState(() => ({ playCount: 0 }));
 
-const vibrate = async (): Promise<void> => {
+const triggerVibration = async (): Promise<void> => {
   if (!IS_IOS) throw new Error('Requires VIBRATE permission');
   haptics.playCount += 1;
 };
 
-export const impactAsync = vibrate;
-export const notificationAsync = vibrate;
-export const selectionAsync = vibrate;
+export const impactAsync = triggerVibration;
+export const notificationAsync = triggerVibration;
+export const selectionAsync = triggerVibration;
 
 export const performAndroidHapticsAsync = async (type: string) => {
   if (IS_IOS) return;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ExportCost } from '@/actions/freeExports';
 import { getNextStep } from '@/helpers/travelers';
 import {
-  finishImport,
   goHome,
   openNextStep,
   openSourcePicker,
+  returnToEditor,
 } from '@/hooks/navigation';
 import type { Exporter } from '@/hooks/useExport';
 import { useTravelers } from '@/hooks/useStores';
@@ -69,7 +69,7 @@ export const PreviewFooter = ({
           <ActionButton
             variant="tonal"
             label={t('preview.backToEdit')}
-            onPress={() => finishImport(project.id)}
+            onPress={() => returnToEditor(project.id)}
           />
         )}
         {offersSave && (

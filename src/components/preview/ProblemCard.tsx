@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { finishImport, openRetake } from '@/hooks/navigation';
+import { openRetake, returnToEditor } from '@/hooks/navigation';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { Problem, Remedy } from '@/types/checks';
 import type { Project } from '@/types/project';
@@ -52,7 +52,7 @@ export const ProblemCard = ({
         icon={REMEDY_ICONS[remedy]}
         label={t(`remedy.${remedy}`)}
         onPress={() =>
-          remedy === 'adjust' ? finishImport(project.id) : openRetake(project)
+          remedy === 'adjust' ? returnToEditor(project.id) : openRetake(project)
         }
       />
     </StatusCard>

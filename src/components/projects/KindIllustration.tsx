@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
+import { createRange } from '@/helpers/math';
 import { OVERLAY_COLORS, PALETTES } from '@/theme/tokens';
 import type { ProjectKind } from '@/types/project';
 
@@ -12,7 +13,7 @@ type Shape = Pick<
 const MRZ_DASH_COUNT = 9;
 
 const createMrzLine = (top: `${number}%`): Shape[] =>
-  Array.from({ length: MRZ_DASH_COUNT }, (_, index) => ({
+  createRange(MRZ_DASH_COUNT).map((index) => ({
     left: `${10 + index * 9.2}%`,
     top,
     width: '6%',

@@ -1,3 +1,4 @@
+import { createRange } from '@/helpers/math';
 import type { CheckStatus } from '@/types/checks';
 
 import type { PixelBuffer } from '../raster';
@@ -107,7 +108,7 @@ const measureSlopes = ({ x, y }: Gradients, minMagnitude: number): number[] => {
     xy3 += xy * yy;
     y4 += yy * yy;
   }
-  return Array.from({ length: DIRECTION_COUNT }, (_, index) => {
+  return createRange(DIRECTION_COUNT).map((index) => {
     const cosine = Math.cos((index * Math.PI) / DIRECTION_COUNT);
     const sine = Math.sin((index * Math.PI) / DIRECTION_COUNT);
     const sum =

@@ -65,9 +65,9 @@ const createPhoto = ({
     canvas.restore();
     drawAbove?.(canvas);
   });
-  const project = (points) =>
+  const projectPoints = (points) =>
     points.map((point) => transformPoint(projection, point));
-  return { image, corners: project(PAGE_CORNERS_MM), project };
+  return { image, corners: projectPoints(PAGE_CORNERS_MM), project };
 };
 
 const detectPage = (image) => detectPassportPage(graphics, image);
@@ -171,7 +171,7 @@ describe('detectPassportPage on a photographed page', () => {
 
   it('outlines the MRZ', async () => {
     const { image, project } = createPhoto({ rollDeg: 20, width: 800 });
-    const expected = project(
+    const expected = projectPoints(
       getRectCorners({ left: 6, top: 71.1, width: 111.8, height: 9.6 }),
     );
     const { mrzCorners } = await detectPage(image);

@@ -1,4 +1,4 @@
-import { interpolateValue, toRadians } from '@/helpers/math';
+import { createRange, interpolateValue, toRadians } from '@/helpers/math';
 import type { Size } from '@/types/geometry';
 
 import {
@@ -39,9 +39,7 @@ const ORIGIN_HEIGHT = 0.2;
 const RAY_LENGTH = 2.1;
 
 /** The fan of rays ends just above the ears, where large hair is widest. */
-const RAY_ANGLES = Array.from({ length: 41 }, (_, index) =>
-  toRadians(-80 + 4 * index),
-);
+const RAY_ANGLES = createRange(41).map((index) => toRadians(-80 + 4 * index));
 
 /** Samples this close to the source's edge are blended with the surface's white. */
 const EDGE_SAMPLE_COUNT = 2;
@@ -139,7 +137,7 @@ export const readRays = (
   sourceSize: Size,
 ): Ray[] => {
   const colors = RAY_ANGLES.map((angle) =>
-    Array.from({ length: countSamples(axis, angle, sourceSize) }, (_, index) =>
+    createRange(countSamples(axis, angle, sourceSize)).map((index) =>
       interpolateColor(
         pixels,
         ORIGIN_PIXEL + index * Math.sin(angle),

@@ -118,18 +118,21 @@ describe('checkPageQuality exposure', () => {
     },
   );
 
-  it('returns overexposed when the gain hides a reflection', () => {
-    expect(
-      checkAtBrightness(
-        addSpot(drawPage({ paperColor: '#d4d4d4' }), {
-          x: 900,
-          y: 400,
-          radius: 64,
-        }),
-        12,
-      ).exposure.warning,
-    ).toBe('overexposed');
-  });
+  it.each(['#d4d4d4', '#e6e6e6'])(
+    'returns overexposed when the gain hides a reflection on %s paper',
+    (paperColor) => {
+      expect(
+        checkAtBrightness(
+          addSpot(drawPage({ paperColor }), {
+            x: 900,
+            y: 400,
+            radius: 64,
+          }),
+          12,
+        ).exposure.warning,
+      ).toBe('overexposed');
+    },
+  );
 });
 
 describe('checkPageQuality glare', () => {

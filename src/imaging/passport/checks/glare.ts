@@ -9,7 +9,8 @@ export type Glare =
   | { status: Exclude<CheckStatus, 'warning'> }
   | {
       status: 'warning' | 'brightened';
-      /** In fractions of the sample. */ bounds: [Point, Point];
+      /** In fractions of the sample. */
+      bounds: [Point, Point];
     };
 
 interface Spot extends Point {
@@ -101,11 +102,9 @@ export const findGlare = (page: PixelBuffer, gain: number): Glare => {
     return { status: 'warning', bounds: getBounds(reflections, page) };
   if (clippedSpots.length === 0) return { status: 'passed' };
 
-  // The spot would be a reflection if it was white before the gain.
-  const mayBeReflection =
-    gain > 1 && CLIPPED_LEVEL - paperLevel / gain >= MIN_CLIPPED_EXCESS;
   // On paper that is itself nearly clipped, a reflection and a blank area look the same.
-  return mayBeReflection
+  // Where the user's gain has clipped them, lowering it shows which it is.
+  return gain > 1
     ? { status: 'brightened', bounds: getBounds(clippedSpots, page) }
     : { status: 'skipped' };
 };

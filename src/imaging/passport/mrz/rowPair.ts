@@ -70,7 +70,7 @@ const shiftGrid =
   };
 
 /** Accepts one row when the photo's border cuts off the other, which lies `rowOffset` rows below it. */
-const verifyLoneRow = (
+const verifySingleRow = (
   strip: Strip,
   track: TrackedRow,
   rowOffset: 1 | -1,
@@ -94,8 +94,8 @@ export const findRowPair = (strip: Strip): RowPair | null => {
   const lower = trackRow(strip, 1);
   // A lone row comes first, since half of a cut row would be fitted too far inside the photo.
   return (
-    (upper && verifyLoneRow(strip, upper, 1)) ??
-    (lower && verifyLoneRow(strip, lower, -1)) ??
+    (upper && verifySingleRow(strip, upper, 1)) ??
+    (lower && verifySingleRow(strip, lower, -1)) ??
     (upper && lower && verifyBothRows(upper, lower))
   );
 };

@@ -13,7 +13,7 @@ import {
   type Viewpoint,
 } from './pagePrediction';
 import type { PageView } from './pageView';
-import { createSideScorer, getLean } from './sideEdge';
+import { createSideScorer, getSlant } from './sideEdge';
 
 export interface ViewpointEstimate {
   viewpoint: Viewpoint;
@@ -99,15 +99,15 @@ export const estimateViewpoint = (
     if (!canImprove(2 * MAX_SIDE_SCORE, cost)) continue;
 
     const tiltedToFrontal = composeMatrices(tiltedToSource, sourceToFrontal);
-    const leftLean = getLean(LEFT_EDGE, tiltedToFrontal);
-    const rightLean = getLean(RIGHT_EDGE, tiltedToFrontal);
+    const leftSlant = getSlant(LEFT_EDGE, tiltedToFrontal);
+    const rightSlant = getSlant(RIGHT_EDGE, tiltedToFrontal);
     for (const shear of SHEARS_MM) {
       const totalCost =
         cost + DEVIATION_COST * (shear / SHEAR_UNCERTAINTY_MM) ** 2;
       if (!canImprove(2 * MAX_SIDE_SCORE, totalCost)) break;
-      const leftScore = scoreLeft(leftLean + shear);
+      const leftScore = scoreLeft(leftSlant + shear);
       if (!canImprove(leftScore + MAX_SIDE_SCORE, totalCost)) continue;
-      const sideScoreSum = leftScore + scoreRight(rightLean + shear);
+      const sideScoreSum = leftScore + scoreRight(rightSlant + shear);
       if (canImprove(sideScoreSum, totalCost)) {
         best = {
           viewpoint: { ...viewpoint, shear },

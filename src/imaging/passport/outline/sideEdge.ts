@@ -13,38 +13,38 @@ import type { PageEdge } from './pageEdges';
 import { MRZ_ORIGIN_MM } from './pagePrediction';
 import type { PageView } from './pageView';
 
-/** The lean of a near page at the steepest tilt. */
-const MAX_LEAN_MM = 40;
+/** The slant of a near page at the steepest tilt. */
+const MAX_SLANT_MM = 40;
 
-/** Covers `MAX_LEAN_MM` along the part of the edge that such a foreshortened page has. */
+/** Covers `MAX_SLANT_MM` along the part of the edge that such a foreshortened page has. */
 const BAND_RADIUS_MM = 28;
 
 /**
- * A tilt turns a side edge about its point beside the MRZ. Returns its lean: how many millimeters
+ * A tilt turns a side edge about its point beside the MRZ. Returns its slant: how many millimeters
  * to the right of the frontal page's top corner it passes.
  */
-export const getLean = (edge: PageEdge, tiltedToFrontal: Matrix): number => {
+export const getSlant = (edge: PageEdge, tiltedToFrontal: Matrix): number => {
   const start = transformPoint(tiltedToFrontal, edge.start);
   const end = transformPoint(tiltedToFrontal, edge.end);
   return (-MRZ_ORIGIN_MM.y * (end.x - start.x)) / (end.y - start.y);
 };
 
 /**
- * Returns a function from a lean to the score of the best line near `edge` with that lean. An
- * invisible edge scores the same at every lean. Scores are cached by whole millimeters.
+ * Returns a function from a slant to the score of the best line near `edge` with that slant. An
+ * invisible edge scores the same at every slant. Scores are cached by whole millimeters.
  */
 export const createSideScorer = (
   view: PageView,
   frontalToSource: Matrix,
   edge: PageEdge,
-): ((lean: number) => number) => {
+): ((slant: number) => number) => {
   const band = measureEdgeBand(view, frontalToSource, edge, BAND_RADIUS_MM);
   const shifts = getRange(-edge.maxInset, edge.maxInset, OFFSET_STEP_MM);
   const outwardSign = Math.sign(edge.end.y - edge.start.y);
 
-  const scoreLean = (lean: number): number => {
+  const scoreSlant = (slant: number): number => {
     const getOffset = (y: number): number =>
-      outwardSign * lean * (1 - y / MRZ_ORIGIN_MM.y);
+      outwardSign * slant * (1 - y / MRZ_ORIGIN_MM.y);
     const startOffset = getOffset(edge.start.y);
     const endOffset = getOffset(edge.end.y);
     const scores = shifts.map(
@@ -55,9 +55,9 @@ export const createSideScorer = (
     return Math.max(MIN_EDGE_SUPPORT, ...scores);
   };
   const scores: number[] = [];
-  return (lean) => {
-    if (!(Math.abs(lean) <= MAX_LEAN_MM)) return MIN_EDGE_SUPPORT;
-    const roundedLean = Math.round(lean);
-    return (scores[roundedLean + MAX_LEAN_MM] ??= scoreLean(roundedLean));
+  return (slant) => {
+    if (!(Math.abs(slant) <= MAX_SLANT_MM)) return MIN_EDGE_SUPPORT;
+    const roundedSlant = Math.round(slant);
+    return (scores[roundedSlant + MAX_SLANT_MM] ??= scoreSlant(roundedSlant));
   };
 };
