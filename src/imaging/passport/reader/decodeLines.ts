@@ -29,8 +29,8 @@ const MAX_ERROR_ODDS = 0.7;
 /** The limits of `uncheckedOdds` by row. The second holds the fields that the portal reads. */
 const MAX_UNCHECKED_ODDS = [0.15, 0.03];
 
-/** Two errors cancel in a check digit about one time in ten, so this allows the same risk as one unchecked error. */
-const MAX_DOUBLE_ERROR_ODDS = 10 * MAX_UNCHECKED_ODDS[1]!;
+/** Two errors cancel in a check digit about one time in ten, such as two O read as 0. */
+const MAX_DOUBLE_ERROR_ODDS = 0.08;
 
 /** The characters to mark when the check digits or the total odds fail. */
 const SUSPECT_ODDS = 0.05;
