@@ -67,7 +67,7 @@ const createPhoto = ({
   });
   const projectPoints = (points) =>
     points.map((point) => transformPoint(projection, point));
-  return { image, corners: projectPoints(PAGE_CORNERS_MM), project };
+  return { image, corners: projectPoints(PAGE_CORNERS_MM), projectPoints };
 };
 
 const detectPage = (image) => detectPassportPage(graphics, image);
@@ -170,7 +170,7 @@ describe('detectPassportPage on a photographed page', () => {
   });
 
   it('outlines the MRZ', async () => {
-    const { image, project } = createPhoto({ rollDeg: 20, width: 800 });
+    const { image, projectPoints } = createPhoto({ rollDeg: 20, width: 800 });
     const expected = projectPoints(
       getRectCorners({ left: 6, top: 71.1, width: 111.8, height: 9.6 }),
     );
