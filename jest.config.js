@@ -36,8 +36,6 @@ module.exports = {
       '<rootDir>/src/templates/RootStack.test.tsx',
     ]),
   ],
-  // Babel's instrumentation would put its counters into the closures of worklets.
-  coverageProvider: 'v8',
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/types/**'],
   coverageReporters: ['text-summary'],
   coverageThreshold: { global: { lines: 95, functions: 90, branches: 85 } },

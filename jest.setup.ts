@@ -1,3 +1,6 @@
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/src/mock'),
 );

@@ -7,6 +7,9 @@ interface Worklet {
 /** A worklet on a phone, but a plain function in the Jest mock of react-native-worklets. */
 const MOCKED_WORKLET_NAMES = ['scheduleOnRN'];
 
+/** Jest's coverage instrumentation adds one such counter function per file. */
+const COVERAGE_COUNTER_PREFIX = 'cov_';
+
 export const isWorklet = (value: unknown): value is Worklet =>
   typeof value === 'function' && '__closure' in value;
 
@@ -23,6 +26,7 @@ const isCalled = (name: string, code: string): boolean =>
 export const findUnsafeCaptures = (worklet: unknown): string[] => {
   if (!isOwnWorklet(worklet)) return [];
   return Object.entries(worklet.__closure).flatMap(([name, value]) => {
+    if (name.startsWith(COVERAGE_COUNTER_PREFIX)) return [];
     if (isWorklet(value)) return findUnsafeCaptures(value);
     const isPlainCall =
       isCalled(name, worklet.__initData.code) &&

@@ -12,14 +12,23 @@ export const FLUSH_DURATION_MS = FLUSH_FRAME_COUNT * FRAME_MS;
 
 const notifiedViews = new WeakSet<object>();
 
-/** Sends one native event to each view with `testId` that has not had it yet. */
-const emitNativeEvent = (testId: string, name: string, event?: object): void =>
+/** The native event that each view with this test id gets once. */
+const NATIVE_EVENTS: Record<string, [name: string, event?: object]> = {
+  viewport: ['layout', { nativeEvent: { layout: VIEWPORT_SIZE } }],
+  'output-image': ['loadEnd'],
+};
+
+const NATIVE_EVENT_TEST_IDS = new RegExp(
+  `^(${Object.keys(NATIVE_EVENTS).join('|')})$`,
+);
+
+const emitNativeEvents = (): void =>
   screen
-    .queryAllByTestId(testId, { includeHiddenElements: true })
+    .queryAllByTestId(NATIVE_EVENT_TEST_IDS, { includeHiddenElements: true })
     .filter((view) => !notifiedViews.has(view))
     .forEach((view) => {
       notifiedViews.add(view);
-      fireEvent(view, name, event);
+      fireEvent(view, ...NATIVE_EVENTS[view.props.testID]!);
     });
 
 export const advanceTime = async (durationMs: number): Promise<void> => {
@@ -33,10 +42,7 @@ export const advanceTime = async (durationMs: number): Promise<void> => {
 export const flushPendingUpdates = async (): Promise<void> => {
   for (let frame = 0; frame < FLUSH_FRAME_COUNT; frame += 1) {
     await advanceTime(FRAME_MS);
-    emitNativeEvent('viewport', 'layout', {
-      nativeEvent: { layout: VIEWPORT_SIZE },
-    });
-    emitNativeEvent('output-image', 'loadEnd');
+    emitNativeEvents();
   }
 };
 
