@@ -1,15 +1,14 @@
 import { createRange } from '@/helpers/math';
 
-import { type Color, getColor, getColorDifference } from '../pixelColor';
-import { getRow, readColors, type Scene } from './scene';
+import { getRow, type Scene } from './scene';
 import type { Segmentation } from './segmentation';
-
-/** The width of the strip that is examined along each side of the frame. */
-const STRIP_WIDTH = 0.25;
-
-/** The strip ends outside the ears, and is not examined when too little of it remains. */
-const MIN_STRIP_OFFSET = 0.78;
-const MIN_STRIP_WIDTH = 0.1;
+import {
+  findObjectByColor,
+  getSideStrips,
+  MIN_OBJECT_AREA,
+  sampleClothesColors,
+  STRIP_WIDTH,
+} from './sideStrips';
 
 /** A shorter run of silhouette pixels in a column is a strand of hair. */
 const MIN_RUN_OFFSETS = [0, 1, 2];
@@ -26,37 +25,8 @@ const FURNITURE_EDGES = [
   { minDepth: -Infinity, maxDepth: 0.65, maxSlope: 0.1 },
 ];
 
-/** Clothes are sampled on a grid below the chin. */
-const CLOTHES = {
-  depths: [1.15, 1.3, 1.45, 1.6],
-  columnCount: 21,
-  spacing: 0.09,
-};
-const MAX_COLOR_DIFFERENCE = 32;
-
-/** In squares of `eyeToChin`: about 4 cm². */
-const MIN_OBJECT_AREA = 0.025;
-
-/** Highlights in hair and the print on a head covering make up less of a strip than this. */
-const MIN_OBJECT_FRACTION = 0.4;
-
 /** Stray hair ends within this height above a traced crown. */
 const CROWN_MARGIN = 0.1;
-
-const sampleClothesColors = (scene: Scene): Color[] =>
-  readColors(
-    scene,
-    CLOTHES.depths.flatMap((depth) =>
-      createRange(CLOTHES.columnCount).map((column) => ({
-        x:
-          scene.eyeCenter.x +
-          (column - (CLOTHES.columnCount - 1) / 2) *
-            CLOTHES.spacing *
-            scene.eyeToChin,
-        y: Math.min(scene.frame.height - 1, getRow(scene, depth)),
-      })),
-    ),
-  );
 
 /** `columns` runs inward from a side of the frame. */
 const hasFurnitureEdge = (
@@ -92,12 +62,10 @@ const findSideObject = (
 ): number[] => {
   const { frame, eyeToChin } = scene;
   const { rowCount, foreground, silhouette, hairColors } = segmentation;
-  if (columns.length < MIN_STRIP_WIDTH * eyeToChin) return [];
   const indexes = createRange(rowCount)
     .flatMap((row) => columns.map((column) => row * frame.width + column))
     .filter((index) => silhouette[index] && foreground[index]);
-  const minArea = MIN_OBJECT_AREA * eyeToChin ** 2;
-  if (indexes.length < minArea) return [];
+  if (indexes.length < MIN_OBJECT_AREA * eyeToChin ** 2) return [];
   // Hair whose crown is inside the frame cannot fill a top corner.
   const fillsCorner =
     scene.isCrownTraced && scene.crownY > 0 && indexes[0] === columns[0];
@@ -106,16 +74,9 @@ const findSideObject = (
 
   const personColors = [...hairColors, ...sampleClothesColors(scene)];
   const firstShoulderIndex = getRow(scene, MIN_SHOULDER_DEPTH) * frame.width;
-  const objectIndexes = indexes.filter((index) => {
-    const color = getColor(frame, index);
-    return !(index < firstShoulderIndex ? hairColors : personColors).some(
-      (other) => getColorDifference(color, other) <= MAX_COLOR_DIFFERENCE,
-    );
-  });
-  return objectIndexes.length >=
-    Math.max(minArea, MIN_OBJECT_FRACTION * indexes.length)
-    ? objectIndexes
-    : [];
+  return findObjectByColor(scene, indexes, (index) =>
+    index < firstShoulderIndex ? hairColors : personColors,
+  );
 };
 
 /** Returns the silhouette's pixel indexes above the crown if they run off the top of the frame. */
@@ -136,17 +97,10 @@ const findTopObject = (
 export const findAttachedObjects = (
   scene: Scene,
   segmentation: Segmentation,
-): number[][] => {
-  const leftColumns = createRange(Math.ceil(STRIP_WIDTH * scene.eyeToChin));
-  const rightColumns = leftColumns.map(
-    (inset) => scene.frame.width - 1 - inset,
-  );
-  const isBesideHead = (column: number): boolean =>
-    Math.abs(column - scene.eyeCenter.x) > MIN_STRIP_OFFSET * scene.eyeToChin;
-  return [
-    ...[leftColumns, rightColumns].map((columns) =>
-      findSideObject(scene, segmentation, columns.filter(isBesideHead)),
+): number[][] =>
+  [
+    ...getSideStrips(scene).map((columns) =>
+      findSideObject(scene, segmentation, columns),
     ),
     findTopObject(scene, segmentation),
   ].filter((indexes) => indexes.length > 0);
-};

@@ -1,5 +1,5 @@
-import { drawOverImage } from '@dev/testing/degradeImage';
-import { createPaint } from '@dev/testing/drawImage';
+import { blurImage, drawOverImage } from '@dev/testing/degradeImage';
+import { createPaint, drawImage } from '@dev/testing/drawImage';
 import {
   createRectDrawer,
   drawVisaPhoto,
@@ -7,9 +7,11 @@ import {
 } from '@dev/testing/drawVisaPhoto';
 import { graphics } from '@dev/testing/graphics';
 
+import { VISA_OUTPUT_SIZE } from '../../visa/visaTargets';
 import { checkVisaQuality } from '../checkVisaQuality';
 
 const DARK_HAIR = '#1c1410';
+const CLOTHES_COLOR = '#2f5563';
 
 const getOutcome = async (options) => {
   const { image, head } = drawVisaPhoto(options);
@@ -61,6 +63,53 @@ describe('checkBackground', () => {
     expect(await getOutcome({ drawBackground })).toBe('backgroundNotPlain');
   });
 
+  it.each([
+    ['a sofa below the chin', createRectDrawer('#8c3c3c', 0, 430, 400, 170)],
+    ['a light headboard', createRectDrawer('#c8c4bc', 0, 390, 400, 210)],
+    [
+      'a sofa of the color of the clothes',
+      createRectDrawer(CLOTHES_COLOR, 0, 390, 400, 210),
+    ],
+    ['a light socket', createRectDrawer('#bcbcb8', 12, 370, 44, 50)],
+    ['a red bag', createOvalDrawer('#c03028', 330, 390, 120, 200)],
+  ])('warns about %s beside the neck', async (_, drawBackground) => {
+    expect(await getOutcome({ drawBackground })).toBe('backgroundNotPlain');
+  });
+
+  it.each([
+    ['a hood', createOvalDrawer(CLOTHES_COLOR, 30, 350, 340, 300)],
+    ['a hood in another color', createOvalDrawer('#909090', 50, 360, 300, 200)],
+    ['a high collar', createRectDrawer('white', 95, 380, 210, 120)],
+    ['high shoulders', createOvalDrawer(CLOTHES_COLOR, -100, 350, 600, 400)],
+  ])('passes %s beside the neck', async (_, drawBackground) => {
+    expect(await getOutcome({ drawBackground })).toBe('passed');
+  });
+
+  it.each([
+    ['one level edge above the chin', [0, 390, 200, 210]],
+    ['two level edges below the chin', [0, 440, 400, 160]],
+  ])('is skipped for %s in the color of the clothes', async (_, bounds) => {
+    const drawBackground = createRectDrawer(CLOTHES_COLOR, ...bounds);
+    expect(await getOutcome({ drawBackground })).toBe('skipped');
+  });
+
+  it('is skipped when a shape of the color of the hair slopes off one side', async () => {
+    const drawBackground = createOvalDrawer(DARK_HAIR, -40, 130, 300, 700);
+    expect(await getOutcome({ hairColor: DARK_HAIR, drawBackground })).toBe(
+      'skipped',
+    );
+  });
+
+  it('is skipped when shelves are far out of focus', async () => {
+    const shelves = drawImage(VISA_OUTPUT_SIZE, '#e8e7e3', (canvas) => {
+      for (const y of [30, 150, 270])
+        createRectDrawer('#b4b0a8', 0, y, 400, 50)(canvas);
+    });
+    const drawBackground = (canvas) =>
+      canvas.drawImage(blurImage(shelves, 14, 14), 0, 0);
+    expect(await getOutcome({ drawBackground })).toBe('skipped');
+  });
+
   it('returns the bounds of the object as the region', async () => {
     const { image, head } = drawVisaPhoto({
       drawBackground: createRectDrawer('#46645a', 340, 30, 40, 60),
@@ -81,7 +130,7 @@ describe('checkBackground', () => {
     ['a shaved head', { hairstyle: 'bald' }],
     ['a bun', { hairstyle: 'bun', crownHeight: 1.3 }],
     ['white hair', { hairColor: '#d8d8d4', hairWidth: 1.8 }],
-    ['hair wider than the frame', { hairWidth: 2.5, crownHeight: 1.2 }],
+    ['hair nearly as wide as the frame', { hairWidth: 2.2, crownHeight: 1.2 }],
     [
       'long hair',
       {
@@ -134,9 +183,15 @@ describe('checkBackground', () => {
   it('is skipped when a sofa of the color of the clothes cannot be told from shoulders', async () => {
     expect(
       await getOutcome({
-        drawBackground: createOvalDrawer('#2f5563', -200, 300, 800, 600),
+        drawBackground: createOvalDrawer(CLOTHES_COLOR, -200, 300, 800, 600),
       }),
     ).toBe('skipped');
+  });
+
+  it('is skipped when the hair is wider than the frame', async () => {
+    expect(await getOutcome({ hairWidth: 2.5, crownHeight: 1.2 })).toBe(
+      'skipped',
+    );
   });
 
   it('is skipped when the head fills the frame', async () => {

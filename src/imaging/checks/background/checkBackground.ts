@@ -1,3 +1,4 @@
+import { createRange } from '@/helpers/math';
 import { yieldToEventLoop } from '@/helpers/scheduling';
 import type { CheckResult } from '@/types/checks';
 import type { Rect } from '@/types/geometry';
@@ -7,9 +8,11 @@ import { type Color, getChroma, getColorLuma } from '../pixelColor';
 import { findAttachedObjects } from './attachedObjects';
 import { findDetachedObjects } from './detachedObjects';
 import { getBounds } from './masks';
+import { inspectNeckBand } from './neckObjects';
 import { getRow, type Scene } from './scene';
 import { type Segmentation, segmentScene } from './segmentation';
 import { findHardShadows } from './shadows';
+import { hasSoftPatches } from './softPatches';
 
 export interface Lighting {
   /** The photo is too dark to tell a white wall from a gray one. */
@@ -55,17 +58,15 @@ const getLargestRegion = ({ frame }: Scene, objects: number[][]): Rect => {
   };
 };
 
-/** Returns whether something reaches both sides of the frame beside the jaw: shoulders, or a sofa of their color. */
-const hasHighShoulders = (
-  scene: Scene,
-  { silhouette }: Segmentation,
-): boolean => {
+/**
+ * Returns whether the silhouette reaches a side of the frame above the jaw. Wide hair, a raised shoulder
+ * and an object of their color all do, and hide the background there.
+ */
+const isSideCovered = (scene: Scene, { silhouette }: Segmentation): boolean => {
   const { width } = scene.frame;
-  const isCovered = (depth: number): boolean => {
-    const rowStart = getRow(scene, depth) * width;
-    return silhouette[rowStart] === 1 && silhouette[rowStart + width - 1] === 1;
-  };
-  return isCovered(JAW_DEPTH) && !isCovered(0);
+  return createRange(getRow(scene, JAW_DEPTH)).some(
+    (row) => silhouette[row * width] || silhouette[(row + 1) * width - 1],
+  );
 };
 
 /** Checks for a plain, light background above the shoulders. `color` is its estimated color. */
@@ -80,9 +81,12 @@ export const checkBackground = async (
 
   const segmentation = segmentScene(scene, color);
   await yieldToEventLoop();
+  const neck = inspectNeckBand(scene, color, segmentation.hairColors);
+  await yieldToEventLoop();
   const objects = [
     ...findAttachedObjects(scene, segmentation),
     ...findDetachedObjects(scene, segmentation),
+    ...neck.objects,
     ...findHardShadows(scene, segmentation),
   ];
   if (objects.length > 0)
@@ -99,6 +103,10 @@ export const checkBackground = async (
   )
     return createWarning();
   const isConclusive =
-    !isDark && !isTinted && !hasHighShoulders(scene, segmentation);
+    !isDark &&
+    !isTinted &&
+    !neck.isAmbiguous &&
+    !isSideCovered(scene, segmentation) &&
+    !hasSoftPatches(scene, segmentation);
   return { topic: 'background', status: isConclusive ? 'passed' : 'skipped' };
 };

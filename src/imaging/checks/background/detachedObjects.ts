@@ -10,14 +10,14 @@ import { getRow, type Scene } from './scene';
 import type { Segmentation } from './segmentation';
 
 /** Distances from the silhouette that its blurred outline and loose strands of hair reach. */
-const MARGINS = { outline: 0.14, strands: 0.41 };
+export const MARGINS = { outline: 0.14, strands: 0.41 };
 
 /** Shoulders in a light shirt can reach this depth. */
 const MAX_DEPTH = 0.6;
 
 /** The second difference of luma over `EDGE_DISTANCE` pixels, to which a gradient of light adds nothing. */
 const EDGE_DISTANCE = 3;
-const MIN_EDGE_STRENGTH = 20;
+export const MIN_EDGE_STRENGTH = 20;
 
 /**
  * How much darker than both its sides a line is. A faint line counts only when it runs off the frame,
@@ -26,11 +26,11 @@ const MIN_EDGE_STRENGTH = 20;
 const MIN_LINE_CONTRAST = { faint: 6, strong: 25 };
 
 /** Diagonals. A nail or a stain is under 3.5 cm; a shape that runs off the frame may show less. */
-const MIN_OBJECT_SIZE = 0.3;
+export const MIN_OBJECT_SIZE = 0.3;
 const MIN_CROPPED_SHAPE_SIZE = 0.2;
 
 /** Returns the pixels above the shoulders that are at least `margin` from the solid part of the silhouette. */
-const findClearPixels = (
+export const findClearPixels = (
   scene: Scene,
   { silhouette }: Segmentation,
   margin: number,
@@ -46,7 +46,11 @@ const findClearPixels = (
   );
 };
 
-const isEdge = (luma: Uint8Array, width: number, index: number): boolean => {
+export const isEdge = (
+  luma: Uint8Array,
+  width: number,
+  index: number,
+): boolean => {
   const x = index % width;
   const rowOffset = EDGE_DISTANCE * width;
   const center = 2 * luma[index]!;

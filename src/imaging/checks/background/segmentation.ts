@@ -1,23 +1,27 @@
+import type { PixelBuffer } from '../../raster';
 import { toLumaImage } from '../luma';
 import { type Color, getColor, getColorLuma } from '../pixelColor';
 import type { Mask } from './masks';
 import { getHairIndexes, getHeadHalfWidth, getRow, type Scene } from './scene';
 
-/** The frame's pixels above `MAX_DEPTH`, classified. */
-export interface Segmentation {
-  rowCount: number;
+export interface Classification {
   luma: Uint8Array;
   /** Pixels with the background's hue, in light or in shadow. */
   sameHue: Mask;
   /** Pixels that are neither the background's color nor that color under falling light. */
   foreground: Mask;
+}
+
+/** The frame's pixels above `MAX_DEPTH`, classified. */
+export interface Segmentation extends Classification {
+  rowCount: number;
   /** The head and the foreground that extends from it: hair, a head covering, or an object behind it. */
   silhouette: Mask;
   /** Colors of the hair, the head covering or the scalp. */
   hairColors: Color[];
 }
 
-/** Just above the chin. Below it the shoulders fill the frame. */
+/** Just above the chin. Below it the shoulders can reach the frame's sides. */
 const MAX_DEPTH = 0.85;
 
 /** Flash falloff and soft shadows darken a wall by up to 1.5 stops. */
@@ -66,10 +70,13 @@ const traceSilhouette = (
   return silhouette;
 };
 
-export const segmentScene = (scene: Scene, background: Color): Segmentation => {
-  const { data, width } = scene.frame;
-  const rowCount = getRow(scene, MAX_DEPTH);
-  const luma = toLumaImage({ data, width, height: rowCount }).data;
+/** Compares each of `pixels` with `background`. */
+export const classifyPixels = (
+  pixels: PixelBuffer,
+  background: Color,
+): Classification => {
+  const { data } = pixels;
+  const luma = toLumaImage(pixels).data;
   const backgroundLuma = Math.max(1, getColorLuma(background));
   const redRatio = background[0] / backgroundLuma;
   const blueRatio = background[2] / backgroundLuma;
@@ -85,11 +92,20 @@ export const segmentScene = (scene: Scene, background: Color): Segmentation => {
     if (!hasSameHue || level < MIN_LUMA_RATIO * backgroundLuma)
       foreground[index] = 1;
   }
+  return { luma, sameHue, foreground };
+};
+
+export const segmentScene = (scene: Scene, background: Color): Segmentation => {
+  const rowCount = getRow(scene, MAX_DEPTH);
+  const { luma, sameHue, foreground } = classifyPixels(
+    { ...scene.frame, height: rowCount },
+    background,
+  );
   const hairIndexes = getHairIndexes(scene);
   const lightHairCount = hairIndexes.filter(
     (index) =>
       sameHue[index] &&
-      luma[index]! >= LIGHT_HAIR.minLumaRatio * backgroundLuma,
+      luma[index]! >= LIGHT_HAIR.minLumaRatio * getColorLuma(background),
   ).length;
   const hasLightHair =
     lightHairCount > LIGHT_HAIR.minFraction * hairIndexes.length;
