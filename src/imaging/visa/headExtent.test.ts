@@ -1,5 +1,6 @@
 import { createPaint, drawImage } from '@dev/testing/drawImage';
 import { drawPortrait } from '@dev/testing/drawPortrait';
+import { createRectDrawer } from '@dev/testing/drawVisaPhoto';
 import { graphics } from '@dev/testing/graphics';
 
 import { getDistance } from '../geometry';
@@ -122,6 +123,10 @@ describe('traceHeadExtent', () => {
     [
       'the hairline under black hair on a black wall',
       { hairColor: 'black', wallColor: 'black' },
+    ],
+    [
+      'hair that merges with a post of its color',
+      { drawBackground: createRectDrawer('#33231d', 380, 0, 140, 500) },
     ],
     ['a faint outline', { hairColor: '#e0dfdb', hairlineHeight: 0.3 }],
   ])('returns guessed for %s', (_, options) => {

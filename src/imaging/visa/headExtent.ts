@@ -24,6 +24,13 @@ const MIN_CROWN_HEIGHT = { plausible: 0.6, certain: 0.7, guessed: 0.75 };
 /** Mean edge strengths, for steps of 5 levels (above noise), 16 and 30. */
 const MIN_EDGE_STRENGTH = { plausible: 0.2, certain: 0.45, sharp: 0.6 };
 
+/** The middle parts of the outline: the top of the head, and the apex that sets the crown. */
+const TOP_FRACTION = 0.5;
+const APEX_FRACTION = 0.2;
+
+/** Mean head evidence just beyond the outline. Above the apex, a value near 0 may be more hair. */
+const MAX_OUTER_EVIDENCE = { top: 0, apex: -0.2 };
+
 /** A single point outside the source may be a stray hair. */
 const MIN_CROPPED_POINT_COUNT = 2;
 
@@ -38,6 +45,17 @@ const getMean = (values: number[]): number =>
 
 const getEdgeStrength = (points: OutlinePoint[]): number =>
   getMean(points.flatMap(({ edgeStrength }) => edgeStrength ?? []));
+
+const getOuterEvidence = (points: OutlinePoint[]): number =>
+  getMean(points.flatMap(({ outerEvidence }) => outerEvidence ?? []));
+
+const getMiddlePoints = (
+  outline: OutlinePoint[],
+  fraction: number,
+): OutlinePoint[] => {
+  const endCount = Math.round((outline.length * (1 - fraction)) / 2);
+  return outline.slice(endCount, -endCount);
+};
 
 const isSharp = (outline: OutlinePoint[]): boolean =>
   getEdgeStrength(outline) >= MIN_EDGE_STRENGTH.sharp;
@@ -64,10 +82,11 @@ const getCrownStatus = (outline: OutlinePoint[]): CrownStatus => {
     ({ edgeStrength }) => edgeStrength === null,
   );
   if (outsidePoints.length >= MIN_CROPPED_POINT_COUNT) return 'cropped';
-  const quarterCount = Math.round(outline.length / 4);
-  const topPoints = outline.slice(quarterCount, -quarterCount);
+  const topPoints = getMiddlePoints(outline, TOP_FRACTION);
   const isBackgroundOutside =
-    getMean(topPoints.flatMap(({ outerEvidence }) => outerEvidence ?? [])) <= 0;
+    getOuterEvidence(topPoints) <= MAX_OUTER_EVIDENCE.top &&
+    getOuterEvidence(getMiddlePoints(outline, APEX_FRACTION)) <=
+      MAX_OUTER_EVIDENCE.apex;
   return isBackgroundOutside &&
     getEdgeStrength(topPoints) >= MIN_EDGE_STRENGTH.certain &&
     getCrownHeight(outline) >= MIN_CROWN_HEIGHT.certain
