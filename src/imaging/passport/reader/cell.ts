@@ -1,6 +1,6 @@
 import type { Point } from '@/types/geometry';
 
-import type { GrayImage } from '../mrz/grayImage';
+import { type GrayImage, WHITE } from '../mrz/grayImage';
 
 /** The center and shape of one character in a band. A negative scale mirrors the cell. */
 export interface CellPose extends Point {
@@ -56,12 +56,28 @@ const sampleLevels = (
   return levels;
 };
 
+/** Returns the level at index `rank` of the sorted levels that `histogram` counts. */
+const getLevelAtRank = (histogram: Uint16Array, rank: number): number => {
+  let level = 0;
+  for (let count = histogram[0]!; count <= rank; count += histogram[level]!) {
+    level++;
+  }
+  return level;
+};
+
 /** Returns a cell's pixels, row by row, from 0 for its paper to about 1 for its ink. */
 export const sampleCell = (image: GrayImage, pose: CellPose): Float32Array => {
   const cell = sampleLevels(image, pose);
-  const sorted = new Uint8Array(cell).sort();
-  const paper = sorted[PAPER_RANK]!;
-  const contrast = Math.max(paper - sorted[INK_RANK]!, MIN_CONTRAST * paper, 1);
+  const histogram = new Uint16Array(WHITE + 1);
+  for (let index = 0; index < CELL_LENGTH; index++) {
+    histogram[cell[index]! | 0]!++;
+  }
+  const paper = getLevelAtRank(histogram, PAPER_RANK);
+  const contrast = Math.max(
+    paper - getLevelAtRank(histogram, INK_RANK),
+    MIN_CONTRAST * paper,
+    1,
+  );
   for (let index = 0; index < CELL_LENGTH; index++) {
     const ink = (paper - cell[index]!) / contrast - MIN_INK;
     cell[index] = ink > 0 ? ink : 0;

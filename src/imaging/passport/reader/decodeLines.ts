@@ -3,9 +3,9 @@ import type { MrzLines } from '@/types/mrz';
 
 import { getSum } from '../statistics';
 import type { CellPose } from './cell';
+import type { Cell } from './classify';
 import { CLASSES, FILLER, NO_CHARACTER } from './networkOutputs';
 import { getRawLines } from './rawText';
-import type { Cell } from './recognize';
 import { type ColumnSyntax, FORBIDDEN_WEIGHT, PASSPORT_SYNTAX } from './syntax';
 
 export interface DecodedCharacter {
@@ -43,26 +43,26 @@ const RESIDUES = [...CLASSES].map((character) =>
   character === FILLER ? 0 : parseInt(character, 36) % 10,
 );
 
+const applyPriors = (probabilities: Float32Array, priors: number[]): number[] =>
+  priors.map((prior, index) => prior * probabilities[index]!);
+
 const decodeCharacter = (
   { pose, probabilities }: Cell,
-  { getPrior, isChecked }: ColumnSyntax,
+  { priors, isChecked }: ColumnSyntax,
   isBesideLetter: boolean,
 ): DecodedCharacter => {
-  const getWeights = (expectsLetter: boolean): number[] =>
-    Array.from(
-      probabilities,
-      (probability, index) =>
-        probability * getPrior(CLASSES[index]!, expectsLetter),
-    );
-  const weights = getWeights(isBesideLetter);
+  const cellPriors = isBesideLetter
+    ? priors.besideLetter
+    : priors.betweenDigits;
+  const weights = applyPriors(probabilities, cellPriors);
   const bestIndex = weights.indexOf(Math.max(...weights));
   const character = CLASSES[bestIndex]!;
   // The neighbors must not settle a choice that no check digit verifies, such as 6 against G.
-  const neutralWeights = getWeights(true);
+  const neutralWeights = applyPriors(probabilities, priors.besideLetter);
   const uncheckedWeights = neutralWeights.filter(
     (_, index) => !isChecked || RESIDUES[index] === RESIDUES[bestIndex],
   );
-  const isAllowed = getPrior(character, isBesideLetter) > FORBIDDEN_WEIGHT;
+  const isAllowed = cellPriors[bestIndex]! > FORBIDDEN_WEIGHT;
   return {
     character: isAllowed ? character : NO_CHARACTER,
     pose,

@@ -27,29 +27,35 @@ export const applyLayer = (
 ): Float32Array => {
   const output = biases.slice();
   const outputCount = output.length;
-  const values: number[] = [];
-  const offsets: number[] = [];
+  const activeIndices: number[] = [];
   for (let index = 0; index < input.length; index++) {
-    if (input[index]! <= 0) continue;
-    values.push(input[index]!);
-    offsets.push(index * outputCount);
+    if (input[index]! > 0) activeIndices.push(index);
   }
+  const activeCount = activeIndices.length;
   // Four inputs per pass over `output` save three quarters of its reads and writes.
-  for (let first = 0; first < values.length; first += 4) {
-    const [value0 = 0, value1 = 0, value2 = 0, value3 = 0] = values.slice(
-      first,
-      first + 4,
-    );
-    const [offset0 = 0, offset1 = 0, offset2 = 0, offset3 = 0] = offsets.slice(
-      first,
-      first + 4,
-    );
+  let position = 0;
+  for (; position + 4 <= activeCount; position += 4) {
+    const value0 = input[activeIndices[position]!]!;
+    const value1 = input[activeIndices[position + 1]!]!;
+    const value2 = input[activeIndices[position + 2]!]!;
+    const value3 = input[activeIndices[position + 3]!]!;
+    const offset0 = activeIndices[position]! * outputCount;
+    const offset1 = activeIndices[position + 1]! * outputCount;
+    const offset2 = activeIndices[position + 2]! * outputCount;
+    const offset3 = activeIndices[position + 3]! * outputCount;
     for (let index = 0; index < outputCount; index++) {
       output[index]! +=
         value0 * weights[offset0 + index]! +
         value1 * weights[offset1 + index]! +
         value2 * weights[offset2 + index]! +
         value3 * weights[offset3 + index]!;
+    }
+  }
+  for (; position < activeCount; position++) {
+    const value = input[activeIndices[position]!]!;
+    const offset = activeIndices[position]! * outputCount;
+    for (let index = 0; index < outputCount; index++) {
+      output[index]! += value * weights[offset + index]!;
     }
   }
   return output;

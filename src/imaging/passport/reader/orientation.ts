@@ -1,7 +1,7 @@
 import type { Band } from './band';
 import type { CellPose } from './cell';
+import { classifyCells, type Flip } from './classify';
 import { countCharacters, getRawLines, isMrzText } from './rawText';
-import { classifyCells, type Flip } from './recognize';
 
 export const NO_FLIP: Flip = { isFlippedX: false, isFlippedY: false };
 

@@ -1,7 +1,7 @@
 import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { findBest } from '../statistics';
+import type { Cell } from './classify';
 import { CLASSES, FILLER, NO_CHARACTER } from './networkOutputs';
-import type { Cell } from './recognize';
 
 const UNKNOWN = '?';
 const MIN_PROBABILITY = 0.6;
@@ -38,13 +38,15 @@ export const countCharacters = (rawLines: string[]): number =>
   rawLines.join('').replace(/[ ?]/g, '').length;
 
 /** Drops the two spare columns. The locator can be one column off when the page's edge looks like print. */
-export const selectPrintedColumns = (cells: Cell[][]): Cell[][] =>
-  findBest(
-    [1, 0, 2].map((start) =>
-      cells.map((row) => row.slice(start, start + COLUMN_COUNT)),
+export const selectPrintedColumns = (cells: Cell[][]): Cell[][] => {
+  const rawLines = getRawLines(cells);
+  const bestStart = findBest([1, 0, 2], (start) =>
+    countCharacters(
+      rawLines.map((line) => line.slice(start, start + COLUMN_COUNT)),
     ),
-    (candidate) => countCharacters(getRawLines(candidate)),
   );
+  return cells.map((row) => row.slice(bestStart, bestStart + COLUMN_COUNT));
+};
 
 export const isMrzText = (rawLines: string[]): boolean =>
   countCharacters(rawLines) >= MIN_MRZ_CHARACTER_COUNT &&

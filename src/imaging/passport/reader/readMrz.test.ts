@@ -86,6 +86,17 @@ describe('readMrz on a legible passport', () => {
     expect(await readPage(options)).toMatchObject({ lines: LINES });
   });
 
+  it('returns both lines when glare hides the bottom of six digits', async () => {
+    const spot = {
+      center: { x: 55, y: 81.7 },
+      radiusX: 8,
+      radiusY: 2,
+      coreFraction: 0.95,
+      color: 'white',
+    };
+    expect(await readPage({ spot })).toMatchObject({ lines: LINES });
+  });
+
   it.each([
     ['passport-page.jpg', 'ALEX'],
     ['passport-booklet.jpg', 'ALEX'],

@@ -7,8 +7,10 @@ import { searchStrips } from '../mrz/findMrz';
 import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { createPixelSource, type PixelSource } from '../pixelSource';
 import { findBest } from '../statistics';
+import { alignCells } from './align';
 import { sampleBand } from './band';
 import { getCellsRegion, getRowsCorners } from './cellBounds';
+import { classifyCells } from './classify';
 import { decodeLines } from './decodeLines';
 import { diagnoseFailure, type Diagnosis } from './diagnose';
 import { type LocatedRows, locateRows } from './locateRows';
@@ -20,7 +22,6 @@ import {
   isOtherDocument,
   selectPrintedColumns,
 } from './rawText';
-import { alignCells, classifyCells } from './recognize';
 
 interface Attempt {
   read: MrzRead;

@@ -1,10 +1,17 @@
-import { DIGITS, FILLER, LETTERS, NO_CHARACTER } from './networkOutputs';
+import {
+  CLASSES,
+  DIGITS,
+  FILLER,
+  LETTERS,
+  NO_CHARACTER,
+} from './networkOutputs';
 
 /** Returns a character's prior weight in one column, from 0 to 1. `isBesideLetter` ignores O. */
 type Prior = (character: string, isBesideLetter: boolean) => number;
 
 export interface ColumnSyntax {
-  getPrior: Prior;
+  /** The prior weights in the order of `CLASSES`, by the column's neighbors. */
+  priors: { besideLetter: number[]; betweenDigits: number[] };
   /** Whether a check digit covers the column. */
   isChecked: boolean;
 }
@@ -33,7 +40,13 @@ const createField = (
   length: number,
   getPrior: Prior,
   isChecked: boolean,
-): ColumnSyntax[] => Array<ColumnSyntax>(length).fill({ getPrior, isChecked });
+): ColumnSyntax[] => {
+  const priors = {
+    besideLetter: [...CLASSES].map((character) => getPrior(character, true)),
+    betweenDigits: [...CLASSES].map((character) => getPrior(character, false)),
+  };
+  return Array<ColumnSyntax>(length).fill({ priors, isChecked });
+};
 
 const getTextPrior = createPrior(LETTERS + FILLER);
 const getDigitPrior = createPrior(DIGITS);
