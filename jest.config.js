@@ -38,7 +38,7 @@ module.exports = {
   ],
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/types/**'],
   coverageReporters: ['text-summary'],
-  coverageThreshold: { global: { lines: 95, functions: 90, branches: 85 } },
+  coverageThreshold: { global: { lines: 97, functions: 96, branches: 92 } },
   // The first test of a file includes Babel's transform of React Native on a cold cache.
   testTimeout: 120_000,
 };

@@ -1,14 +1,11 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { SCREEN_SCENARIOS } from './scenarios';
 import { createDriver } from './scenarios/driver';
-import { openApp, setControls } from './support/app';
+import { openApp } from './support/app';
+import { PHONES, setDisplay } from './support/display';
 import { findAxeViolations, installAxe } from './support/findAxeViolations';
 import { findLayoutFaults } from './support/findLayoutFaults';
-import { waitForLayout } from './support/waitForLayout';
-
-const SMALL_PHONE = { width: 320, height: 568 };
-const MEDIUM_PHONE = { width: 390, height: 844 };
 
 /** The languages with the longest words. A run taps through its scenario at its last font scale. */
 const RUNS = [
@@ -16,17 +13,7 @@ const RUNS = [
   { language: 'ru', colorScheme: 'dark', fontScales: [2, 3.1] },
 ] as const;
 
-const setDisplay = async (
-  page: Page,
-  viewport: typeof SMALL_PHONE,
-  fontScale: number,
-): Promise<void> => {
-  await page.setViewportSize(viewport);
-  await setControls(page, { fontScale });
-  await waitForLayout(page);
-};
-
-test.use({ viewport: SMALL_PHONE });
+test.use({ viewport: PHONES.small.viewport });
 
 test('findLayoutFaults reports a label that does not wrap', async ({
   page,
@@ -51,10 +38,10 @@ for (const { language, colorScheme, fontScales } of RUNS) {
     )) {
       test(scenarioName, async ({ page }) => {
         const inspectState = async (stateName: string): Promise<void> => {
-          await setDisplay(page, MEDIUM_PHONE, 1);
+          await setDisplay(page, 'medium', 1);
           expect.soft(await findAxeViolations(page), stateName).toEqual([]);
           for (const fontScale of fontScales) {
-            await setDisplay(page, SMALL_PHONE, fontScale);
+            await setDisplay(page, 'small', fontScale);
             expect
               .soft(
                 await findLayoutFaults(page),

@@ -6,75 +6,74 @@ import type { Language } from '@/types/settings';
 
 import { SCREEN_SCENARIOS } from './scenarios';
 import { createDriver } from './scenarios/driver';
+import { PHONES, setDisplay } from './support/display';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../screenshots/all');
 
-const PHONES = {
-  small: {
-    viewport: { width: 320, height: 568 },
-    insets: { top: 20, bottom: 0 },
-  },
-  medium: {
-    viewport: { width: 390, height: 844 },
-    insets: { top: 47, bottom: 34 },
-  },
-  large: {
-    viewport: { width: 430, height: 932 },
-    insets: { top: 59, bottom: 34 },
-  },
-};
+type Variant = [
+  phone: keyof typeof PHONES,
+  colorScheme: 'light' | 'dark',
+  fontScale: number,
+];
 
-interface Variant {
-  phone: keyof typeof PHONES;
-  colorScheme: 'light' | 'dark';
-  language: Language;
-  fontScale: number;
-}
+/** One run per language captures each state in all of its variants, and continues in the last. */
+const VARIANTS: [Language, Variant[]][] = [
+  [
+    'en',
+    [
+      ['small', 'dark', 1],
+      ['medium', 'dark', 3.1],
+      ['medium', 'dark', 1],
+      ['large', 'dark', 1],
+      ['large', 'light', 1],
+      ['small', 'light', 1],
+      ['medium', 'light', 1],
+    ],
+  ],
+  [
+    'de',
+    [
+      ['medium', 'light', 1],
+      ['small', 'light', 1],
+    ],
+  ],
+  ['ru', [['small', 'light', 3.1]]],
+  ['ja', [['medium', 'light', 1]]],
+  ['hi', [['medium', 'light', 1]]],
+];
 
-const DEFAULT_VARIANT: Variant = {
-  phone: 'medium',
-  colorScheme: 'light',
-  language: 'en',
-  fontScale: 1,
-};
+test.use({ deviceScaleFactor: 2 });
 
-const VARIANTS: Record<string, Partial<Variant>> = {
-  'small-light': { phone: 'small' },
-  'small-dark': { phone: 'small', colorScheme: 'dark' },
-  'medium-light': {},
-  'medium-dark': { colorScheme: 'dark' },
-  'large-light': { phone: 'large' },
-  'large-dark': { phone: 'large', colorScheme: 'dark' },
-  'largest-text': { fontScale: 3.1, colorScheme: 'dark' },
-  'largest-text-russian': { fontScale: 3.1, phone: 'small', language: 'ru' },
-  german: { language: 'de' },
-  japanese: { language: 'ja' },
-  hindi: { language: 'hi' },
-};
-
-for (const [variantName, variant] of Object.entries(VARIANTS)) {
-  const { phone, colorScheme, language, fontScale } = {
-    ...DEFAULT_VARIANT,
-    ...variant,
-  };
-  const { viewport, insets } = PHONES[phone];
-
-  test.describe(variantName, () => {
-    test.use({ viewport, colorScheme, locale: language, deviceScaleFactor: 2 });
+for (const [language, variants] of VARIANTS) {
+  test.describe(`@${language}`, () => {
+    test.use({ locale: language });
 
     for (const [scenarioName, runScenario] of Object.entries(
       SCREEN_SCENARIOS,
     )) {
       test(scenarioName, async ({ page }) => {
+        test.slow();
         const session = await page.context().newCDPSession(page);
-        await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         const inspectState = async (stateName: string): Promise<void> => {
-          await page.screenshot({
-            path: join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`),
-          });
+          for (const variant of variants) {
+            const [phone, colorScheme, fontScale] = variant;
+            const { insets } = PHONES[phone];
+            await session.send('Emulation.setSafeAreaInsetsOverride', {
+              insets,
+            });
+            await page.emulateMedia({ colorScheme });
+            await setDisplay(page, phone, fontScale);
+            await page.screenshot({
+              path: join(
+                OUTPUT_DIRECTORY,
+                [language, ...variant].join('-'),
+                `${stateName}.png`,
+              ),
+            });
+          }
         };
         await runScenario(
-          await createDriver(page, { language, fontScale, inspectState }),
+          await createDriver(page, { language, fontScale: 1, inspectState }),
         );
       });
     }

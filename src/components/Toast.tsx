@@ -60,7 +60,13 @@ export const Toast = ({
             color={TONES[tone].content}
           />
           {!isLargeText && text}
-          <ActionButton variant="text" label={actionLabel} onPress={onAction} />
+          <View className={isLargeText ? 'shrink' : 'max-w-[45%]'}>
+            <ActionButton
+              variant="text"
+              label={actionLabel}
+              onPress={onAction}
+            />
+          </View>
         </View>
         {isLargeText && text}
       </ColorSchemeContext>

@@ -123,7 +123,7 @@ describe('passport fields', () => {
   it('disables a field that the MRZ leaves empty', async () => {
     await renderGuide({ mrz: createMrz({ name: 'SAMPLE' }) });
 
-    expect(getButton('Copy Given names: Not stated')).toBeDisabled();
+    expect(getButton('Given names Not stated, copy')).toBeDisabled();
   });
 
   it('names the cause of a failed read and offers a retake', async () => {

@@ -55,7 +55,8 @@ export const PrivacyScreen = (): ReactNode => {
 
   return (
     <Screen header={<ScreenHeader title={t('privacy.title')} />}>
-      <View className="gap-3 px-4 pb-4 pt-1">
+      {/* With no control to focus, a keyboard could not scroll the text. */}
+      <View tabIndex={0} className="gap-3 px-4 pb-4 pt-1">
         {topics.map(({ name, icon, body }) => (
           <View key={name} className="gap-2 rounded-card bg-surface p-4">
             <View

@@ -80,7 +80,9 @@ if (Platform.OS === 'android') {
     });
 
     it('closes a dialog and stays on its screen', async () => {
-      await renderApp(createTestServices(), { initialUrl: '/settings' });
+      const services = createTestServices();
+      await seedProject(services);
+      await renderApp(services, { initialUrl: '/settings' });
       await pressButton('Delete all projects');
 
       await pressAndroidBack();

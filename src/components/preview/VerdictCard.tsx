@@ -102,7 +102,9 @@ export const VerdictCard = ({
     (topic) => topic !== worstProblem?.cause,
   );
   const skippedText = t('checks.skippedTopics', {
-    topics: skippedTopics.map((topic) => t(`checks.${topic}`)).join(', '),
+    topics: skippedTopics
+      .map((topic) => t(`checks.${topic}`))
+      .join(t('common.listSeparator')),
   });
   const hasSkippedTopics = skippedTopics.length > 0;
   const isClear = !worstProblem && !hasDetectorFailed;
