@@ -65,6 +65,17 @@ const coverEyes = (image, color, top, height) =>
 const drawLenses = (image, color = '#101014') =>
   coverEyes(image, color, -26, 62);
 
+const drawGlasses = (image) => {
+  const paint = createPaint('black');
+  paint.setStyle(graphics.PaintStyle.Stroke);
+  paint.setStrokeWidth(5);
+  return drawOverImage(image, (canvas) =>
+    EYE_CENTERS.forEach(({ x, y }) =>
+      canvas.drawRect({ x: x - 36, y: y - 20, width: 72, height: 44 }, paint),
+    ),
+  );
+};
+
 const FACE_RECT = { left: 91, top: 180, width: 218, height: 244 };
 
 describe.each(SKIN_COLORS)('checkVisaQuality with skin %s', (skinColor) => {
@@ -79,19 +90,15 @@ describe.each(SKIN_COLORS)('checkVisaQuality with skin %s', (skinColor) => {
   });
 
   it('passes clear glasses with a thick frame', async () => {
-    const paint = createPaint('black');
-    paint.setStyle(graphics.PaintStyle.Stroke);
-    paint.setStrokeWidth(5);
-    const drawGlasses = (image) =>
-      drawOverImage(image, (canvas) =>
-        EYE_CENTERS.forEach(({ x, y }) =>
-          canvas.drawRect(
-            { x: x - 36, y: y - 20, width: 72, height: 44 },
-            paint,
-          ),
-        ),
-      );
     expect(await checkDegraded(drawGlasses, { skinColor })).toEqual(ALL_PASSED);
+  });
+
+  it('returns blur for a blurred face with thick glasses', async () => {
+    expect(
+      await checkDegraded((image) => blurImage(drawGlasses(image), 3, 3), {
+        skinColor,
+      }),
+    ).toMatchObject({ sharpness: 'blur' });
   });
 
   it('does not warn about the exposure when the eyes are closed', async () => {
