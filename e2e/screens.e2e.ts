@@ -7,10 +7,10 @@ import { PHONES, setDisplay } from './support/display';
 import { findAxeViolations, installAxe } from './support/findAxeViolations';
 import { findLayoutFaults } from './support/findLayoutFaults';
 
-/** The languages with the longest words. A run taps through its scenario at its last font scale. */
+/** The languages with the longest words. A run taps through its scenario at its first font scale. */
 const RUNS = [
-  { language: 'de', colorScheme: 'light', fontScales: [3.1, 2] },
-  { language: 'ru', colorScheme: 'dark', fontScales: [2, 3.1] },
+  { language: 'de', colorScheme: 'light', fontScales: [2, 3.1] },
+  { language: 'ru', colorScheme: 'dark', fontScales: [3.1, 2] },
 ] as const;
 
 test.use({ viewport: PHONES.small.viewport });
@@ -38,8 +38,6 @@ for (const { language, colorScheme, fontScales } of RUNS) {
     )) {
       test(scenarioName, async ({ page }) => {
         const inspectState = async (stateName: string): Promise<void> => {
-          await setDisplay(page, 'medium', 1);
-          expect.soft(await findAxeViolations(page), stateName).toEqual([]);
           for (const fontScale of fontScales) {
             await setDisplay(page, 'small', fontScale);
             expect
@@ -49,12 +47,15 @@ for (const { language, colorScheme, fontScales } of RUNS) {
               )
               .toEqual([]);
           }
+          await setDisplay(page, 'medium', 1);
+          expect.soft(await findAxeViolations(page), stateName).toEqual([]);
+          await setDisplay(page, 'small', fontScales[0]);
         };
         await installAxe(page);
         await runScenario(
           await createDriver(page, {
             language,
-            fontScale: fontScales[1],
+            fontScale: fontScales[0],
             inspectState,
           }),
         );

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { setControls } from '../support/app';
+import { setControls, suspendLongTimeouts } from '../support/app';
 import { pinchElement } from '../support/gestures';
 import { tapElement } from '../support/tap';
 import type { Driver, ScreenScenario } from './driver';
@@ -94,6 +94,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
   await tapButton(t('preview.save'));
   await inspectState('preview-saving', t('preview.save'));
   await tapExactButton(driver, t('common.back'));
+  await suspendLongTimeouts(page);
   await setControls(page, { operationDelay: 0 });
   await inspectState('editor-saved-toast', t('preview.saved'));
 };

@@ -1,6 +1,10 @@
 import { STORE_PRODUCT } from '@dev/billing.fake';
 
-import { approvePendingPurchase, setControls } from '../support/app';
+import {
+  approvePendingPurchase,
+  setControls,
+  suspendLongTimeouts,
+} from '../support/app';
 import type { ScreenScenario } from './driver';
 
 /** Longer than the scenario. */
@@ -56,6 +60,7 @@ export const runPaywallScenario: ScreenScenario = async ({
   await tapButton(t('paywall.askAgain'));
   await inspectState('paywall-busy', t('paywall.askAgain'));
 
+  await suspendLongTimeouts(page);
   await approvePendingPurchase(page);
   await inspectState('paywall-unlocked', t('paywall.unlockedBody'));
 };

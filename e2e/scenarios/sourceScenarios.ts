@@ -1,4 +1,4 @@
-import { setControls } from '../support/app';
+import { setControls, suspendLongTimeouts } from '../support/app';
 import { tapElement } from '../support/tap';
 import type { ScreenScenario } from './driver';
 
@@ -7,6 +7,7 @@ const HELD = { operationDelay: 600_000 };
 const RELEASED = { operationDelay: 0 };
 
 export const runCameraScenario: ScreenScenario = async ({
+  page,
   t,
   launchApp,
   tapButton,
@@ -23,6 +24,7 @@ export const runCameraScenario: ScreenScenario = async ({
   await inspectState('camera-visa', t('camera.visaHint'));
   await tapButton(t('camera.timerOff'));
   await tapButton(t('camera.timerOn', { seconds: 3 }));
+  await suspendLongTimeouts(page);
   await tapButton(t('camera.shutter'));
   await inspectState('camera-countdown', t('camera.seconds', { seconds: 10 }));
 };

@@ -72,3 +72,13 @@ export const readSavedFiles = async (page: Page): Promise<NamedFile[]> =>
 
 export const readSharedFiles = async (page: Page): Promise<SharedFile[]> =>
   (await readPreviewState(page)).sharedFiles;
+
+/** Keeps a timed state on screen: from now on, a timeout of a second or more never fires. */
+export const suspendLongTimeouts = (page: Page): Promise<void> =>
+  page.evaluate(() => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+        delayMs >= 1000 ? 0 : setTimeout(handler, delayMs, ...args),
+    });
+  });

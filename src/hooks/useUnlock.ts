@@ -32,7 +32,7 @@ export const OUTCOME_TONES = {
 
 const REQUESTS = { purchase: purchaseUnlock, restore: restoreUnlock };
 
-interface Unlock {
+export interface Unlock {
   /** The running request, also one that another screen started. */
   openRequest: UnlockRequest | null;
   isPending: boolean;

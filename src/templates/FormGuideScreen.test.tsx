@@ -108,7 +108,7 @@ describe('passport fields', () => {
   it('copies each of the six values', async () => {
     const { clipboard } = await renderGuide();
 
-    for (const name of getButtonNames(/^Copy /)) await pressButton(name);
+    for (const name of getButtonNames(/, copy$/)) await pressButton(name);
 
     expect(clipboard.copiedTexts).toEqual([
       'SAMPLE',

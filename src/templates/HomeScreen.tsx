@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { deleteExpiredTemporaryFiles } from '@/actions/startApp';
 import { FailureToast } from '@/components/FailureToast';
-import { FirstRun } from '@/components/home/FirstRun';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { ProjectListHeading } from '@/components/home/ProjectListHeading';
 import { TravelerFiles } from '@/components/home/TravelerFiles';
@@ -26,6 +25,8 @@ import { useTask } from '@/hooks/useTask';
 import { useToday } from '@/hooks/useToday';
 import { useTravelerName } from '@/hooks/useTravelerName';
 import type { Project } from '@/types/project';
+
+import { FirstRunScreen } from './FirstRunScreen';
 
 type OpenSheet =
   | { type: 'export' | 'traveler' }
@@ -59,7 +60,7 @@ export const HomeScreen = (): ReactNode => {
     [selectTraveler],
   );
 
-  if (!traveler) return <FirstRun task={task} />;
+  if (!traveler) return <FirstRunScreen task={task} />;
 
   const getTravelerName = ({ travelerId }: Project): string =>
     getName(travelers.find(({ id }) => id === travelerId) ?? traveler);

@@ -3,10 +3,11 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageState } from '@/components/MessageState';
-import { UnlockOffer } from '@/components/paywall/UnlockOffer';
 import { Screen } from '@/components/Screen';
 import { goBack } from '@/hooks/navigation';
 import { useEntitlement } from '@/hooks/useStores';
+
+import { UnlockOfferScreen } from './UnlockOfferScreen';
 
 /** Long enough to read the confirmation before the interrupted save resumes. */
 const CONFIRMATION_DURATION_MS = 1400;
@@ -23,7 +24,7 @@ export const PaywallScreen = (): ReactNode => {
     }, [unlocked]),
   );
 
-  if (!unlocked) return <UnlockOffer />;
+  if (!unlocked) return <UnlockOfferScreen />;
   return (
     <Screen>
       <MessageState

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -21,11 +21,8 @@ interface EditorStatusProps {
   onRetry?: () => void;
 }
 
-/** The live chips. The area never shrinks, so the picture does not resize back and forth in a drag. */
-export const EditorStatus = ({
-  status,
-  onRetry,
-}: EditorStatusProps): ReactNode => {
+/** The area never shrinks, so the picture does not resize back and forth in a drag. */
+const StatusArea = ({ status, onRetry }: EditorStatusProps): ReactNode => {
   const { t } = useTranslation();
   const { haptics } = useActionContext().services;
   const getProblemText = useProblemText();
@@ -72,4 +69,10 @@ export const EditorStatus = ({
       </AppText>
     </View>
   );
+};
+
+/** The live chips. Another width or text size starts again from the initial height. */
+export const EditorStatus = (props: EditorStatusProps): ReactNode => {
+  const { width, fontScale } = useWindowDimensions();
+  return <StatusArea key={`${width}/${fontScale}`} {...props} />;
 };

@@ -5,14 +5,18 @@ import { getUnlockPrice } from '@/actions/purchaseUnlock';
 import { goBack } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { useUnlock } from '@/hooks/useUnlock';
+import type { Unlock } from '@/hooks/useUnlock';
 
 import { ActionButton } from '../ActionButton';
 import { ButtonRow } from '../ButtonRow';
 import { OutcomeNotice } from './OutcomeNotice';
 
+interface UnlockActionsProps {
+  unlock: Unlock;
+}
+
 /** The paywall's footer: the store's last outcome and the three buttons. */
-export const UnlockActions = (): ReactNode => {
+export const UnlockActions = ({ unlock }: UnlockActionsProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();
   const price = useAsyncValue(
@@ -20,7 +24,7 @@ export const UnlockActions = (): ReactNode => {
     'getUnlockPrice',
   );
   const { openRequest, isPending, outcome, clearOutcome, startRequest } =
-    useUnlock();
+    unlock;
   const displayedOutcome =
     outcome ?? (price.status === 'failed' ? 'unavailable' : null);
 

@@ -2,20 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActionButton } from '@/components/ActionButton';
+import { AppIcon, type IconName } from '@/components/AppIcon';
+import { AppText } from '@/components/AppText';
+import { FailureToast } from '@/components/FailureToast';
+import { FreeSavesLabel } from '@/components/FreeSavesLabel';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { KindCards } from '@/components/home/KindCards';
+import { Screen } from '@/components/Screen';
 import { openSourcePicker } from '@/hooks/navigation';
 import { useEntitlement, useSettings } from '@/hooks/useStores';
 import type { Task } from '@/hooks/useTask';
 
-import { ActionButton } from '../ActionButton';
-import { AppIcon, type IconName } from '../AppIcon';
-import { AppText } from '../AppText';
-import { FailureToast } from '../FailureToast';
-import { FreeSavesLabel } from '../FreeSavesLabel';
-import { Screen } from '../Screen';
-import { HomeHeader } from './HomeHeader';
-import { KindCards } from './KindCards';
-
-interface FirstRunProps {
+interface FirstRunScreenProps {
   task: Task;
 }
 
@@ -29,7 +28,7 @@ const renderIconLine = (icon: IconName, text: ReactNode): ReactNode => (
 );
 
 /** Home while there is no traveler. */
-export const FirstRun = ({ task }: FirstRunProps): ReactNode => {
+export const FirstRunScreen = ({ task }: FirstRunScreenProps): ReactNode => {
   const { t } = useTranslation();
   const { freeExportsUsed } = useSettings();
   const { unlocked } = useEntitlement();

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFreeExportsLeft } from '@/actions/freeExports';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { PaywallArtwork } from '@/components/paywall/PaywallArtwork';
+import { UnlockActions } from '@/components/paywall/UnlockActions';
+import { Screen } from '@/components/Screen';
 import { useSettings } from '@/hooks/useStores';
-
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { ListRow } from '../ListRow';
-import { Screen } from '../Screen';
-import { PaywallArtwork } from './PaywallArtwork';
-import { UnlockActions } from './UnlockActions';
+import { useUnlock } from '@/hooks/useUnlock';
 
 const BENEFITS = [
   { name: 'everyone', icon: 'account-group' },
@@ -19,12 +19,14 @@ const BENEFITS = [
 ] as const;
 
 /** The paywall while the app is locked. */
-export const UnlockOffer = (): ReactNode => {
+export const UnlockOfferScreen = (): ReactNode => {
   const { t } = useTranslation();
   const freeExportsLeft = getFreeExportsLeft(useSettings());
+  // A change of the text size remounts the footer, which must not lose the outcome.
+  const unlock = useUnlock();
 
   return (
-    <Screen footer={<UnlockActions />}>
+    <Screen footer={<UnlockActions unlock={unlock} />}>
       <View className="grow justify-center py-4">
         <PaywallArtwork />
       </View>
