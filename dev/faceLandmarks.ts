@@ -1,5 +1,5 @@
 import { toDegrees } from '@/helpers/math';
-import { getDistance, getMidpoint } from '@/imaging/geometry';
+import { getBounds, getDistance, getMidpoint } from '@/imaging/geometry';
 import { createRotationMatrix, transformPoint } from '@/imaging/matrix';
 import type { Point, Rect } from '@/types/geometry';
 import type { DetectedFace } from '@/types/visa';
@@ -35,19 +35,6 @@ const getCentroid = (points: Point[]): Point => ({
   x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
   y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
 });
-
-const getBounds = (points: Point[]): Rect => {
-  const columns = points.map(({ x }) => x);
-  const rows = points.map(({ y }) => y);
-  const left = Math.min(...columns);
-  const top = Math.min(...rows);
-  return {
-    left,
-    top,
-    width: Math.max(...columns) - left,
-    height: Math.max(...rows) - top,
-  };
-};
 
 /** The ears lie behind the eyes, so turning the head shifts one pair against the other. */
 const estimatePose = (

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_FILE_MEGABYTES, MIN_SOURCE_SIDE } from '@/helpers/importLimits';
-import type { enMessages } from '@/i18n/locales/english';
+import type enMessages from '@/i18n/locales/en.json';
 import { AppError, type ErrorCode } from '@/types/errors';
 
 import { useActionContext } from './useActionContext';

@@ -41,3 +41,16 @@ export const scaleToLongSide = (size: Size, longSide: number): Size => {
     height: Math.max(1, Math.round(size.height * scale)),
   };
 };
+
+export const getBounds = (points: Point[]): Rect => {
+  const columns = points.map(({ x }) => x);
+  const rows = points.map(({ y }) => y);
+  const left = Math.min(...columns);
+  const top = Math.min(...rows);
+  return {
+    left,
+    top,
+    width: Math.max(...columns) - left,
+    height: Math.max(...rows) - top,
+  };
+};

@@ -5,7 +5,7 @@ import type { Matrix, Rect, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 import type { HeadGeometry } from '@/types/visa';
 
-import { getDistance, getRectCorners } from '../geometry';
+import { getBounds, getDistance, getRectCorners } from '../geometry';
 import {
   composeMatrices,
   createRotationMatrix,
@@ -83,16 +83,12 @@ export const getFaceRegion = (
   const corners = getRectCorners(rect).map((corner) =>
     transformPoint(matrix, corner),
   );
-  const columns = corners.map(({ x }) => x / outputSize.width);
-  const rows = corners.map(({ y }) => y / outputSize.height);
-  const left = Math.min(...columns);
-  const top = Math.min(...rows);
-  return {
-    left,
-    top,
-    width: Math.max(...columns) - left,
-    height: Math.max(...rows) - top,
-  };
+  return getBounds(
+    corners.map(({ x, y }) => ({
+      x: x / outputSize.width,
+      y: y / outputSize.height,
+    })),
+  );
 };
 
 /** Samples the parts of the face. `FACE_RECT` must lie inside `output`. */
