@@ -66,7 +66,6 @@ const expo = spawn(
     '--localhost',
     '--port',
     `${port}`,
-    ...process.argv.slice(2),
   ],
   {
     // NativeWind's Tailwind process looks for its config in the working directory.
