@@ -7,6 +7,7 @@ import { createTestServices } from '@dev/testing/createTestServices';
 import { createFaultInjector, FAULT_KINDS } from '@dev/testing/faultInjector';
 import format1 from '@dev/testing/fixtures/format-1.json';
 import format1Family from '@dev/testing/fixtures/format-1-family.json';
+import format2 from '@dev/testing/fixtures/format-2.json';
 import { SAMPLE_FACES } from '@dev/testing/sampleFaces';
 import { readSample } from '@dev/testing/sampleFiles';
 
@@ -167,6 +168,19 @@ describe('the migration from format 1', () => {
       expect(
         faultedCalls.filter((call) => call === 'storage.setItem').length,
       ).toBeGreaterThanOrEqual(11);
+    },
+  );
+});
+
+describe('the fixture format-2', () => {
+  it.each(['projects', 'travelers', 'settings', 'entitlement'])(
+    'opens the %s whole',
+    async (storeName) => {
+      const context = await openFixture(format2);
+
+      expect(context[storeName].getState()).toMatchObject(
+        getRecords(format2, storeName),
+      );
     },
   );
 });
