@@ -2,8 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createDriver, type Driver } from './scenarios/driver';
 import { readSavedFiles, readSharedFiles, restartApp } from './support/app';
-import { tapElement } from './support/tap';
 import { dragElement, pinchElement, twistElement } from './support/gestures';
+import { tapElement } from './support/tap';
 
 const launchDriver = async (page: Page): Promise<Driver> => {
   const driver = await createDriver(page, {
