@@ -37,7 +37,12 @@ module.exports = {
     ]),
   ],
   // App.tsx needs Metro's `require.context`, so only Playwright runs it.
-  collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/App.tsx', '!src/types/**'],
+  collectCoverageFrom: [
+    'src/**/*.{ts,tsx}',
+    '!**/*.test.*',
+    '!src/App.tsx',
+    '!src/types/**',
+  ],
   coverageReporters: ['text-summary'],
   coverageThreshold: { global: { lines: 97, functions: 96, branches: 92 } },
   // The first test of a file includes Babel's transform of React Native on a cold cache.

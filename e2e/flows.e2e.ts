@@ -104,7 +104,7 @@ test('a whole run makes no request to another origin', async ({
   expect([...origins]).toEqual([baseURL]);
 });
 
-test('an adjustment survives a restart', async ({ page }) => {
+test('an adjustment persists after a restart', async ({ page }) => {
   const { openPreview } = await openVisaEditor(page);
   await pinchElement(page.getByTestId('viewport'), 2);
   await openPreview();

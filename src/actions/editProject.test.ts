@@ -96,7 +96,7 @@ describe('saveAdjust', () => {
     expect(getProject(context, project.id)).toBe(retaken);
   });
 
-  it('does not bring back a deleted project', async () => {
+  it('does not recreate a deleted project', async () => {
     await deleteProject(context, project.id);
 
     await saveScale(2);

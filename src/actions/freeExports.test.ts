@@ -74,7 +74,7 @@ describe.each(EXPORT_TARGETS)('an export to %s', (target) => {
     expect(context.services.fileSystem.temporaryFiles.size).toBe(0);
   });
 
-  it('stays open at the limit for a counted project', async () => {
+  it('is allowed at the limit for a counted project', async () => {
     await exportProject(context, id, 'library');
     await context.settings.raiseFreeExportsUsed(2);
 
@@ -172,13 +172,13 @@ describe('the count', () => {
       expect(await getStoredCount()).toBe(2);
     });
 
-    it('outlives the deletion of the project', async () => {
+    it('persists after the deletion of the project', async () => {
       await deleteProject(context, id);
 
       expect(await getStoredCount()).toBe(2);
     });
 
-    it('outlives the deletion of all projects', async () => {
+    it('persists after the deletion of all projects', async () => {
       await deleteAllProjects(context);
 
       expect(await getStoredCount()).toBe(2);

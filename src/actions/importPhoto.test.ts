@@ -46,7 +46,7 @@ const retakePhoto = (retakeId: string): Promise<string> =>
 
 describe('importPhoto', () => {
   it.each(['visa', 'passport'] as const)(
-    'stores a %s draft that outlives a restart',
+    'stores a %s draft that persists after a restart',
     async (kind) => {
       const id = await addProject(context, kind);
 

@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 describe('the source image', () => {
-  it('stays alive until the last lease is released', async () => {
+  it('is not disposed until the last lease is released', async () => {
     const project = getProject(context, await addProject(context));
     const lease = context.sourceImages.retainImage(project);
 

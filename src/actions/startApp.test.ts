@@ -86,7 +86,7 @@ describe.each([
     context = await restartContext(context);
   });
 
-  it('is reported and takes no other project with it', () => {
+  it('is reported while the other projects load', () => {
     expect(context.projects.getUnreadableIds()).toEqual([id]);
     expect(Object.keys(context.projects.getState())).toEqual([otherId]);
   });
