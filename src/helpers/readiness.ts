@@ -1,5 +1,5 @@
 import type { Problem } from '@/types/checks';
-import type { Project, ProjectKind } from '@/types/project';
+import { type Project, PROJECT_KINDS, type ProjectKind } from '@/types/project';
 import type { TravelerProfile } from '@/types/traveler';
 
 import { getUnconfirmedHolder } from './passportHolder';
@@ -65,7 +65,7 @@ export const getFileIssues = (
   today: Date,
 ): FileIssue[] =>
   travelers.flatMap((traveler) =>
-    (['visa', 'passport'] as const).flatMap((kind): FileIssue[] => {
+    PROJECT_KINDS.flatMap((kind): FileIssue[] => {
       const project = traveler.latestProjects[kind];
       if (!project) return [{ traveler, kind, type: 'missing' }];
       const issue = getProjectIssue(project, errors, today);

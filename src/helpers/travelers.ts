@@ -1,10 +1,8 @@
 import type { PassportHolder } from '@/types/mrz';
-import type { Project, ProjectKind } from '@/types/project';
+import { type Project, PROJECT_KINDS } from '@/types/project';
 import type { NextStep, Traveler, TravelerProfile } from '@/types/traveler';
 
 import { sortNewestFirst } from './project';
-
-const PROJECT_KINDS: ProjectKind[] = ['visa', 'passport'];
 
 const toTitleCase = (name: string): string =>
   name.toLowerCase().replace(/\b[a-z]/g, (letter) => letter.toUpperCase());

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { logFailure } from '@/actions/context';
 import { detectSubject, proposeAdjust } from '@/actions/detectSubject';
 import { refreshThumbnail } from '@/actions/renderProject';
 import { rotateSource } from '@/actions/rotateSource';
@@ -52,8 +53,10 @@ export const useEditorSession = <Edited extends Project>(
   const saveWithThumbnail = useCallback(async () => {
     await saveChanges();
     // Home falls back to the previous thumbnail, and the next visit renders it again.
-    await refreshThumbnail(context, project.id).catch((error: unknown) =>
-      context.services.errorLog.recordError('refreshThumbnail', error),
+    await logFailure(
+      context,
+      'refreshThumbnail',
+      refreshThumbnail(context, project.id),
     );
   }, [context, project, saveChanges]);
 

@@ -5,7 +5,9 @@ import type { PassportHolder } from './mrz';
 import type { DetectedPage, PassportAdjust } from './passport';
 import type { HeadGeometry, VisaAdjust } from './visa';
 
-export type ProjectKind = 'visa' | 'passport';
+export const PROJECT_KINDS = ['visa', 'passport'] as const;
+
+export type ProjectKind = (typeof PROJECT_KINDS)[number];
 
 /** `saved`: the current JPG is in the photo library. `shared`: it only went to the share sheet. */
 export type ProjectStatus = 'draft' | 'shared' | 'saved';

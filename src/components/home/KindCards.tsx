@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLargeText } from '@/hooks/useLargeText';
+import { PROJECT_KINDS } from '@/types/project';
 import type { TravelerProfile } from '@/types/traveler';
 
 import { AppText } from '../AppText';
@@ -18,7 +19,7 @@ export const KindCards = ({ traveler }: KindCardsProps): ReactNode => {
   const isLargeText = useLargeText();
   return (
     <View className={isLargeText ? 'gap-3' : 'flex-row gap-3'}>
-      {(['visa', 'passport'] as const).map((kind) => (
+      {PROJECT_KINDS.map((kind) => (
         <View key={kind} className={isLargeText ? '' : 'flex-1'}>
           {!traveler && (
             <View className="pointer-events-none z-10 -mb-3 self-center rounded-full bg-raised px-2.5 py-0.5">

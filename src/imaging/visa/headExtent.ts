@@ -107,7 +107,7 @@ const findOutline = (rays: Ray[]): OutlinePoint[] => {
 };
 
 /** The pure part of `traceHeadExtent`. `pixels` is the source after `getRayTransform(axis)`. */
-export const locateHeadExtent = (
+const locateHeadExtent = (
   pixels: PixelBuffer,
   axis: FaceAxis,
   sourceSize: Size,

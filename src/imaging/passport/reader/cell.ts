@@ -11,7 +11,7 @@ export interface CellPose extends Point {
 }
 
 export const CELL_WIDTH = 15;
-export const CELL_HEIGHT = 20;
+const CELL_HEIGHT = 20;
 export const CELL_LENGTH = CELL_WIDTH * CELL_HEIGHT;
 
 /** Indices into a cell's sorted levels. */
