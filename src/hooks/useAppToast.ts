@@ -1,7 +1,9 @@
 import { createContext, use } from 'react';
 
+import type { Tone } from '@/components/tones';
+
 export interface AppToastMessage {
-  tone: 'success' | 'warning' | 'error' | 'neutral';
+  tone: Tone;
   message: string;
 }
 

@@ -10,7 +10,7 @@ import { OpenSettingsButton } from '@/components/source/OpenSettingsButton';
 import { ThemeScope } from '@/components/ThemeScope';
 import { switchImportScreen, useImportRequest } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
-import { useImportTitle } from '@/hooks/useImportTitle';
+import { useFileTitle } from '@/hooks/useFileTitle';
 import { useRequiredPermission } from '@/hooks/usePermission';
 import { useTask } from '@/hooks/useTask';
 
@@ -19,7 +19,7 @@ import { CaptureScreen } from './CaptureScreen';
 export const CameraScreen = (): ReactNode => {
   const { t } = useTranslation();
   const request = useImportRequest();
-  const title = useImportTitle(request);
+  const title = useFileTitle(request);
   const task = useTask();
   const permission = useRequiredPermission(
     useActionContext().services.camera,

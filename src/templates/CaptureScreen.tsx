@@ -17,16 +17,16 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ImportOverlay } from '@/components/source/ImportOverlay';
 import { switchImportScreen } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
+import { useCameraSettings } from '@/hooks/useCameraSettings';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useImportTitle } from '@/hooks/useImportTitle';
+import { useFileTitle } from '@/hooks/useFileTitle';
 import { useLargeText } from '@/hooks/useLargeText';
+import { usePhotoCapture } from '@/hooks/usePhotoCapture';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
-import { useSettings } from '@/hooks/useStores';
 import type { Task } from '@/hooks/useTask';
 import { fitRect, VIEWFINDER_ASPECT } from '@/imaging/guideFrame';
-import { AppError } from '@/types/errors';
 import type { Size } from '@/types/geometry';
-import type { PhotoSource, ViewfinderHandle } from '@/types/services';
+import type { ViewfinderHandle } from '@/types/services';
 import type { TimerDelay } from '@/types/settings';
 
 interface CaptureScreenProps {
@@ -42,37 +42,18 @@ export const CaptureScreen = ({
   onUnavailable,
 }: CaptureScreenProps): ReactNode => {
   const { t } = useTranslation();
-  const { services, settings } = useActionContext();
-  const { camera, errorLog, haptics } = services;
+  const { camera } = useActionContext().services;
   const { kind } = request;
   const isLargeText = useLargeText();
   const isFocused = useIsFocused();
-  const viewfinder = useRef<ViewfinderHandle>(null);
-  const title = useImportTitle(request);
-  // Local copies, so that the controls also work when storing them fails.
-  const remembered = useSettings();
-  const [facing, setFacing] = useState(
-    kind === 'visa' ? remembered.cameraFacing : 'back',
-  );
-  const [timerDelay, setTimerDelay] = useState(
-    kind === 'visa' ? remembered.timerDelay : 0,
-  );
+  const viewfinderRef = useRef<ViewfinderHandle>(null);
+  const title = useFileTitle(request);
+  const { facing, timerDelay, toggleFacing, changeTimerDelay } =
+    useCameraSettings(kind, task);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const importFrom = usePhotoImport(request, task);
-
-  const capturePhoto = async (): Promise<PhotoSource | null> => {
-    haptics.playFeedback('shutter');
-    try {
-      return (await viewfinder.current?.capturePhoto()) ?? null;
-    } catch (error) {
-      // A known cause, such as a full disk, has its own message and leaves the camera usable.
-      if (error instanceof AppError) throw error;
-      errorLog.recordError('camera.capture', error);
-      onUnavailable();
-      return null;
-    }
-  };
+  const capturePhoto = usePhotoCapture(viewfinderRef, onUnavailable);
 
   const { secondsLeft, startCountdown, cancelCountdown } = useCountdown(() =>
     importFrom(capturePhoto),
@@ -86,17 +67,14 @@ export const CaptureScreen = ({
     else importFrom(capturePhoto);
   };
 
-  const switchFacing = (): void => {
-    const nextFacing = facing === 'front' ? 'back' : 'front';
+  const handleSwitchPress = (): void => {
     setIsReady(false);
-    setFacing(nextFacing);
-    task.runTask('autosave', () => settings.setCameraFacing(nextFacing));
+    toggleFacing();
   };
 
-  const changeTimerDelay = (nextDelay: TimerDelay): void => {
+  const handleTimerChange = (nextDelay: TimerDelay): void => {
     cancelCountdown();
-    setTimerDelay(nextDelay);
-    task.runTask('autosave', () => settings.setTimerDelay(nextDelay));
+    changeTimerDelay(nextDelay);
   };
 
   const hint = (
@@ -114,7 +92,7 @@ export const CaptureScreen = ({
         {/* Unmounting releases the camera. */}
         {isFocused && (
           <camera.Viewfinder
-            ref={viewfinder}
+            ref={viewfinderRef}
             facing={facing}
             isTorchOn={isTorchOn}
             onReady={() => setIsReady(true)}
@@ -133,7 +111,7 @@ export const CaptureScreen = ({
         header={
           <ScreenHeader title={title} leaveAction="close">
             {kind === 'visa' && (
-              <TimerControl seconds={timerDelay} onChange={changeTimerDelay} />
+              <TimerControl seconds={timerDelay} onChange={handleTimerChange} />
             )}
           </ScreenHeader>
         }
@@ -160,7 +138,7 @@ export const CaptureScreen = ({
               container="raised"
               label={t('camera.switch')}
               isDisabled={isLocked}
-              onPress={switchFacing}
+              onPress={handleSwitchPress}
             />
           ) : (
             <IconControl

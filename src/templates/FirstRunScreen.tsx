@@ -3,35 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { AppIcon, type IconName } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { FailureToast } from '@/components/FailureToast';
-import { FreeSavesLabel } from '@/components/FreeSavesLabel';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { KindCards } from '@/components/home/KindCards';
+import { IconLabel } from '@/components/IconLabel';
 import { Screen } from '@/components/Screen';
 import { openSourcePicker } from '@/hooks/navigation';
-import { useEntitlement, useSettings } from '@/hooks/useStores';
+import { useFreeSavesText } from '@/hooks/useFreeSavesText';
+import { useSettings } from '@/hooks/useStores';
 import type { Task } from '@/hooks/useTask';
 
 interface FirstRunScreenProps {
   task: Task;
 }
 
-const renderIconLine = (icon: IconName, text: ReactNode): ReactNode => (
-  <View className="flex-row gap-2.5">
-    <AppIcon name={icon} size={20} color="muted" />
-    <AppText variant="detail" color="muted">
-      {text}
-    </AppText>
-  </View>
-);
-
 /** Home while there is no traveler. */
 export const FirstRunScreen = ({ task }: FirstRunScreenProps): ReactNode => {
   const { t } = useTranslation();
   const { freeExportsUsed } = useSettings();
-  const { unlocked } = useEntitlement();
+  const freeSavesText = useFreeSavesText();
 
   const footer = (
     <>
@@ -58,12 +49,20 @@ export const FirstRunScreen = ({ task }: FirstRunScreenProps): ReactNode => {
         </View>
         <KindCards />
         <View className="gap-2 px-1">
-          {renderIconLine('lock-outline', t('home.staysOnPhone'))}
-          {!unlocked &&
-            renderIconLine(
-              'tag-outline',
-              freeExportsUsed === 0 ? t('home.freeOffer') : <FreeSavesLabel />,
-            )}
+          <IconLabel
+            icon="lock-outline"
+            color="muted"
+            label={t('home.staysOnPhone')}
+          />
+          {freeSavesText && (
+            <IconLabel
+              icon="tag-outline"
+              color="muted"
+              label={
+                freeExportsUsed === 0 ? t('home.freeOffer') : freeSavesText
+              }
+            />
+          )}
         </View>
       </View>
     </Screen>

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { isAllowed } from '@/actions/permissions';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Card } from '@/components/Card';
+import { FailureNotice } from '@/components/FailureNotice';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { ImportOverlay } from '@/components/source/ImportOverlay';
@@ -18,8 +19,7 @@ import {
   useImportRequest,
 } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useImportTitle } from '@/hooks/useImportTitle';
+import { useFileTitle } from '@/hooks/useFileTitle';
 import { useLargeText } from '@/hooks/useLargeText';
 import { usePermission } from '@/hooks/usePermission';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
@@ -31,11 +31,10 @@ export const SourcePickerScreen = (): ReactNode => {
   const { t } = useTranslation();
   const { camera, photoLibrary, filePicker } = useActionContext().services;
   const request = useImportRequest();
-  const title = useImportTitle(request);
+  const title = useFileTitle(request);
   const isLargeText = useLargeText();
   const { height } = useWindowDimensions();
   const task = useTask();
-  const getErrorMessage = useErrorMessage();
   const importFrom = usePhotoImport(request, task);
   const permissions = {
     camera: usePermission(camera, task),
@@ -75,9 +74,7 @@ export const SourcePickerScreen = (): ReactNode => {
             <OpenSettingsButton task={task} />
           </Notice>
         )}
-        {task.failure && (
-          <Notice tone="error" message={getErrorMessage(task.failure)} />
-        )}
+        <FailureNotice task={task} />
         <Card>
           <ListRow
             isProminent

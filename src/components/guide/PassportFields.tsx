@@ -9,6 +9,8 @@ import { useToday } from '@/hooks/useToday';
 import type { TravelerProfile } from '@/types/traveler';
 
 import { ActionButton } from '../ActionButton';
+import { CheckFailureCard } from '../preview/CheckFailureCard';
+import { CheckingCard } from '../preview/CheckingCard';
 import { HolderQuestion } from '../preview/HolderQuestion';
 import { StatusCard } from '../preview/StatusCard';
 import { CopyableFields } from './CopyableFields';
@@ -51,24 +53,9 @@ export const PassportFields = ({
   const verdict = getCurrentVerdict(project);
   if (!verdict) {
     return isChecking ? (
-      <StatusCard
-        isBusy
-        tone="neutral"
-        title={t('checks.running')}
-        detail={t('checks.runningDetail')}
-      />
+      <CheckingCard />
     ) : (
-      <StatusCard
-        tone="error"
-        title={t('checks.failed')}
-        detail={t('error.judge')}
-      >
-        <ActionButton
-          variant="surface"
-          label={t('common.retry')}
-          onPress={onRetry}
-        />
-      </StatusCard>
+      <CheckFailureCard detail={t('error.judge')} onRetry={onRetry} />
     );
   }
 

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useProjectList } from '@/hooks/useStores';
+import { useSelectedTraveler } from '@/hooks/useSelectedTraveler';
+import { useTravelers } from '@/hooks/useStores';
 import { OVERLAY_COLORS } from '@/theme/tokens';
-import type { Project, ProjectKind } from '@/types/project';
+import type { ProjectKind } from '@/types/project';
 
 import { Thumbnail } from '../projects/Thumbnail';
 
@@ -25,18 +26,9 @@ const PRINTS: {
   { kind: 'visa', side: 0.68, x: -0.3, y: -0.04, rotation: '-8deg' },
 ];
 
-const getLastEditedTravelerProjects = (projects: Project[]): Project[] => {
-  const [lastEdited] = [...projects].sort((a, b) =>
-    b.updatedAt.localeCompare(a.updatedAt),
-  );
-  return projects.filter(
-    ({ travelerId }) => travelerId === lastEdited?.travelerId,
-  );
-};
-
-/** Shows one traveler's latest file of each kind. */
+/** Shows the latest file of each kind, for the traveler of the last updated project. */
 export const PaywallArtwork = (): ReactNode => {
-  const projects = getLastEditedTravelerProjects(useProjectList());
+  const [traveler] = useSelectedTraveler(useTravelers());
   const { height } = useWindowDimensions();
   if (height < MIN_WINDOW_HEIGHT) return null;
   const diameter = height * DIAMETER;
@@ -62,9 +54,7 @@ export const PaywallArtwork = (): ReactNode => {
         >
           <Thumbnail
             kind={kind}
-            path={
-              projects.find((project) => project.kind === kind)?.thumbnailPath
-            }
+            path={traveler?.latestProjects[kind]?.thumbnailPath}
             maxSize={{ width: side * diameter, height: side * diameter }}
           />
         </View>

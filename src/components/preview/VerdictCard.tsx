@@ -7,9 +7,10 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { VerdictState } from '@/hooks/useVerdict';
 import type { Project } from '@/types/project';
 
-import { ActionButton } from '../ActionButton';
 import { AppIcon } from '../AppIcon';
 import { IconLabel } from '../IconLabel';
+import { CheckFailureCard } from './CheckFailureCard';
+import { CheckingCard } from './CheckingCard';
 import { CheckList } from './CheckList';
 import { ProblemCard } from './ProblemCard';
 import { StatusCard } from './StatusCard';
@@ -68,30 +69,15 @@ export const VerdictCard = ({
 }: VerdictCardProps): ReactNode => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const renderFailure = (title: string, detail: string): ReactNode => (
-    <StatusCard tone="error" title={title} detail={detail}>
-      <ActionButton
-        variant="surface"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={verdict.retry}
-      />
-    </StatusCard>
-  );
-
-  if (verdict.status === 'checking') {
-    return (
-      <StatusCard
-        isBusy
-        tone="neutral"
-        title={t('checks.running')}
-        detail={t('checks.runningDetail')}
-      />
-    );
-  }
+  if (verdict.status === 'checking') return <CheckingCard />;
   if (verdict.status === 'failed') {
     const failure = { operation: 'judge', error: verdict.error } as const;
-    return renderFailure(t('checks.failed'), getErrorMessage(failure));
+    return (
+      <CheckFailureCard
+        detail={getErrorMessage(failure)}
+        onRetry={verdict.retry}
+      />
+    );
   }
 
   const { summary } = verdict;
@@ -111,11 +97,13 @@ export const VerdictCard = ({
 
   return (
     <>
-      {hasDetectorFailed &&
-        renderFailure(
-          t(`checks.detectorFailed.${project.kind}`),
-          t('checks.detectorFailedDetail'),
-        )}
+      {hasDetectorFailed && (
+        <CheckFailureCard
+          title={t(`checks.detectorFailed.${project.kind}`)}
+          detail={t('checks.detectorFailedDetail')}
+          onRetry={verdict.retry}
+        />
+      )}
       {worstProblem && (
         <ProblemCard
           project={project}

@@ -8,6 +8,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useProjectStatus } from '@/hooks/useProjectStatus';
 import { usePalette } from '@/hooks/useTheme';
 import { formatDate } from '@/i18n/formatDate';
+import { formatFileTitle } from '@/i18n/formatFileTitle';
 import type { Project } from '@/types/project';
 
 import { AppText } from '../AppText';
@@ -52,10 +53,7 @@ export const ProjectRow = memo(function ProjectRow({
     [t('home.today'), t('home.yesterday')][dayCount] ??
     formatDate(createdAt, language);
   const labelParts = [travelerName, kindText, dateText, ...statusTexts];
-  const fileTitle = t('traveler.fileTitle', {
-    name: travelerName,
-    file: kindText,
-  });
+  const fileTitle = formatFileTitle(t, travelerName, kind);
 
   return (
     <View

@@ -6,6 +6,7 @@ import { assignProject } from '@/actions/travelers';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useTask } from '@/hooks/useTask';
 import { useTravelerName } from '@/hooks/useTravelerName';
+import { formatFileTitle } from '@/i18n/formatFileTitle';
 import type { Project } from '@/types/project';
 import type { TravelerProfile } from '@/types/traveler';
 
@@ -37,10 +38,7 @@ export const ProjectSheet = ({
   const task = useTask();
   const getName = useTravelerName();
   const [view, setView] = useState(initialView);
-  const title = t('traveler.fileTitle', {
-    name: travelerName,
-    file: t(`kind.${project.kind}`),
-  });
+  const title = formatFileTitle(t, travelerName, project.kind);
 
   const moveProject = (travelerId: string | null): void => {
     onClose();

@@ -6,7 +6,6 @@ import { getFileIssues } from '@/helpers/readiness';
 import { listLatestProjects } from '@/helpers/travelers';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAppToast } from '@/hooks/useAppToast';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useExportRunner } from '@/hooks/useExportRunner';
 import { useJudgeProjects } from '@/hooks/useJudgeProjects';
 import { useTask } from '@/hooks/useTask';
@@ -18,8 +17,8 @@ import type { TravelerProfile } from '@/types/traveler';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
+import { FailureNotice } from '../FailureNotice';
 import { LoadingState } from '../LoadingState';
-import { Notice } from '../Notice';
 import { ArchiveCost } from './ArchiveCost';
 import { FileIssueList } from './FileIssueList';
 
@@ -41,7 +40,6 @@ export const ExportSheet = ({
   const task = useTask();
   const runExport = useExportRunner(task);
   const showToast = useAppToast();
-  const getErrorMessage = useErrorMessage();
   const getName = useTravelerName();
   const today = useToday();
   const latestProjects = travelers.flatMap(listLatestProjects);
@@ -95,9 +93,7 @@ export const ExportSheet = ({
             issues={getFileIssues(travelers, errors, today)}
             onLeave={onClose}
           />
-          {task.failure && (
-            <Notice tone="error" message={getErrorMessage(task.failure)} />
-          )}
+          <FailureNotice task={task} />
           <ArchiveCost projects={projects} />
           {entryCount > 0 && (
             <ActionButton

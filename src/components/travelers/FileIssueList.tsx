@@ -6,6 +6,7 @@ import { openEditor, openPreview, openSourcePicker } from '@/hooks/navigation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useTravelerName } from '@/hooks/useTravelerName';
+import { formatFileTitle } from '@/i18n/formatFileTitle';
 import type { ColorName } from '@/theme/tokens';
 import { AppError } from '@/types/errors';
 
@@ -74,10 +75,7 @@ export const FileIssueList = ({
           <ListRow
             key={`${issue.traveler.id}/${issue.kind}`}
             {...ISSUE_STYLES[issue.type]}
-            title={t('traveler.fileTitle', {
-              name: getName(issue.traveler),
-              file: t(`kind.${issue.kind}`),
-            })}
+            title={formatFileTitle(t, getName(issue.traveler), issue.kind)}
             subtitle={describeIssue(issue)}
             onPress={() => {
               onLeave();

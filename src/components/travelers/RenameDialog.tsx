@@ -4,7 +4,6 @@ import { TextInput, View } from 'react-native';
 
 import { renameTraveler } from '@/actions/travelers';
 import { useActionContext } from '@/hooks/useActionContext';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useTask } from '@/hooks/useTask';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { usePalette } from '@/hooks/useTheme';
@@ -14,7 +13,7 @@ import { ActionButton } from '../ActionButton';
 import { AppDialog } from '../AppDialog';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
-import { Notice } from '../Notice';
+import { FailureNotice } from '../FailureNotice';
 
 const MAX_NAME_LENGTH = 500;
 
@@ -32,7 +31,6 @@ export const RenameDialog = ({
   const context = useActionContext();
   const palette = usePalette();
   const task = useTask();
-  const getErrorMessage = useErrorMessage();
   // A line height shifts the text of a single-line field on iOS.
   const { lineHeight: _lineHeight, ...textStyle } = useTextStyle('body');
   const [initialName] = useState(traveler.fullName ?? '');
@@ -101,9 +99,7 @@ export const RenameDialog = ({
           {t('travelers.nameHint')}
         </AppText>
       </View>
-      {task.failure && (
-        <Notice tone="error" message={getErrorMessage(task.failure)} />
-      )}
+      <FailureNotice task={task} />
       <ButtonRow>
         <ActionButton
           variant="tonal"
