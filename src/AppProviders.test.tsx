@@ -16,7 +16,7 @@ const createUnreadableServices = async () => {
   return { services, readEntries };
 };
 
-it('shows only the splash screen until the stores have loaded', async () => {
+it('renders no text and keeps the splash screen until the stores have loaded', async () => {
   const services = createTestServices();
   jest
     .spyOn(services.storage, 'readEntries')
@@ -34,7 +34,7 @@ it('hides the splash screen once Home is rendered', async () => {
   expect(appearance.isSplashScreenVisible).toBe(false);
 });
 
-it('never applies another theme than the stored one', async () => {
+it('sets the window color once, for the stored theme', async () => {
   const services = createTestServices();
   seedSettings(services, { theme: 'dark' });
   const setWindowColor = jest.spyOn(services.appearance, 'setWindowColor');
@@ -44,15 +44,22 @@ it('never applies another theme than the stored one', async () => {
   expect(setWindowColor.mock.calls).toEqual([[PALETTES.dark.background]]);
 });
 
-it('reports a failed load and changes nothing', async () => {
+it('replaces the splash screen with an error when the load fails', async () => {
+  const { services } = await createUnreadableServices();
+
+  await renderApp(services);
+
+  expect(screen.getByText('Couldn’t load your projects')).toBeVisible();
+  expect(services.appearance.isSplashScreenVisible).toBe(false);
+});
+
+it('modifies no record or file when the load fails', async () => {
   const { services } = await createUnreadableServices();
   const entries = [...services.storage.entries];
   const paths = [...services.fileSystem.files.keys()];
 
   await renderApp(services);
 
-  expect(screen.getByText('Couldn’t load your projects')).toBeVisible();
-  expect(services.appearance.isSplashScreenVisible).toBe(false);
   expect([...services.storage.entries]).toEqual(entries);
   expect([...services.fileSystem.files.keys()]).toEqual(paths);
 });

@@ -19,7 +19,7 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-/** Keeps the splash screen up until fonts and stores have loaded, so no wrong state flashes. */
+/** Hides the splash screen after the fonts and stores have loaded, so default state is never rendered. */
 export const AppProviders = ({
   services,
   children,

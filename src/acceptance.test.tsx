@@ -31,7 +31,7 @@ import { measureFraming } from '@/imaging/visa/visaFraming';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
-const getShownTexts = (): string[] =>
+const getRenderedTexts = (): string[] =>
   screen.getAllByText(/\p{L}/u).map(({ children }) => children.join(''));
 
 const getTruncatedTexts = () =>
@@ -46,7 +46,7 @@ it('1: a fresh install shows the empty state and no sign-in prompt', async () =>
   expect(screen.queryByText(/sign in|log in|register/i)).toBeNull();
 });
 
-it('2: a denied camera offers Settings, and the library still works', async () => {
+it('2: with the camera permission denied, Open Settings is shown and a library import succeeds', async () => {
   await renderApp(createTestServices({ cameraPermission: 'denied' }));
   await openSourcePicker('visa');
 
@@ -58,7 +58,7 @@ it('2: a denied camera offers Settings, and the library still works', async () =
   expect(getButton('Preview')).toBeEnabled();
 });
 
-it('3: the initial crop centers one clear face at the right size', async () => {
+it('3: the initial crop centers one clear face at a head height within the target range', async () => {
   const services = await renderApp();
 
   await importSample('visa', 'portrait');
@@ -74,7 +74,7 @@ it('3: the initial crop centers one clear face at the right size', async () => {
   expect(screen.getByText('Head size OK')).toBeVisible();
 });
 
-it('4: a photo without a face says so, and pinch and drag still work', async () => {
+it('4: a photo without a face shows faceNotFound and accepts pinch and drag', async () => {
   const services = await renderApp();
   await importSample('visa', 'landscape');
 
@@ -118,7 +118,7 @@ it('6: a third free save opens the paywall and writes no file', async () => {
   expect(services.fileSystem.temporaryFiles.size).toBe(0);
 });
 
-it('7: Restore purchases after a reinstall makes saving unlimited again', async () => {
+it('7: Restore purchases after a reinstall removes the export limit', async () => {
   const services = createTestServices({
     billing: { purchaseState: 'restorable' },
   });
@@ -136,7 +136,7 @@ it('7: Restore purchases after a reinstall makes saving unlimited again', async 
   expect(services.billing.purchaseCount).toBe(0);
 });
 
-it('8: crossed passport corners disable Preview until the shape is fixed', async () => {
+it('8: crossed passport corners disable Preview until the quadrilateral is convex', async () => {
   const services = await renderEditor({ kind: 'passport' });
 
   await performDrag('corner-0', { x: 310, y: 60 });
@@ -167,21 +167,21 @@ it('9: a visa photo is created and saved without the store and without an error'
   expect(services.errorLog.getEntries()).toEqual([]);
 });
 
-it('10: another language changes all text on Home without a restart', async () => {
+it('10: a language change updates all text on Home without a restart', async () => {
   await renderApp();
-  const englishTexts = getShownTexts();
+  const englishTexts = getRenderedTexts();
 
   await pressButton('Language');
   await selectOption('Deutsch');
   await pressButton(germanMessages.common.back);
 
   expect(screen.getByText(germanMessages.home.emptyTitle)).toBeVisible();
-  expect(getShownTexts().filter((text) => englishTexts.includes(text))).toEqual(
-    ['Bingkai'],
-  );
+  expect(
+    getRenderedTexts().filter((text) => englishTexts.includes(text)),
+  ).toEqual(['Bingkai']);
 });
 
-it('11: deleting a saved project leaves its image in the photo library', async () => {
+it('11: deleting a saved project keeps its image in the photo library', async () => {
   const services = await renderPreview();
   await pressButton('Save JPG');
   await pressButton('Done');
@@ -196,7 +196,7 @@ it('11: deleting a saved project leaves its image in the photo library', async (
   expect(services.photoLibrary.savedPhotos).toHaveLength(1);
 });
 
-// Jest has no layout engine. e2e/layout.e2e.ts measures the overflow in a browser.
+// Jest has no layout engine. e2e/screens.e2e.ts measures the overflow in a browser.
 it('12: the largest text in the dark theme truncates no label, and chips have an icon and text', async () => {
   const services = createTestServices();
   seedSettings(services, { theme: 'dark' });

@@ -5,8 +5,8 @@ import { pinchElement } from '../support/gestures';
 import { tapElement } from '../support/tap';
 import type { Driver, ScreenScenario } from './driver';
 
-/** Holds each slow operation until the control is cleared. */
-const HOLD_OPERATIONS = { operationDelay: 600_000 };
+/** Blocks each delayed operation until `operationDelay` is set again. */
+const BLOCK_OPERATIONS = { operationDelay: 600_000 };
 
 const tapExactButton = ({ page }: Driver, name: string): Promise<void> =>
   tapElement(page.getByRole('button', { name, exact: true }).last());
@@ -71,7 +71,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
     'preview-detector-failed',
     t('checks.detectorFailed.visa'),
   );
-  await setControls(page, { failure: 'none', ...HOLD_OPERATIONS });
+  await setControls(page, { failure: 'none', ...BLOCK_OPERATIONS });
   await tapButton(t('common.retry'));
   await inspectState('preview-checking', t('checks.running'));
   await setControls(page, { operationDelay: 0 });
@@ -79,7 +79,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
   await driver.launchApp();
   await driver.importSample('visa', 'landscape');
   await page.getByText(t('warning.faceNotFound.title')).waitFor();
-  await setControls(page, { failure: 'render', ...HOLD_OPERATIONS });
+  await setControls(page, { failure: 'render', ...BLOCK_OPERATIONS });
   await tapExactButton(driver, t('common.preview'));
   await inspectState('preview-rendering', t('preview.rendering'));
   await setControls(page, { operationDelay: 0 });
@@ -90,7 +90,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
     'preview-no-face',
     t('warning.faceNotFound.advice_retake'),
   );
-  await setControls(page, HOLD_OPERATIONS);
+  await setControls(page, BLOCK_OPERATIONS);
   await tapButton(t('preview.save'));
   await inspectState('preview-saving', t('preview.save'));
   await tapExactButton(driver, t('common.back'));

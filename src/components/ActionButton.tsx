@@ -11,7 +11,7 @@ import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 type ButtonVariant =
-  'filled' | 'tonal' | 'surface' | 'destructive' | 'text' | 'quiet';
+  'filled' | 'tonal' | 'surface' | 'destructive' | 'text' | 'muted';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -22,7 +22,7 @@ const VARIANT_COLORS: Record<
   surface: { container: 'surface', content: 'text' },
   destructive: { container: 'error', content: 'onError' },
   text: { content: 'primary' },
-  quiet: { content: 'muted' },
+  muted: { content: 'muted' },
 };
 
 const CONTAINED_HEIGHT = 52;
@@ -51,9 +51,9 @@ export const ActionButton = ({
   const palette = usePalette();
   const isLargeText = useLargeText();
   const colors = VARIANT_COLORS[variant];
-  const container =
+  const containerColor =
     isDisabled && colors.container ? 'raised' : colors.container;
-  const content = isDisabled ? 'muted' : colors.content;
+  const contentColor = isDisabled ? 'muted' : colors.content;
 
   return (
     <Touchable
@@ -64,24 +64,24 @@ export const ActionButton = ({
       disabled={isDisabled || isBusy}
       onPress={onPress}
       actionKey={label}
-      rippleColor={palette[content] + RIPPLE_ALPHA}
+      rippleColor={palette[contentColor] + RIPPLE_ALPHA}
       style={{
-        flexGrow: container ? 1 : 0,
+        flexGrow: containerColor ? 1 : 0,
         justifyContent: 'center',
         maxWidth: '100%',
-        minHeight: container ? CONTAINED_HEIGHT : MIN_TOUCH_TARGET,
+        minHeight: containerColor ? CONTAINED_HEIGHT : MIN_TOUCH_TARGET,
         borderRadius: RADII.button,
-        backgroundColor: container && palette[container],
+        backgroundColor: containerColor && palette[containerColor],
       }}
     >
       <View
-        className={`flex-row items-center justify-center gap-2 py-2 ${container ? 'px-4' : 'px-3'}`}
+        className={`flex-row items-center justify-center gap-2 py-2 ${containerColor ? 'px-4' : 'px-3'}`}
       >
-        {isBusy && <Spinner color={content} />}
+        {isBusy && <Spinner color={contentColor} />}
         {!isBusy && !isLargeText && icon && (
-          <AppIcon name={icon} size={20} color={content} />
+          <AppIcon name={icon} size={20} color={contentColor} />
         )}
-        <AppText variant="label" color={content} isCentered>
+        <AppText variant="label" color={contentColor} isCentered>
           {label}
         </AppText>
       </View>

@@ -11,7 +11,7 @@ import {
 /** The distance in points after which a touch counts as horizontal or as vertical. */
 const DIRECTION_THRESHOLD = 6;
 
-/** Returns a pan that leaves vertical swipes to the enclosing scroll view. */
+/** Returns a pan that fails on a vertical swipe, so the enclosing scroll view receives it. */
 export const createHorizontalPan = (): PanGesture =>
   Gesture.Pan()
     .activeOffsetX([-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD])

@@ -25,7 +25,7 @@ import { MIN_TOUCH_TARGET, OVERLAY_COLORS, RADII } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 
-/** A drag past this many points, or a flick faster than this many points per second, closes. */
+/** The thresholds at which a drag calls `onClose`, in points and in points per second. */
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
 const DRAG_SLOP = 10;
@@ -51,7 +51,7 @@ export const BottomSheet = ({
 
   useEffect(() => offsetY.set(withTiming(0, TRANSITION)), [offsetY]);
 
-  // A covered sheet, such as one below the paywall, must not take Android's Back.
+  // A covered sheet, such as one below the paywall, must not handle `hardwareBackPress`.
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener(
@@ -65,7 +65,7 @@ export const BottomSheet = ({
     }, [onClose]),
   );
 
-  // Content that scrolls keeps its own drags, and only the handle closes the sheet.
+  // While `isScrollable`, the gesture's hit area is only the handle.
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
     .activeOffsetY(DRAG_SLOP)

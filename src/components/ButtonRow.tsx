@@ -5,7 +5,7 @@ interface ButtonRowProps {
   children: ReactNode;
 }
 
-/** Buttons side by side, or one per line when their labels need the room. */
+/** A row of buttons that wraps when their labels exceed its width. */
 export const ButtonRow = ({ children }: ButtonRowProps): ReactNode => (
   <View className="flex-row flex-wrap justify-around gap-x-3 gap-y-2">
     {children}

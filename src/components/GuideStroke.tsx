@@ -11,7 +11,7 @@ interface GuideStrokeProps {
   isDashed?: boolean;
 }
 
-/** A light stroke over a dark one, which shows on a white wall and on dark hair. */
+/** A light stroke over a dark one, which is visible on light and on dark pixels. */
 export const GuideStroke = ({
   path,
   isDashed = false,

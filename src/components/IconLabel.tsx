@@ -12,7 +12,7 @@ interface IconLabelProps {
   label: string;
   iconColor?: ColorName;
   color?: ColorName;
-  /** What the icon means, for screen readers. */
+  /** The icon's text alternative, appended to the accessible name. */
   spokenStatus?: string;
 }
 

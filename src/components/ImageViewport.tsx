@@ -5,7 +5,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { Size } from '@/types/geometry';
 
-/** Fractions of the window's height. At large text the screen scrolls, so the picture gets more. */
+/** Fractions of the window's height. At large text the screen scrolls, so the minimum is higher. */
 const MIN_HEIGHT_FRACTION = 0.38;
 const LARGE_TEXT_MIN_HEIGHT_FRACTION = 0.55;
 
@@ -15,7 +15,7 @@ interface ImageViewportProps {
   children: (size: Size) => ReactNode;
 }
 
-/** The picture area of the camera and the editors. It takes the height that the controls leave. */
+/** The image area of the camera and the editors. It fills its parent's remaining height. */
 export const ImageViewport = ({
   minHeightFraction,
   children,

@@ -13,7 +13,7 @@ interface ListRowProps {
   icon: IconName;
   title: string;
   subtitle?: string;
-  /** Puts the icon on a green tile and the title in bold. */
+  /** Renders `icon` on `primaryContainer` and `title` in semibold. */
   isProminent?: boolean;
   color?: ColorName;
   /** Shown on a pressable row; null shows none. */

@@ -10,7 +10,7 @@ interface MessageStateProps {
   icon: IconName;
   title: string;
   message: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

@@ -10,14 +10,14 @@ import { IconControl } from './IconControl';
 
 interface ScreenHeaderProps {
   title: string;
-  leaveAction?: 'back' | 'close';
+  navigationAction?: 'back' | 'close';
   /** Controls at the trailing edge. */
   children?: ReactNode;
 }
 
 export const ScreenHeader = ({
   title,
-  leaveAction = 'back',
+  navigationAction = 'back',
   children,
 }: ScreenHeaderProps): ReactNode => {
   const { t } = useTranslation();
@@ -31,8 +31,8 @@ export const ScreenHeader = ({
     <View className="p-1">
       <View className="flex-row items-center justify-between">
         <IconControl
-          icon={leaveAction === 'back' ? 'arrow-left' : 'close'}
-          label={t(`common.${leaveAction}`)}
+          icon={navigationAction === 'back' ? 'arrow-left' : 'close'}
+          label={t(`common.${navigationAction}`)}
           onPress={goBack}
         />
         {!isLargeText && <View className="flex-1">{heading}</View>}

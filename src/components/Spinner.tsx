@@ -9,7 +9,7 @@ interface SpinnerProps {
   color?: ColorName;
 }
 
-/** The system draws it, so it keeps turning while Skia blocks JavaScript. Pair it with text. */
+/** A native view, so it animates while Skia blocks the JavaScript thread. Screen readers skip it. */
 export const Spinner = ({
   size = 'small',
   color = 'primary',

@@ -19,7 +19,7 @@ interface ToastProps {
   onAction: () => void;
 }
 
-/** Dark in both themes. It takes its own room, so it covers no control, and never times out. */
+/** Dark in both themes. It is in the layout flow, so it covers no control. It has no timeout. */
 export const Toast = ({
   tone,
   message,

@@ -12,7 +12,7 @@ interface ToastProviderProps {
   children: ReactNode;
 }
 
-/** Holds the toast that outlives a screen. `ScreenFrame` draws it. Only a success times out. */
+/** Holds the toast that persists across screens. `ScreenFrame` renders it. Only `success` has a timeout. */
 export const ToastProvider = ({ children }: ToastProviderProps): ReactNode => {
   const [toast, setToast] = useState<AppToastMessage | null>(null);
 

@@ -11,7 +11,7 @@ const createControl = (onPress, actionKey) => (
 
 let pageX = 0;
 
-/** Taps a control, changes its action under the finger, and returns the new action's handler. */
+/** Taps a control, replaces its `actionKey`, and returns the new action's handler. */
 const replaceTappedAction = () => {
   // The previous tap is module state, so each test uses its own position.
   pageX += 100;

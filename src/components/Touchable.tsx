@@ -5,7 +5,7 @@ import { usePressGuard } from '@/hooks/usePressGuard';
 
 interface TouchableProps extends ComponentProps<typeof TouchableRipple> {
   onPress: () => void;
-  /** Set it when one control stands for different actions over time. */
+  /** Identifies the action of a control whose action changes between renders. */
   actionKey?: string;
 }
 

@@ -14,7 +14,7 @@ export const goBack = (): void =>
 export const openSourcePicker = (request: ImportRequest): void =>
   router.navigate({ pathname: '/source', params: { ...request } });
 
-/** The screens of an import replace each other, so Back always leaves the import. */
+/** The screens of an import replace each other, so Back always exits the import. */
 export const switchImportScreen = (
   pathname: ImportPath,
   request: ImportRequest,

@@ -12,8 +12,8 @@ import { useActionContext } from './useActionContext';
 interface AdjustStorage<Adjust> {
   /** Stores `adjust` if it differs from the value that the editor last loaded or stored. */
   saveChanges(): Promise<void>;
-  /** Declares that `stored` came from the project's record and is no change by the user. */
-  markStored(stored: Adjust): void;
+  /** Records `storedAdjust` as the persisted value, so that `saveChanges` does not write it again. */
+  markStored(storedAdjust: Adjust): void;
 }
 
 /** A write from JavaScript reaches the UI thread later, and a direct `get` could precede it. */
@@ -23,12 +23,12 @@ const readOnUiThread = <Value>(value: SharedValue<Value>): Promise<Value> =>
     return value.get();
   });
 
-export const useAdjustStorage = <Edited extends Project>(
-  project: Edited,
-  adjust: SharedValue<Edited['adjust']>,
-): AdjustStorage<Edited['adjust']> => {
+export const useAdjustStorage = <EditedProject extends Project>(
+  project: EditedProject,
+  adjust: SharedValue<EditedProject['adjust']>,
+): AdjustStorage<EditedProject['adjust']> => {
   const context = useActionContext();
-  const storedAdjust = useRef<Edited['adjust']>(project.adjust);
+  const storedAdjustRef = useRef<EditedProject['adjust']>(project.adjust);
 
   // The queue makes each call wait for the outcome of the previous write.
   const [queue] = useState(createTaskQueue);
@@ -36,17 +36,17 @@ export const useAdjustStorage = <Edited extends Project>(
   const saveChanges = useCallback(
     () =>
       queue.runTask(project.id, async () => {
-        const stored = storedAdjust.current;
-        const current = await readOnUiThread(adjust);
-        if (isDeepEqual(current, stored)) return;
-        await saveAdjust(context, project, current);
-        storedAdjust.current = current;
+        const previousAdjust = storedAdjustRef.current;
+        const currentAdjust = await readOnUiThread(adjust);
+        if (isDeepEqual(currentAdjust, previousAdjust)) return;
+        await saveAdjust(context, project, currentAdjust);
+        storedAdjustRef.current = currentAdjust;
       }),
     [context, project, adjust, queue],
   );
 
-  const markStored = useCallback((stored: Edited['adjust']) => {
-    storedAdjust.current = stored;
+  const markStored = useCallback((storedAdjust: EditedProject['adjust']) => {
+    storedAdjustRef.current = storedAdjust;
   }, []);
 
   return { saveChanges, markStored };

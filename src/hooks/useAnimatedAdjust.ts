@@ -14,7 +14,7 @@ export interface AnimatedAdjust<Adjust> {
   previousAdjust: SharedValue<Adjust>;
   progress: SharedValue<number>;
   /** Changes the value from JavaScript: a button, an accessibility action or a detection. */
-  animateTo(next: Adjust): void;
+  animateAdjust(nextAdjust: Adjust): void;
 }
 
 export const useAnimatedAdjust = <Adjust>(
@@ -24,15 +24,15 @@ export const useAnimatedAdjust = <Adjust>(
   const previousAdjust = useSharedValue(initialAdjust);
   const progress = useSharedValue(1);
 
-  const animateTo = useCallback(
-    (next: Adjust) => {
+  const animateAdjust = useCallback(
+    (nextAdjust: Adjust) => {
       previousAdjust.set(adjust.get());
       progress.set(0);
-      adjust.set(next);
+      adjust.set(nextAdjust);
       progress.set(withTiming(1, TRANSITION));
     },
     [adjust, previousAdjust, progress],
   );
 
-  return { adjust, previousAdjust, progress, animateTo };
+  return { adjust, previousAdjust, progress, animateAdjust };
 };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears and whenever it changes. */
+/** Announces `message` to the screen reader on mount and on each change. */
 export const useAnnouncement = (message: string | null): void => {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

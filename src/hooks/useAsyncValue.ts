@@ -9,9 +9,9 @@ type AsyncState<Value> =
 
 export type AsyncValue<Value> = AsyncState<Value> & { retry(): void };
 
-/** Calls `load` on mount, when its identity changes and on `retry`. Logs a failure as `operation`. */
+/** Calls `loadValue` on mount, when its identity changes and on `retry`. Logs a failure as `operation`. */
 export const useAsyncValue = <Value>(
-  load: () => Promise<Value>,
+  loadValue: () => Promise<Value>,
   operation = 'load',
 ): AsyncValue<Value> => {
   // `AppProviders` loads the stores above the context.
@@ -21,7 +21,7 @@ export const useAsyncValue = <Value>(
 
   useEffect(() => {
     let isCurrent = true;
-    load().then(
+    loadValue().then(
       (value) => isCurrent && setState({ status: 'loaded', value }),
       (error: unknown) => {
         errorLog?.recordError(operation, error);
@@ -31,7 +31,7 @@ export const useAsyncValue = <Value>(
     return () => {
       isCurrent = false;
     };
-  }, [load, attemptCount, errorLog, operation]);
+  }, [loadValue, attemptCount, errorLog, operation]);
 
   const retry = useCallback(() => {
     setState({ status: 'loading' });

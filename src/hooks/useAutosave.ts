@@ -9,13 +9,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 const AUTOSAVE_DELAY_MS = 500;
 
 /**
- * Calls `save` 500 ms after the first unsaved change of `value`. Later changes do not restart the
- * delay, so a long gesture is saved as it goes, and crosses to JavaScript only twice a second.
- * `save` must read `value` on the UI thread, so that every change after its read schedules a save.
+ * Calls `saveValue` 500 ms after the first unsaved change of `value`. Later changes do not restart
+ * the delay, so a long gesture is saved with at most two calls to JavaScript per second.
+ * `saveValue` must read `value` on the UI thread, so that any later change schedules a save.
  */
 export const useAutosave = <Value>(
   value: SharedValue<Value>,
-  save: () => void,
+  saveValue: () => void,
 ): void => {
   const isScheduled = useSharedValue(false);
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -23,9 +23,9 @@ export const useAutosave = <Value>(
   const scheduleSave = useCallback(() => {
     timeout.current = setTimeout(() => {
       isScheduled.set(false);
-      save();
+      saveValue();
     }, AUTOSAVE_DELAY_MS);
-  }, [isScheduled, save]);
+  }, [isScheduled, saveValue]);
 
   useAnimatedReaction(
     () => value.get(),

@@ -9,7 +9,7 @@ interface Countdown {
   cancelCountdown(): void;
 }
 
-/** A self-timer. Leaving the foreground cancels it. */
+/** A self-timer. An app state other than `active` cancels it. */
 export const useCountdown = (onFinish: () => void): Countdown => {
   const [secondsLeft, setSecondsLeft] = useState<number | null>(null);
   const handleFinish = useEffectEvent(onFinish);

@@ -34,7 +34,7 @@ export const useCropGesture = (
 ): ComposedGesture =>
   useMemo(() => {
     const pixelsPerPoint = VISA_OUTPUT_SIZE.width / frame.width;
-    const toOutputPoint = (x: number, y: number): Point => {
+    const getOutputPoint = (x: number, y: number): Point => {
       'worklet';
       return {
         x: (x - frame.left) * pixelsPerPoint,
@@ -68,7 +68,7 @@ export const useCropGesture = (
           'worklet';
           applyStep({
             scaleFactor: scaleChange,
-            focalPoint: toOutputPoint(focalX, focalY),
+            focalPoint: getOutputPoint(focalX, focalY),
           });
         }),
       Gesture.Rotation()
@@ -78,7 +78,7 @@ export const useCropGesture = (
           'worklet';
           applyStep({
             rotationDeg: toDegrees(rotationChange),
-            focalPoint: toOutputPoint(anchorX, anchorY),
+            focalPoint: getOutputPoint(anchorX, anchorY),
           });
         }),
     );

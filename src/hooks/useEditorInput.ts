@@ -23,7 +23,7 @@ export const useEditorInput = (projectId: string): EditorInput => {
     const { projectQueue, services, sourceImages } = context;
     const lease = sourceImages.retainImage(getProject(context, projectId));
     Promise.all([
-      // The previous visit's last write may still be queued.
+      // The previous session's last write may still be queued.
       projectQueue.runTask(projectId, async () =>
         getProject(context, projectId),
       ),

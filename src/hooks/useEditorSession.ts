@@ -15,10 +15,10 @@ import { useAppStateChange } from './useAppStateChange';
 import { useAutosave } from './useAutosave';
 import { type Task, useTask } from './useTask';
 
-export interface EditorSession<Edited extends Project> extends AnimatedAdjust<
-  Edited['adjust']
-> {
-  detection: Edited['detection'] | { status: 'pending' | 'failed' };
+export interface EditorSession<
+  EditedProject extends Project,
+> extends AnimatedAdjust<EditedProject['adjust']> {
+  detection: EditedProject['detection'] | { status: 'pending' | 'failed' };
   /** True while detection or a rotation of the source is about to replace `adjust`. */
   isLocked: boolean;
   task: Task;
@@ -29,21 +29,23 @@ export interface EditorSession<Edited extends Project> extends AnimatedAdjust<
 }
 
 /**
- * What both editors share: detection, Reset and autosave. `project` is the record as it was when
+ * Detection, Reset and autosave for both editors. `project` is the record as it was when
  * the editor opened and must keep its identity.
  */
-export const useEditorSession = <Edited extends Project>(
-  project: Edited,
-): EditorSession<Edited> => {
+export const useEditorSession = <EditedProject extends Project>(
+  project: EditedProject,
+): EditorSession<EditedProject> => {
   const context = useActionContext();
   const task = useTask();
   const { runTask } = task;
-  const animatedAdjust = useAnimatedAdjust<Edited['adjust']>(project.adjust);
-  const { adjust, animateTo } = animatedAdjust;
+  const animatedAdjust = useAnimatedAdjust<EditedProject['adjust']>(
+    project.adjust,
+  );
+  const { adjust, animateAdjust } = animatedAdjust;
   const { saveChanges, markStored } = useAdjustStorage(project, adjust);
   const isDetected = useRef(project.detection.status === 'done');
   const [detection, setDetection] = useState<
-    EditorSession<Edited>['detection']
+    EditorSession<EditedProject>['detection']
   >(
     project.detection.status === 'done'
       ? project.detection
@@ -52,7 +54,7 @@ export const useEditorSession = <Edited extends Project>(
 
   const saveWithThumbnail = useCallback(async () => {
     await saveChanges();
-    // Home falls back to the previous thumbnail, and the next visit renders it again.
+    // Home falls back to the previous thumbnail, and the next session renders it again.
     await logFailure(
       context,
       'refreshThumbnail',
@@ -61,21 +63,24 @@ export const useEditorSession = <Edited extends Project>(
   }, [context, project, saveChanges]);
 
   /** Stores the user's changes, runs detection and shows the adjustment that is stored after it. */
-  const runDetection = useCallback(async (): Promise<Edited> => {
+  const runDetection = useCallback(async (): Promise<EditedProject> => {
     setDetection({ status: 'pending' });
     try {
       await saveChanges();
-      const detected = (await detectSubject(context, project.id)) as Edited;
-      isDetected.current = detected.detection.status === 'done';
-      markStored(detected.adjust);
-      animateTo(detected.adjust);
-      setDetection(detected.detection);
-      return detected;
+      const detectedProject = (await detectSubject(
+        context,
+        project.id,
+      )) as EditedProject;
+      isDetected.current = detectedProject.detection.status === 'done';
+      markStored(detectedProject.adjust);
+      animateAdjust(detectedProject.adjust);
+      setDetection(detectedProject.detection);
+      return detectedProject;
     } catch (error) {
       setDetection({ status: 'failed' });
       throw error;
     }
-  }, [context, project, animateTo, markStored, saveChanges]);
+  }, [context, project, animateAdjust, markStored, saveChanges]);
 
   const retryDetection = useCallback(
     () => runTask('autosave', () => runDetection().then(saveWithThumbnail)),
@@ -114,9 +119,9 @@ export const useEditorSession = <Edited extends Project>(
     retryDetection,
     resetAdjust: () =>
       detection.status === 'done'
-        ? animateTo(proposeAdjust({ ...project, detection }))
+        ? animateAdjust(proposeAdjust({ ...project, detection }))
         : runTask('autosave', async () =>
-            animateTo(proposeAdjust(await runDetection())),
+            animateAdjust(proposeAdjust(await runDetection())),
           ),
     rotatePhoto: () =>
       task.runExclusive('rotate', () => rotateSource(context, project.id)),

@@ -13,14 +13,14 @@ import type { Task } from './useTask';
 /** `sharedInstead` is a save that fell back to the share sheet. */
 type ExportOutcome = 'saved' | 'shared' | 'sharedInstead' | 'notRecorded';
 
-export const OUTCOME_TONES = {
+export const EXPORT_OUTCOME_TONES = {
   saved: 'success',
   sharedInstead: 'neutral',
   notRecorded: 'warning',
 } as const;
 
 export interface Exporter {
-  /** The outcome of this screen's exports so far. */
+  /** The outcome of this screen's last export. `shared` does not replace `saved`. */
   outcome: ExportOutcome | null;
   clearOutcome(): void;
   startExport(projectId: string, target: ExportTarget): void;
@@ -48,15 +48,21 @@ export const useExport = (task: Task): Exporter => {
   const [outcome, setOutcome] = useState<ExportOutcome | null>(null);
   const lastProjectId = useRef('');
 
-  const reportOutcome = (next: ExportOutcome): void => {
-    if (next === 'saved') context.services.haptics.playFeedback('success');
+  const reportOutcome = (nextOutcome: ExportOutcome): void => {
+    if (nextOutcome === 'saved')
+      context.services.haptics.playFeedback('success');
     if (isFocused.current) {
       // A share after a save keeps the save's confirmation on screen.
       setOutcome((previous) =>
-        previous === 'saved' && next === 'shared' ? previous : next,
+        previous === 'saved' && nextOutcome === 'shared'
+          ? previous
+          : nextOutcome,
       );
-    } else if (next !== 'shared') {
-      showToast({ tone: OUTCOME_TONES[next], message: t(`preview.${next}`) });
+    } else if (nextOutcome !== 'shared') {
+      showToast({
+        tone: EXPORT_OUTCOME_TONES[nextOutcome],
+        message: t(`preview.${nextOutcome}`),
+      });
     }
   };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BYTES_PER_KB } from '@/imaging/encode';
 
-/** Returns a function that formats a size. It rounds up, so no file looks under a limit that it exceeds. */
+/** Returns a function that formats a size. It rounds up, so it never hides an exceeded limit. */
 export const useFileSizeText = (): ((byteCount: number) => string) => {
   const { t } = useTranslation();
   return (byteCount) =>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { type RefObject, useCallback, useRef } from 'react';
 
-/** Tells work that finishes later whether its screen still has focus. */
+/** Returns a ref that holds whether the screen has focus, for asynchronous callbacks. */
 export const useFocusRef = (): RefObject<boolean> => {
   const isFocused = useRef(true);
   useFocusEffect(

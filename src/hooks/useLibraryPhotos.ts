@@ -61,11 +61,11 @@ export const useLibraryPhotos = ({
       });
       pendingRequest.current = request;
       const finishRequest = (
-        update: (previous: PhotoPages) => PhotoPages,
+        updatePages: (previous: PhotoPages) => PhotoPages,
       ): void => {
         if (pendingRequest.current !== request) return;
         pendingRequest.current = null;
-        setPages(update);
+        setPages(updatePages);
       };
       request.then(
         (page) => {

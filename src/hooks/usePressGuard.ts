@@ -7,7 +7,7 @@ import { type ControlState, isAccidentalTap, type Tap } from '@/helpers/taps';
 let previousTap: Tap | null = null;
 
 /**
- * Returns a press handler that ignores a tap meant for the control that was at its position before.
+ * Returns a press handler that ignores a tap intended for the previous control at the same position.
  * A new `actionKey` makes the control count as another one.
  */
 export const usePressGuard = (

@@ -11,7 +11,7 @@ import type { TravelerProfile } from '@/types/traveler';
 
 import { useActionContext } from './useActionContext';
 
-/** Follows `store` only while the screen has focus, so a covered one skips each autosave. */
+/** Subscribes to `store` only while the screen has focus, so an autosave renders no covered screen. */
 const useStoreWhileFocused = <State>(store: ReadableStore<State>): State => {
   const [state, setState] = useState(store.getState);
   useFocusEffect(

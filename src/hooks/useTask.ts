@@ -14,10 +14,13 @@ export interface Task {
   busyOperation: Operation | null;
   failure: Failure | null;
   clearFailure(): void;
-  /** Runs `work` and reports its failure, until the same operation succeeds. */
-  runTask(operation: Operation, work: () => Promise<unknown>): void;
+  /** Runs `runOperation` and reports its failure, until the same operation succeeds. */
+  runTask(operation: Operation, runOperation: () => Promise<unknown>): void;
   /** Like `runTask`, with a busy state. A call during another, such as a double tap, is ignored. */
-  runExclusive(operation: Operation, work: () => Promise<unknown>): void;
+  runExclusive(
+    operation: Operation,
+    runOperation: () => Promise<unknown>,
+  ): void;
 }
 
 /**
@@ -41,8 +44,8 @@ export const useTask = (): Task => {
   }, []);
 
   const runTask = useCallback<Task['runTask']>(
-    (operation, work) => {
-      work().then(
+    (operation, runOperation) => {
+      runOperation().then(
         () => failedOperation.current === operation && clearFailure(),
         (error: unknown) => {
           errorLog.recordError(operation, error);
@@ -60,13 +63,13 @@ export const useTask = (): Task => {
   );
 
   const runExclusive = useCallback<Task['runExclusive']>(
-    (operation, work) => {
+    (operation, runOperation) => {
       if (isRunning.current) return;
       isRunning.current = true;
       setBusyOperation(operation);
       clearFailure();
       runTask(operation, () =>
-        work().finally(() => {
+        runOperation().finally(() => {
           isRunning.current = false;
           setBusyOperation(null);
         }),

@@ -4,18 +4,18 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useAppStateChange } from './useAppStateChange';
 
-const getTodayTime = (): number => startOfToday().getTime();
+const getStartOfTodayMs = (): number => startOfToday().getTime();
 
 /** Returns the start of the local day. It changes at midnight and on returning to the app. */
 export const useToday = (): Date => {
-  const [todayTime, setTodayTime] = useState(getTodayTime);
-  useAppStateChange(() => setTodayTime(getTodayTime()));
+  const [startOfTodayMs, setStartOfTodayMs] = useState(getStartOfTodayMs);
+  useAppStateChange(() => setStartOfTodayMs(getStartOfTodayMs()));
   useEffect(() => {
     const timeout = setTimeout(
-      () => setTodayTime(getTodayTime()),
+      () => setStartOfTodayMs(getStartOfTodayMs()),
       startOfTomorrow().getTime() - Date.now(),
     );
     return () => clearTimeout(timeout);
-  }, [todayTime]);
-  return useMemo(() => new Date(todayTime), [todayTime]);
+  }, [startOfTodayMs]);
+  return useMemo(() => new Date(startOfTodayMs), [startOfTodayMs]);
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TravelerProfile } from '@/types/traveler';
 
-/** Returns a function that gives a traveler's name, or "Traveler 2" until there is one. */
+/** Returns a function that returns `name`, or a label such as "Traveler 2" when it is null. */
 export const useTravelerName = (): ((
   traveler: Pick<TravelerProfile, 'name' | 'number'>,
 ) => string) => {

@@ -20,7 +20,7 @@ import { useFocusRef } from './useFocusRef';
 /** A cancellation has no message. */
 export type ReportedOutcome = Exclude<UnlockOutcome, 'cancelled'>;
 
-export const OUTCOME_TONES = {
+export const UNLOCK_OUTCOME_TONES = {
   unlocked: 'success',
   alreadyUnlocked: 'success',
   nothingToRestore: 'neutral',
@@ -32,18 +32,18 @@ export const OUTCOME_TONES = {
 
 const REQUESTS = { purchase: purchaseUnlock, restore: restoreUnlock };
 
-export interface Unlock {
+export interface UnlockController {
   /** The running request, also one that another screen started. */
   openRequest: UnlockRequest | null;
   isPending: boolean;
-  /** The outcome of this screen's last request while it is still true, or else `pending`. */
+  /** The outcome of this screen's last request while it matches the entitlement, or else `pending`. */
   outcome: ReportedOutcome | null;
   clearOutcome(): void;
   startRequest(request: UnlockRequest): void;
 }
 
 /** An outcome that arrives after the screen has lost focus is shown as a toast. */
-export const useUnlock = (): Unlock => {
+export const useUnlock = (): UnlockController => {
   const { t } = useTranslation();
   const context = useActionContext();
   const showToast = useAppToast();
@@ -55,16 +55,16 @@ export const useUnlock = (): Unlock => {
 
   const runRequest = async (request: UnlockRequest): Promise<void> => {
     setLastOutcome(null);
-    // An earlier request's toast is about to be out of date.
+    // Hides the toast of the previous request.
     showToast(null);
     const outcome = await REQUESTS[request](context);
     if (outcome === 'cancelled') return;
     if (isFocused.current) {
-      // `pending` is read from the entitlement, which also knows when it ends.
+      // `pending` is read from the entitlement, which also records the approval.
       if (outcome !== 'pending') setLastOutcome(outcome);
     } else {
       showToast({
-        tone: OUTCOME_TONES[outcome],
+        tone: UNLOCK_OUTCOME_TONES[outcome],
         message: t(
           outcome === 'unlocked'
             ? 'paywall.unlockedTitle'
@@ -77,7 +77,7 @@ export const useUnlock = (): Unlock => {
   const isPending = isAwaitingApproval(state);
   const isCurrent =
     lastOutcome !== null &&
-    (!state.unlock.unlocked || OUTCOME_TONES[lastOutcome] === 'success');
+    (!state.unlock.unlocked || UNLOCK_OUTCOME_TONES[lastOutcome] === 'success');
   const pendingOutcome = isPending ? 'pending' : null;
 
   return {

@@ -26,17 +26,17 @@ export const useVerdict = (
   const context = useActionContext();
   const today = useToday();
   const { id } = project;
-  const judgement = useAsyncValue(
+  const judgeResult = useAsyncValue(
     useCallback(
       async () => isEnabled && judgeProject(context, id),
       [context, id, isEnabled],
     ),
     'judge',
   );
-  const { retry } = judgement;
+  const { retry } = judgeResult;
   const verdict = getCurrentVerdict(project);
   const isDetecting =
-    judgement.status === 'loading' && project.detection.status !== 'done';
+    judgeResult.status === 'loading' && project.detection.status !== 'done';
 
   if (verdict && !isDetecting) {
     return {
@@ -46,7 +46,7 @@ export const useVerdict = (
       retry,
     };
   }
-  return judgement.status === 'failed'
-    ? { status: 'failed', error: judgement.error, retry }
+  return judgeResult.status === 'failed'
+    ? { status: 'failed', error: judgeResult.error, retry }
     : { status: 'checking', retry };
 };

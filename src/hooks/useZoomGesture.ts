@@ -18,15 +18,17 @@ type Zoom = { scale: number; x: number; y: number };
 
 /** Pinch, drag and double tap for content that is centered in a viewport and never leaves it. */
 export const useZoomGesture = (
-  content: Size,
-  viewport: Size,
+  contentSize: Size,
+  viewportSize: Size,
 ): [ComposedGesture, ReturnType<typeof useAnimatedStyle<ViewStyle>>] => {
   const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
 
   const clampZoom = ({ scale, x, y }: Zoom): Zoom => {
     'worklet';
-    const maxX = Math.max(0, content.width * scale - viewport.width) / 2;
-    const maxY = Math.max(0, content.height * scale - viewport.height) / 2;
+    const maxX =
+      Math.max(0, contentSize.width * scale - viewportSize.width) / 2;
+    const maxY =
+      Math.max(0, contentSize.height * scale - viewportSize.height) / 2;
     return {
       scale,
       x: clampValue(x, -maxX, maxX),
@@ -37,15 +39,15 @@ export const useZoomGesture = (
   /** Returns the zoom at `targetScale` that keeps the content under `focalPoint` in position. */
   const scaleZoom = (targetScale: number, focalPoint: Point): Zoom => {
     'worklet';
-    const current = zoom.get();
+    const currentZoom = zoom.get();
     const scale = clampValue(targetScale, 1, MAX_SCALE);
-    const factor = scale / current.scale;
-    const focalX = focalPoint.x - viewport.width / 2;
-    const focalY = focalPoint.y - viewport.height / 2;
+    const factor = scale / currentZoom.scale;
+    const focalX = focalPoint.x - viewportSize.width / 2;
+    const focalY = focalPoint.y - viewportSize.height / 2;
     return clampZoom({
       scale,
-      x: focalX + (current.x - focalX) * factor,
-      y: focalY + (current.y - focalY) * factor,
+      x: focalX + (currentZoom.x - focalX) * factor,
+      y: focalY + (currentZoom.y - focalY) * factor,
     });
   };
 

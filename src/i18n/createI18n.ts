@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-/** Returns an instance that is ready at once, so the first render is already translated. */
+/** Returns an instance that is initialized synchronously, so the first render is already translated. */
 export const createI18n = (language: Language): i18n => {
   const instance = createInstance();
   void instance.init({

@@ -12,11 +12,11 @@ const resolveChinese = (subtags: string[]): Language => {
 };
 
 const matchLanguage = (tag: string): Language | undefined => {
-  const [code, ...subtags] = tag.toLowerCase().split(/[-_]/);
-  if (code === 'zh') return resolveChinese(subtags);
+  const [languageCode, ...subtags] = tag.toLowerCase().split(/[-_]/);
+  if (languageCode === 'zh') return resolveChinese(subtags);
   // Older Android versions report Indonesian by its withdrawn ISO 639 code.
-  if (code === 'in') return 'id';
-  return LANGUAGES.find((language) => language === code);
+  if (languageCode === 'in') return 'id';
+  return LANGUAGES.find((language) => language === languageCode);
 };
 
 /** Returns the first supported language among the BCP 47 `tags`, or English. */

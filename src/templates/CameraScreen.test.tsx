@@ -42,7 +42,7 @@ describe('capture', () => {
     expect(getStoredVisa(services).guideFrame).not.toBeNull();
   });
 
-  it('returns from the editor to Home, not to the camera', async () => {
+  it('is replaced by the editor, so Back opens Home', async () => {
     await renderCamera('visa');
     await pressButton('Take photo');
 
@@ -51,7 +51,7 @@ describe('capture', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('stays open with a message when the disk is full', async () => {
+  it('shows storageFull and stays open when the project cannot be stored', async () => {
     const services = await renderCamera('visa');
     services.storage.isDiskFull = true;
 
@@ -62,7 +62,7 @@ describe('capture', () => {
     expect(getStoredProjects(services)).toEqual([]);
   });
 
-  it('reports a full disk at the shutter as such', async () => {
+  it('shows storageFull when the captured file cannot be written', async () => {
     const services = await renderCamera('visa');
     services.fileSystem.isDiskFull = true;
 
@@ -115,7 +115,7 @@ describe('controls', () => {
     expect(getButton('Self-timer: 3 s')).toBeVisible();
   });
 
-  it('offers no camera switch or timer for a passport page', async () => {
+  it('has no camera switch or timer for a passport page', async () => {
     await renderCamera('passport');
 
     expect(queryButton('Switch camera')).toBeNull();
@@ -205,7 +205,7 @@ describe('release', () => {
 });
 
 describe('unavailable', () => {
-  it('offers the library when the camera fails to start', async () => {
+  it('links to the library when the camera fails to start', async () => {
     await renderCamera('passport', { cameraError: 'start' });
     expect(screen.getByText('Camera unavailable')).toBeVisible();
 
@@ -214,7 +214,7 @@ describe('unavailable', () => {
     expect(screen).toHavePathnameWithParams('/library?kind=passport');
   });
 
-  it('says so when the capture fails', async () => {
+  it('shows "Camera unavailable" when the capture fails', async () => {
     await renderCamera('visa', { cameraError: 'capture' });
 
     await pressButton('Take photo');
@@ -222,7 +222,7 @@ describe('unavailable', () => {
     expect(screen.getByText('Camera unavailable')).toBeVisible();
   });
 
-  it('starts the camera again on Try again', async () => {
+  it('restarts the camera on Try again', async () => {
     const { camera } = await renderCamera('visa', { cameraError: 'start' });
     camera.error = 'none';
 

@@ -38,7 +38,7 @@ export const CameraScreen = (): ReactNode => {
         />
       ) : (
         <Screen
-          header={<ScreenHeader title={title} leaveAction="close" />}
+          header={<ScreenHeader title={title} navigationAction="close" />}
           toast={<FailureToast task={task} />}
         >
           {(hasFailed || isDenied) && (

@@ -35,7 +35,7 @@ interface CaptureScreenProps {
   onUnavailable: () => void;
 }
 
-/** The camera screen while the camera works. */
+/** The camera screen while the permission is granted and the camera has not failed. */
 export const CaptureScreen = ({
   request,
   task,
@@ -52,11 +52,11 @@ export const CaptureScreen = ({
     useCameraSettings(kind, task);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const importFrom = usePhotoImport(request, task);
+  const startImport = usePhotoImport(request, task);
   const capturePhoto = usePhotoCapture(viewfinderRef, onUnavailable);
 
   const { secondsLeft, startCountdown, cancelCountdown } = useCountdown(() =>
-    importFrom(capturePhoto),
+    startImport(capturePhoto),
   );
   const isImporting = task.busyOperation === 'import';
   const isLocked = isImporting || secondsLeft !== null;
@@ -64,7 +64,7 @@ export const CaptureScreen = ({
   const handleShutterPress = (): void => {
     if (secondsLeft !== null) cancelCountdown();
     else if (timerDelay > 0) startCountdown(timerDelay);
-    else importFrom(capturePhoto);
+    else startImport(capturePhoto);
   };
 
   const handleSwitchPress = (): void => {
@@ -109,7 +109,7 @@ export const CaptureScreen = ({
     <>
       <Screen
         header={
-          <ScreenHeader title={title} leaveAction="close">
+          <ScreenHeader title={title} navigationAction="close">
             {kind === 'visa' && (
               <TimerControl seconds={timerDelay} onChange={handleTimerChange} />
             )}
@@ -150,7 +150,7 @@ export const CaptureScreen = ({
             />
           )}
         </View>
-        {/* A long hint must not come between the picture and the shutter. */}
+        {/* At large text the hint would push the shutter away from the viewfinder. */}
         {isLargeText && hint}
       </Screen>
       <ImportOverlay task={task} />

@@ -51,7 +51,7 @@ const expectStoredProposal = (
 ) => {
   const project = getStoredVisa(services);
   expect(project.detection.status).toBe('done');
-  // Storage turns -0 into 0.
+  // JSON serializes -0 as 0.
   expect(project.adjust).toEqual(
     JSON.parse(JSON.stringify(proposeAdjust(project))),
   );
@@ -90,11 +90,11 @@ describe('pending detection', () => {
 
   it('keeps the adjustment and status of a migrated project', async () => {
     const services = createTestServices();
-    const seeded = await seedProject(services, { isJudged: true });
+    const seededProject = await seedProject(services, { isJudged: true });
     const project = {
-      ...seeded,
+      ...seededProject,
       status: 'saved',
-      adjust: { ...seeded.adjust, scale: 2 },
+      adjust: { ...seededProject.adjust, scale: 2 },
       detection: { status: 'pending' },
     };
     services.storage.entries.set(
@@ -116,7 +116,7 @@ describe('pending detection', () => {
 });
 
 describe('failed detection', () => {
-  it('is reported as a failure, not as faceNotFound', async () => {
+  it('shows the detection error instead of faceNotFound', async () => {
     await renderFailedEditor();
 
     expect(screen.getByText('Face detection failed')).toBeVisible();
@@ -140,7 +140,7 @@ describe('failed detection', () => {
     expect(screen.getByText('Head size OK')).toBeVisible();
   });
 
-  it('keeps a manual alignment through a retry', async () => {
+  it('keeps a manual alignment after a retry', async () => {
     const services = await renderFailedEditor();
     await pinchPhoto(2);
 

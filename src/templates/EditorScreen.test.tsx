@@ -62,19 +62,19 @@ describe('autosave', () => {
   });
 
   it.each([
-    ['leaving', () => pressButton('Back')],
+    ['Back', () => pressButton('Back')],
     ['backgrounding', () => changeAppState('background')],
-  ])('stores a change immediately on %s', async (_name, interrupt) => {
+  ])('stores a change immediately on %s', async (_name, interruptEditing) => {
     const services = await renderEditor();
     const { scale } = getStoredVisa(services).adjust;
     await pinchPhoto(1.4);
 
-    await interrupt();
+    await interruptEditing();
 
     expect(getStoredVisa(services).adjust.scale).toBeCloseTo(1.4 * scale);
   });
 
-  it('reports a full disk and keeps the change on screen', async () => {
+  it('reports a full disk and keeps the unsaved adjustment', async () => {
     const { storage } = await renderEditor();
     storage.isDiskFull = true;
 
@@ -114,7 +114,7 @@ describe('autosave', () => {
 });
 
 describe('reopening', () => {
-  it('keeps the adjustment after a restart and does not detect again', async () => {
+  it('restores the stored adjustment after a restart without calling detectFaces', async () => {
     const services = await renderApp();
     await importSample('visa', 'portrait');
     await pinchPhoto(1.4);
@@ -127,7 +127,7 @@ describe('reopening', () => {
     expect(services.faceDetection.requestedPaths).toHaveLength(1);
   });
 
-  it('leaves a saved project unchanged when nothing is edited', async () => {
+  it('does not modify a saved project without an edit', async () => {
     const services = await renderEditor({ fields: EXPORTED_FIELDS });
     const project = getStoredVisa(services);
 
@@ -136,7 +136,7 @@ describe('reopening', () => {
     expect(getStoredVisa(services)).toEqual(project);
   });
 
-  it('makes an edited project a draft', async () => {
+  it('sets the status of an edited project to draft', async () => {
     const services = await renderEditor({ fields: EXPORTED_FIELDS });
     await pinchPhoto(1.4);
 

@@ -15,11 +15,16 @@ import {
 import { screen } from '@testing-library/react-native';
 
 const GUIDE_URL = '/guide/traveler-1';
-const holder = {
+const HOLDER = {
   surname: 'SAMPLE',
   givenNames: 'ALEX',
   birthDate: '1990-01-01',
 };
+const COVERED_MRZ = createWarning('mrz', {
+  warning: 'mrzUnreadable',
+  remedy: 'retake',
+  cause: 'covered',
+});
 
 /** Opens the guide of a traveler with a saved photo and a passport page. */
 const renderGuide = async (
@@ -34,12 +39,12 @@ const renderGuide = async (
   );
   await seedVerdict(services, inspection, {
     kind: 'passport',
-    fields: { holder, outputBytes: 286_000, ...fields },
+    fields: { holder: HOLDER, outputBytes: 286_000, ...fields },
   });
   return renderApp(services, { initialUrl: GUIDE_URL });
 };
 
-const renderPhotoOnly = async () => {
+const renderGuideWithoutPassport = async () => {
   const services = createTestServices();
   await seedProject(services);
   return renderApp(services, { initialUrl: GUIDE_URL });
@@ -77,8 +82,8 @@ describe('files', () => {
     expect(sharing.sharedFiles).toMatchObject([{ mimeType }]);
   });
 
-  it('starts a missing file for this traveler', async () => {
-    await renderPhotoOnly();
+  it('opens the source picker with travelerId for a missing file', async () => {
+    await renderGuideWithoutPassport();
 
     await pressButton(/^Passport page, Not created yet/);
 
@@ -88,7 +93,7 @@ describe('files', () => {
   });
 
   it('judges a file that has no verdict', async () => {
-    const services = await renderPhotoOnly();
+    const services = await renderGuideWithoutPassport();
 
     expect(getStoredVisa(services).verdict).not.toBeNull();
   });
@@ -120,22 +125,22 @@ describe('passport fields', () => {
     ]);
   });
 
-  it('disables a field that the MRZ leaves empty', async () => {
+  it('disables a field that is empty in the MRZ', async () => {
     await renderGuide({ mrz: createMrz({ name: 'SAMPLE' }) });
 
     expect(getButton('Given names Not stated, copy')).toBeDisabled();
   });
 
-  it('names the cause of a failed read and offers a retake', async () => {
-    const check = createWarning('mrz', {
-      warning: 'mrzUnreadable',
-      remedy: 'retake',
-      cause: 'covered',
-    });
-    const services = await renderGuide({ checks: [check] });
+  it('shows the cause of mrzUnreadable', async () => {
+    await renderGuide({ checks: [COVERED_MRZ] });
+
     expect(
       screen.getByText(/^Something covers the bottom lines .* retake\.$/),
     ).toBeVisible();
+  });
+
+  it('opens the source picker with retakeId after mrzUnreadable', async () => {
+    const services = await renderGuide({ checks: [COVERED_MRZ] });
 
     await pressButton('Retake passport page');
 
@@ -157,7 +162,7 @@ describe('refusals', () => {
     expect(screen).toHavePathname(`/preview/${id}`);
   });
 
-  it('starts a retake of the photo', async () => {
+  it('opens the source picker with the visa photo’s retakeId', async () => {
     const services = await renderGuide();
     await pressButton('If the form refuses a file');
 

@@ -57,7 +57,7 @@ it('announces the progress of the checks', async () => {
   expect(getAnnouncements()).toContain('Checking file 2 of 2…');
 });
 
-it('names the warning of a file that had no verdict', async () => {
+it('shows the warning of a file that had no verdict', async () => {
   await openExportSheet(
     await seedTravelers({ Alex: [{ sampleId: 'landscape' }] }),
   );
@@ -80,7 +80,7 @@ describe('with a missing source', () => {
     return openExportSheet(services);
   };
 
-  it('names the file and the cause', async () => {
+  it('lists the file with its error', async () => {
     await openWithMissingSource();
 
     expect(
@@ -125,7 +125,7 @@ describe('free saves', () => {
     expect(screen.getByText('This uses 1 free save.')).toBeVisible();
   });
 
-  it('opens the paywall and writes nothing when too few are left', async () => {
+  it('opens the paywall and writes no file when the export exceeds the free limit', async () => {
     const { fileSystem } = await shareWithOneFreeSave();
 
     expect(screen).toHavePathname('/paywall');

@@ -102,7 +102,7 @@ describe('project list', () => {
     );
   });
 
-  it('updates the date when the app returns on the next day', async () => {
+  it('updates the date when the app becomes active on the next day', async () => {
     const services = createTestServices();
     await seedProject(services);
     await renderApp(services);
@@ -174,7 +174,7 @@ describe('project deletion', () => {
   const requestDeletion = () =>
     performAccessibilityAction(/^Alex, Visa photo/, 'delete');
 
-  it('names the project in the dialog', async () => {
+  it('shows the project’s title in the dialog', async () => {
     await renderHome();
     await pressButton('Options for Alex · Visa photo');
 
@@ -183,7 +183,7 @@ describe('project deletion', () => {
     expect(screen.getByText(/^“Alex · Visa photo” and/)).toBeOnTheScreen();
   });
 
-  it('deletes only the chosen project', async () => {
+  it('deletes only the selected project', async () => {
     const services = await renderHome({ Alex: [{}], Sam: [{}] });
     await requestDeletion();
 

@@ -19,7 +19,7 @@ const renderHome = async (projectsByName = { Alex: [SAVED_VISA], Sam: [{}] }) =>
 const getSelectedTraveler = () => screen.getByRole('radio', { checked: true });
 
 describe('selection', () => {
-  it('starts at the traveler of the last updated project', async () => {
+  it('defaults to the traveler of the last updated project', async () => {
     await renderHome({
       Alex: [{}],
       Sam: [{ fields: { updatedAt: '2026-12-01T12:00:00.000Z' } }],
@@ -37,7 +37,7 @@ describe('selection', () => {
     expect(getButton('Visa photo, Saved')).toBeVisible();
   });
 
-  it('gives a project from a card to the selected traveler', async () => {
+  it('assigns a project created from a card to the selected traveler', async () => {
     const services = await renderHome();
     await selectOption('Alex, Not finished');
 
@@ -50,7 +50,7 @@ describe('selection', () => {
     });
   });
 
-  it('moves to an added traveler', async () => {
+  it('selects an added traveler', async () => {
     await renderHome();
     await selectOption('Alex, Not finished');
 
@@ -104,7 +104,7 @@ describe('rename', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Samira');
   });
 
-  it('keeps the text when discarding is declined', async () => {
+  it('keeps the text on Keep editing', async () => {
     await renderHome();
     await typeName('Samira');
     await pressButton('Cancel');

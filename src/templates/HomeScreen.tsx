@@ -37,7 +37,7 @@ export const HomeScreen = (): ReactNode => {
   const projects = useProjectList();
   const travelers = useTravelers();
   const [traveler, selectTraveler] = useSelectedTraveler(travelers);
-  const getName = useTravelerName();
+  const getTravelerName = useTravelerName();
   const today = useToday();
   const task = useTask();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -62,8 +62,8 @@ export const HomeScreen = (): ReactNode => {
 
   if (!traveler) return <FirstRunScreen task={task} />;
 
-  const getTravelerName = ({ travelerId }: Project): string =>
-    getName(travelers.find(({ id }) => id === travelerId) ?? traveler);
+  const getOwnerName = ({ travelerId }: Project): string =>
+    getTravelerName(travelers.find(({ id }) => id === travelerId) ?? traveler);
 
   const sheetProject =
     sheet?.type === 'project' &&
@@ -103,7 +103,7 @@ export const HomeScreen = (): ReactNode => {
             renderItem={({ item, index }) => (
               <ProjectRow
                 project={item}
-                travelerName={getTravelerName(item)}
+                travelerName={getOwnerName(item)}
                 today={today}
                 isFirst={index === 0}
                 isLast={index === projects.length - 1}
@@ -127,7 +127,7 @@ export const HomeScreen = (): ReactNode => {
       {sheetProject && (
         <ProjectSheet
           project={sheetProject}
-          travelerName={getTravelerName(sheetProject)}
+          travelerName={getOwnerName(sheetProject)}
           travelers={travelers}
           initialView={sheet.view}
           onClose={closeSheet}

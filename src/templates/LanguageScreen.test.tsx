@@ -32,7 +32,7 @@ it('applies the selected language without a restart', async () => {
   expect(screen.getByRole('radio', { name: 'Русский' })).toBeChecked();
 });
 
-it('keeps the choice after a restart', async () => {
+it('restores the language after a restart', async () => {
   const services = await renderLanguages();
   await selectOption('Deutsch');
 
@@ -41,7 +41,7 @@ it('keeps the choice after a restart', async () => {
   expect(screen.getByText(germanMessages.home.emptyTitle)).toBeVisible();
 });
 
-it('returns to the system’s language on System default', async () => {
+it('applies the system’s language on System default', async () => {
   const services = createTestServices({ languageTags: ['de-AT'] });
   seedSettings(services, { language: 'en' });
   await renderLanguages(services);
@@ -53,7 +53,7 @@ it('returns to the system’s language on System default', async () => {
   ).toBeVisible();
 });
 
-it('follows a change of the system’s language', async () => {
+it('applies a change of the system’s language', async () => {
   const { device } = await renderLanguages();
 
   act(() => device.setLanguageTags(['de-DE']));

@@ -45,7 +45,7 @@ describe('listing', () => {
     expect(screen.getByText('Loading your photos…')).toBeVisible();
   });
 
-  it('offers the camera when the library is empty', async () => {
+  it('links to the camera when the library is empty', async () => {
     await renderLibrary(createTestServices({ librarySize: 0 }));
     expect(screen.getByText('No photos found')).toBeVisible();
 
@@ -54,7 +54,7 @@ describe('listing', () => {
     expect(screen).toHavePathname('/camera');
   });
 
-  it('loads again on Try again after a failure', async () => {
+  it('reloads on Try again after a failure', async () => {
     const services = createTestServices();
     jest
       .spyOn(services.photoLibrary, 'listPhotos')
@@ -82,7 +82,7 @@ describe('listing', () => {
     expect(getCells()).toHaveLength(5);
   });
 
-  it('reads one page of 50,000 photos at first', async () => {
+  it('requests only the first page of 50,000 photos on mount', async () => {
     const services = createTestServices({ librarySize: 50_000 });
     const listPhotos = jest.spyOn(services.photoLibrary, 'listPhotos');
 
@@ -119,7 +119,7 @@ describe('access', () => {
     expect(queryButton('Manage selection')).toBeNull();
   });
 
-  it('offers Settings and Browse files when access is denied', async () => {
+  it('shows Open Settings and Browse files when access is denied', async () => {
     await renderLibrary(createTestServices({ libraryPermission: 'denied' }));
 
     expect(screen.getByText('No access to your photos')).toBeVisible();
@@ -174,7 +174,7 @@ describe('import', () => {
     expect(importImage).toHaveBeenCalledTimes(1);
   });
 
-  it('opens no editor when the user has left before the import ends', async () => {
+  it('opens no editor when Back is pressed during the import', async () => {
     const services = await renderLibrary();
 
     fireEvent.press(getButton('Photo 1'));
@@ -192,7 +192,7 @@ describe('import', () => {
       /damaged or isn’t a photo/,
     ],
   ])(
-    'refuses %s and creates no project',
+    'rejects %s and creates no project',
     async (_name, bytes, expectedMessage) => {
       const services = await renderLibrary();
       services.filePicker.selectedFile = { name: 'photo.jpg', bytes };
@@ -211,7 +211,7 @@ describe('import', () => {
     ['imageTooSmall', /under 100 pixels/],
     ['photoNotDownloaded', /couldn’t be downloaded from iCloud/],
     ['storageFull', /out of space/],
-  ] as const)('names the cause %s', async (code, expectedMessage) => {
+  ] as const)('shows the message for %s', async (code, expectedMessage) => {
     const { imageImport } = await renderLibrary();
     jest
       .spyOn(imageImport, 'importImage')
@@ -222,7 +222,7 @@ describe('import', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('can import again after a failure with no known cause', async () => {
+  it('allows a retry after an error without a code', async () => {
     const { imageImport } = await renderLibrary();
     jest
       .spyOn(imageImport, 'importImage')
@@ -250,7 +250,7 @@ describe('dates and albums', () => {
     expect(screen.getByText(format(takenAt, 'LLLL y'))).toBeVisible();
   });
 
-  it('starts the grid at the end of a chosen year', async () => {
+  it('starts the grid at the end of the selected year', async () => {
     await renderLargeLibrary();
 
     await pressButton('Newest');
@@ -259,7 +259,7 @@ describe('dates and albums', () => {
     expect(screen.getByText('December 2025')).toBeVisible();
   });
 
-  it('lists only the photos of a chosen album', async () => {
+  it('lists only the photos of the selected album', async () => {
     const { photoLibrary } = await renderLargeLibrary();
     const [album] = await photoLibrary.listAlbums();
     const photos = await photoLibrary.listPhotos({

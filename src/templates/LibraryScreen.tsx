@@ -30,19 +30,21 @@ export const LibraryScreen = (): ReactNode => {
   const request = useImportRequest();
   const task = useTask();
   const permission = useRequiredPermission(photoLibrary, task);
-  const importFrom = usePhotoImport(request, task);
+  const startImport = usePhotoImport(request, task);
   const [filter, setFilter] = useState<LibraryFilter>({
     album: null,
     year: null,
   });
-  const [openField, setOpenField] = useState<FilterField | null>(null);
+  const [openFilterField, setOpenFilterField] = useState<FilterField | null>(
+    null,
+  );
 
   const header = (
     <ScreenHeader title={t('library.title')}>
       <ActionButton
         variant="text"
         label={t('library.browseFiles')}
-        onPress={() => importFrom(filePicker.pickImage)}
+        onPress={() => startImport(filePicker.pickImage)}
       />
     </ScreenHeader>
   );
@@ -58,14 +60,14 @@ export const LibraryScreen = (): ReactNode => {
               <LibraryFilterBar
                 filter={filter}
                 hasAlbums={permission === 'granted'}
-                onOpen={setOpenField}
+                onOpen={setOpenFilterField}
               />
             </>
           }
           filter={filter}
           isLimited={permission === 'limited'}
           task={task}
-          onSelect={(photo) => importFrom(async () => photo)}
+          onSelect={(photo) => startImport(async () => photo)}
           onTakePhoto={() => switchImportScreen('/camera', request)}
         />
       ) : (
@@ -83,12 +85,12 @@ export const LibraryScreen = (): ReactNode => {
           )}
         </Screen>
       )}
-      {openField && (
+      {openFilterField && (
         <LibraryFilterSheet
-          field={openField}
+          field={openFilterField}
           filter={filter}
           onChange={setFilter}
-          onClose={() => setOpenField(null)}
+          onClose={() => setOpenFilterField(null)}
         />
       )}
       <ImportOverlay task={task} />

@@ -50,14 +50,14 @@ const getMaxHandleX = async (): Promise<number> => {
 
 const MAX_VISIBLE_X = VIEWPORT_SIZE.width - VIEWPORT_PADDING;
 
-const importWithDetection = async (detect: typeof detectPassportPage) => {
+const importWithDetection = async (detectPage: typeof detectPassportPage) => {
   await renderApp();
-  jest.mocked(detectPassportPage).mockImplementationOnce(detect);
+  jest.mocked(detectPassportPage).mockImplementationOnce(detectPage);
   await importSample('passport', 'passport');
 };
 
 describe('detection', () => {
-  it('offers no edit while it is pending', async () => {
+  it('disables editing while it is pending', async () => {
     await importWithDetection(() => new Promise(() => {}));
 
     expect(screen.getByText('Finding the page…')).toBeVisible();
@@ -66,21 +66,21 @@ describe('detection', () => {
     expect(getSlider()).toBeDisabled();
   });
 
-  it('reports a failure as a failure', async () => {
+  it('shows an error with a retry when detectPassportPage rejects', async () => {
     await importWithDetection(() => Promise.reject(new Error('Out of memory')));
 
     expect(screen.getByText('Page detection failed')).toBeVisible();
     expect(getButton('Try again')).toBeEnabled();
   });
 
-  it('asks for manual corners when it finds no page', async () => {
+  it('shows the manual corner advice when detectPassportPage returns null', async () => {
     await importWithDetection(async () => null);
 
     expect(screen.getByText(/^Drag each corner/)).toBeVisible();
     expect(getButton('Preview')).toBeEnabled();
   });
 
-  it('does not ask for manual corners when it finds the page', async () => {
+  it('omits the manual corner advice for a detected page', async () => {
     await renderEditor({ kind: 'passport' });
 
     expect(screen.getByText('Page found')).toBeVisible();
@@ -103,7 +103,7 @@ describe('viewport', () => {
     expect(await getMaxHandleX()).toBeLessThan(MAX_VISIBLE_X - 10);
   });
 
-  it('follows a corner that is dragged out of view', async () => {
+  it('zooms out to include a corner dragged outside it', async () => {
     await renderEditor({ kind: 'passport' });
 
     await performDrag('corner-2', { x: 60 });
@@ -162,7 +162,7 @@ describe('corners', () => {
     },
   );
 
-  it('names and moves the corners as they appear after a quarter turn', async () => {
+  it('labels the corners by their screen position after a quarter turn', async () => {
     const services = await renderEditor({ kind: 'passport' });
     const bottomLeft = getStoredPassport(services).adjust.corners[3];
     await pressButton('Rotate right');

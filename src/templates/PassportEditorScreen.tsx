@@ -5,7 +5,10 @@ import { View } from 'react-native';
 
 import { EditorLayout } from '@/components/editor/EditorLayout';
 import { EditorStatus } from '@/components/editor/EditorStatus';
-import { getDetectionStatus, type Status } from '@/components/editor/status';
+import {
+  getDetectionStatus,
+  type StatusContent,
+} from '@/components/editor/status';
 import { IconControl } from '@/components/IconControl';
 import { BrightnessSlider } from '@/components/passport/BrightnessSlider';
 import { PageCanvas } from '@/components/passport/PageCanvas';
@@ -33,35 +36,35 @@ export const PassportEditorScreen = ({
 }: PassportEditorScreenProps): ReactNode => {
   const { t } = useTranslation();
   const session = useEditorSession(project);
-  const { adjust, animateTo, detection, isLocked } = session;
+  const { adjust, animateAdjust, detection, isLocked } = session;
   const sourceSize = useMemo(() => getSourceSize(project), [project]);
-  const [showsWholePhoto, setShowsWholePhoto] = useState(false);
+  const [isWholePhotoVisible, setIsWholePhotoVisible] = useState(false);
   const isDetected = detection.status === 'done';
   const hasFailed = detection.status === 'failed';
   const page = isDetected ? detection.page : null;
   const visibleArea = useMemo(
     () =>
-      page && !showsWholePhoto ? page.corners : getSizeCorners(sourceSize),
-    [page, showsWholePhoto, sourceSize],
+      page && !isWholePhotoVisible ? page.corners : getSizeCorners(sourceSize),
+    [page, isWholePhotoVisible, sourceSize],
   );
 
   const { cornerProblem, problems } = useLiveValue(() => {
     'worklet';
-    const current = adjust.get();
-    const problem = getCornerProblem(current.corners);
+    const currentAdjust = adjust.get();
+    const problem = getCornerProblem(currentAdjust.corners);
     return {
       cornerProblem: problem,
       // A problem's region changes on every frame of a drag, and the chips do not use it.
       problems:
         isDetected && !problem
-          ? getPageProblems(current, sourceSize, page).map(
+          ? getPageProblems(currentAdjust, sourceSize, page).map(
               ({ warning, remedy }) => ({ warning, remedy }),
             )
           : null,
     };
   });
 
-  const getStatus = (): Status => {
+  const getStatus = (): StatusContent => {
     if (cornerProblem && !isLocked) return getCornerStatus(t, cornerProblem);
     return problems
       ? getPageStatus(t, problems)
@@ -69,10 +72,10 @@ export const PassportEditorScreen = ({
   };
 
   const rotateClockwise = (): void => {
-    const current = adjust.get();
-    animateTo({
-      ...current,
-      quarterTurns: ((current.quarterTurns + 1) % 4) as QuarterTurns,
+    const currentAdjust = adjust.get();
+    animateAdjust({
+      ...currentAdjust,
+      quarterTurns: ((currentAdjust.quarterTurns + 1) % 4) as QuarterTurns,
     });
   };
 
@@ -81,7 +84,7 @@ export const PassportEditorScreen = ({
       project={project}
       session={session}
       canPreview={!cornerProblem}
-      renderPicture={(viewportSize) => (
+      renderCanvas={(viewportSize) => (
         <PageCanvas
           image={image}
           sourceSize={sourceSize}
@@ -104,15 +107,15 @@ export const PassportEditorScreen = ({
           onPress={rotateClockwise}
         />
         <IconControl
-          icon={showsWholePhoto ? 'magnify-scan' : 'magnify-minus-outline'}
+          icon={isWholePhotoVisible ? 'magnify-scan' : 'magnify-minus-outline'}
           container="surface"
           label={
-            showsWholePhoto
+            isWholePhotoVisible
               ? t('passportEditor.zoomToPage')
               : t('passportEditor.showWholePhoto')
           }
           isDisabled={!page}
-          onPress={() => setShowsWholePhoto(!showsWholePhoto)}
+          onPress={() => setIsWholePhotoVisible(!isWholePhotoVisible)}
         />
         <BrightnessSlider adjust={adjust} isDisabled={isLocked} />
       </View>

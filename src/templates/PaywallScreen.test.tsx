@@ -28,7 +28,7 @@ describe('offer', () => {
     expect(getButton('Getting the price…')).toBeDisabled();
   });
 
-  it('shows no passport beside another traveler’s photo', async () => {
+  it('shows thumbnails of the last updated traveler only', async () => {
     const services = createTestServices();
     await seedProject(services, {
       kind: 'passport',
@@ -47,7 +47,7 @@ describe('offer', () => {
     );
   });
 
-  it('states the remaining free save when an export needs more', async () => {
+  it('shows the remaining free save count', async () => {
     const services = createTestServices();
     seedSettings(services, { freeExportsUsed: 1 });
 
@@ -67,7 +67,7 @@ describe('request', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('disables every button except Not now while it is open', async () => {
+  it('disables every button except Not now while it is running', async () => {
     const { billing } = await renderPaywall();
     billing.delayMs = STORE_DELAY_MS;
 
@@ -99,7 +99,7 @@ describe('after Not now', () => {
     ['succeed', UNLOCKED_MESSAGE],
     ['error', /^The purchase didn’t go through/],
   ] as const)(
-    'reports the late outcome of store behavior %s',
+    'shows a toast with the outcome of store behavior %s',
     async (behavior, expectedMessage) => {
       const { billing } = await renderPaywall({ behavior });
       billing.delayMs = STORE_DELAY_MS;

@@ -9,7 +9,7 @@ import { useEntitlement } from '@/hooks/useStores';
 
 import { UnlockOfferScreen } from './UnlockOfferScreen';
 
-/** Long enough to read the confirmation before the interrupted save resumes. */
+/** How long the confirmation is displayed before the blocked export resumes. */
 const CONFIRMATION_DURATION_MS = 1400;
 
 export const PaywallScreen = (): ReactNode => {

@@ -39,7 +39,7 @@ describe('output', () => {
     expect(screen.getByText('400 × 600 px 39 KB · JPG')).toBeVisible();
   });
 
-  it('names the traveler and the file in the title', async () => {
+  it('shows the traveler’s name and the kind in the title', async () => {
     await renderVerdict();
 
     expect(
@@ -90,7 +90,7 @@ describe('render failure', () => {
     expect(getButton('Save JPG')).toBeEnabled();
   });
 
-  it('names a full disk as the cause', async () => {
+  it('shows storageFull when the disk is full', async () => {
     const { fileSystem } = await renderEditor();
     fileSystem.isDiskFull = true;
 
@@ -150,7 +150,7 @@ describe('Smaller file', () => {
   const renderPassport = (fields) =>
     renderVerdict({}, { kind: 'passport', fields });
 
-  it('is not offered at 200,000 bytes', async () => {
+  it('is hidden at 200,000 bytes', async () => {
     await renderPassport({ outputBytes: 200_000 });
 
     expect(queryButton(/^Smaller file/)).toBeNull();

@@ -66,13 +66,13 @@ const OutputLoader = ({ project }: OutputLoaderProps): ReactNode => {
 export const PreviewScreen = (): ReactNode => {
   const project = useProject(useProjectId());
   const isFocused = useIsFocused();
-  // A new revision is rendered only while Preview has focus, so a covered one skips a retake's.
-  const [shownRevision, setShownRevision] = useState(project?.revision);
-  if (isFocused && shownRevision !== project?.revision)
-    setShownRevision(project?.revision);
+  // A new revision is rendered only while Preview has focus, not during a retake that covers it.
+  const [displayedRevision, setDisplayedRevision] = useState(project?.revision);
+  if (isFocused && displayedRevision !== project?.revision)
+    setDisplayedRevision(project?.revision);
 
   return project ? (
-    <OutputLoader key={shownRevision} project={project} />
+    <OutputLoader key={displayedRevision} project={project} />
   ) : (
     <NotFoundScreen />
   );

@@ -25,6 +25,12 @@ const HEAD_TOO_SMALL = createWarning('framing', {
   remedy: 'adjust',
 });
 const BLUR = createWarning('sharpness', { warning: 'blur', remedy: 'retake' });
+const MRZ_GLARE = createWarning('mrz', {
+  warning: 'mrzUnreadable',
+  remedy: 'retake',
+  cause: 'glare',
+  region: { left: 0.5, top: 0.8, width: 0.1, height: 0.1 },
+});
 
 describe('passed checks', () => {
   it('reports no problems for the sample portrait', async () => {
@@ -33,7 +39,7 @@ describe('passed checks', () => {
     expect(screen.getByText('No problems found')).toBeVisible();
   });
 
-  it('lists them only after a tap', async () => {
+  it('expands the list on a tap', async () => {
     await renderVerdict();
     expect(screen.queryByText('Sharpness')).toBeNull();
 
@@ -72,7 +78,7 @@ describe('problems', () => {
     );
   });
 
-  it('gives no zoom advice when a retake is needed', async () => {
+  it('omits the zoom advice when the worst remedy is retake', async () => {
     await renderVerdict({
       checks: [HEAD_TOO_SMALL, BLUR],
       suggestsSmallerHead: true,
@@ -85,13 +91,16 @@ describe('problems', () => {
   it.each([
     ['adjust', /^Turn the dial/],
     ['retake', /^This photo can’t be leveled/],
-  ] as const)('words headTilted for the remedy %s', async (remedy, advice) => {
-    await renderVerdict({
-      checks: [createWarning('pose', { warning: 'headTilted', remedy })],
-    });
+  ] as const)(
+    'selects the headTilted advice for the remedy %s',
+    async (remedy, advice) => {
+      await renderVerdict({
+        checks: [createWarning('pose', { warning: 'headTilted', remedy })],
+      });
 
-    expect(screen.getByText(advice)).toBeVisible();
-  });
+      expect(screen.getByText(advice)).toBeVisible();
+    },
+  );
 
   it('keeps Save JPG enabled', async () => {
     await renderVerdict({ checks: [BLUR] });
@@ -108,13 +117,13 @@ describe('problems', () => {
 
 describe('checks that did not run', () => {
   /** Opens Preview on a project that is neither detected nor judged. */
-  const renderUndetected = async (services) => {
+  const renderWithPendingDetection = async (services) => {
     const fields: object = { detection: { status: 'pending' } };
     const { id } = await seedProject(services, { fields });
     await renderApp(services, { initialUrl: `/preview/${id}` });
   };
 
-  it('names a skipped topic and does not report "No problems found"', async () => {
+  it('lists a skipped topic instead of "No problems found"', async () => {
     await renderVerdict({
       checks: [...PASSED_CHECKS, { topic: 'framing', status: 'skipped' }],
     });
@@ -123,13 +132,13 @@ describe('checks that did not run', () => {
     expect(screen.queryByText('No problems found')).toBeNull();
   });
 
-  it('reports a detector error and not "Face not found"', async () => {
+  it('shows a detector error instead of "Face not found"', async () => {
     const services = createTestServices();
     jest
       .spyOn(services.faceDetection, 'detectFaces')
       .mockRejectedValue(new Error('Not linked'));
 
-    await renderUndetected(services);
+    await renderWithPendingDetection(services);
 
     expect(screen.getByText('Face detection didn’t run')).toBeVisible();
     expect(screen.queryByText(/Face not found|No problems found/)).toBeNull();
@@ -140,14 +149,14 @@ describe('checks that did not run', () => {
     jest
       .spyOn(services.faceDetection, 'detectFaces')
       .mockRejectedValueOnce(new Error('Not linked'));
-    await renderUndetected(services);
+    await renderWithPendingDetection(services);
 
     await pressButton('Try again');
 
     expect(getStoredVisa(services).detection.status).toBe('done');
   });
 
-  it('reports a file that cannot be read, and judges it on Try again', async () => {
+  it('recovers from a readFile error on Try again', async () => {
     const services = createTestServices();
     const { id } = await seedProject(services, {
       isJudged: true,
@@ -172,14 +181,14 @@ describe('passport', () => {
     givenNames: 'ALEX',
     birthDate: '1990-01-01',
   };
-  const renderRead = (overrides = {}) =>
+  const renderPassportWithMrz = (overrides = {}) =>
     renderVerdict(
       { mrz: createMrz(overrides) },
       { kind: 'passport', fields: { holder: ALEX } },
     );
 
   it('shows the fields of the MRZ and the last arrival date', async () => {
-    await renderRead({ expiryDate: '450101' });
+    await renderPassportWithMrz({ expiryDate: '450101' });
 
     expect(screen.getByTestId('passport-details')).toHaveTextContent(
       /SAMPLE, ALEX.*X0000000.*Jan 1, 1990.*Jan 1, 2045.*Valid for arrival until Jul 1, 2044$/,
@@ -190,9 +199,9 @@ describe('passport', () => {
     [-1, 'This passport has expired'],
     [3, 'Under six months left'],
   ])(
-    'with an expiry in %i months offers another passport and no retake',
+    'with an expiry in %i months shows the renewPassport remedy instead of Retake',
     async (monthCount, title) => {
-      await renderRead({
+      await renderPassportWithMrz({
         expiryDate: format(addMonths(new Date(), monthCount), 'yyMMdd'),
       });
 
@@ -202,26 +211,23 @@ describe('passport', () => {
     },
   );
 
-  it('names the cause of an unreadable MRZ and outlines its region', async () => {
-    const region = { left: 0.5, top: 0.8, width: 0.1, height: 0.1 };
-    const check = createWarning('mrz', {
-      warning: 'mrzUnreadable',
-      remedy: 'retake',
-      cause: 'glare',
-      region,
-    });
-
-    await renderVerdict({ checks: [check] }, { kind: 'passport' });
+  it('shows the cause of mrzUnreadable', async () => {
+    await renderVerdict({ checks: [MRZ_GLARE] }, { kind: 'passport' });
 
     expect(screen.getByText('Glare hides the bottom lines')).toBeVisible();
-    // The picture is 358 points wide, and the outline is 6 points outside the region.
+  });
+
+  it('outlines the region of the worst problem', async () => {
+    await renderVerdict({ checks: [MRZ_GLARE] }, { kind: 'passport' });
+
+    // The image is 358 points wide, and the outline is 6 points outside the region.
     expect(
       screen.getByTestId('problem-region', { includeHiddenElements: true }),
     ).toHaveStyle({ left: 173 });
   });
 
   describe('of another holder', () => {
-    const renderOtherHolder = () => {
+    const renderMismatchedHolder = () => {
       const services = createTestServices();
       seedTraveler(services, { typedName: 'Kim' });
       seedTraveler(services, { id: 'alex', typedName: 'Alex' });
@@ -232,8 +238,8 @@ describe('passport', () => {
       );
     };
 
-    it('suggests only the travelers whose name matches', async () => {
-      await renderOtherHolder();
+    it('lists only the travelers whose name matches', async () => {
+      await renderMismatchedHolder();
 
       expect(getButtonNames(/^Move to/)).toEqual(['Move to Alex']);
     });
@@ -242,8 +248,8 @@ describe('passport', () => {
       ['Move to Alex', /^Alex · Passport page$/],
       ['Keep with Kim', /^Kim · Passport page$/],
       ['A new traveler', /^Alex Sample · Passport page$/],
-    ])('accepts the answer "%s"', async (answer, title) => {
-      const services = await renderOtherHolder();
+    ])('assigns the project on "%s"', async (answer, title) => {
+      const services = await renderMismatchedHolder();
 
       await pressButton(answer);
 

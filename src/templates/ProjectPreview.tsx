@@ -11,7 +11,7 @@ import { Notice } from '@/components/Notice';
 import { ExportToast } from '@/components/preview/ExportToast';
 import { FileActions } from '@/components/preview/FileActions';
 import { HolderQuestion } from '@/components/preview/HolderQuestion';
-import { OutputPicture } from '@/components/preview/OutputPicture';
+import { OutputImage } from '@/components/preview/OutputImage';
 import { PassportDetails } from '@/components/preview/PassportDetails';
 import { PreviewFooter } from '@/components/preview/PreviewFooter';
 import { Reminders } from '@/components/preview/Reminders';
@@ -35,7 +35,7 @@ interface ProjectPreviewProps {
   output: RenderedOutput;
 }
 
-/** The preview screen once the JPG is rendered. */
+/** The preview screen after the JPG is rendered. */
 export const ProjectPreview = ({
   title,
   project,
@@ -47,19 +47,19 @@ export const ProjectPreview = ({
   const exporter = useExport(task);
   const getFileSizeText = useFileSizeText();
   const cost = getExportCost(project, useSettings(), useEntitlement());
-  const printView = useRef<View>(null);
+  const printViewRef = useRef<View>(null);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
-  // The checks block JavaScript, so they start only once the picture is on screen.
-  const [isPictureShown, setIsPictureShown] = useState(false);
-  const verdict = useVerdict(project, isPictureShown);
-  const judged = verdict.status === 'judged' ? verdict : null;
-  const worstProblem = judged?.summary.problems[0];
+  // The checks block JavaScript, so they start only once the image is displayed.
+  const [isImageDisplayed, setIsImageDisplayed] = useState(false);
+  const verdict = useVerdict(project, isImageDisplayed);
+  const judgedVerdict = verdict.status === 'judged' ? verdict : null;
+  const worstProblem = judgedVerdict?.summary.problems[0];
   const byteLimit = BYTE_LIMITS[project.byteLimit];
 
   const shareFile = (option: ShareOption): void =>
     option === 'sharePrint'
       ? task.runExclusive('share', () =>
-          sharePrintPreview(context, project.id, printView),
+          sharePrintPreview(context, project.id, printViewRef),
         )
       : exporter.startExport(project.id, option);
 
@@ -88,12 +88,12 @@ export const ProjectPreview = ({
         }
       >
         <View className="gap-3 px-4 pb-4">
-          <OutputPicture
+          <OutputImage
             kind={project.kind}
             output={output}
             region={worstProblem?.region}
-            printView={printView}
-            onShown={() => setIsPictureShown(true)}
+            printViewRef={printViewRef}
+            onLoadEnd={() => setIsImageDisplayed(true)}
           />
           {output.byteCount > byteLimit && (
             <Notice
@@ -105,11 +105,11 @@ export const ProjectPreview = ({
           )}
           <HolderQuestion project={project} task={task} />
           <VerdictCard project={project} verdict={verdict} />
-          {judged?.summary.passport && (
-            <PassportDetails passport={judged.summary.passport} />
+          {judgedVerdict?.summary.passport && (
+            <PassportDetails passport={judgedVerdict.summary.passport} />
           )}
           <Reminders kind={project.kind} task={task} />
-          {judged?.suggestsSmallerHead && !worstProblem && (
+          {judgedVerdict?.suggestsSmallerHead && !worstProblem && (
             <View className="px-4">
               <IconLabel
                 icon="lightbulb-outline"
@@ -121,7 +121,7 @@ export const ProjectPreview = ({
           <FileActions
             project={project}
             byteCount={output.byteCount}
-            offersRetake={(worstProblem?.remedy ?? 'adjust') === 'adjust'}
+            hasRetakeRow={(worstProblem?.remedy ?? 'adjust') === 'adjust'}
             usesFreeExport={cost === 'freeExport'}
             task={task}
             onSharePdf={() => shareFile('sharePdf')}

@@ -18,7 +18,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 it.each(['/no/such/route', '/editor/unknown-id', '/preview/unknown-id'])(
-  'leads from %s to Home',
+  'shows NotFoundScreen with a link to Home at %s',
   async (initialUrl) => {
     await renderApp(createTestServices(), { initialUrl });
     expect(screen.getByText('Nothing here')).toBeVisible();
@@ -92,7 +92,7 @@ if (Platform.OS === 'android') {
       expect(screen).toHavePathname('/settings');
     });
 
-    it('goes from Preview to the editor', async () => {
+    it('navigates from Preview to the editor', async () => {
       await renderPreview();
 
       await pressAndroidBack();

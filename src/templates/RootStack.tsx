@@ -17,7 +17,7 @@ export const RootStack = (): ReactNode => {
       colors: { ...baseTheme.colors, background: PALETTES[scheme].background },
     };
   }, [scheme]);
-  const riseAnimation = isMotionReduced ? 'fade' : 'slide_from_bottom';
+  const modalAnimation = isMotionReduced ? 'fade' : 'slide_from_bottom';
 
   return (
     <ThemeProvider value={navigationTheme}>
@@ -33,9 +33,12 @@ export const RootStack = (): ReactNode => {
             name="source"
             options={{ presentation: 'transparentModal', animation: 'fade' }}
           />
-          <Stack.Screen name="camera" options={{ animation: riseAnimation }} />
-          <Stack.Screen name="paywall" options={{ animation: riseAnimation }} />
-          {/* On iOS 26 the back swipe spans the whole screen and would compete with editor drags. */}
+          <Stack.Screen name="camera" options={{ animation: modalAnimation }} />
+          <Stack.Screen
+            name="paywall"
+            options={{ animation: modalAnimation }}
+          />
+          {/* On iOS 26 the back swipe spans the whole screen and would conflict with editor drags. */}
           <Stack.Screen
             name="editor/[id]"
             options={{ gestureEnabled: false }}

@@ -29,7 +29,7 @@ const renderWithProjects = async () => {
 };
 
 describe('appearance', () => {
-  it('follows the system by default', async () => {
+  it('defaults to System', async () => {
     await renderSettings();
 
     expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
@@ -52,7 +52,7 @@ describe('appearance', () => {
     });
   });
 
-  it('keeps the choice after a restart', async () => {
+  it('restores the theme after a restart', async () => {
     const services = await renderSettings();
     await selectOption('Dark');
 
@@ -98,10 +98,15 @@ describe('purchase', () => {
 });
 
 describe('about', () => {
-  it('shows the disclaimer and the version', async () => {
-    const { device } = await renderSettings();
+  it('shows the disclaimer', async () => {
+    await renderSettings();
 
     expect(screen.getByText(/Bingkai is independent/)).toBeVisible();
+  });
+
+  it('shows appVersion', async () => {
+    const { device } = await renderSettings();
+
     expect(screen.getByText(`Version ${device.appVersion}`)).toBeVisible();
   });
 
@@ -145,7 +150,7 @@ describe('about', () => {
 });
 
 describe('Delete all projects', () => {
-  it('leaves no record and no image', async () => {
+  it('deletes every record and file', async () => {
     const services = await renderWithProjects();
     await services.fileSystem.writeTemporaryFile(
       'capture.jpg',
@@ -169,7 +174,7 @@ describe('Delete all projects', () => {
     expect(screen.getByText('All projects deleted')).toBeOnTheScreen();
   });
 
-  it('is inactive without projects', async () => {
+  it('is disabled without projects', async () => {
     await renderSettings();
 
     expect(screen.getByText('Nothing to delete')).toBeVisible();

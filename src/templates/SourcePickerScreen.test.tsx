@@ -28,21 +28,18 @@ const renderPicker = (options?: TestServicesOptions) =>
 it.each([
   ['visa', 'Plain light wall'],
   ['passport', 'Lay it flat'],
-] as const)(
-  'offers both sources and the %s tips',
-  async (kind, expectedTip) => {
-    await renderApp();
+] as const)('shows both sources and the %s tips', async (kind, expectedTip) => {
+  await renderApp();
 
-    await openSourcePicker(kind);
+  await openSourcePicker(kind);
 
-    expect(getButton(/^Take photo/)).toBeEnabled();
-    expect(getButton(/^Choose from library/)).toBeEnabled();
-    expect(screen.getByText(expectedTip)).toBeVisible();
-  },
-);
+  expect(getButton(/^Take photo/)).toBeEnabled();
+  expect(getButton(/^Choose from library/)).toBeEnabled();
+  expect(screen.getByText(expectedTip)).toBeVisible();
+});
 
 describe('permissions', () => {
-  it('asks only for the source that the user chooses', async () => {
+  it('requests only the permission of the selected source', async () => {
     const { camera, photoLibrary } = await renderPicker({
       cameraPermission: 'undetermined',
       libraryPermission: 'undetermined',
@@ -161,7 +158,7 @@ describe('a retake', () => {
     [1, /uses your last free save/],
     [2, /needs Unlock/],
   ])(
-    'of an exported project names its cost after %d free saves',
+    'of an exported project shows its cost after %d free saves',
     async (freeExportsUsed, expected) => {
       await renderRetake(new Date().toISOString(), freeExportsUsed);
 
@@ -169,23 +166,23 @@ describe('a retake', () => {
     },
   );
 
-  it('of a draft names no cost', async () => {
+  it('of a draft shows no cost', async () => {
     await renderRetake(null, 1);
 
     expect(screen.queryByText(/starts a new project/)).toBeNull();
   });
 
-  it('keeps the photo when the user goes back during the import', async () => {
+  it('keeps the photo when Back is pressed during the import', async () => {
     const services = await renderRetake(null, 0);
     const { sourcePath } = getStoredVisa(services);
     const { importImage } = services.imageImport;
-    const delay = createDeferred();
+    const importDeferred = createDeferred();
     services.imageImport.importImage = (...args) =>
-      delay.promise.then(() => importImage(...args));
+      importDeferred.promise.then(() => importImage(...args));
     await chooseSample('group');
 
     await pressButton('Back');
-    delay.resolve();
+    importDeferred.resolve();
     await flushPendingUpdates();
 
     expect(getStoredVisa(services).sourcePath).toBe(sourcePath);

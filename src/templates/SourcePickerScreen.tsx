@@ -35,7 +35,7 @@ export const SourcePickerScreen = (): ReactNode => {
   const isLargeText = useLargeText();
   const { height } = useWindowDimensions();
   const task = useTask();
-  const importFrom = usePhotoImport(request, task);
+  const startImport = usePhotoImport(request, task);
   const permissions = {
     camera: usePermission(camera, task),
     library: usePermission(photoLibrary, task),
@@ -50,9 +50,9 @@ export const SourcePickerScreen = (): ReactNode => {
         switchImportScreen(`/${source}`, request);
     });
 
-  // With large text or on a short screen, the advice would push both sources out of view.
-  const isAdviceFirst = !isLargeText && height >= MIN_ADVICE_FIRST_HEIGHT;
-  const advice = deniedSources.length === 0 && (
+  // With large text or on a short screen, the tips would push both sources out of view.
+  const areTipsFirst = !isLargeText && height >= MIN_ADVICE_FIRST_HEIGHT;
+  const tips = deniedSources.length === 0 && (
     <>
       <PhotoExamples kind={request.kind} />
       <PhotoTips kind={request.kind} />
@@ -63,7 +63,7 @@ export const SourcePickerScreen = (): ReactNode => {
     <>
       <BottomSheet title={title} onClose={goBack}>
         {request.retakeId && <RetakeCostNotice projectId={request.retakeId} />}
-        {isAdviceFirst && advice}
+        {areTipsFirst && tips}
         {deniedSources.length > 0 && (
           <Notice
             tone="warning"
@@ -95,11 +95,11 @@ export const SourcePickerScreen = (): ReactNode => {
               isProminent
               icon="folder-outline"
               title={t('library.browseFiles')}
-              onPress={() => importFrom(filePicker.pickImage)}
+              onPress={() => startImport(filePicker.pickImage)}
             />
           )}
         </Card>
-        {!isAdviceFirst && advice}
+        {!areTipsFirst && tips}
       </BottomSheet>
       <ImportOverlay task={task} />
     </>

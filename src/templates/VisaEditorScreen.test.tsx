@@ -86,7 +86,7 @@ describe('chips', () => {
     expect(getAnnouncements()).not.toContain('Finding your face…');
   });
 
-  it('shows the guide labels only while a chip is not OK', async () => {
+  it('shows the guide labels only while a chip’s tone is not success', async () => {
     await renderEditor();
     expect(screen.queryByText('Top of hair')).toBeNull();
 
@@ -103,7 +103,7 @@ describe('chips', () => {
     expect(getButton('Preview')).toBeEnabled();
   });
 
-  it('plays a haptic when the last warning clears', async () => {
+  it('plays haptic feedback when the last warning clears', async () => {
     const { haptics } = await renderEditor();
     await performDrag('crop-pan', { x: 40 });
 

@@ -28,25 +28,27 @@ export const VisaEditorScreen = ({
 }: VisaEditorScreenProps): ReactNode => {
   const { t } = useTranslation();
   const session = useEditorSession(project);
-  const { adjust, animateTo, detection, isLocked } = session;
+  const { adjust, animateAdjust, detection, isLocked } = session;
   const sourceSize = useMemo(() => getSourceSize(project), [project]);
   const status = useFramingStatus(session, sourceSize);
 
-  const zoomBy = (scaleFactor: number): void =>
-    animateTo(applyGestureStep(adjust.get(), sourceSize, { scaleFactor }));
+  const applyZoom = (scaleFactor: number): void =>
+    animateAdjust(applyGestureStep(adjust.get(), sourceSize, { scaleFactor }));
 
   return (
     <EditorLayout
       project={project}
       session={session}
-      renderPicture={(viewportSize) => (
+      renderCanvas={(viewportSize) => (
         <>
           <CropCanvas
             image={image}
             sourceSize={sourceSize}
             viewportSize={viewportSize}
             session={session}
-            needsGuides={status.pills.some(({ tone }) => tone !== 'success')}
+            areGuidesEmphasized={status.pills.some(
+              ({ tone }) => tone !== 'success',
+            )}
           />
           <View className="absolute bottom-2 right-2">
             <IconControl
@@ -72,7 +74,7 @@ export const VisaEditorScreen = ({
           container="surface"
           label={t('visaEditor.zoomOut')}
           isDisabled={isLocked}
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onPress={() => applyZoom(1 / ZOOM_STEP)}
         />
         <RotationDial sourceSize={sourceSize} session={session} />
         <IconControl
@@ -80,7 +82,7 @@ export const VisaEditorScreen = ({
           container="surface"
           label={t('visaEditor.zoomIn')}
           isDisabled={isLocked}
-          onPress={() => zoomBy(ZOOM_STEP)}
+          onPress={() => applyZoom(ZOOM_STEP)}
         />
       </View>
     </EditorLayout>

@@ -1,4 +1,4 @@
 import { Easing } from 'react-native-reanimated';
 
-/** The one transition. Reanimated skips it when the system asks for reduced motion. */
+/** The timing of every transition. Reanimated skips it under reduced motion. */
 export const TRANSITION = { duration: 280, easing: Easing.out(Easing.cubic) };

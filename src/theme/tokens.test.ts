@@ -15,7 +15,7 @@ const FOREGROUNDS: Partial<Record<ColorName, ColorName[]>> = {
   error: ['onError'],
 };
 
-const pairs: [foreground: ColorName, background: ColorName][] = [
+const COLOR_PAIRS: [foreground: ColorName, background: ColorName][] = [
   ...Object.entries(FOREGROUNDS).flatMap(([background, foregrounds]) =>
     foregrounds.map((foreground): [ColorName, ColorName] => [
       foreground,
@@ -58,8 +58,8 @@ describe('getContrastRatio', () => {
 });
 
 describe.each(Object.entries(PALETTES))('the %s theme', (_scheme, palette) => {
-  it.each(pairs)(
-    'has enough contrast for %s on %s',
+  it.each(COLOR_PAIRS)(
+    'has a contrast ratio of at least 4.5 for %s on %s',
     (foreground, background) => {
       expect(
         getContrastRatio(palette[foreground], palette[background]),
@@ -68,11 +68,11 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_scheme, palette) => {
   );
 });
 
-describe('a label over a photo', () => {
+describe('OVERLAY_COLORS.label', () => {
   it.each([
-    ['a guide name', OVERLAY_COLORS.stroke],
-    ['the countdown', PALETTES.dark.text],
-  ])('has enough contrast for %s', (_label, color) => {
+    ['GuideLabel', OVERLAY_COLORS.stroke],
+    ['CountdownBadge', PALETTES.dark.text],
+  ])('has a contrast ratio of at least 4.5 for %s', (_label, color) => {
     expect(
       getContrastRatio(color, OVERLAY_COLORS.label),
     ).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);

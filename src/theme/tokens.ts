@@ -1,6 +1,6 @@
 /** The design tokens. The Paper theme and Tailwind both read this file. */
 
-const light = {
+const LIGHT_PALETTE = {
   background: '#F5F5F3',
   surface: '#FFFFFF',
   raised: '#EAEAE7',
@@ -16,11 +16,11 @@ const light = {
   errorContainer: '#FDE5E3',
 };
 
-export type Palette = typeof light;
+export type Palette = typeof LIGHT_PALETTE;
 export type ColorName = keyof Palette;
 export type ColorScheme = 'light' | 'dark';
 
-const dark: Palette = {
+const DARK_PALETTE: Palette = {
   background: '#0A0A0A',
   surface: '#171717',
   raised: '#262626',
@@ -36,7 +36,10 @@ const dark: Palette = {
   errorContainer: '#3B1414',
 };
 
-export const PALETTES: Record<ColorScheme, Palette> = { light, dark };
+export const PALETTES: Record<ColorScheme, Palette> = {
+  light: LIGHT_PALETTE,
+  dark: DARK_PALETTE,
+};
 
 /** Colors drawn over photos. They do not follow the theme. */
 export const OVERLAY_COLORS = {
@@ -45,8 +48,8 @@ export const OVERLAY_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   label: '#262626',
   band: 'rgba(61, 220, 151, 0.32)',
-  accent: dark.primary,
-  warning: dark.warning,
+  accent: DARK_PALETTE.primary,
+  warning: DARK_PALETTE.warning,
   paper: '#FFFFFF',
   paperEdge: 'rgba(0, 0, 0, 0.1)',
   paperShadow: '0 4px 16px rgba(0, 0, 0, 0.14)',

@@ -1,7 +1,7 @@
 import { getTextStyle } from './typography';
 
 /** Returns the size of body text, in points, after the system has applied `fontScale`. */
-const getDrawnSize = (text, fontScale) =>
+const getRenderedFontSize = (text, fontScale) =>
   getTextStyle('body', true, { width: 320, fontScale }, text).fontSize! *
   fontScale;
 
@@ -13,6 +13,6 @@ it.each([
   ['Разблокировать', 3.1, 25.8],
   ['パスポートの顔写真ページを撮影します', 3.1, 40],
   ['A'.repeat(39), 3.1, 16],
-])('draws "%s" at font scale %d in %d points', (text, fontScale, expected) => {
-  expect(getDrawnSize(text, fontScale)).toBeCloseTo(expected, 1);
+])('sizes "%s" at fontScale %d to %d points', (text, fontScale, expected) => {
+  expect(getRenderedFontSize(text, fontScale)).toBeCloseTo(expected, 1);
 });

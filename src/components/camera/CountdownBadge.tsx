@@ -10,7 +10,7 @@ interface CountdownBadgeProps {
   secondsLeft: number;
 }
 
-/** Below the oval, so that the user still sees their face. */
+/** Positioned below the head guide, so that it does not cover the face. */
 export const CountdownBadge = ({
   secondsLeft,
 }: CountdownBadgeProps): ReactNode => {

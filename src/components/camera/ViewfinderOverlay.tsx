@@ -12,11 +12,11 @@ import { GuideStroke } from '../GuideStroke';
 import { getGuidePaths } from '../visa/guidePaths';
 
 /** Fractions of the frame: the length of a corner mark, and the top of the MRZ band. */
-const CORNER_MARK_LENGTH = 0.09;
-const MRZ_LEVEL = 0.74;
+const CORNER_MARK_FRACTION = 0.09;
+const MRZ_TOP_FRACTION = 0.74;
 
 const getCornerMarksPath = ({ left, top, width, height }: Rect): string => {
-  const length = width * CORNER_MARK_LENGTH;
+  const length = width * CORNER_MARK_FRACTION;
   const [right, bottom] = [left + width, top + height];
   const radius = RADII.image;
   const arc = `A${radius} ${radius} 0 0 1`;
@@ -49,7 +49,7 @@ export const ViewfinderOverlay = ({
           <GuideStroke path={getCornerMarksPath(frame)} />
           <GuideStroke
             isDashed
-            path={`M${frame.left} ${frame.top + frame.height * MRZ_LEVEL} h${frame.width}`}
+            path={`M${frame.left} ${frame.top + frame.height * MRZ_TOP_FRACTION} h${frame.width}`}
           />
         </>
       )}

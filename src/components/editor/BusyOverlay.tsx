@@ -5,7 +5,7 @@ import { OVERLAY_COLORS } from '@/theme/tokens';
 
 import { Spinner } from '../Spinner';
 
-/** Dims the picture while it cannot be edited. */
+/** Dims the viewport while the editor is locked. */
 export const BusyOverlay = (): ReactNode => (
   <View
     className="absolute inset-0 items-center justify-center"

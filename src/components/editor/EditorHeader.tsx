@@ -19,7 +19,7 @@ interface EditorHeaderProps {
   onReset: () => void;
 }
 
-/** Stays one row at every text size, since it is pinned above the picture. */
+/** Stays one row at every text size, since it is pinned above the viewport. */
 export const EditorHeader = ({
   title,
   canReset,

@@ -16,8 +16,8 @@ import { ScreenFrame } from '../ScreenFrame';
 import { BusyOverlay } from './BusyOverlay';
 import { EditorHeader } from './EditorHeader';
 
-/** Leaves the lower half of the smallest phone to the scrolling panel. */
-const MIN_PICTURE_FRACTION = 0.34;
+/** A fraction of the window's height. At 568 points it leaves half of the window to the panel. */
+const MIN_VIEWPORT_FRACTION = 0.34;
 
 interface EditorLayoutProps {
   project: Project;
@@ -27,25 +27,25 @@ interface EditorLayoutProps {
   >;
   /** False when the adjustment cannot be rendered. */
   canPreview?: boolean;
-  renderPicture: (viewportSize: Size) => ReactNode;
-  /** The chips and controls below the picture. */
+  renderCanvas: (viewportSize: Size) => ReactNode;
+  /** The chips and controls below the viewport. */
   children: ReactNode;
 }
 
 /**
- * The picture is pinned outside the scroll view. A swipe therefore either edits or scrolls, and
- * the picture stays visible while a control changes it.
+ * The viewport is pinned outside the scroll view. A swipe therefore either edits or scrolls, and
+ * the image stays visible while a control changes it.
  */
 export const EditorLayout = ({
   project,
   session: { isLocked, task, resetAdjust, saveAndPreview },
   canPreview = true,
-  renderPicture,
+  renderCanvas,
   children,
 }: EditorLayoutProps): ReactNode => {
   const { t } = useTranslation();
   const isLargeText = useLargeText();
-  const panel = useRef<ScrollView>(null);
+  const panelRef = useRef<ScrollView>(null);
   const buttons = (
     <View className="px-4 pb-4 pt-2">
       <ButtonRow>
@@ -73,19 +73,19 @@ export const EditorLayout = ({
         canReset={!isLocked}
         onReset={resetAdjust}
       />
-      <ImageViewport minHeightFraction={MIN_PICTURE_FRACTION}>
+      <ImageViewport minHeightFraction={MIN_VIEWPORT_FRACTION}>
         {(viewportSize) => (
           <>
-            {renderPicture(viewportSize)}
+            {renderCanvas(viewportSize)}
             {isLocked && <BusyOverlay />}
           </>
         )}
       </ImageViewport>
       <ScrollView
         testID="editor-panel"
-        ref={panel}
+        ref={panelRef}
         persistentScrollbar
-        onLayout={() => panel.current?.flashScrollIndicators()}
+        onLayout={() => panelRef.current?.flashScrollIndicators()}
         alwaysBounceVertical={false}
         className="shrink grow-0"
       >

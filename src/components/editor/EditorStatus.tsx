@@ -10,18 +10,18 @@ import { useProblemText } from '@/hooks/useProblemText';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Pill } from '../Pill';
-import { hasWarningPill, type Status } from './status';
+import { hasWarningPill, type StatusContent } from './status';
 
 /** Two rows of chips and a line of advice, or one row and two lines. */
 const INITIAL_MIN_HEIGHT = 112;
 
 interface EditorStatusProps {
-  status: Status;
+  status: StatusContent;
   /** Adds the button that repeats a failed detection. */
   onRetry?: () => void;
 }
 
-/** The area never shrinks, so the picture does not resize back and forth in a drag. */
+/** The area never shrinks, so the viewport's height does not oscillate during a drag. */
 const StatusArea = ({ status, onRetry }: EditorStatusProps): ReactNode => {
   const { t } = useTranslation();
   const { haptics } = useActionContext().services;
@@ -43,7 +43,7 @@ const StatusArea = ({ status, onRetry }: EditorStatusProps): ReactNode => {
   return (
     <View
       className="justify-center gap-2 px-4 py-3"
-      // At large text the picture is at its minimum already, and spare height would only scroll.
+      // At large text the viewport is at its minimum height, so `minHeight` would only add scrolling.
       style={!isLargeText && { minHeight }}
       onLayout={({ nativeEvent: { layout } }) => {
         // A drag does not change the failed state, so its height need not be kept.
@@ -71,7 +71,7 @@ const StatusArea = ({ status, onRetry }: EditorStatusProps): ReactNode => {
   );
 };
 
-/** The live chips. Another width or text size starts again from the initial height. */
+/** The live chips. A change of `width` or `fontScale` resets the minimum height. */
 export const EditorStatus = (props: EditorStatusProps): ReactNode => {
   const { width, fontScale } = useWindowDimensions();
   return <StatusArea key={`${width}/${fontScale}`} {...props} />;

@@ -5,10 +5,10 @@ import type { ProjectKind } from '@/types/project';
 
 import type { PillProps } from '../Pill';
 
-/** What an editor says about the current adjustment. */
-export interface Status {
+/** The chips and the advice that an editor shows for the current adjustment. */
+export interface StatusContent {
   pills: PillProps[];
-  /** What to do next: a message, or the problem whose advice applies. */
+  /** A message, or the problem whose advice applies. */
   advice: string | Problem;
 }
 
@@ -17,7 +17,7 @@ export const createWarningPill = (
   warning: Warning,
 ): PillProps => ({ tone: 'warning', label: t(`warning.${warning}.title`) });
 
-export const hasWarningPill = ({ pills }: Status): boolean =>
+export const hasWarningPill = ({ pills }: StatusContent): boolean =>
   pills.some(({ tone }) => tone === 'warning' || tone === 'error');
 
 const DETECTING_ICONS = {
@@ -30,7 +30,7 @@ export const getDetectionStatus = (
   t: TFunction,
   kind: ProjectKind,
   hasFailed: boolean,
-): Status =>
+): StatusContent =>
   hasFailed
     ? {
         pills: [{ tone: 'error', label: t(`${kind}Editor.failed.title`) }],

@@ -51,7 +51,7 @@ export const FileList = ({
     ) : (
       <FileRow
         key={kind}
-        picture={<AppIcon name="plus" color="primary" />}
+        image={<AppIcon name="plus" color="primary" />}
         title={t(`kind.${kind}`)}
         detail={t('guide.missing')}
         onPress={() => openSourcePicker({ kind, travelerId: traveler.id })}
@@ -65,7 +65,7 @@ export const FileList = ({
         {UPLOAD_ORDER.map(renderFile)}
         {passport && (
           <FileRow
-            picture={<AppIcon name="file-pdf-box" size={28} color="primary" />}
+            image={<AppIcon name="file-pdf-box" size={28} color="primary" />}
             title={t('guide.pdf')}
             detail={t('preview.sharePdfHint')}
             onPress={() => sharePdf(passport.id)}

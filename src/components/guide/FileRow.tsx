@@ -8,7 +8,7 @@ import { IconLabel } from '../IconLabel';
 import { Touchable } from '../Touchable';
 
 interface FileRowProps {
-  picture: ReactNode;
+  image: ReactNode;
   title: string;
   detail: string;
   /** The title of the file's worst problem. */
@@ -19,7 +19,7 @@ interface FileRowProps {
 }
 
 export const FileRow = ({
-  picture,
+  image,
   title,
   detail,
   warning,
@@ -39,7 +39,7 @@ export const FileRow = ({
           className={`gap-3 py-2.5 pl-3 ${isLargeText ? 'pr-3' : 'flex-row items-center pr-1'}`}
         >
           <View className="size-12 items-center justify-center rounded-image bg-background">
-            {picture}
+            {image}
           </View>
           <View className="shrink">
             <AppText variant="label">{title}</AppText>

@@ -35,7 +35,7 @@ export const ProjectFileRow = ({
   const getProblemText = useProblemText();
   const problem = getWorstProblem(project, useToday());
   const { id, kind, status, outputBytes } = project;
-  const file = t(`kind.${kind}`);
+  const kindText = t(`kind.${kind}`);
   const isChecked =
     getCurrentVerdict(project) !== null && project.detection.status === 'done';
   const details = [
@@ -47,14 +47,14 @@ export const ProjectFileRow = ({
 
   return (
     <FileRow
-      picture={
+      image={
         <Thumbnail
           kind={kind}
           path={project.outputPath ?? project.thumbnailPath}
           maxSize={THUMBNAIL_SIZE}
         />
       }
-      title={file}
+      title={kindText}
       detail={details.filter(Boolean).join(' · ')}
       warning={problem && getProblemText(problem).title}
       onPress={() => openPreview(id)}
@@ -63,7 +63,7 @@ export const ProjectFileRow = ({
         <IconControl
           icon="tray-arrow-down"
           color="primary"
-          label={t('guide.save', { file })}
+          label={t('guide.save', { file: kindText })}
           isDisabled={isBusy}
           onPress={() => startExport(id, 'library')}
         />
@@ -71,7 +71,7 @@ export const ProjectFileRow = ({
       <IconControl
         icon="share-variant-outline"
         color="primary"
-        label={t('guide.share', { file })}
+        label={t('guide.share', { file: kindText })}
         isDisabled={isBusy}
         onPress={() => startExport(id, 'shareJpg')}
       />

@@ -16,13 +16,17 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 
-interface AnswerProps {
+interface AnswerCardProps {
   title: string;
   answer: string;
   children: ReactNode;
 }
 
-const Answer = ({ title, answer, children }: AnswerProps): ReactNode => (
+const AnswerCard = ({
+  title,
+  answer,
+  children,
+}: AnswerCardProps): ReactNode => (
   <View className="gap-3 rounded-card bg-surface p-4">
     <View className="gap-0.5">
       <AppText variant="label" role="heading">
@@ -50,35 +54,38 @@ export const RefusalSheet = ({
 }: RefusalSheetProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();
-  const size = useFileSizeText()(BYTE_LIMITS.small);
-  // A file that is not rendered has no known size, so it may be too large.
+  const byteLimitText = useFileSizeText()(BYTE_LIMITS.small);
+  // `outputBytes` is null before the JPG is rendered. Such a project counts as over the limit.
   const largeProjects = listLatestProjects(traveler).filter(
     ({ outputBytes }) => (outputBytes ?? Infinity) > BYTE_LIMITS.small,
   );
 
-  const renderAction = (label: string, action: () => void): ReactNode => (
+  const renderActionButton = (
+    label: string,
+    onPress: () => void,
+  ): ReactNode => (
     <ActionButton
       key={label}
       variant="tonal"
       label={label}
       onPress={() => {
         onClose();
-        action();
+        onPress();
       }}
     />
   );
 
-  const renderRetake = (kind: ProjectKind): ReactNode => {
+  const renderRetakeButton = (kind: ProjectKind): ReactNode => {
     const project = traveler.latestProjects[kind];
     return project
-      ? renderAction(t(`guide.retake.${kind}`), () => openRetake(project))
-      : renderAction(t(`guide.create.${kind}`), () =>
+      ? renderActionButton(t(`guide.retake.${kind}`), () => openRetake(project))
+      : renderActionButton(t(`guide.create.${kind}`), () =>
           openSourcePicker({ kind, travelerId: traveler.id }),
         );
   };
 
-  const renderReduction = ({ id, kind }: Project): ReactNode =>
-    renderAction(t(`guide.reduce.${kind}`), () =>
+  const renderReduceButton = ({ id, kind }: Project): ReactNode =>
+    renderActionButton(t(`guide.reduce.${kind}`), () =>
       task.runExclusive('autosave', async () => {
         await setByteLimit(context, id, 'small');
         openPreview(id);
@@ -87,26 +94,29 @@ export const RefusalSheet = ({
 
   return (
     <BottomSheet title={t('refusal.title')} onClose={onClose}>
-      <Answer
+      <AnswerCard
         title={t('refusal.unreadable')}
         answer={t('refusal.unreadableAnswer')}
       >
-        {renderRetake('passport')}
-      </Answer>
-      <Answer
+        {renderRetakeButton('passport')}
+      </AnswerCard>
+      <AnswerCard
         title={t('refusal.tooLarge')}
         answer={t(
           largeProjects.length > 0
             ? 'refusal.tooLargeAnswer'
             : 'refusal.alreadySmallAnswer',
-          { size },
+          { size: byteLimitText },
         )}
       >
-        {largeProjects.map(renderReduction)}
-      </Answer>
-      <Answer title={t('refusal.noFace')} answer={t('refusal.noFaceAnswer')}>
-        {renderRetake('visa')}
-      </Answer>
+        {largeProjects.map(renderReduceButton)}
+      </AnswerCard>
+      <AnswerCard
+        title={t('refusal.noFace')}
+        answer={t('refusal.noFaceAnswer')}
+      >
+        {renderRetakeButton('visa')}
+      </AnswerCard>
     </BottomSheet>
   );
 };

@@ -33,7 +33,7 @@ interface KindCardProps {
 export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
   const { t } = useTranslation();
   const palette = usePalette();
-  const describeStatus = useProjectStatus(useToday());
+  const getStatusDescription = useProjectStatus(useToday());
   const { width } = useWindowDimensions();
   const maxSize = {
     width: width * IMAGE_WIDTH_FRACTION,
@@ -41,7 +41,7 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
   };
   const title = t(`kind.${kind}`);
   const project = traveler?.latestProjects[kind];
-  const status = project && describeStatus(project);
+  const status = project && getStatusDescription(project);
   const statusTexts = status?.statusTexts ?? [t('home.notCreated')];
 
   return (

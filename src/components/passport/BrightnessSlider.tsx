@@ -44,7 +44,7 @@ interface BrightnessSliderProps {
   isDisabled: boolean;
 }
 
-/** A system slider reports to JavaScript. This one changes the picture on the UI thread. */
+/** Writes `adjust` on the UI thread. A native slider would report through the JavaScript thread. */
 export const BrightnessSlider = ({
   adjust,
   isDisabled,

@@ -36,7 +36,7 @@ export const CornerHandle = ({
   index,
   label,
   sourceSize,
-  animatedAdjust: { adjust, animateTo },
+  animatedAdjust: { adjust, animateAdjust },
   viewportMatrix,
   handleCenters,
   activeIndex,
@@ -53,11 +53,11 @@ export const CornerHandle = ({
         transformPoint(invertMatrix(viewportMatrix.get()), viewportPoint),
         sourceSize,
       );
-      const current = adjust.get();
+      const currentAdjust = adjust.get();
       return {
-        ...current,
-        corners: mapQuad(current.corners, (other, otherIndex) =>
-          otherIndex === index ? corner : other,
+        ...currentAdjust,
+        corners: mapQuad(currentAdjust.corners, (otherCorner, otherIndex) =>
+          otherIndex === index ? corner : otherCorner,
         ),
       };
     },
@@ -81,8 +81,8 @@ export const CornerHandle = ({
   );
 
   const moveActions = useMoveActions(({ x, y }) => {
-    const from = getCorner(adjust.get().corners, index);
-    animateTo(moveCorner(from, x * MOVE_STEP, y * MOVE_STEP));
+    const corner = getCorner(adjust.get().corners, index);
+    animateAdjust(moveCorner(corner, x * MOVE_STEP, y * MOVE_STEP));
   });
 
   const positionStyle = useAnimatedStyle(() => {

@@ -7,7 +7,7 @@ import type { Point, Size } from '@/types/geometry';
 
 import { getMagnifierCenter, MAGNIFIER_RADIUS } from './viewportGeometry';
 
-const ZOOM = 3;
+const MAGNIFICATION = 3;
 
 const LENS_CLIP = {
   rect: {
@@ -46,7 +46,7 @@ export const Magnifier = ({
 
   const sceneTransform = useDerivedValue(() => {
     const { x, y } = corner.get() ?? { x: 0, y: 0 };
-    return [{ scale: ZOOM }, { translateX: -x }, { translateY: -y }];
+    return [{ scale: MAGNIFICATION }, { translateX: -x }, { translateY: -y }];
   });
 
   return (

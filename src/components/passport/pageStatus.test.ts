@@ -18,7 +18,7 @@ it.each([
   ]);
 });
 
-it('advises a retake when the source cuts the page', () => {
+it('returns the retake advice for pageCropped', () => {
   const problem = { warning: 'pageCropped', remedy: 'retake' } as const;
 
   expect(getPageStatus(t, [problem]).advice).toEqual(problem);

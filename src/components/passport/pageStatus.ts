@@ -3,19 +3,22 @@ import type { TFunction } from 'i18next';
 import type { CornerProblem } from '@/imaging/passport/corners';
 import type { Problem } from '@/types/checks';
 
-import { createWarningPill, type Status } from '../editor/status';
+import { createWarningPill, type StatusContent } from '../editor/status';
 
-/** Returns the status of corners that form no page. */
+/** Returns the status for `cornerProblem`. */
 export const getCornerStatus = (
   t: TFunction,
   cornerProblem: CornerProblem,
-): Status => ({
+): StatusContent => ({
   pills: [{ tone: 'error', label: t(`passportEditor.${cornerProblem}.title`) }],
   advice: t(`passportEditor.${cornerProblem}.advice`),
 });
 
 /** Returns the chips and the advice for the result of `getPageProblems`. */
-export const getPageStatus = (t: TFunction, [problem]: Problem[]): Status => {
+export const getPageStatus = (
+  t: TFunction,
+  [problem]: Problem[],
+): StatusContent => {
   if (!problem) {
     return {
       pills: [
@@ -28,7 +31,7 @@ export const getPageStatus = (t: TFunction, [problem]: Problem[]): Status => {
   // The checks stop at the first problem, so nothing else counts as passed.
   return {
     pills: [createWarningPill(t, problem.warning)],
-    // Corners placed by hand can replace the detection.
+    // Manually positioned corners can replace the detection.
     advice:
       problem.warning === 'pageNotFound'
         ? { ...problem, remedy: 'adjust' }

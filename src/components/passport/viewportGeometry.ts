@@ -29,17 +29,19 @@ export const getBoundingRect = (points: Point[]): Rect => {
   };
 };
 
-/** Maps source pixels to the viewport so that `bounds` fits it, turned as the output is. */
+/** Maps source pixels to the viewport so that `bounds` fits it, rotated by `quarterTurns`. */
 export const getViewportMatrix = (
   { left, top, width, height }: Rect,
   viewportSize: Size,
   quarterTurns: QuarterTurns,
 ): Matrix => {
   'worklet';
-  const isTurned = quarterTurns % 2 === 1;
+  const areAxesSwapped = quarterTurns % 2 === 1;
   const scale = Math.min(
-    (viewportSize.width - 2 * VIEWPORT_PADDING) / (isTurned ? height : width),
-    (viewportSize.height - 2 * VIEWPORT_PADDING) / (isTurned ? width : height),
+    (viewportSize.width - 2 * VIEWPORT_PADDING) /
+      (areAxesSwapped ? height : width),
+    (viewportSize.height - 2 * VIEWPORT_PADDING) /
+      (areAxesSwapped ? width : height),
   );
   return [
     createTranslationMatrix(-left - width / 2, -top - height / 2),
@@ -108,7 +110,7 @@ export const getHandleCenters = (corners: Quad, viewportSize: Size): Quad => {
   );
 };
 
-/** Returns the top corner of the viewport that is across from the dragged corner. */
+/** Returns the top corner of the viewport on the side opposite to `corner`. */
 export const getMagnifierCenter = (
   corner: Point,
   viewportSize: Size,

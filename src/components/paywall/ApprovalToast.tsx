@@ -6,7 +6,7 @@ import { useActionContext } from '@/hooks/useActionContext';
 import { useAppToast } from '@/hooks/useAppToast';
 import { isAwaitingApproval } from '@/stores/entitlement.store';
 
-/** Shows the app's toast when a pending purchase is approved. The paywall confirms it by itself. */
+/** Shows the app's toast when a pending purchase is approved. The paywall has its own confirmation. */
 export const ApprovalToast = (): null => {
   const { t } = useTranslation();
   const { entitlement } = useActionContext();

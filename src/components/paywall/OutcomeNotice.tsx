@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OUTCOME_TONES, type ReportedOutcome } from '@/hooks/useUnlock';
+import { type ReportedOutcome, UNLOCK_OUTCOME_TONES } from '@/hooks/useUnlock';
 
 import { Notice } from '../Notice';
 
@@ -9,10 +9,13 @@ interface OutcomeNoticeProps {
   outcome: ReportedOutcome;
 }
 
-/** Reports how a purchase or a restore ended. */
+/** Shows the `outcome` of a purchase or a restore. */
 export const OutcomeNotice = ({ outcome }: OutcomeNoticeProps): ReactNode => {
   const { t } = useTranslation();
   return (
-    <Notice tone={OUTCOME_TONES[outcome]} message={t(`paywall.${outcome}`)} />
+    <Notice
+      tone={UNLOCK_OUTCOME_TONES[outcome]}
+      message={t(`paywall.${outcome}`)}
+    />
   );
 };

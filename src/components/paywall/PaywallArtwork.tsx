@@ -9,21 +9,21 @@ import type { ProjectKind } from '@/types/project';
 import { Thumbnail } from '../projects/Thumbnail';
 
 /** The circle's diameter, as a fraction of the window's height. */
-const DIAMETER = 0.26;
+const DIAMETER_FRACTION = 0.26;
 
 /** A shorter window has space for the text and the buttons only. */
 const MIN_WINDOW_HEIGHT = 720;
 
 /** Back to front. Sizes and offsets are fractions of the diameter. */
-const PRINTS: {
+const THUMBNAIL_LAYOUTS: {
   kind: ProjectKind;
-  side: number;
+  longSide: number;
   x: number;
   y: number;
   rotation: string;
 }[] = [
-  { kind: 'passport', side: 0.82, x: 0.2, y: 0.12, rotation: '7deg' },
-  { kind: 'visa', side: 0.68, x: -0.3, y: -0.04, rotation: '-8deg' },
+  { kind: 'passport', longSide: 0.82, x: 0.2, y: 0.12, rotation: '7deg' },
+  { kind: 'visa', longSide: 0.68, x: -0.3, y: -0.04, rotation: '-8deg' },
 ];
 
 /** Shows the latest file of each kind, for the traveler of the last updated project. */
@@ -31,14 +31,14 @@ export const PaywallArtwork = (): ReactNode => {
   const [traveler] = useSelectedTraveler(useTravelers());
   const { height } = useWindowDimensions();
   if (height < MIN_WINDOW_HEIGHT) return null;
-  const diameter = height * DIAMETER;
+  const diameter = height * DIAMETER_FRACTION;
   return (
     <View
       testID="paywall-artwork"
       className="items-center justify-center self-center rounded-full bg-primaryContainer"
       style={{ width: diameter, height: diameter }}
     >
-      {PRINTS.map(({ kind, side, x, y, rotation }) => (
+      {THUMBNAIL_LAYOUTS.map(({ kind, longSide, x, y, rotation }) => (
         <View
           key={kind}
           className="absolute rounded-image p-1"
@@ -55,7 +55,10 @@ export const PaywallArtwork = (): ReactNode => {
           <Thumbnail
             kind={kind}
             path={traveler?.latestProjects[kind]?.thumbnailPath}
-            maxSize={{ width: side * diameter, height: side * diameter }}
+            maxSize={{
+              width: longSide * diameter,
+              height: longSide * diameter,
+            }}
           />
         </View>
       ))}

@@ -5,14 +5,14 @@ import { getUnlockPrice } from '@/actions/purchaseUnlock';
 import { goBack } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import type { Unlock } from '@/hooks/useUnlock';
+import type { UnlockController } from '@/hooks/useUnlock';
 
 import { ActionButton } from '../ActionButton';
 import { ButtonRow } from '../ButtonRow';
 import { OutcomeNotice } from './OutcomeNotice';
 
 interface UnlockActionsProps {
-  unlock: Unlock;
+  unlock: UnlockController;
 }
 
 /** The paywall's footer: the store's last outcome and the three buttons. */
@@ -89,7 +89,7 @@ export const UnlockActions = ({ unlock }: UnlockActionsProps): ReactNode => {
           onPress={() => startRequest('restore')}
         />
         <ActionButton
-          variant="quiet"
+          variant="muted"
           label={t('paywall.notNow')}
           onPress={goBack}
         />

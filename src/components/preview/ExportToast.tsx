@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionContext } from '@/hooks/useActionContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { type Exporter, OUTCOME_TONES } from '@/hooks/useExport';
+import { EXPORT_OUTCOME_TONES, type Exporter } from '@/hooks/useExport';
 import type { Task } from '@/hooks/useTask';
 
 import { FailureToast } from '../FailureToast';
@@ -44,7 +44,7 @@ export const ExportToast = ({
     task.runTask('link', () => linking.openSettings());
   return (
     <Toast
-      tone={OUTCOME_TONES[outcome]}
+      tone={EXPORT_OUTCOME_TONES[outcome]}
       message={t(`preview.${outcome}`)}
       actionLabel={t(isDenied ? 'common.openSettings' : 'common.done')}
       onAction={isDenied ? openSettings : onDone}

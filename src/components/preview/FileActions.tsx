@@ -15,8 +15,8 @@ import { ListRow } from '../ListRow';
 interface FileActionsProps {
   project: Project;
   byteCount: number;
-  /** False when the verdict card already holds Retake. */
-  offersRetake: boolean;
+  /** False when the verdict card already has a Retake button. */
+  hasRetakeRow: boolean;
   usesFreeExport: boolean;
   task: Task;
   onSharePdf: () => void;
@@ -25,30 +25,30 @@ interface FileActionsProps {
 export const FileActions = ({
   project,
   byteCount,
-  offersRetake,
+  hasRetakeRow,
   usesFreeExport,
   task,
   onSharePdf,
 }: FileActionsProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();
-  const size = useFileSizeText()(BYTE_LIMITS.small);
-  const isSmall = project.byteLimit === 'small';
+  const byteLimitText = useFileSizeText()(BYTE_LIMITS.small);
+  const hasSmallLimit = project.byteLimit === 'small';
   const toggleByteLimit = (): void =>
     task.runExclusive('autosave', () =>
-      setByteLimit(context, project.id, isSmall ? 'default' : 'small'),
+      setByteLimit(context, project.id, hasSmallLimit ? 'default' : 'small'),
     );
 
   return (
     <Card>
-      {(isSmall || byteCount > BYTE_LIMITS.small) && (
+      {(hasSmallLimit || byteCount > BYTE_LIMITS.small) && (
         <ListRow
-          icon={isSmall ? 'undo' : 'arrow-collapse'}
-          title={t(isSmall ? 'smallerFile.undo' : 'smallerFile.title')}
+          icon={hasSmallLimit ? 'undo' : 'arrow-collapse'}
+          title={t(hasSmallLimit ? 'smallerFile.undo' : 'smallerFile.title')}
           subtitle={
-            isSmall
+            hasSmallLimit
               ? t('smallerFile.undoHint')
-              : t('smallerFile.hint', { size })
+              : t('smallerFile.hint', { size: byteLimitText })
           }
           trailingIcon={null}
           onPress={toggleByteLimit}
@@ -65,7 +65,7 @@ export const FileActions = ({
           onPress={onSharePdf}
         />
       )}
-      {offersRetake && (
+      {hasRetakeRow && (
         <ListRow
           icon="camera-retake-outline"
           title={t('common.retake')}

@@ -20,7 +20,7 @@ interface HolderQuestionProps {
   task: Task;
 }
 
-/** Asks whose passport it is, when its MRZ names someone other than the project's traveler. */
+/** Prompts for the project's traveler when the MRZ's holder differs from the assigned one. */
 export const HolderQuestion = ({
   project,
   task,
@@ -31,14 +31,14 @@ export const HolderQuestion = ({
   const getTravelerName = useTravelerName();
   const getDayText = useDayText();
   const holder = getUnconfirmedHolder(project);
-  const current = travelers.find(({ id }) => id === project.travelerId);
-  if (!holder || !current) return null;
+  const currentTraveler = travelers.find(({ id }) => id === project.travelerId);
+  if (!holder || !currentTraveler) return null;
 
   const name = formatHolderName(holder);
-  const matches = travelers.filter(
-    (traveler) => traveler !== current && matchHolder(traveler, holder),
+  const matchingTravelers = travelers.filter(
+    (traveler) => traveler !== currentTraveler && matchHolder(traveler, holder),
   );
-  const assignTo = (travelerId: string | null): void =>
+  const assignToTraveler = (travelerId: string | null): void =>
     task.runExclusive('autosave', () =>
       assignProject(context, project.id, travelerId),
     );
@@ -58,23 +58,23 @@ export const HolderQuestion = ({
       }
     >
       <Card>
-        {matches.map((traveler) => (
+        {matchingTravelers.map((traveler) => (
           <ListRow
             key={traveler.id}
             icon="account-arrow-right-outline"
             title={t('holder.move', { name: getTravelerName(traveler) })}
-            onPress={() => assignTo(traveler.id)}
+            onPress={() => assignToTraveler(traveler.id)}
           />
         ))}
         <ListRow
           icon="account-plus-outline"
           title={t('holder.add')}
-          onPress={() => assignTo(null)}
+          onPress={() => assignToTraveler(null)}
         />
         <ListRow
           icon="account-check-outline"
-          title={t('holder.keep', { name: getTravelerName(current) })}
-          onPress={() => assignTo(current.id)}
+          title={t('holder.keep', { name: getTravelerName(currentTraveler) })}
+          onPress={() => assignToTraveler(currentTraveler.id)}
         />
       </Card>
     </StatusCard>

@@ -22,7 +22,7 @@ interface ImageViewerProps {
   onClose: () => void;
 }
 
-/** Shows a file full screen. A native modal keeps the stack's back swipe away from its drags. */
+/** Shows a file full screen. The native modal prevents a drag from starting the stack's back swipe. */
 export const ImageViewer = ({
   uri,
   aspect,
@@ -31,9 +31,9 @@ export const ImageViewer = ({
 }: ImageViewerProps): ReactNode => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const viewport = useWindowDimensions();
-  const { width, height } = fitRect(aspect, viewport);
-  const [gesture, zoomStyle] = useZoomGesture({ width, height }, viewport);
+  const viewportSize = useWindowDimensions();
+  const { width, height } = fitRect(aspect, viewportSize);
+  const [gesture, zoomStyle] = useZoomGesture({ width, height }, viewportSize);
 
   return (
     <Modal

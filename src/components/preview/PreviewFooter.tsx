@@ -19,12 +19,12 @@ import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
 import { FreeSavesLabel } from '../FreeSavesLabel';
 
-const getStepName = (step: NextStep): Project['kind'] | 'formGuide' => {
+const getStepKey = (step: NextStep): Project['kind'] | 'formGuide' => {
   if (step.type === 'formGuide') return step.type;
   return step.type === 'create' ? step.kind : step.project.kind;
 };
 
-/** Closes this file's editor and Preview first, so that Back leads Home and not through old files. */
+/** Pops the stack to Home before `openScreen`, so that Back returns to Home. */
 const openFromHome = (openScreen: () => void): void => {
   goHome();
   openScreen();
@@ -52,7 +52,7 @@ export const PreviewFooter = ({
   const isExported = outcome !== null && project.status !== 'draft';
   const nextStep = isExported && traveler ? getNextStep(traveler) : null;
   const isComplete = nextStep?.type === 'formGuide';
-  const offersSave = !nextStep || project.status !== 'saved';
+  const hasSaveButton = !nextStep || project.status !== 'saved';
   const mainVariant = hasProblem ? 'tonal' : 'filled';
 
   return (
@@ -65,14 +65,14 @@ export const PreviewFooter = ({
         <FreeSavesLabel isCentered />
       )}
       <ButtonRow>
-        {(!nextStep || (!offersSave && !isComplete)) && (
+        {(!nextStep || (!hasSaveButton && !isComplete)) && (
           <ActionButton
             variant="tonal"
             label={t('preview.backToEdit')}
             onPress={() => returnToEditor(project.id)}
           />
         )}
-        {offersSave && (
+        {hasSaveButton && (
           <ActionButton
             variant={nextStep ? 'tonal' : mainVariant}
             icon="tray-arrow-down"
@@ -93,7 +93,7 @@ export const PreviewFooter = ({
         {nextStep && (
           <ActionButton
             variant={mainVariant}
-            label={t(`preview.next.${getStepName(nextStep)}`)}
+            label={t(`preview.next.${getStepKey(nextStep)}`)}
             onPress={() =>
               openFromHome(() => openNextStep(project.travelerId, nextStep))
             }

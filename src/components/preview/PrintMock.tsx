@@ -12,7 +12,7 @@ const PRINT_SIZE = { width: 64, height: 96 };
 
 interface PrintMockProps {
   uri: string;
-  /** Receives the paper, for its capture. */
+  /** The view that `sharePrintPreview` captures. */
   ref: RefObject<View | null>;
 }
 

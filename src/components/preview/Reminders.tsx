@@ -32,7 +32,7 @@ interface RemindersProps {
   task: Task;
 }
 
-/** What the checks cannot establish, and the link to the official guidance. */
+/** The requirements that have no automatic check, and the link to the official guidance. */
 export const Reminders = ({ kind, task }: RemindersProps): ReactNode => {
   const { t } = useTranslation();
   const openOfficialSite = useOfficialSite(task);

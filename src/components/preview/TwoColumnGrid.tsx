@@ -7,7 +7,7 @@ interface TwoColumnGridProps {
   children: ReactNode;
 }
 
-/** It has one column at large text sizes. */
+/** Collapses to one column at large text sizes. */
 export const TwoColumnGrid = ({ children }: TwoColumnGridProps): ReactNode => {
   const cellWidth = useLargeText() ? 'w-full' : 'w-1/2 pr-1';
   return (

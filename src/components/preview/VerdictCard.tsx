@@ -62,7 +62,7 @@ interface VerdictCardProps {
   verdict: VerdictState;
 }
 
-/** The verdict is green only when every check ran and passed. */
+/** Renders `PassedCard` only when every check ran and passed. */
 export const VerdictCard = ({
   project,
   verdict,
@@ -83,7 +83,7 @@ export const VerdictCard = ({
   const { summary } = verdict;
   const [worstProblem, ...otherProblems] = summary.problems;
   const hasDetectorFailed = project.detection.status === 'failed';
-  // Glare that the worst problem names as its cause is not also listed as unchecked.
+  // A topic that is the worst problem's `cause` is not also listed as skipped.
   const skippedTopics = summary.skippedTopics.filter(
     (topic) => topic !== worstProblem?.cause,
   );
@@ -93,7 +93,7 @@ export const VerdictCard = ({
       .join(t('common.listSeparator')),
   });
   const hasSkippedTopics = skippedTopics.length > 0;
-  const isClear = !worstProblem && !hasDetectorFailed;
+  const isProblemFree = !worstProblem && !hasDetectorFailed;
 
   return (
     <>
@@ -111,7 +111,7 @@ export const VerdictCard = ({
           otherProblems={otherProblems}
         />
       )}
-      {isClear && hasSkippedTopics && (
+      {isProblemFree && hasSkippedTopics && (
         <StatusCard
           tone="neutral"
           icon="help-circle-outline"
@@ -119,12 +119,12 @@ export const VerdictCard = ({
           detail={skippedText}
         />
       )}
-      {isClear && !hasSkippedTopics ? (
+      {isProblemFree && !hasSkippedTopics ? (
         <PassedCard summary={summary} />
       ) : (
         <OtherChecksCard summary={summary} />
       )}
-      {!isClear && hasSkippedTopics && (
+      {!isProblemFree && hasSkippedTopics && (
         <View className="px-4">
           <IconLabel
             icon="help-circle-outline"

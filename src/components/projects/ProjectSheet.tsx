@@ -36,7 +36,7 @@ export const ProjectSheet = ({
   const { t } = useTranslation();
   const context = useActionContext();
   const task = useTask();
-  const getName = useTravelerName();
+  const getTravelerName = useTravelerName();
   const [view, setView] = useState(initialView);
   const title = formatFileTitle(t, travelerName, project.kind);
 
@@ -67,7 +67,7 @@ export const ProjectSheet = ({
                 <ListRow
                   key={traveler.id}
                   icon="account-outline"
-                  title={getName(traveler)}
+                  title={getTravelerName(traveler)}
                   trailingIcon={null}
                   onPress={() => moveProject(traveler.id)}
                 />

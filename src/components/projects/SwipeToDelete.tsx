@@ -28,12 +28,12 @@ export const SwipeToDelete = ({
   const { t } = useTranslation();
   const palette = usePalette();
   const isLargeText = useLargeText();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const swipeableRef = useRef<SwipeableMethods>(null);
 
-  useEffect(() => swipeable.current?.reset(), [recyclingKey]);
+  useEffect(() => swipeableRef.current?.reset(), [recyclingKey]);
 
   const requestDelete = (): void => {
-    swipeable.current?.close();
+    swipeableRef.current?.close();
     onRequestDelete();
   };
 
@@ -58,7 +58,7 @@ export const SwipeToDelete = ({
 
   return (
     <Swipeable
-      ref={swipeable}
+      ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
     >

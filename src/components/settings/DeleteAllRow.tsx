@@ -14,7 +14,7 @@ interface DeleteAllRowProps {
   task: Task;
 }
 
-/** Inactive while there is no traveler, and so no project, and no damaged record. */
+/** Disabled while there is no traveler, project or unreadable record. */
 export const DeleteAllRow = ({ task }: DeleteAllRowProps): ReactNode => {
   const { t } = useTranslation();
   const context = useActionContext();

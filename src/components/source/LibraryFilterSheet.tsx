@@ -14,7 +14,7 @@ import { Notice } from '../Notice';
 import { Spinner } from '../Spinner';
 import type { FilterField } from './LibraryFilterBar';
 
-/** A passport lasts ten years, so no useful scan is older. */
+/** The number of years listed, which is a passport's longest validity. */
 const YEAR_COUNT = 10;
 
 interface FilterOptionProps {
@@ -74,7 +74,7 @@ const AlbumOptions = ({ filter, onSelect }: OptionListProps): ReactNode => {
 const YearOptions = ({ filter, onSelect }: OptionListProps): ReactNode => {
   const { t } = useTranslation();
   const previousYear = useToday().getFullYear() - 1;
-  const years = createRange(YEAR_COUNT).map((age) => previousYear - age);
+  const years = createRange(YEAR_COUNT).map((offset) => previousYear - offset);
   return (
     <Card>
       {[null, ...years].map((year) => (
@@ -103,13 +103,13 @@ export const LibraryFilterSheet = ({
   onClose,
 }: LibraryFilterSheetProps): ReactNode => {
   const { t } = useTranslation();
-  const Options = field === 'album' ? AlbumOptions : YearOptions;
+  const OptionList = field === 'album' ? AlbumOptions : YearOptions;
   return (
     <BottomSheet title={t(`library.choose.${field}`)} onClose={onClose}>
-      <Options
+      <OptionList
         filter={filter}
-        onSelect={(selected) => {
-          onChange(selected);
+        onSelect={(nextFilter) => {
+          onChange(nextFilter);
           onClose();
         }}
       />

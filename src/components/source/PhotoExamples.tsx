@@ -11,53 +11,53 @@ import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { EXAMPLE_ASSETS } from '../home/ExampleImage';
 
-const RATINGS = ['good', 'bad'] as const;
+const EXAMPLE_TYPES = ['correct', 'incorrect'] as const;
 
-type Rating = (typeof RATINGS)[number];
+type ExampleType = (typeof EXAMPLE_TYPES)[number];
 
-/** Where the drawing lies in its 4:3 picture. A bad example overflows it. */
-const DRAWING_BOUNDS: Record<ProjectKind, Record<Rating, ViewStyle>> = {
+/** The drawing's bounds in its 4:3 container. An incorrect example overflows it. */
+const DRAWING_BOUNDS: Record<ProjectKind, Record<ExampleType, ViewStyle>> = {
   visa: {
-    good: { left: '25%', top: '0%', width: '50%', height: '100%' },
-    bad: { left: '-10%', top: '-50%', width: '120%', height: '240%' },
+    correct: { left: '25%', top: '0%', width: '50%', height: '100%' },
+    incorrect: { left: '-10%', top: '-50%', width: '120%', height: '240%' },
   },
   passport: {
-    good: { left: '14%', top: '16%', width: '72%', height: '68%' },
-    bad: { left: '16%', top: '16%', width: '104%', height: '98%' },
+    correct: { left: '14%', top: '16%', width: '72%', height: '68%' },
+    incorrect: { left: '16%', top: '16%', width: '104%', height: '98%' },
   },
 };
 
-/** The wall of the drawn portrait, and a table. */
-const SCENE_COLORS: Record<ProjectKind, string> = {
+/** `visa` matches the background of the example asset. */
+const BACKGROUND_COLORS: Record<ProjectKind, string> = {
   visa: '#ECEBE6',
   passport: '#5B4636',
 };
 
 interface ExampleProps {
   kind: ProjectKind;
-  rating: Rating;
+  exampleType: ExampleType;
 }
 
-const Example = ({ kind, rating }: ExampleProps): ReactNode => {
+const Example = ({ kind, exampleType }: ExampleProps): ReactNode => {
   const { t } = useTranslation();
   const isLargeText = useLargeText();
-  const caption = t(`source.examples.${kind}.${rating}`);
+  const caption = t(`source.examples.${kind}.${exampleType}`);
   return (
     <View
       accessible
       role="img"
-      aria-label={t(`source.examples.${rating}`, { caption })}
+      aria-label={t(`source.examples.${exampleType}`, { caption })}
       className={isLargeText ? 'gap-2' : 'flex-1 gap-2'}
     >
       <View
         aria-hidden
         className={`aspect-[4/3] overflow-hidden rounded-image ${isLargeText ? 'w-32' : ''}`}
-        style={{ backgroundColor: SCENE_COLORS[kind] }}
+        style={{ backgroundColor: BACKGROUND_COLORS[kind] }}
       >
-        <View className="absolute" style={DRAWING_BOUNDS[kind][rating]}>
+        <View className="absolute" style={DRAWING_BOUNDS[kind][exampleType]}>
           <Image source={EXAMPLE_ASSETS[kind]} style={{ flex: 1 }} />
         </View>
-        {kind === 'passport' && rating === 'bad' && (
+        {kind === 'passport' && exampleType === 'incorrect' && (
           <View
             className="absolute left-[58%] top-[48%] size-[22%] rounded-full"
             style={{
@@ -69,8 +69,8 @@ const Example = ({ kind, rating }: ExampleProps): ReactNode => {
       </View>
       <View className="flex-row gap-1.5">
         <AppIcon
-          name={rating === 'good' ? 'check-circle' : 'close-circle'}
-          color={rating === 'good' ? 'primary' : 'error'}
+          name={exampleType === 'correct' ? 'check-circle' : 'close-circle'}
+          color={exampleType === 'correct' ? 'primary' : 'error'}
           size={18}
         />
         <AppText variant="detail">{caption}</AppText>
@@ -85,8 +85,8 @@ interface PhotoExamplesProps {
 
 export const PhotoExamples = ({ kind }: PhotoExamplesProps): ReactNode => (
   <View className={useLargeText() ? 'gap-4' : 'flex-row gap-3'}>
-    {RATINGS.map((rating) => (
-      <Example key={rating} kind={kind} rating={rating} />
+    {EXAMPLE_TYPES.map((exampleType) => (
+      <Example key={exampleType} kind={kind} exampleType={exampleType} />
     ))}
   </View>
 );

@@ -12,17 +12,17 @@ import { PhotoCell } from './PhotoCell';
 const COLUMN_COUNT = 3;
 
 type GridItem =
-  | { type: 'month'; key: string; monthTime: number }
+  | { type: 'month'; key: string; monthStartMs: number }
   | { type: 'photo'; key: string; photo: LibraryPhoto; index: number };
 
 /** Inserts a heading before the first photo of each month. */
 const createGridItems = (photos: LibraryPhoto[]): GridItem[] => {
   const items: GridItem[] = [];
-  let monthTime = Infinity;
+  let monthStartMs = Infinity;
   photos.forEach((photo, index) => {
-    if (photo.takenAt !== null && photo.takenAt < monthTime) {
-      monthTime = startOfMonth(photo.takenAt).getTime();
-      items.push({ type: 'month', key: `month-${monthTime}`, monthTime });
+    if (photo.takenAt !== null && photo.takenAt < monthStartMs) {
+      monthStartMs = startOfMonth(photo.takenAt).getTime();
+      items.push({ type: 'month', key: `month-${monthStartMs}`, monthStartMs });
     }
     items.push({ type: 'photo', key: photo.id, photo, index });
   });
@@ -54,7 +54,7 @@ export const PhotoGrid = ({
     item.type === 'month' ? (
       <View className="px-4 pb-2 pt-4">
         <AppText variant="label" role="heading">
-          {monthFormat.format(item.monthTime)}
+          {monthFormat.format(item.monthStartMs)}
         </AppText>
       </View>
     ) : (

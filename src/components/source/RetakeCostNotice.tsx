@@ -10,21 +10,21 @@ interface RetakeCostNoticeProps {
   projectId: string;
 }
 
-/** A retake of an exported project starts a new one, which a free user has to hear beforehand. */
+/** Warns a free user that a retake of an exported project creates a project and needs another export. */
 export const RetakeCostNotice = ({
   projectId,
 }: RetakeCostNoticeProps): ReactNode => {
   const { t } = useTranslation();
   const project = useProject(projectId);
   const { unlocked } = useEntitlement();
-  const count = getFreeExportsLeft(useSettings());
+  const freeExportsLeft = getFreeExportsLeft(useSettings());
   if (unlocked || !project?.firstExportedAt) return null;
   // That project has used one of the two free exports.
   return (
     <Notice
       tone="warning"
       message={
-        count > 0
+        freeExportsLeft > 0
           ? t('source.retakeUsesLastSave')
           : t('source.retakeNeedsUnlock')
       }

@@ -11,19 +11,21 @@ interface ArchiveCostProps {
   projects: Project[];
 }
 
-/** The free saves that exporting `projects` uses. It shows nothing when that is none. */
+/** Shows how many free saves an export of `projects` uses. Renders nothing for zero. */
 export const ArchiveCost = ({ projects }: ArchiveCostProps): ReactNode => {
   const { t } = useTranslation();
   const settings = useSettings();
-  const unlock = useEntitlement();
-  const isAllowed = canExportProjects(projects, settings, unlock);
-  const count = projects.filter(
-    (project) => getExportCost(project, settings, unlock) === 'freeExport',
+  const entitlement = useEntitlement();
+  const isAllowed = canExportProjects(projects, settings, entitlement);
+  const freeExportCount = projects.filter(
+    (project) => getExportCost(project, settings, entitlement) === 'freeExport',
   ).length;
-  if (isAllowed && count === 0) return null;
+  if (isAllowed && freeExportCount === 0) return null;
   return (
     <AppText variant="detail" color="muted" isCentered>
-      {isAllowed ? t('exportAll.cost', { count }) : t('exportAll.locked')}
+      {isAllowed
+        ? t('exportAll.cost', { count: freeExportCount })
+        : t('exportAll.locked')}
     </AppText>
   );
 };

@@ -40,7 +40,7 @@ export const ExportSheet = ({
   const task = useTask();
   const runExport = useExportRunner(task);
   const showToast = useAppToast();
-  const getName = useTravelerName();
+  const getTravelerName = useTravelerName();
   const today = useToday();
   const latestProjects = travelers.flatMap(listLatestProjects);
   const { completedCount, totalCount, errors } = useJudgeProjects(
@@ -72,7 +72,7 @@ export const ExportSheet = ({
     <BottomSheet
       title={
         onlyTraveler
-          ? t('exportAll.titleFor', { name: getName(onlyTraveler) })
+          ? t('exportAll.titleFor', { name: getTravelerName(onlyTraveler) })
           : t('exportAll.title')
       }
       onClose={onClose}
@@ -91,7 +91,7 @@ export const ExportSheet = ({
         <>
           <FileIssueList
             issues={getFileIssues(travelers, errors, today)}
-            onLeave={onClose}
+            onNavigate={onClose}
           />
           <FailureNotice task={task} />
           <ArchiveCost projects={projects} />

@@ -37,19 +37,19 @@ const openIssue = (issue: FileIssue): void => {
 interface FileIssueListProps {
   issues: FileIssue[];
   /** Called before a row opens the screen that resolves its issue. */
-  onLeave: () => void;
+  onNavigate: () => void;
 }
 
 export const FileIssueList = ({
   issues,
-  onLeave,
+  onNavigate,
 }: FileIssueListProps): ReactNode => {
   const { t } = useTranslation();
-  const getName = useTravelerName();
+  const getTravelerName = useTravelerName();
   const getProblemText = useProblemText();
   const getErrorMessage = useErrorMessage();
 
-  const describeIssue = (issue: FileIssue): string => {
+  const getIssueText = (issue: FileIssue): string => {
     switch (issue.type) {
       case 'problem':
         return getProblemText(issue.problem).title;
@@ -75,10 +75,14 @@ export const FileIssueList = ({
           <ListRow
             key={`${issue.traveler.id}/${issue.kind}`}
             {...ISSUE_STYLES[issue.type]}
-            title={formatFileTitle(t, getName(issue.traveler), issue.kind)}
-            subtitle={describeIssue(issue)}
+            title={formatFileTitle(
+              t,
+              getTravelerName(issue.traveler),
+              issue.kind,
+            )}
+            subtitle={getIssueText(issue)}
             onPress={() => {
-              onLeave();
+              onNavigate();
               openIssue(issue);
             }}
           />

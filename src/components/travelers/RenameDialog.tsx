@@ -22,7 +22,7 @@ interface RenameDialogProps {
   onClose: () => void;
 }
 
-/** Stays open when saving fails, and asks before it discards a changed name. */
+/** Stays open when saving fails, and requires a confirmation to discard a changed name. */
 export const RenameDialog = ({
   traveler,
   onClose,

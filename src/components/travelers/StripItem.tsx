@@ -17,7 +17,7 @@ interface StripItemProps extends Pick<
   onPress: () => void;
 }
 
-/** A round picture above a label that wraps. */
+/** A circular image above a label that wraps. */
 export const StripItem = ({
   label,
   width,

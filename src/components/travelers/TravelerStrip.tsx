@@ -76,18 +76,18 @@ export const TravelerStrip = ({
   onSelect,
 }: TravelerStripProps): ReactNode => {
   const { t } = useTranslation();
-  const getName = useTravelerName();
+  const getTravelerName = useTravelerName();
   const today = useToday();
-  const list = useRef<FlatList<TravelerProfile>>(null);
+  const listRef = useRef<FlatList<TravelerProfile>>(null);
   const [contentWidth, setContentWidth] = useState(0);
   const isMotionReduced = useReducedMotion();
   const windowSize = useWindowDimensions();
-  const itemWidth = getItemWidth(travelers.map(getName), windowSize);
+  const itemWidth = getItemWidth(travelers.map(getTravelerName), windowSize);
   const selectedIndex = travelers.findIndex(({ id }) => id === selectedId);
 
   useEffect(() => {
     if (contentWidth === 0) return;
-    list.current?.scrollToIndex({
+    listRef.current?.scrollToIndex({
       index: selectedIndex,
       viewPosition: 0.5,
       animated: !isMotionReduced,
@@ -100,8 +100,8 @@ export const TravelerStrip = ({
       <StripItem
         role="radio"
         aria-checked={traveler.id === selectedId}
-        aria-label={`${getName(traveler)}, ${t(`travelers.state.${state}`)}`}
-        label={getName(traveler)}
+        aria-label={`${getTravelerName(traveler)}, ${t(`travelers.state.${state}`)}`}
+        label={getTravelerName(traveler)}
         width={itemWidth}
         onPress={() => onSelect(traveler.id)}
       >
@@ -130,7 +130,7 @@ export const TravelerStrip = ({
   return (
     <View role="radiogroup" aria-label={t('travelers.title')}>
       <FlatList
-        ref={list}
+        ref={listRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         data={travelers}

@@ -61,7 +61,7 @@ interface CropCanvasProps {
   viewportSize: Size;
   session: EditorSession<VisaProject>;
   /** When false, the guides fade and their labels are hidden. */
-  needsGuides: boolean;
+  areGuidesEmphasized: boolean;
 }
 
 /** The photo under the fixed 2:3 window and its five guides. */
@@ -69,12 +69,12 @@ export const CropCanvas = ({
   image,
   sourceSize,
   viewportSize,
-  session: { adjust, previousAdjust, progress, animateTo, isLocked },
-  needsGuides,
+  session: { adjust, previousAdjust, progress, animateAdjust, isLocked },
+  areGuidesEmphasized,
 }: CropCanvasProps): ReactNode => {
   const { t } = useTranslation();
   // At large text sizes the labels would cover the face; the advice names the guides.
-  const hasLabels = !useLargeText() && needsGuides;
+  const hasLabels = !useLargeText() && areGuidesEmphasized;
   const frame = useMemo(
     () => fitRect(FRAME_ASPECTS.visa, viewportSize, WINDOW_FILL_FRACTION),
     [viewportSize],
@@ -82,7 +82,10 @@ export const CropCanvas = ({
   const gesture = useCropGesture(adjust, sourceSize, frame, !isLocked);
 
   const guideOpacity = useDerivedValue(() =>
-    withTiming<number>(needsGuides ? 1 : FADED_GUIDE_OPACITY, TRANSITION),
+    withTiming<number>(
+      areGuidesEmphasized ? 1 : FADED_GUIDE_OPACITY,
+      TRANSITION,
+    ),
   );
 
   const matrix = useDerivedValue(() => {
@@ -100,7 +103,7 @@ export const CropCanvas = ({
   });
 
   const moveActions = useMoveActions(({ x, y }) =>
-    animateTo(
+    animateAdjust(
       applyGestureStep(adjust.get(), sourceSize, {
         translation: { x: x * MOVE_STEP, y: y * MOVE_STEP },
       }),

@@ -17,7 +17,7 @@ const TICK_ANGLES = createRange(2 * MAX_ROTATION_DEG + 1).map(
 );
 
 interface DialRulerProps {
-  /** The angle under the needle. */
+  /** The angle at the indicator. */
   rotationDeg: DerivedValue<number>;
 }
 

@@ -11,7 +11,7 @@ const LABEL_HEIGHT = 24;
 /** The label starts this many points left of the frame, which keeps it off the face. */
 const FRAME_OVERHANG = 72;
 
-/** The least distance in points to the viewport's left edge. */
+/** The minimum distance in points to the viewport's left edge. */
 const MIN_LEFT = 8;
 
 interface GuideLabelProps {

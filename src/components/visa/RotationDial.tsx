@@ -22,10 +22,10 @@ interface RotationDialProps {
   session: EditorSession<VisaProject>;
 }
 
-/** A ruler that slides under a fixed needle on the UI thread. Only its number is rendered by React. */
+/** A ruler that moves under a fixed indicator on the UI thread. React renders only the angle. */
 export const RotationDial = ({
   sourceSize,
-  session: { adjust, previousAdjust, progress, animateTo, isLocked },
+  session: { adjust, previousAdjust, progress, animateAdjust, isLocked },
 }: RotationDialProps): ReactNode => {
   const { t } = useTranslation();
   const startAdjust = useSharedValue<VisaAdjust | null>(null);
@@ -35,7 +35,7 @@ export const RotationDial = ({
   });
   const angleText = `${formatSigned(roundedRotationDeg)}°`;
 
-  // Rotating zooms in to keep the window covered. Measuring from the start undoes that on return.
+  // A rotation zooms in to cover the window. Each step starts from `startAdjust`, so it is reversible.
   const gesture = useMemo(
     () =>
       createHorizontalPan()
@@ -64,8 +64,8 @@ export const RotationDial = ({
     ),
   );
 
-  const rotateBy = (rotationDeg: number): void =>
-    animateTo(applyGestureStep(adjust.get(), sourceSize, { rotationDeg }));
+  const applyRotation = (rotationDeg: number): void =>
+    animateAdjust(applyGestureStep(adjust.get(), sourceSize, { rotationDeg }));
 
   return (
     <View className="flex-1">
@@ -76,7 +76,7 @@ export const RotationDial = ({
         limit={MAX_ROTATION_DEG}
         gesture={gesture}
         isDisabled={isLocked}
-        onStep={rotateBy}
+        onStep={applyRotation}
       >
         <AppText variant="detailLabel">{angleText}</AppText>
         <DialRuler rotationDeg={animatedRotationDeg} />

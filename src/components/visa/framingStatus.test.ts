@@ -15,7 +15,7 @@ const getLabels = (result: Partial<FramingResult>, faceCount?: number) =>
   getStatus(result, faceCount).pills.map(({ label }) => label);
 
 describe('pills', () => {
-  it('passes neither head size nor margin for a guessed crown', () => {
+  it('has no success pill for head size or margin with crownGuessed', () => {
     const { pills } = getStatus({ hints: ['crownGuessed'] });
 
     expect(pills.filter(({ tone }) => tone === 'success')).toEqual([
@@ -59,7 +59,7 @@ describe('advice', () => {
     expect(advice).toEqual({ warning: 'offCenter', remedy: 'adjust' });
   });
 
-  it('is a retake when the source has a problem', () => {
+  it('is a retake when sourceProblem is set', () => {
     const { advice } = getStatus({
       warnings: ['headTooLarge'],
       sourceProblem: 'sourceTooTight',
@@ -68,7 +68,7 @@ describe('advice', () => {
     expect(advice).toEqual({ warning: 'sourceTooTight', remedy: 'retake' });
   });
 
-  it('is a rotation, not a retake, for a sideways face', () => {
+  it('is a rotation for the sideways hint, even with a sourceProblem', () => {
     const { advice } = getStatus({
       warnings: ['headTilted'],
       hints: ['sideways'],

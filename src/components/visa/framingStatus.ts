@@ -5,7 +5,7 @@ import type { SourceProblem } from '@/imaging/visa/sourceProblem';
 import type { FramingHint } from '@/imaging/visa/visaFraming';
 import type { Warning } from '@/types/checks';
 
-import { createWarningPill, type Status } from '../editor/status';
+import { createWarningPill, type StatusContent } from '../editor/status';
 import type { PillProps } from '../Pill';
 
 /** The findings on the face in the window. */
@@ -63,7 +63,10 @@ const createPills = (t: TFunction, result: FramingResult): PillProps[] => {
   return pills.filter((pill) => pill !== undefined);
 };
 
-const getAdvice = (t: TFunction, result: FramingResult): Status['advice'] => {
+const getAdvice = (
+  t: TFunction,
+  result: FramingResult,
+): StatusContent['advice'] => {
   const { warnings, hints, sourceProblem } = result;
   const [warning] = warnings
     .filter((id) => id !== 'multipleFaces')
@@ -85,7 +88,7 @@ export const getFramingStatus = (
   t: TFunction,
   result: FramingResult,
   faceCount: number,
-): Status => {
+): StatusContent => {
   if (faceCount === 0) {
     return {
       pills: [createWarningPill(t, 'faceNotFound')],

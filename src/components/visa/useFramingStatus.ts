@@ -12,24 +12,24 @@ import {
 import type { Size } from '@/types/geometry';
 import type { VisaProject } from '@/types/project';
 
-import { getDetectionStatus, type Status } from '../editor/status';
+import { getDetectionStatus, type StatusContent } from '../editor/status';
 import { getFramingStatus } from './framingStatus';
 
 /** Judges the face in the window on the UI thread, and renders only when a finding changes. */
 export const useFramingStatus = (
   { adjust, detection }: EditorSession<VisaProject>,
   sourceSize: Size,
-): Status => {
+): StatusContent => {
   const { t } = useTranslation();
   const heads = detection.status === 'done' ? detection.heads : null;
   const findings = useLiveValue(() => {
     'worklet';
-    const current = adjust.get();
+    const currentAdjust = adjust.get();
     return (
       heads && {
-        headIndex: findFramedHeadIndex(current, sourceSize, heads),
-        warnings: getFramingWarnings(current, sourceSize, heads),
-        hints: getFramingHints(current, sourceSize, heads),
+        headIndex: findFramedHeadIndex(currentAdjust, sourceSize, heads),
+        warnings: getFramingWarnings(currentAdjust, sourceSize, heads),
+        hints: getFramingHints(currentAdjust, sourceSize, heads),
       }
     );
   });

@@ -20,28 +20,28 @@ import { ImageViewer } from './ImageViewer';
 import { PrintMock } from './PrintMock';
 import { RegionMarker } from './RegionMarker';
 
-/** A fraction of the window's height. It leaves room for the verdict and the checklist. */
-const MAX_HEIGHT_RATIO = 0.41;
+/** A fraction of the window's height. The rest is for the verdict and the checklist. */
+const MAX_HEIGHT_FRACTION = 0.41;
 const SCREEN_MARGIN = 16;
 
-interface OutputPictureProps {
+interface OutputImageProps {
   kind: ProjectKind;
   output: RenderedOutput;
   /** The position of the worst problem, in fractions of the output's size. */
   region?: Rect;
-  printView: RefObject<View | null>;
-  /** Called once the file is on screen, or has failed to show. */
-  onShown: () => void;
+  printViewRef: RefObject<View | null>;
+  /** Called when the image has loaded or has failed to load. */
+  onLoadEnd: () => void;
 }
 
-/** The rendered file at its true aspect, with its measurements. A tap opens it full screen. */
-export const OutputPicture = ({
+/** The rendered file at its aspect ratio, with its measurements. A tap opens it full screen. */
+export const OutputImage = ({
   kind,
   output,
   region,
-  printView,
-  onShown,
-}: OutputPictureProps): ReactNode => {
+  printViewRef,
+  onLoadEnd,
+}: OutputImageProps): ReactNode => {
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
   const isLargeText = useLargeText();
@@ -50,7 +50,7 @@ export const OutputPicture = ({
   const aspect = output.width / output.height;
   const { width, height } = fitRect(aspect, {
     width: windowSize.width - 2 * SCREEN_MARGIN,
-    height: windowSize.height * MAX_HEIGHT_RATIO,
+    height: windowSize.height * MAX_HEIGHT_FRACTION,
   });
   const measurements = [
     t('preview.pixelSize', { width: output.width, height: output.height }),
@@ -76,7 +76,7 @@ export const OutputPicture = ({
             source={{ uri }}
             cachePolicy="memory"
             contentFit="contain"
-            onLoadEnd={onShown}
+            onLoadEnd={onLoadEnd}
             style={StyleSheet.absoluteFill}
           />
           <View
@@ -97,7 +97,7 @@ export const OutputPicture = ({
         </View>
       </Touchable>
       <View className={`shrink gap-4 ${isSideBySide ? '' : 'items-center'}`}>
-        {kind === 'visa' && <PrintMock uri={uri} ref={printView} />}
+        {kind === 'visa' && <PrintMock uri={uri} ref={printViewRef} />}
         <AppText variant="detail" color="muted" isCentered={!isSideBySide}>
           {measurements.join(kind === 'visa' || isLargeText ? '\n' : ' · ')}
         </AppText>
