@@ -42,14 +42,14 @@ const addGradients = (
     activations.push(applyLayer(activations.at(-1)!, layer));
   }
   let outputGradient = example.getGradient(activations.at(-1)!);
-  for (let depth = layers.length - 1; depth >= 0; depth--) {
-    const input = activations[depth]!;
-    const { weights } = layers[depth]!;
-    const { weights: weightSums, biases: biasSums } = gradients[depth]!;
+  for (let layerIndex = layers.length - 1; layerIndex >= 0; layerIndex--) {
+    const input = activations[layerIndex]!;
+    const { weights } = layers[layerIndex]!;
+    const { weights: weightSums, biases: biasSums } = gradients[layerIndex]!;
     const inputGradient = new Float32Array(input.length);
-    const count = outputGradient.length;
+    const outputCount = outputGradient.length;
     const activeIndices: number[] = [];
-    for (let index = 0; index < count; index++) {
+    for (let index = 0; index < outputCount; index++) {
       if (Math.abs(outputGradient[index]!) < MIN_GRADIENT) continue;
       activeIndices.push(index);
       biasSums[index]! += outputGradient[index]!;
@@ -58,13 +58,13 @@ const addGradients = (
     for (let inputIndex = 0; inputIndex < input.length; inputIndex++) {
       const value = input[inputIndex]!;
       if (value <= 0) continue;
-      const offset = inputIndex * count;
+      const offset = inputIndex * outputCount;
       let sum = 0;
       for (let position = 0; position < activeIndices.length; position++) {
         const index = activeIndices[position]!;
         const gradient = outputGradient[index]!;
         weightSums[offset + index]! += value * gradient;
-        if (depth > 0) sum += weights[offset + index]! * gradient;
+        if (layerIndex > 0) sum += weights[offset + index]! * gradient;
       }
       inputGradient[inputIndex] = sum;
     }
@@ -111,13 +111,16 @@ export const trainNetwork = (
   const layers = createLayers(sizes, random);
   const gradients = createLayers(sizes);
   const state = [gradients, createLayers(sizes), createLayers(sizes)];
-  for (let count = 1; count <= exampleCount; count++) {
+  for (let exampleNumber = 1; exampleNumber <= exampleCount; exampleNumber++) {
     addGradients(layers, gradients, createExample(random));
-    if (count % BATCH_SIZE !== 0) continue;
-    const learningRate = INITIAL_LEARNING_RATE * (1 - count / exampleCount);
-    layers.forEach((layer, depth) => {
+    if (exampleNumber % BATCH_SIZE !== 0) continue;
+    const learningRate =
+      INITIAL_LEARNING_RATE * (1 - exampleNumber / exampleCount);
+    layers.forEach((layer, layerIndex) => {
       for (const key of ['weights', 'biases'] as const) {
-        const arrays = state.map((stateLayers) => stateLayers[depth]![key]);
+        const arrays = state.map(
+          (stateLayers) => stateLayers[layerIndex]![key],
+        );
         updateValues(layer[key], arrays, learningRate);
       }
     });

@@ -92,7 +92,7 @@ const isHidden = (outline: Point[], spots: Spot[]): boolean =>
   ).length >=
   MIN_HIDDEN_FRACTION * outline.length;
 
-/** Photographs two rows of random characters and samples them as the reader does. */
+/** Renders a capture of two rows of random characters and samples them as the reader does. */
 export const createTrainingBand = (
   graphics: Graphics,
   seed: number,

@@ -89,7 +89,7 @@ const sampleRandomCell = (
   return { input, label, isFlippedX, isFlippedY };
 };
 
-/** Uses the Huber loss. A filler's size says little about the other characters, so its scales are free. */
+/** Uses the Huber loss. A filler's size does not predict that of other characters, so its scales have no loss. */
 const createAlignerExample = (
   bands: TrainingBand[],
   random: Random,
@@ -110,7 +110,7 @@ const createAlignerExample = (
   };
 };
 
-/** Uses the cross-entropy loss. Flipped characters are kept only where they are no character. */
+/** Uses the cross-entropy loss. Flipped characters are used only where their label is `NO_CHARACTER`. */
 const createClassifierExample = (
   bands: TrainingBand[],
   random: Random,

@@ -20,7 +20,7 @@ import {
   type SourceImageCache,
 } from './sourceImageCache';
 
-/** Everything an action needs. Each app instance, and so each test, has its own. */
+/** The dependencies of the actions. Each app instance and each test creates its own. */
 export interface ActionContext {
   services: Services;
   projects: ProjectStore;
@@ -48,13 +48,13 @@ export const createActionContext = (services: Services): ActionContext => {
   };
 };
 
-/** Awaits work that is repeated later or that the caller can do without, and logs its failure. */
+/** Logs a rejection of `result` under `operation` and resolves. Use it for optional or retried work. */
 export const logFailure = (
   { services }: ActionContext,
   operation: string,
-  work: Promise<unknown>,
+  result: Promise<unknown>,
 ): Promise<unknown> =>
-  work.catch((error: unknown) =>
+  result.catch((error: unknown) =>
     services.errorLog.recordError(operation, error),
   );
 

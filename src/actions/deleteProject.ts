@@ -7,7 +7,7 @@ const preserveFreeExportsUsed = (context: ActionContext): Promise<unknown> =>
   logFailure(context, 'storeFreeExportsUsed', storeFreeExportsUsed(context));
 
 /**
- * The record goes first: an interruption then leaves orphan files, which the next start deletes,
+ * Removes the record before the files: an interruption then leaves orphan files, which the next start deletes,
  * rather than a project without its image.
  */
 export const deleteProject = (
@@ -34,7 +34,7 @@ export const deleteAllProjects = async (
     await context.projects.removeAllProjects();
     await context.travelers.removeAllTravelers();
   } finally {
-    // Also after a failure, since some of the records may be gone.
+    // Also runs after a failure, since some records may already be removed.
     await deleteOrphanFiles(context);
   }
   await context.services.fileSystem.clearTemporaryFiles();

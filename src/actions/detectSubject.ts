@@ -9,7 +9,7 @@ import type { Project } from '@/types/project';
 import { type ActionContext, getProject } from './context';
 import { withFileCleanup } from './projectFiles';
 
-/** Returns the adjustment that follows from the project's detection. Reset returns to it. */
+/** Returns the adjustment derived from `project.detection`. Reset restores it. */
 export const proposeAdjust = <Proposed extends Project>(
   project: Proposed,
 ): Proposed['adjust'] => {
@@ -38,16 +38,20 @@ const runDetector = (
     return { ...project, detection: { status: 'done', heads } };
   });
 
-/** The user has neither changed the adjustment nor seen a file that was made from it. */
+/** Returns whether `project.adjust` is the unmodified proposal and has no rendered output. */
 const hasProvisionalAdjust = (project: Project): boolean =>
   project.outputPath === null &&
   isDeepEqual(project.adjust, proposeAdjust(project));
 
-const applyDetection = (previous: Project, detected: Project): Project => {
-  const adjust = proposeAdjust(detected);
-  return hasProvisionalAdjust(previous) && !isDeepEqual(adjust, previous.adjust)
-    ? reviseProject(detected, { adjust } as Partial<Project>)
-    : { ...detected, verdict: null };
+const applyDetection = (
+  previousProject: Project,
+  detectedProject: Project,
+): Project => {
+  const adjust = proposeAdjust(detectedProject);
+  return hasProvisionalAdjust(previousProject) &&
+    !isDeepEqual(adjust, previousProject.adjust)
+    ? reviseProject(detectedProject, { adjust } as Partial<Project>)
+    : { ...detectedProject, verdict: null };
 };
 
 /** `detectSubject` for a caller that is already in a task of `projectQueue`. */
@@ -57,23 +61,23 @@ export const ensureDetection = async (
 ): Promise<Project> => {
   const project = getProject(context, projectId);
   if (project.detection.status === 'done') return project;
-  const result = await runDetector(context, project).then(
-    (detected) => applyDetection(project, detected),
+  const updatedProject = await runDetector(context, project).then(
+    (detectedProject) => applyDetection(project, detectedProject),
     (error: unknown): Project => {
       context.services.errorLog.recordError(`detect.${project.kind}`, error);
       return { ...project, detection: { status: 'failed' } };
     },
   );
   await withFileCleanup(context, { projectId }, () =>
-    context.projects.updateProject(projectId, () => result),
+    context.projects.updateProject(projectId, () => updatedProject),
   );
-  return result;
+  return updatedProject;
 };
 
 /**
  * Finds the faces or the page, unless that is done, and returns the stored project. The proposal
  * replaces only a provisional adjustment. A detector error is stored as `failed`, and the next
- * call tries again; only a storage failure rejects.
+ * call retries; only a storage failure rejects.
  */
 export const detectSubject = (
   context: ActionContext,

@@ -8,15 +8,15 @@ import { withFileCleanup } from './projectFiles';
 const commitEdit = (
   context: ActionContext,
   projectId: string,
-  update: (project: Project) => Project,
+  getNextProject: (project: Project) => Project,
 ): Promise<void> =>
   context.projectQueue.runTask(projectId, () =>
     withFileCleanup(context, { projectId }, () =>
-      context.projects.updateProject(projectId, update),
+      context.projects.updateProject(projectId, getNextProject),
     ),
   );
 
-/** Stores an adjustment. One of a source that has since been replaced is discarded. */
+/** Stores `adjust`, unless the project's `sourcePath` has changed since the edit. */
 export const saveAdjust = (
   context: ActionContext,
   { id, sourcePath }: Pick<Project, 'id' | 'sourcePath'>,
@@ -29,7 +29,7 @@ export const saveAdjust = (
         reviseProject(project, { adjust } as Partial<Project>),
   );
 
-/** Switches "Smaller file" on or off. The next render and verdict use the new limit. */
+/** Stores `byteLimit`, the "Smaller file" option, for the next render and verdict. */
 export const setByteLimit = (
   context: ActionContext,
   projectId: string,

@@ -21,7 +21,7 @@ export const getExportCost = (
   return getFreeExportsLeft(settings) > 0 ? 'freeExport' : 'locked';
 };
 
-/** Returns whether the free exports that are left cover all of `projects`. */
+/** Returns whether enough free exports remain for all of `projects`. */
 export const canExportProjects = (
   projects: Project[],
   settings: Settings,
@@ -41,6 +41,6 @@ export const getFreeExportsUsed = ({
     settings.getState().freeExportsUsed,
   );
 
-/** Copies the count into the settings, where it outlives the projects. It is safe to repeat. */
+/** Copies the count into the settings, so it persists after a project's deletion. It is idempotent. */
 export const storeFreeExportsUsed = (context: ActionContext): Promise<void> =>
   context.settings.raiseFreeExportsUsed(getFreeExportsUsed(context));

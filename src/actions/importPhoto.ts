@@ -11,7 +11,7 @@ import { createTraveler } from './travelers';
 
 export interface ImportRequest {
   kind: ProjectKind;
-  /** Without it and without `retakeId`, the project gets a new traveler. */
+  /** A new traveler is created when both this and `retakeId` are absent. */
   travelerId?: string;
   /** The project to retake. Its source is replaced only if it was never exported. */
   retakeId?: string;
@@ -57,17 +57,22 @@ const createProject = (
       };
 };
 
-/** Keeps what a retake does not change: the project's age, its byte limit and whose it is. */
-const mergeRetake = (previous: Project, retake: Project): Project => ({
-  ...retake,
-  createdAt: previous.createdAt,
-  byteLimit: previous.byteLimit,
-  ...(previous.kind === 'passport' && { holder: previous.holder }),
+/** Returns `newProject` with the `createdAt`, `byteLimit` and `holder` of `previousProject`. */
+const mergeRetake = (
+  previousProject: Project,
+  newProject: Project,
+): Project => ({
+  ...newProject,
+  createdAt: previousProject.createdAt,
+  byteLimit: previousProject.byteLimit,
+  ...(previousProject.kind === 'passport' && {
+    holder: previousProject.holder,
+  }),
 });
 
 /**
  * Copies a photo into a project and returns the project's id. It returns null when `signal` was
- * aborted before the project was stored. That, like a failure, changes no project.
+ * aborted before the project was stored. An abort or a failure changes no project.
  */
 export const importPhoto = (
   context: ActionContext,
@@ -78,13 +83,15 @@ export const importPhoto = (
   const { projects, projectQueue, services } = context;
   const newId = services.device.createId();
   return projectQueue.runTask(retakeId ?? newId, async () => {
-    const previous = retakeId ? projects.getState()[retakeId] : undefined;
-    const replaced =
-      previous?.kind === kind && previous.firstExportedAt === null
-        ? previous
+    const previousProject = retakeId
+      ? projects.getState()[retakeId]
+      : undefined;
+    const replacedProject =
+      previousProject?.kind === kind && previousProject.firstExportedAt === null
+        ? previousProject
         : undefined;
-    const id = replaced?.id ?? newId;
-    const revision = replaced ? replaced.revision + 1 : 0;
+    const id = replacedProject?.id ?? newId;
+    const revision = replacedProject ? replacedProject.revision + 1 : 0;
     const image = await services.imageImport.importImage(
       source,
       getPathStem({ id, revision }, 'source'),
@@ -99,13 +106,13 @@ export const importPhoto = (
           id,
           revision,
           travelerId:
-            previous?.travelerId ??
+            previousProject?.travelerId ??
             travelerId ??
             (await createTraveler(context)),
         };
         const project = createProject(identity, kind, image, source.origin);
         await projects.saveProject(
-          replaced ? mergeRetake(replaced, project) : project,
+          replacedProject ? mergeRetake(replacedProject, project) : project,
         );
       },
     );

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { getReadHolder, isExpectedHolder } from '@/helpers/passportHolder';
+import { getMrzHolder, isExpectedHolder } from '@/helpers/passportHolder';
 import { getSourceSize } from '@/helpers/project';
 import { yieldToEventLoop } from '@/helpers/scheduling';
 import { CHECKS_VERSION, getCurrentVerdict } from '@/helpers/verdict';
@@ -39,7 +39,7 @@ const inspectImage = async (
     sourceSize,
     page,
   });
-  // A detector that failed has not searched for the page.
+  // `pageNotFound` is valid only after a completed detection.
   return detection.status !== 'done' && isPageMissing(inspection)
     ? { checks: [{ topic: 'page', status: 'skipped' }] }
     : inspection;
@@ -60,12 +60,12 @@ const inspectFile = async (
   }
 };
 
-/** An unexpected holder stays unconfirmed until `assignProject`, and names nobody. */
+/** Sets `project.holder` to an expected MRZ holder. Any other needs `assignProject`. */
 const acceptExpectedHolder = (
   context: ActionContext,
   project: Project,
 ): Project => {
-  const holder = getReadHolder(project);
+  const holder = getMrzHolder(project);
   return project.kind === 'passport' &&
     holder &&
     isExpectedHolder(listTravelers(context), project.travelerId, holder)
@@ -75,7 +75,7 @@ const acceptExpectedHolder = (
 
 /**
  * Returns the verdict on the project's current JPG and stores it. It first detects and renders
- * where that is not done. Preview, the form guide, "Export all" and the benchmarks all call it.
+ * if necessary.
  */
 export const judgeProject = (
   context: ActionContext,

@@ -20,24 +20,24 @@ export const getProjectPaths = (project: Project | undefined): string[] =>
   );
 
 /**
- * Runs `write`, which changes a project's record and may create `newPath`, then deletes whichever
- * of the project's old and new files the record does not refer to. That covers success and failure.
+ * Runs `writeProject`, which changes a project's record and may create `newPath`, then deletes whichever
+ * of the project's old and new files the record does not refer to. It does so also after a failure.
  * Call it only in a task of `projectQueue`.
  */
 export const withFileCleanup = async (
   context: ActionContext,
   { projectId, newPath }: { projectId: string; newPath?: string },
-  write: () => Promise<void>,
+  writeProject: () => Promise<void>,
 ): Promise<void> => {
   const { projects, services } = context;
   const candidatePaths = getProjectPaths(projects.getState()[projectId]).concat(
     newPath ?? [],
   );
   try {
-    await write();
+    await writeProject();
   } finally {
     const referencedPaths = getProjectPaths(projects.getState()[projectId]);
-    // A file that cannot be deleted now is left to `deleteOrphanFiles` at the next start.
+    // A file that cannot be deleted now is deleted by `deleteOrphanFiles` at the next start.
     await Promise.all(
       candidatePaths
         .filter((path) => !referencedPaths.includes(path))
@@ -52,7 +52,7 @@ export const withFileCleanup = async (
   }
 };
 
-/** Deletes the files that no record refers to. The files of an unreadable record stay. */
+/** Deletes the files that no record refers to. Skips the files of an unreadable record. */
 export const deleteOrphanFiles = async ({
   projects,
   services,

@@ -14,7 +14,7 @@ export type UnlockOutcome =
   | 'restoreFailed'
   | BillingFailure;
 
-/** The only caller of `grantUnlock`: purchases, restores and late approvals all arrive here. */
+/** Calls `grantUnlock` for each purchase, restore and deferred approval. No other code calls it. */
 export const observePurchases = ({
   services,
   entitlement,

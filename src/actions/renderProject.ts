@@ -31,10 +31,10 @@ export interface RenderedOutput extends Size {
 
 const encodeAndDispose = (
   graphics: Graphics,
-  rendered: SkImage,
+  renderedImage: SkImage,
   maxBytes?: number,
 ): Jpeg =>
-  withDisposal(rendered, (image) => ({
+  withDisposal(renderedImage, (image) => ({
     bytes: encodeJpeg(graphics, image, maxBytes),
     width: image.width(),
     height: image.height(),
@@ -48,15 +48,19 @@ const renderJpeg = (
   sourceImages.withImage(project, async (source) => {
     // Skia blocks the JavaScript thread, so the busy state must be committed first.
     await yieldToEventLoop();
-    const rendered =
+    const renderedImage =
       project.kind === 'visa'
         ? renderVisa(graphics, source, project.adjust, longSide)
         : renderPassport(graphics, source, project.adjust, longSide);
-    return encodeAndDispose(graphics, rendered, BYTE_LIMITS[project.byteLimit]);
+    return encodeAndDispose(
+      graphics,
+      renderedImage,
+      BYTE_LIMITS[project.byteLimit],
+    );
   });
 
-/** Far faster than rendering from a large source, most of all for a passport page. */
-const shrinkOutput = async (
+/** Creates the thumbnail from `output`, which is faster than rendering it from the source. */
+const downscaleOutput = async (
   { services: { fileSystem, graphics } }: ActionContext,
   output: RenderedOutput,
 ): Promise<Jpeg> => {
@@ -149,7 +153,7 @@ const ensureThumbnail = async (
     return;
   const output = await findStoredOutput(context, project);
   const { bytes } = output
-    ? await shrinkOutput(context, output)
+    ? await downscaleOutput(context, output)
     : await renderJpeg(context, project, THUMBNAIL_LONG_SIDE);
   await storeFile(context, project, { path, bytes }, { thumbnailPath: path });
 };
@@ -163,7 +167,7 @@ export const renderProject = (
     ensureOutput(context, projectId),
   );
 
-/** Brings the thumbnail up to date. Corners that form no page keep the previous thumbnail. */
+/** Renders the current revision's thumbnail. Does nothing while the corners have a `CornerProblem`. */
 export const refreshThumbnail = (
   context: ActionContext,
   projectId: string,

@@ -8,7 +8,7 @@ import { proposeAdjust } from './detectSubject';
 import { getPathStem, withFileCleanup } from './projectFiles';
 
 const getRotatedProject = (project: Project): Project => {
-  const rotated = reviseProject(project, {
+  const rotatedProject = reviseProject(project, {
     sourcePath: `${getPathStem({ ...project, revision: project.revision + 1 }, 'source')}.jpg`,
     sourceWidth: project.sourceHeight,
     sourceHeight: project.sourceWidth,
@@ -17,12 +17,15 @@ const getRotatedProject = (project: Project): Project => {
     guideFrame: null,
     detection: { status: 'pending' },
   });
-  return { ...rotated, adjust: proposeAdjust(rotated) } as Project;
+  return {
+    ...rotatedProject,
+    adjust: proposeAdjust(rotatedProject),
+  } as Project;
 };
 
 /**
- * Replaces the source by a copy turned a quarter clockwise, whose detection is pending. The face
- * detector reads a file, so the turn cannot be part of `adjust`.
+ * Replaces the source by a copy rotated 90° clockwise, whose detection is pending. The face
+ * detector reads a file, so the rotation cannot be part of `adjust`.
  */
 export const rotateSource = (
   context: ActionContext,
@@ -35,10 +38,10 @@ export const rotateSource = (
       await yieldToEventLoop();
       return encodeRotatedCopy(services.graphics, image);
     });
-    const rotated = getRotatedProject(project);
-    const newPath = rotated.sourcePath;
+    const rotatedProject = getRotatedProject(project);
+    const newPath = rotatedProject.sourcePath;
     await withFileCleanup(context, { projectId, newPath }, async () => {
       await services.fileSystem.writeFile(newPath, bytes);
-      await projects.saveProject(rotated);
+      await projects.saveProject(rotatedProject);
     });
   });

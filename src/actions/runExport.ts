@@ -18,7 +18,7 @@ export interface ExportedFile {
   jpegBytes: Uint8Array;
 }
 
-/** Hands the files to the system. Returns the library's asset id, or null after a share. */
+/** Passes `files` to the photo library or the share sheet. Returns the asset id, or null after a share. */
 type DeliverFiles = (files: ExportedFile[]) => Promise<string | null>;
 
 const getCurrentSettings = (context: ActionContext): Settings => ({
@@ -42,28 +42,29 @@ const getExportedStatus = (
 ): ProjectStatus =>
   assetId !== null || status === 'saved' ? 'saved' : 'shared';
 
-/** One write marks the project and uses the free export, so no restart separates the two. */
+/** Sets `firstExportedAt` and `freeExportNumber` in one atomic write. */
 const recordExport = (
   context: ActionContext,
   { id, revision }: Project,
   assetId: string | null,
 ): Promise<void> =>
   context.projectQueue.runTask(id, () =>
-    context.projects.updateProject(id, (current) => {
+    context.projects.updateProject(id, (currentProject) => {
       const now = new Date().toISOString();
       const settings = getCurrentSettings(context);
       const { unlock } = context.entitlement.getState();
       return {
-        ...current,
+        ...currentProject,
         // After an edit during the export, the delivered JPG is no longer the current one.
-        ...(current.revision === revision && {
-          status: getExportedStatus(current, assetId),
-          savedAssetId: assetId ?? current.savedAssetId,
+        ...(currentProject.revision === revision && {
+          status: getExportedStatus(currentProject, assetId),
+          savedAssetId: assetId ?? currentProject.savedAssetId,
         }),
-        ...(getExportCost(current, settings, unlock) === 'freeExport' && {
+        ...(getExportCost(currentProject, settings, unlock) ===
+          'freeExport' && {
           freeExportNumber: settings.freeExportsUsed + 1,
         }),
-        firstExportedAt: current.firstExportedAt ?? now,
+        firstExportedAt: currentProject.firstExportedAt ?? now,
         updatedAt: now,
       };
     }),
@@ -75,7 +76,7 @@ const deliverAndRecord = async (
   deliverFiles: DeliverFiles,
 ): Promise<ExportResult> => {
   const files: ExportedFile[] = [];
-  // One at a time, since each render holds a decoded source of up to 64 MB.
+  // Sequential, since each render holds a decoded source of up to 64 MB.
   for (const id of projectIds) files.push(await readExportedFile(context, id));
   const assetId = await deliverFiles(files);
   const outcome = assetId === null ? 'shared' : 'saved';
@@ -91,8 +92,8 @@ const deliverAndRecord = async (
 };
 
 /**
- * Checks the free limit for all of `projectIds`, delivers their JPGs and records the export. The
- * files go before the records, so an interruption never counts an export that did not happen.
+ * Checks the free limit for all of `projectIds`, delivers their JPGs and records the export. Delivery
+ * precedes the records, so an interruption never counts an undelivered export.
  */
 export const runExport = async (
   context: ActionContext,
@@ -100,13 +101,13 @@ export const runExport = async (
   deliverFiles: DeliverFiles,
 ): Promise<ExportResult> => {
   const { entitlement, projects, runningExports } = context;
-  const claimedIds = new Set([projectIds, ...runningExports].flat());
-  const isAllowed = canExportProjects(
-    [...claimedIds].flatMap((id) => projects.getState()[id] ?? []),
+  const reservedIds = new Set([projectIds, ...runningExports].flat());
+  const canExport = canExportProjects(
+    [...reservedIds].flatMap((id) => projects.getState()[id] ?? []),
     getCurrentSettings(context),
     entitlement.getState().unlock,
   );
-  if (!isAllowed) return { outcome: 'locked' };
+  if (!canExport) return { outcome: 'locked' };
   runningExports.add(projectIds);
   try {
     return await deliverAndRecord(context, projectIds, deliverFiles);

@@ -21,7 +21,7 @@ export interface SourceImageCache {
   retainImage(source: SourceFile): SourceImageLease;
   withImage<Result>(
     source: SourceFile,
-    read: (image: SkImage) => Result | Promise<Result>,
+    readImage: (image: SkImage) => Result | Promise<Result>,
   ): Promise<Result>;
 }
 
@@ -73,10 +73,10 @@ export const createSourceImageCache = ({
 
   return {
     retainImage,
-    withImage: async (source, read) => {
+    withImage: async (source, readImage) => {
       const lease = retainImage(source);
       try {
-        return await read(await lease.image);
+        return await readImage(await lease.image);
       } finally {
         lease.release();
       }

@@ -25,7 +25,7 @@ export const startApp = async (context: ActionContext): Promise<void> => {
   );
 };
 
-/** Home calls it each time that it gains focus, which includes the start of the app. */
+/** Called on each focus of Home, including the app's start. */
 export const deleteExpiredTemporaryFiles = (context: ActionContext): void =>
   void logFailure(
     context,

@@ -1,4 +1,4 @@
-import { getReadHolder } from '@/helpers/passportHolder';
+import { getMrzHolder } from '@/helpers/passportHolder';
 import { getTravelerProfiles } from '@/helpers/travelers';
 import type { TravelerProfile } from '@/types/traveler';
 
@@ -31,7 +31,7 @@ export const createTraveler = async ({
   return id;
 };
 
-/** A blank `name` returns to the name from the passport. */
+/** A blank `name` clears `typedName`, so the passport's name applies. */
 export const renameTraveler = async (
   context: ActionContext,
   travelerId: string,
@@ -54,8 +54,8 @@ export const deleteTraveler = async (
 };
 
 /**
- * Gives the project to `travelerId`, or to a new traveler when that is null. For a passport this
- * also answers whose it is, so the project's own traveler is a valid target.
+ * Assigns the project to `travelerId`, or to a new traveler when that is null. For a passport this
+ * also confirms the MRZ's holder, so the project's own traveler is a valid target.
  */
 export const assignProject = (
   context: ActionContext,
@@ -68,7 +68,7 @@ export const assignProject = (
       ...project,
       travelerId: targetId,
       ...(project.kind === 'passport' && {
-        holder: getReadHolder(project) ?? project.holder,
+        holder: getMrzHolder(project) ?? project.holder,
       }),
     }));
   });

@@ -53,7 +53,7 @@ export const createFileName = ({
   return `${stem}.${extension}`;
 };
 
-/** Returns a name such as `2-alex-sample-visa-photo`. The number keeps equal names apart. */
+/** Returns a name such as `2-alex-sample-visa-photo`. `traveler.number` makes equal names unique. */
 export const createArchiveEntryName = (
   traveler: { number: number; fullName: string | null },
   suffix: string,

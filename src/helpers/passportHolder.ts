@@ -7,19 +7,19 @@ import { parseMrz } from './mrz';
 import { getCurrentVerdict } from './verdict';
 
 /** Returns the holder in the MRZ of the project's current JPG. */
-export const getReadHolder = (project: Project): PassportHolder | null => {
+export const getMrzHolder = (project: Project): PassportHolder | null => {
   const mrz = getCurrentVerdict(project)?.mrz;
   if (!mrz) return null;
   const { surname, givenNames, birthDate } = parseMrz(mrz, new Date());
   return { surname, givenNames, birthDate };
 };
 
-/** Returns the holder that was read when the user has yet to say whose passport it is. */
+/** Returns the MRZ's holder if it differs from the confirmed `project.holder`, otherwise null. */
 export const getUnconfirmedHolder = (
   project: Project,
 ): PassportHolder | null => {
   if (project.kind !== 'passport') return null;
-  const holder = getReadHolder(project);
+  const holder = getMrzHolder(project);
   return isDeepEqual(holder, project.holder) ? null : holder;
 };
 
@@ -31,7 +31,7 @@ const getLatinWords = (name: string): string[] =>
     .toUpperCase()
     .match(/[A-Z]+/g) ?? [];
 
-/** Returns null when nothing that is known of `traveler` can be compared with `holder`. */
+/** Returns null when `traveler` has neither a holder nor a typed name in Latin letters. */
 export const matchHolder = (
   traveler: TravelerProfile,
   holder: PassportHolder,
@@ -49,7 +49,7 @@ export const matchHolder = (
   );
 };
 
-/** Returns whether `holder` can be accepted as the traveler `travelerId` without a question. */
+/** Returns whether `holder` can be accepted for `travelerId` without the user's confirmation. */
 export const isExpectedHolder = (
   travelers: TravelerProfile[],
   travelerId: string,
@@ -58,6 +58,6 @@ export const isExpectedHolder = (
   const traveler = travelers.find(({ id }) => id === travelerId);
   return (
     (traveler && matchHolder(traveler, holder)) ??
-    !travelers.some((other) => matchHolder(other, holder))
+    !travelers.some((candidate) => matchHolder(candidate, holder))
   );
 };

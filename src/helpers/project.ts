@@ -29,7 +29,7 @@ export const sortNewestFirst = <Item extends { createdAt: string }>(
       Number(first.createdAt > second.createdAt),
   );
 
-/** Starts the next revision, which has no output, no verdict and no export yet. */
+/** Applies `changes`, increments `revision` and resets `UNRENDERED_FIELDS`. */
 export const reviseProject = <Revised extends Project>(
   project: Revised,
   changes: Partial<Revised>,

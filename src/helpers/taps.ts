@@ -6,10 +6,10 @@ export const DOUBLE_TAP_TIMEOUT_MS = 500;
 /** The largest distance, in points, between the taps of a double tap. */
 export const DOUBLE_TAP_RADIUS = 32;
 
-/** A tap this soon after a control appeared was started before the control could be read. */
+/** The shortest time in which a user can read a new control and tap it. */
 const REACTION_TIME_MS = 300;
 
-/** Compared by identity. A control gets a new one when its action changes. */
+/** Compared by identity. A control creates a new instance when its action changes. */
 export interface ControlState {
   appearedAt: number;
 }
@@ -20,13 +20,14 @@ export interface Tap extends Point {
   control: ControlState;
 }
 
-/** Returns whether `tap` repeats `previous` on a control that has taken the position of its target. */
+/** Returns whether `tap` repeats `previousTap` on another control at the same position. */
 export const isAccidentalTap = (
   tap: Tap,
-  previous: Tap,
+  previousTap: Tap,
   now: number,
 ): boolean =>
-  tap.control !== previous.control &&
-  Math.hypot(tap.x - previous.x, tap.y - previous.y) <= DOUBLE_TAP_RADIUS &&
-  (tap.timestamp - previous.timestamp < DOUBLE_TAP_TIMEOUT_MS ||
+  tap.control !== previousTap.control &&
+  Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y) <=
+    DOUBLE_TAP_RADIUS &&
+  (tap.timestamp - previousTap.timestamp < DOUBLE_TAP_TIMEOUT_MS ||
     now - tap.control.appearedAt < REACTION_TIME_MS);

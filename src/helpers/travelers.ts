@@ -14,13 +14,13 @@ export const formatHolderName = ({
 }: PassportHolder): string => toTitleCase(`${givenNames} ${surname}`.trim());
 
 const groupByTraveler = (projects: Project[]): Map<string, Project[]> => {
-  const groups = new Map<string, Project[]>();
+  const projectsByTraveler = new Map<string, Project[]>();
   for (const project of sortNewestFirst(projects)) {
-    const group = groups.get(project.travelerId) ?? [];
+    const group = projectsByTraveler.get(project.travelerId) ?? [];
     group.push(project);
-    groups.set(project.travelerId, group);
+    projectsByTraveler.set(project.travelerId, group);
   }
-  return groups;
+  return projectsByTraveler;
 };
 
 const createProfile = (
@@ -60,28 +60,34 @@ const disambiguateNames = (
 };
 
 /**
- * Returns the travelers who have a project or a typed name, oldest first. Projects whose traveler
- * record is damaged still form a traveler.
+ * Returns the travelers who have a project or a typed name, oldest first. A traveler whose record is
+ * unreadable is derived from their projects.
  */
 export const getTravelerProfiles = (
   travelersById: Record<string, Traveler>,
   projectsById: Record<string, Project>,
 ): TravelerProfile[] => {
-  const groups = groupByTraveler(Object.values(projectsById));
-  const recorded = Object.values(travelersById).filter(
-    ({ id, typedName }) => groups.has(id) || typedName !== null,
+  const projectsByTraveler = groupByTraveler(Object.values(projectsById));
+  const storedTravelers = Object.values(travelersById).filter(
+    ({ id, typedName }) => projectsByTraveler.has(id) || typedName !== null,
   );
-  const unrecorded = [...groups]
+  const derivedTravelers = [...projectsByTraveler]
     .filter(([id]) => !travelersById[id])
     .flatMap(([id, projects]) =>
       projects
         .slice(-1)
         .map(({ createdAt }) => ({ id, createdAt, typedName: null })),
     );
-  const profiles = sortNewestFirst([...recorded, ...unrecorded].reverse())
+  const profiles = sortNewestFirst(
+    [...storedTravelers, ...derivedTravelers].reverse(),
+  )
     .reverse()
     .map((traveler, index) =>
-      createProfile(traveler, index + 1, groups.get(traveler.id) ?? []),
+      createProfile(
+        traveler,
+        index + 1,
+        projectsByTraveler.get(traveler.id) ?? [],
+      ),
     );
   return disambiguateNames(
     disambiguateNames(profiles, ({ fullName }) => fullName),
@@ -95,12 +101,14 @@ export const listLatestProjects = ({
 }: TravelerProfile): Project[] =>
   PROJECT_KINDS.flatMap((kind) => latestProjects[kind] ?? []);
 
-/** A started file comes before a missing one, and the form comes last. */
+/** Returns `finish` for a draft, else `create` for a missing kind, else `formGuide`. */
 export const getNextStep = (traveler: TravelerProfile): NextStep => {
   const project = listLatestProjects(traveler).find(
     ({ status }) => status === 'draft',
   );
   if (project) return { type: 'finish', project };
-  const kind = PROJECT_KINDS.find((each) => !traveler.latestProjects[each]);
+  const kind = PROJECT_KINDS.find(
+    (candidate) => !traveler.latestProjects[candidate],
+  );
   return kind ? { type: 'create', kind } : { type: 'formGuide' };
 };

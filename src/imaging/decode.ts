@@ -18,23 +18,23 @@ export const decodeImage = (
   colorSpace: ColorSpace,
 ): SkImage => {
   const { Skia } = graphics;
-  const encoded = withDisposal(Skia.Data.fromBytes(bytes), (data) =>
+  const encodedImage = withDisposal(Skia.Data.fromBytes(bytes), (data) =>
     Skia.Image.MakeImageFromEncoded(data),
   );
-  if (!encoded) {
+  if (!encodedImage) {
     throw new AppError(
       'unreadableImage',
       `Skia cannot decode ${bytes.length} bytes`,
     );
   }
-  return withDisposal(encoded, () => {
+  return withDisposal(encodedImage, () => {
     if (colorSpace === 'srgb') {
-      return transformImage(graphics, encoded, {
+      return transformImage(graphics, encodedImage, {
         matrix: createScaleMatrix(1, 1),
-        size: { width: encoded.width(), height: encoded.height() },
+        size: { width: encodedImage.width(), height: encodedImage.height() },
       });
     }
     const profile = colorSpace === 'display-p3' ? DISPLAY_P3 : colorSpace;
-    return convertToSrgb(graphics, encoded, profile);
+    return convertToSrgb(graphics, encodedImage, profile);
   });
 };

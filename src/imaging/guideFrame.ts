@@ -14,7 +14,7 @@ export const FRAME_ASPECTS: Record<ProjectKind, number> = {
 
 /** `fill` is the fraction of the viewfinder along its tighter axis; `centerY` of its height. */
 const FRAME_LAYOUTS: Record<ProjectKind, { fill: number; centerY: number }> = {
-  // A head fills the oval at arm's length, and the crop has room to zoom out and turn by 15°.
+  // A head fills the oval at arm's length, and the crop can zoom out and rotate by 15°.
   visa: { fill: 0.63, centerY: 0.46 },
   // This keeps a wide lens over 20 cm from the page. Pro iPhones cannot focus closer.
   passport: { fill: 0.54, centerY: 0.5 },
@@ -43,8 +43,8 @@ export const getViewfinderFrame = (
 
 /**
  * Returns the guide frame in the pixels of a capture. The preview fills the viewfinder about its
- * center, and the frame is centered horizontally, so mirroring does not move it. A landscape capture means
- * that the phone was turned in an unknown direction, and gives null.
+ * center, and the frame is centered horizontally, so mirroring does not move it. Returns null for
+ * a landscape `captureSize`, because the phone's rotation is then unknown.
  */
 export const getCaptureFrame = (
   kind: ProjectKind,

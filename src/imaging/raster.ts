@@ -19,13 +19,13 @@ export interface Transform {
   background?: 'white' | 'transparent';
 }
 
-/** Calls `read` with a Skia object and disposes the object afterwards. */
+/** Calls `consumeResource` with a Skia object and disposes the object afterwards. */
 export const withDisposal = <Resource extends { dispose(): void }, Result>(
   resource: Resource,
-  read: (resource: Resource) => Result,
+  consumeResource: (resource: Resource) => Result,
 ): Result => {
   try {
-    return read(resource);
+    return consumeResource(resource);
   } finally {
     resource.dispose();
   }

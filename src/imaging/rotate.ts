@@ -8,7 +8,7 @@ import { transformImage, withDisposal } from './raster';
 /** High enough that three re-encodings stay invisible in the 400 × 600 px output. */
 const COPY_QUALITY = 97;
 
-/** Returns a JPEG of `image` turned a quarter clockwise. */
+/** Returns a JPEG of `image` rotated 90° clockwise. */
 export const encodeRotatedCopy = (
   graphics: Graphics,
   image: SkImage,
@@ -19,5 +19,5 @@ export const encodeRotatedCopy = (
       size: { width: image.height(), height: image.width() },
       mipmap: 'None',
     }),
-    (rotated) => encodeAtQuality(graphics, rotated, COPY_QUALITY),
+    (rotatedImage) => encodeAtQuality(graphics, rotatedImage, COPY_QUALITY),
   );

@@ -34,7 +34,8 @@ export const createBillingService = (
   /** Never rejects: the store keeps an unfinished purchase, so the next query delivers it again. */
   const deliverPurchase = async (purchase: Purchase): Promise<void> => {
     try {
-      if (!listener) throw new Error('observePurchases was not called');
+      if (!listener)
+        throw new Error('listener is null: observePurchases was not called');
       await listener.onOwned(purchase.productId);
       await finishPurchase(purchase);
     } catch (error) {
@@ -103,7 +104,10 @@ export const createBillingService = (
         fetchProducts({ skus: [productId], type: 'in-app' }),
       );
       const product = products?.[0];
-      if (!product) throw new Error(`The store has no product ${productId}`);
+      if (!product)
+        throw new Error(
+          `fetchProducts returned no product for productId ${productId}`,
+        );
       return product.displayPrice;
     },
 

@@ -29,7 +29,8 @@ const takePicture = async (camera: CameraView | null): Promise<PhotoSource> => {
 const capturePhoto = (camera: CameraView | null): Promise<PhotoSource> =>
   new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new Error(`Capture exceeded ${CAPTURE_TIMEOUT_MS} ms`)),
+      () =>
+        reject(new Error(`takePictureAsync exceeded ${CAPTURE_TIMEOUT_MS} ms`)),
       CAPTURE_TIMEOUT_MS,
     );
     takePicture(camera)

@@ -5,10 +5,10 @@ import { getErrorCode } from './errorCode';
 export const MAX_ENTRY_COUNT = 100;
 
 /** Excludes the digits, slashes, spaces and `<` of ids, paths, names and MRZ text. */
-const IDENTIFIER = /^[A-Za-z][A-Za-z_.:-]{0,63}$/;
+const IDENTIFIER_PATTERN = /^[A-Za-z][A-Za-z_.:-]{0,63}$/;
 
 const toIdentifier = (value: unknown): string | null =>
-  typeof value === 'string' && IDENTIFIER.test(value) ? value : null;
+  typeof value === 'string' && IDENTIFIER_PATTERN.test(value) ? value : null;
 
 /** The entries exist in memory only. */
 export const createErrorLogService = (): ErrorLogService => {

@@ -79,7 +79,9 @@ const listAlbums = async (
       errorLog.recordError('photoLibrary.getTitle', error);
     }
   }
-  return albums.sort((a, b) => a.title.localeCompare(b.title));
+  return albums.sort((first, second) =>
+    first.title.localeCompare(second.title),
+  );
 };
 
 export const createPhotoLibraryService = (

@@ -1,22 +1,22 @@
 import * as z from 'zod/mini';
 
-const value = z.number();
+const coefficient = z.number();
 
 const rgbProfileSchema = z.object({
   transfer: z.union([
     z.literal('srgb'),
-    z.record(z.enum(['g', 'a', 'b', 'c', 'd', 'e', 'f']), value),
+    z.record(z.enum(['g', 'a', 'b', 'c', 'd', 'e', 'f']), coefficient),
   ]),
   toSrgb: z.tuple([
-    value,
-    value,
-    value,
-    value,
-    value,
-    value,
-    value,
-    value,
-    value,
+    coefficient,
+    coefficient,
+    coefficient,
+    coefficient,
+    coefficient,
+    coefficient,
+    coefficient,
+    coefficient,
+    coefficient,
   ]),
 });
 

@@ -20,13 +20,13 @@ interface EntitlementRecords {
 }
 
 export interface EntitlementState extends EntitlementRecords {
-  /** The store request that is running. It is not stored. */
+  /** The billing request in progress. It is not stored. */
   openRequest: UnlockRequest | null;
 }
 
 /**
- * A change takes effect before it is stored, so that a full disk cannot withhold a paid unlock.
- * There is no operation that revokes: a store query that fails or is empty proves nothing.
+ * The state changes before it is stored, so a paid unlock also applies on a full disk.
+ * No operation revokes the unlock, because a failed or empty query does not imply a refund.
  */
 export interface EntitlementStore extends ReadableStore<EntitlementState> {
   grantUnlock(): Promise<void>;
@@ -62,13 +62,13 @@ export const isAwaitingApproval = ({
 export const createEntitlementStore = (
   services: StoreServices,
 ): EntitlementStore => {
-  const persisted = createPersistedStore(services, {
+  const persistedStore = createPersistedStore(services, {
     name: 'entitlement',
     defaults: DEFAULT_RECORDS,
     parseRecord: (id, value) =>
       (id === 'approval' ? approvalSchema : entitlementSchema).parse(value),
   });
-  const { setState, ...readers } = createStore<EntitlementState>(() => ({
+  const { setState, ...readMethods } = createStore<EntitlementState>(() => ({
     ...DEFAULT_RECORDS,
     openRequest: null,
   }));
@@ -77,14 +77,17 @@ export const createEntitlementStore = (
     records: Partial<EntitlementRecords>,
   ): Promise<void> => {
     setState(records);
-    return persisted.commitUpdate((stored) => ({ ...stored, ...records }));
+    return persistedStore.commitUpdate((storedRecords) => ({
+      ...storedRecords,
+      ...records,
+    }));
   };
 
   return {
-    ...readers,
+    ...readMethods,
     load: async () => {
-      await persisted.store.load();
-      setState(persisted.store.getState());
+      await persistedStore.store.load();
+      setState(persistedStore.store.getState());
     },
     grantUnlock: () =>
       applyRecords({
@@ -96,7 +99,7 @@ export const createEntitlementStore = (
       }),
     setAwaitingApproval: async (isAwaiting) => {
       const reportedAt = isAwaiting ? new Date().toISOString() : null;
-      if (reportedAt === readers.getState().approval.reportedAt) return;
+      if (reportedAt === readMethods.getState().approval.reportedAt) return;
       await applyRecords({ approval: { reportedAt } });
     },
     setOpenRequest: (openRequest) => setState({ openRequest }),

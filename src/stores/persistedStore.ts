@@ -8,7 +8,7 @@ import {
   type StoreServices,
 } from './recordStorage';
 
-/** What screens and actions see of every store, besides its named operations. */
+/** The read-only interface that every store extends. */
 export interface ReadableStore<State> extends Pick<
   StoreApi<State>,
   'getState' | 'getInitialState' | 'subscribe'
@@ -23,7 +23,7 @@ interface PersistedStore<State> {
    * Stores an update and only then applies it, so the state never differs from storage. Actions
    * rely on that when they delete the files that the state no longer refers to.
    */
-  commitUpdate(update: (state: State) => State): Promise<void>;
+  commitUpdate(getNextState: (state: State) => State): Promise<void>;
   getUnreadableIds(): string[];
   /** Removes every record, the unreadable ones included. */
   removeAllRecords(): Promise<void>;
@@ -35,20 +35,20 @@ export const createPersistedStore = <State extends object>(
   { defaults, ...format }: RecordFormat & { defaults: State },
 ): PersistedStore<State> => {
   const recordStorage = createRecordStorage(services, format);
-  const { setState, ...readers } = createStore<State>(() => defaults);
+  const { setState, ...readMethods } = createStore<State>(() => defaults);
   const commitQueue = createTaskQueue();
   let isLoaded = false;
   let unreadableIds: string[] = [];
 
   const load = async (): Promise<void> => {
-    const stored = await recordStorage.readRecords();
-    unreadableIds = stored.unreadableIds;
+    const readResult = await recordStorage.readRecords();
+    unreadableIds = readResult.unreadableIds;
     isLoaded = true;
-    setState({ ...defaults, ...Object.fromEntries(stored.records) }, true);
+    setState({ ...defaults, ...Object.fromEntries(readResult.records) }, true);
   };
 
   const writeChanges = async (nextState: State): Promise<void> => {
-    const storedRecords = new Map(Object.entries(readers.getState()));
+    const storedRecords = new Map(Object.entries(readMethods.getState()));
     try {
       for (const id of [...storedRecords.keys()]) {
         if (id in nextState) continue;
@@ -66,16 +66,16 @@ export const createPersistedStore = <State extends object>(
     }
   };
 
-  const commitUpdate = (update: (state: State) => State): Promise<void> =>
+  const commitUpdate = (getNextState: (state: State) => State): Promise<void> =>
     commitQueue.runTask(format.name, async () => {
       if (!isLoaded)
         throw new Error(`Store "${format.name}" was written before it loaded`);
-      const nextState = update(readers.getState());
-      if (nextState !== readers.getState()) await writeChanges(nextState);
+      const nextState = getNextState(readMethods.getState());
+      if (nextState !== readMethods.getState()) await writeChanges(nextState);
     });
 
   return {
-    store: { ...readers, load },
+    store: { ...readMethods, load },
     commitUpdate,
     getUnreadableIds: () => unreadableIds,
     removeAllRecords: async () => {

@@ -15,17 +15,17 @@ type Format1Project = z.infer<typeof format1Schema>;
 
 /**
  * Returns the id of the traveler with the project's name, ignoring case, and stores that traveler
- * if necessary. The oldest project supplies the spelling. It is safe to repeat.
+ * if necessary. `typedName` comes from the oldest project. It is idempotent.
  */
 const ensureTraveler = async (
   travelers: TravelerStore,
   { id, createdAt, travelerName }: Format1Project,
 ): Promise<string> => {
-  const existing = Object.values(travelers.getState()).find(
+  const existingTraveler = Object.values(travelers.getState()).find(
     ({ typedName }) => typedName?.toLowerCase() === travelerName?.toLowerCase(),
   );
-  const travelerId = existing?.id ?? id;
-  if (!existing || createdAt < existing.createdAt) {
+  const travelerId = existingTraveler?.id ?? id;
+  if (!existingTraveler || createdAt < existingTraveler.createdAt) {
     await travelers.saveTraveler({
       id: travelerId,
       createdAt,

@@ -7,7 +7,7 @@ export type StoreServices = Pick<Services, 'storage' | 'errorLog'>;
 export interface RecordFormat {
   /** Each record is stored under the key `<name>/<id>`. */
   name: string;
-  /** Returns the validated record. A damaged one throws a zod error. */
+  /** Returns the validated record. Throws a zod error when `value` is invalid. */
   parseRecord: (id: string, value: unknown) => unknown;
   /** The first converts format 1 to 2. The format version is their count plus one. */
   migrations?: ((value: unknown) => Promise<unknown>)[];
@@ -15,12 +15,12 @@ export interface RecordFormat {
 
 interface StoredRecords {
   records: Map<string, unknown>;
-  /** Ids of the records that are damaged or from a later release. They stay untouched. */
+  /** Ids of the records that are damaged or from a later release. They are not modified. */
   unreadableIds: string[];
 }
 
 interface RecordStorage {
-  /** Rewrites each record of an older format. After an interruption, the next call continues. */
+  /** Rewrites each record of an older format. After an interruption, the next call resumes. */
   readRecords(): Promise<StoredRecords>;
   writeRecord(id: string, value: unknown): Promise<void>;
   removeRecord(id: string): Promise<void>;
@@ -60,18 +60,18 @@ export const createRecordStorage = (
 
   return {
     readRecords: async () => {
-      const stored: StoredRecords = { records: new Map(), unreadableIds: [] };
+      const result: StoredRecords = { records: new Map(), unreadableIds: [] };
       for (const [key, text] of await storage.readEntries(prefix)) {
         const id = key.slice(prefix.length);
         try {
-          stored.records.set(id, await upgradeRecord(id, text));
+          result.records.set(id, await upgradeRecord(id, text));
         } catch (error) {
           if (!isFormatError(error)) throw error;
           errorLog.recordError(`${name}.parseRecord`, error);
-          stored.unreadableIds.push(id);
+          result.unreadableIds.push(id);
         }
       }
-      return stored;
+      return result;
     },
     writeRecord,
     removeRecord: (id) => storage.removeItem(prefix + id),

@@ -18,7 +18,7 @@ export interface SettingsStore extends ReadableStore<Settings> {
   setDisclaimerDismissed(disclaimerDismissed: boolean): Promise<void>;
   setCameraFacing(cameraFacing: CameraFacing): Promise<void>;
   setTimerDelay(timerDelay: TimerDelay): Promise<void>;
-  /** Never lowers the count, so repeating a call changes nothing. */
+  /** Sets `freeExportsUsed` to `count` if that is greater, so it is idempotent. */
   raiseFreeExportsUsed(count: number): Promise<void>;
 }
 

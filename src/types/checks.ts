@@ -1,7 +1,7 @@
 import type { Rect } from './geometry';
 import type { MrzFailureCause, MrzLines } from './mrz';
 
-/** Every warning, worst first. The editors and Preview both name problems in this order. */
+/** Every warning, worst first. The editors and Preview both list problems in this order. */
 export const WARNINGS = [
   'passportExpired',
   'passportExpiring',
@@ -37,7 +37,7 @@ export const WARNINGS = [
 
 export type Warning = (typeof WARNINGS)[number];
 
-/** What a row of Preview's checks is about. */
+/** The topics of Preview's check rows. */
 export const CHECK_TOPICS = [
   'framing',
   'pose',
@@ -54,18 +54,18 @@ export const CHECK_TOPICS = [
 
 export type CheckTopic = (typeof CHECK_TOPICS)[number];
 
-/** What removes a problem: the editor, another photo, or another passport. */
+/** The user action that resolves a problem. */
 export const REMEDIES = ['adjust', 'retake', 'renewPassport'] as const;
 
 export type Remedy = (typeof REMEDIES)[number];
 
-/** `skipped` means that the check had no evidence; it is never shown as passed. */
+/** `skipped` means that the input was insufficient for the check; it is never shown as passed. */
 export type CheckStatus = 'passed' | 'warning' | 'skipped';
 
 export interface Problem {
   warning: Warning;
   remedy: Remedy;
-  /** Where the problem is, in fractions of the output's width and height. */
+  /** The problem's bounds, in fractions of the output's width and height. */
   region?: Rect;
   /** The likely cause of `mrzUnreadable`. */
   cause?: MrzFailureCause;
@@ -76,10 +76,10 @@ export type CheckResult =
   | { topic: CheckTopic; status: 'passed' | 'skipped' }
   | ({ topic: CheckTopic; status: 'warning' } & Problem);
 
-/** What the checks found in one rendered JPG. Nothing in it depends on the current date. */
+/** The check results of one rendered JPG. They do not depend on the current date. */
 export interface Inspection {
   checks: CheckResult[];
-  /** A passport's machine-readable zone, only when it was read with certainty. */
+  /** A passport's machine-readable zone, present only when `readMrz` accepted it. */
   mrz?: MrzLines;
   /** The head exceeds the portal's 60%, and a crop with a smaller head meets every target. */
   suggestsSmallerHead?: boolean;

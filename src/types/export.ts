@@ -5,6 +5,6 @@ export type ExportResult =
   | { outcome: 'locked' }
   | {
       outcome: 'saved' | 'shared';
-      /** False when the file has left the app but a project or the count could not be stored. */
+      /** False when the file was delivered but writing a project or `freeExportsUsed` failed. */
       isRecorded: boolean;
     };

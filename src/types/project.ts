@@ -9,10 +9,10 @@ export const PROJECT_KINDS = ['visa', 'passport'] as const;
 
 export type ProjectKind = (typeof PROJECT_KINDS)[number];
 
-/** `saved`: the current JPG is in the photo library. `shared`: it only went to the share sheet. */
+/** `saved`: the current JPG is in the photo library. `shared`: it was only passed to the share sheet. */
 export type ProjectStatus = 'draft' | 'shared' | 'saved';
 
-/** `failed` is an error of the detector, which says nothing about the photo. */
+/** `failed` means that the detector threw, not that the photo lacks a subject. */
 export type Detection<Result> =
   { status: 'pending' | 'failed' } | ({ status: 'done' } & Result);
 
@@ -49,10 +49,10 @@ interface ProjectBase extends ProjectSource {
   /** Read it with `getCurrentVerdict`, which rejects one from an older version of the checks. */
   verdict: Verdict | null;
   savedAssetId: string | null;
-  /** Set by the first export and never cleared, so a project uses at most one free save. */
+  /** Set by the first export and never cleared, so a project uses at most one free export. */
   firstExportedAt: string | null;
   /**
-   * Which free export the project used: 1 for the first. It is stored in the same write as
+   * The 1-based number of the free export that the project used. It is stored in the same write as
    * `firstExportedAt`, so the count in the settings can be recovered from it.
    */
   freeExportNumber: number | null;
@@ -68,7 +68,7 @@ export interface PassportProject extends ProjectBase {
   kind: 'passport';
   adjust: PassportAdjust;
   detection: PassportDetection;
-  /** The last holder that was read and accepted as this project's traveler. It outlives edits. */
+  /** The last holder that was read and accepted as this project's traveler. Edits preserve it. */
   holder: PassportHolder | null;
 }
 

@@ -72,7 +72,7 @@ export interface FaceDetectionService {
   detectFaces(path: string): Promise<DetectedFace[]>;
 }
 
-/** `denied` means that the user has refused; only the system settings are sure to undo it. */
+/** `denied` means that the user has refused; only the system settings can reliably change it. */
 export type PermissionStatus =
   'undetermined' | 'granted' | 'limited' | 'denied';
 
@@ -150,7 +150,7 @@ export interface SharingService {
 }
 
 export interface ViewCaptureService {
-  /** Returns a JPEG of the view and leaves no file behind. */
+  /** Returns a JPEG of the view without writing a file. */
   captureView(view: RefObject<View | null>): Promise<Uint8Array>;
 }
 

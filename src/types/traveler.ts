@@ -8,7 +8,7 @@ export interface Traveler {
   typedName: string | null;
 }
 
-/** A traveler with what follows from their projects. */
+/** A traveler with the fields derived from their projects. */
 export interface TravelerProfile extends Traveler {
   /** The position in the list of travelers, from 1. */
   number: number;

@@ -28,7 +28,7 @@ export interface DetectedFace extends HeadPose {
 }
 
 /**
- * `traced`: a clear outline lies inside the source. `cropped`: the outline runs off the source.
+ * `traced`: a clear outline lies inside the source. `cropped`: the outline crosses the source's border.
  * `guessed`: the outline is unclear or missing, so the crown is an estimate.
  */
 export const CROWN_STATUSES = ['traced', 'cropped', 'guessed'] as const;

@@ -1,5 +1,5 @@
 import { getRectCorners } from '@/imaging/geometry';
-import { isInside } from '@/imaging/passport/pixelSource';
+import { isInBounds } from '@/imaging/passport/pixelSource';
 
 import type { Random } from '../passports/random';
 import type { Scene } from './drawScene';
@@ -65,7 +65,7 @@ export const createRandomScene = (random: Random, hasThumb: boolean): Scene => {
     }),
   };
   const project = createProjection(size, scene);
-  return VISIBLE_CORNERS_MM.every((corner) => isInside(project(corner), size))
+  return VISIBLE_CORNERS_MM.every((corner) => isInBounds(project(corner), size))
     ? scene
     : createRandomScene(random, hasThumb);
 };

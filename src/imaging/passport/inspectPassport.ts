@@ -41,16 +41,16 @@ const getPixelsPerMm = ([start, end]: Quad): number =>
   getDistance(start, end) / MRZ_WIDTH_MM;
 
 /**
- * Returns the MRZ's outline in source pixels. A read overrules the detection, except where the two
- * agree: the detected outline then gives exactly the result that the editor showed.
+ * Returns the MRZ's outline in source pixels. `readResult` takes precedence over the detection,
+ * unless both match: the detected outline then reproduces the editor's result exactly.
  */
 const locateMrz = (
-  read: MrzRead,
+  readResult: MrzRead,
   { adjust, page }: PassportContext,
 ): Quad | undefined => {
-  if (read.status !== 'read') return page?.mrzCorners;
+  if (readResult.status !== 'read') return page?.mrzCorners;
   const outputToSource = createUnitHomography(getUprightCorners(adjust));
-  const corners = mapQuad(read.corners, (corner) =>
+  const corners = mapQuad(readResult.corners, (corner) =>
     transformPoint(outputToSource, corner),
   );
   const tolerance = (COLUMN_PITCH_MM / 2) * getPixelsPerMm(corners);
@@ -62,12 +62,12 @@ const locateMrz = (
 };
 
 /** Returns the only result for an output in which the page's position is unknown. */
-const getUnlocatedResult = (read: MrzRead): CheckResult => {
-  if (read.status === 'notUpright')
+const getUnlocatedResult = (readResult: MrzRead): CheckResult => {
+  if (readResult.status === 'notUpright')
     return toWarningResult('page', PAGE_NOT_UPRIGHT);
-  if (read.status !== 'unreadable')
+  if (readResult.status !== 'unreadable')
     return toWarningResult('page', PAGE_NOT_FOUND);
-  const { cause, region } = read;
+  const { cause, region } = readResult;
   return toWarningResult('mrz', {
     remedy: 'retake',
     region,
@@ -77,25 +77,29 @@ const getUnlocatedResult = (read: MrzRead): CheckResult => {
   });
 };
 
-/** Adds what the read found to `problem`: the real direction, or that a cut reaches the MRZ. */
+/** Refines `problem` with the orientation or the `cutOff` cause of `readResult`. */
 const refineOutlineProblem = (
   problem: Problem | null,
-  read: MrzRead,
+  readResult: MrzRead,
 ): Problem | null => {
-  if (!problem) return read.status === 'notUpright' ? PAGE_NOT_UPRIGHT : null;
+  if (!problem)
+    return readResult.status === 'notUpright' ? PAGE_NOT_UPRIGHT : null;
   return problem.warning === 'pageCropped' &&
-    read.status === 'unreadable' &&
-    read.cause === 'cutOff'
-    ? { ...problem, warning: 'mrzCropped', region: read.region }
+    readResult.status === 'unreadable' &&
+    readResult.cause === 'cutOff'
+    ? { ...problem, warning: 'mrzCropped', region: readResult.region }
     : problem;
 };
 
 /** `mrzFractions` is the MRZ's outline in the output. */
-const getMrzProblem = (read: MrzRead, mrzFractions: Quad): Problem | null => {
-  if (read.status === 'read') return null;
+const getMrzProblem = (
+  readResult: MrzRead,
+  mrzFractions: Quad,
+): Problem | null => {
+  if (readResult.status === 'read') return null;
   const { cause, region } =
-    read.status === 'unreadable'
-      ? read
+    readResult.status === 'unreadable'
+      ? readResult
       : ({ cause: 'unknown', region: getRegion(mrzFractions, 0) } as const);
   return { warning: 'mrzUnreadable', remedy: 'retake', cause, region };
 };
@@ -110,23 +114,23 @@ export const inspectPassport = async (
   context: PassportContext,
 ): Promise<Inspection> => {
   const { adjust, sourceSize, page } = context;
-  const read = await readMrz(graphics, output);
-  if (read.status === 'notPassport') {
+  const readResult = await readMrz(graphics, output);
+  if (readResult.status === 'notPassport') {
     return {
       checks: [
         toWarningResult('page', { warning: 'notPassport', remedy: 'retake' }),
       ],
     };
   }
-  const mrzCorners = locateMrz(read, context);
-  if (!mrzCorners) return { checks: [getUnlocatedResult(read)] };
+  const mrzCorners = locateMrz(readResult, context);
+  if (!mrzCorners) return { checks: [getUnlocatedResult(readResult)] };
 
   const corners = getUprightCorners(adjust);
   const pageCorners =
     page && mrzCorners === page.mrzCorners ? getUprightCorners(page) : null;
   const outlineProblem = refineOutlineProblem(
     findOutlineProblem(adjust, sourceSize, mrzCorners, pageCorners),
-    read,
+    readResult,
   );
   const fillsOutput =
     (!outlineProblem || outlineProblem.warning === 'pageCropped') &&
@@ -136,11 +140,16 @@ export const inspectPassport = async (
   await yieldToEventLoop();
   const checks = combineResults({
     outlineProblem,
-    mrzProblem: getMrzProblem(read, toOutputFractions(mrzCorners, corners)),
+    mrzProblem: getMrzProblem(
+      readResult,
+      toOutputFractions(mrzCorners, corners),
+    ),
     quality: fillsOutput
       ? checkPageQuality(graphics, output, adjust.brightness)
       : null,
-    isSmall: getPixelsPerMm(mrzCorners) < MIN_PIXELS_PER_MM,
+    isLowResolution: getPixelsPerMm(mrzCorners) < MIN_PIXELS_PER_MM,
   });
-  return read.status === 'read' ? { checks, mrz: read.lines } : { checks };
+  return readResult.status === 'read'
+    ? { checks, mrz: readResult.lines }
+    : { checks };
 };

@@ -55,7 +55,7 @@ export const findPageCut = (
   'worklet';
   const sourceCorners = getSizeCorners(sourceSize);
   // The detection may be wrong, so it counts only if it fits the MRZ at least as well as `corners`.
-  const trustedCorners =
+  const plausibleCorners =
     pageCorners &&
     getLayoutDeviation(
       measurePageLayout(pageCorners, sourceSize, mrzCorners),
@@ -67,14 +67,15 @@ export const findPageCut = (
   const cutCorners = UNIT_CORNERS.filter(
     (_, index) =>
       getOverhangMm([corners[index]!], sourceCorners, mrzCorners) >
-        MAX_GAP_MM || cutsPage(trustedCorners.slice(index, index + 1), corners),
+        MAX_GAP_MM ||
+      cutsPage(plausibleCorners.slice(index, index + 1), corners),
   );
   const isHeadingCut =
     getHeightAboveMrz(layout, layout.maxHeightMm) < MIN_HEIGHT_ABOVE_MRZ_MM;
   if (!isHeadingCut && cutCorners.length === 0) return null;
 
   const isCutBySource =
-    cutsPage(trustedCorners, sourceCorners) ||
+    cutsPage(plausibleCorners, sourceCorners) ||
     getOverhang(getRequiredCorners(corners, layout), sourceCorners) > 0;
   return {
     warning: 'pageCropped',

@@ -17,10 +17,10 @@ import { getRegion } from './region';
 /** The uncertainty of the MRZ outline: a fifth of a character. */
 const MAX_MRZ_CUT_MM = 0.5;
 
-/** A row that the photo's border cuts is located too far inside, so the MRZ must stay clear of it. */
+/** A row that the photo's border cuts is located too far inside, so the MRZ needs this distance from it. */
 const MIN_MRZ_CLEARANCE_MM = 0.5;
 
-/** A page with 12 mm of table on every side fills this fraction of the output. */
+/** A page with 12 mm of background on every side fills this fraction of the output. */
 const MIN_PAGE_AREA_FRACTION = 0.65;
 
 export const PAGE_NOT_FOUND: Problem = {
@@ -46,7 +46,7 @@ const isUpright = (
 };
 
 /**
- * Returns the worst problem of `adjust`'s outline, judged by the position and size of the MRZ
+ * Returns the worst problem of `adjust`'s outline, derived from the position and size of the MRZ
  * in it. `mrzCorners` and the detected, upright `pageCorners` are in source pixels.
  */
 export const findOutlineProblem = (
@@ -71,8 +71,14 @@ export const findOutlineProblem = (
   }
 
   const layout = measurePageLayout(corners, sourceSize, mrzCorners);
-  const cut = findPageCut(corners, sourceSize, layout, mrzCorners, pageCorners);
-  if (cut) return cut;
+  const cutProblem = findPageCut(
+    corners,
+    sourceSize,
+    layout,
+    mrzCorners,
+    pageCorners,
+  );
+  if (cutProblem) return cutProblem;
   const areaFraction =
     (PAGE_WIDTH_MM * PAGE_HEIGHT_MM) / (layout.widthMm * layout.minHeightMm);
   return areaFraction < MIN_PAGE_AREA_FRACTION

@@ -5,7 +5,7 @@ import { getRectCorners, mapQuad } from '../geometry';
 import { clampCorner, getCornerProblem } from './corners';
 import { MIN_SIDE_LENGTH, PASSPORT_ASPECT } from './passportTargets';
 
-/** The fraction of the source that the fallback rectangle spans, leaving its handles easy to reach. */
+/** The fraction of the source that the fallback rectangle spans, so that its handles are on screen. */
 const INSET_RECT_COVERAGE = 0.86;
 
 const getInsetRect = (sourceSize: Size): Rect => {
@@ -26,8 +26,10 @@ const getInsetRect = (sourceSize: Size): Rect => {
 };
 
 const getValidCorners = (corners: Quad, sourceSize: Size): Quad | null => {
-  const clamped = mapQuad(corners, (corner) => clampCorner(corner, sourceSize));
-  return getCornerProblem(clamped) ? null : clamped;
+  const clampedCorners = mapQuad(corners, (corner) =>
+    clampCorner(corner, sourceSize),
+  );
+  return getCornerProblem(clampedCorners) ? null : clampedCorners;
 };
 
 /** Proposes the first valid outline of: `page`, `guideFrame`, a centered rectangle. */

@@ -5,13 +5,13 @@ import type { Graphics } from '@/types/graphics';
 
 import { type PixelBuffer, samplePixels } from '../raster';
 
-/** The detector's only access to the photo, which keeps its steps free of Skia. */
+/** Read access to the photo's pixels, so that the detection steps do not depend on Skia. */
 export interface PixelSource extends Size {
   /** Returns the photo after the affine `matrix`. Pixels outside the photo are transparent. */
-  sample(matrix: Matrix, size: Size): PixelBuffer;
+  samplePixels(matrix: Matrix, size: Size): PixelBuffer;
 }
 
-export const isInside = ({ x, y }: Point, { width, height }: Size): boolean =>
+export const isInBounds = ({ x, y }: Point, { width, height }: Size): boolean =>
   x >= 0 && y >= 0 && x <= width && y <= height;
 
 /** Returns the index in `data` of the pixel at (x, y), or -1 outside the sample or the photo. */
@@ -32,7 +32,7 @@ export const createPixelSource = (
   width: image.width(),
   height: image.height(),
   // One mipmap level is enough for detection, and three times as fast as blending two.
-  sample: (matrix, size) =>
+  samplePixels: (matrix, size) =>
     samplePixels(graphics, image, {
       matrix,
       size,

@@ -57,7 +57,7 @@ export const findTopLeftIndex = (quad: Quad): number => {
   return sums.indexOf(Math.min(...sums));
 };
 
-/** Keeps a clockwise `quad` as it is; reorders another one to run clockwise from its top-left. */
+/** Returns a clockwise `quad` unchanged, and any other reordered clockwise from its top-left. */
 export const orderClockwise = (quad: Quad): Quad => {
   'worklet';
   if (getSignedArea(quad) >= 0) return quad;

@@ -97,7 +97,7 @@ const warpWithPrefilter = (
   );
   return withDisposal(
     transformImage(graphics, image, { matrix, size, mipmap: 'Nearest' }),
-    (reduced) => warpImage(graphics, reduced, { ...warp, corners }),
+    (reducedImage) => warpImage(graphics, reducedImage, { ...warp, corners }),
   );
 };
 
@@ -123,6 +123,6 @@ export const renderPassport = (
   };
   return withDisposal(
     warpWithPrefilter(graphics, image, { ...warp, size: supersampledSize }),
-    (supersampled) => halveImage(graphics, supersampled, size),
+    (supersampledImage) => halveImage(graphics, supersampledImage, size),
   );
 };

@@ -19,7 +19,7 @@ export const getMedian = (values: number[]): number =>
   [...values].sort((first, second) => first - second)[values.length >> 1] ?? 0;
 
 /** Returns the first of `items` with the highest score. `items` must not be empty. */
-export const findBest = <Item>(
+export const findMaxBy = <Item>(
   items: Item[],
   getScore: (item: Item) => number,
 ): Item => {

@@ -12,7 +12,7 @@ import {
 import { isAlreadyOwnedError } from './storeErrors';
 
 type WithConnection = <Result>(
-  request: () => Promise<Result>,
+  sendRequest: () => Promise<Result>,
 ) => Promise<Result>;
 
 const openConnection = async (): Promise<void> => {
@@ -27,11 +27,11 @@ const openConnection = async (): Promise<void> => {
 /** Returns a function that connects before its first request, and again after a failed one. */
 export const createStoreConnection = (): WithConnection => {
   let connection: Promise<void> | null = null;
-  return async (request) => {
+  return async (sendRequest) => {
     try {
       connection ??= openConnection();
       await connection;
-      return await request();
+      return await sendRequest();
     } catch (error) {
       connection = null;
       throw error;
@@ -72,7 +72,9 @@ export const obtainPurchase = async (productId: string): Promise<Purchase> => {
   } catch (error) {
     if (!isAlreadyOwnedError(error)) throw error;
     const purchases = await getAvailablePurchases();
-    const purchase = purchases.find((item) => item.productId === productId);
+    const purchase = purchases.find(
+      (candidate) => candidate.productId === productId,
+    );
     if (!purchase) throw error;
     return purchase;
   }

@@ -32,10 +32,13 @@ const readTags = (profile: Uint8Array): Map<string, Uint8Array> => {
   const view = createDataView(profile);
   return new Map(
     createRange(view.getUint32(TAG_COUNT_OFFSET)).map((index) => {
-      const entry = TAG_COUNT_OFFSET + 4 + index * TAG_ENTRY_LENGTH;
-      const start = view.getUint32(entry + 4);
-      const data = profile.subarray(start, start + view.getUint32(entry + 8));
-      return [readAscii(profile, entry, 4), data];
+      const entryOffset = TAG_COUNT_OFFSET + 4 + index * TAG_ENTRY_LENGTH;
+      const start = view.getUint32(entryOffset + 4);
+      const data = profile.subarray(
+        start,
+        start + view.getUint32(entryOffset + 8),
+      );
+      return [readAscii(profile, entryOffset, 4), data];
     }),
   );
 };
@@ -97,11 +100,15 @@ const readCurve = (tag: Uint8Array): RgbProfile['transfer'] | null => {
 const readTransfer = (
   tags: Map<string, Uint8Array>,
 ): RgbProfile['transfer'] | null => {
-  const [red = null, ...others] = ['rTRC', 'gTRC', 'bTRC'].map((name) => {
-    const tag = tags.get(name);
-    return tag ? readCurve(tag) : null;
-  });
-  return others.every((curve) => isDeepEqual(curve, red)) ? red : null;
+  const [redCurve = null, ...otherCurves] = ['rTRC', 'gTRC', 'bTRC'].map(
+    (name) => {
+      const tag = tags.get(name);
+      return tag ? readCurve(tag) : null;
+    },
+  );
+  return otherCurves.every((curve) => isDeepEqual(curve, redCurve))
+    ? redCurve
+    : null;
 };
 
 const readSrgbMatrix = (tags: Map<string, Uint8Array>): Matrix | null => {

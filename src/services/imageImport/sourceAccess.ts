@@ -11,9 +11,9 @@ import { createParentDirectory, deleteIfExists } from '../files/operations';
 import type { ImageHeader } from './imageHeader';
 import { readImageHeader } from './imageHeader';
 
-const OPAQUE_FILE_NAME = /\.(jpe?g|hei[cf]|dng)$/i;
+const OPAQUE_FILE_NAME_PATTERN = /\.(jpe?g|hei[cf]|dng)$/i;
 
-/** A source that the manipulator can load, with what is known before decoding it. */
+/** A source that the manipulator can load, with the metadata available before decoding. */
 export interface OpenSource extends ImageHeader {
   uri: string;
 }
@@ -38,12 +38,14 @@ const describeFile = async (
 /** An iOS library photo has no file until Photos loads it, from iCloud if necessary. */
 const withPhotosAsset = async <Result>(
   { uri, size }: PhotoSource,
-  consume: SourceConsumer<Result>,
+  consumeSource: SourceConsumer<Result>,
 ): Promise<Result> => {
   const asset = new Asset(uri);
   try {
-    const mayBeTransparent = !OPAQUE_FILE_NAME.test(await asset.getFilename());
-    return await consume({ uri, size, mayBeTransparent });
+    const mayBeTransparent = !OPAQUE_FILE_NAME_PATTERN.test(
+      await asset.getFilename(),
+    );
+    return await consumeSource({ uri, size, mayBeTransparent });
   } catch (error) {
     const isLoadFailure =
       error instanceof AppError && error.code === 'unreadableImage';
@@ -59,43 +61,44 @@ const withPhotosAsset = async <Result>(
 /** Android cannot read part of a MediaStore file, so the header is read from a copy. */
 const withContentCopy = async <Result>(
   source: PhotoSource,
-  consume: SourceConsumer<Result>,
+  consumeSource: SourceConsumer<Result>,
 ): Promise<Result> => {
-  const original = new File(source.uri);
-  assertUsableFile(original);
+  const originalFile = new File(source.uri);
+  assertUsableFile(originalFile);
   // The name is unique because the image loader caches by URI.
   const copy = new File(getImportDirectory(), randomUUID());
   try {
     createParentDirectory(copy);
-    await original.copy(copy);
-    return await consume(await describeFile(copy, source));
+    await originalFile.copy(copy);
+    return await consumeSource(await describeFile(copy, source));
   } finally {
     deleteIfExists(copy);
   }
 };
 
 /** A `file://` source is a capture or the iOS picker's copy. Both belong to the app. */
-const withOwnFile = async <Result>(
+const withAppFile = async <Result>(
   source: PhotoSource,
-  consume: SourceConsumer<Result>,
+  consumeSource: SourceConsumer<Result>,
 ): Promise<Result> => {
   const file = new File(source.uri);
   try {
     assertUsableFile(file);
-    return await consume(await describeFile(file, source));
+    return await consumeSource(await describeFile(file, source));
   } finally {
     deleteIfExists(file);
   }
 };
 
-/** Opens `source` for `consume`, then deletes any file of it that the app owns. */
+/** Opens `source` for `consumeSource`, then deletes any file of it that the app owns. */
 export const withOpenSource = <Result>(
   source: PhotoSource,
-  consume: SourceConsumer<Result>,
+  consumeSource: SourceConsumer<Result>,
 ): Promise<Result> => {
-  if (source.uri.startsWith('ph://')) return withPhotosAsset(source, consume);
+  if (source.uri.startsWith('ph://'))
+    return withPhotosAsset(source, consumeSource);
   if (source.uri.startsWith('content://')) {
-    return withContentCopy(source, consume);
+    return withContentCopy(source, consumeSource);
   }
-  return withOwnFile(source, consume);
+  return withAppFile(source, consumeSource);
 };

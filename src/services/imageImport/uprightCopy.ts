@@ -21,7 +21,9 @@ export const MAX_PIXEL_COUNT =
 const JPEG_QUALITY = 0.95;
 
 /** Registers a native object for release when the import ends. */
-type Retain = <Shared extends { release(): void }>(shared: Shared) => Shared;
+type RetainObject = <Shared extends { release(): void }>(
+  sharedObject: Shared,
+) => Shared;
 
 const isOversized = ({ width, height }: Size): boolean =>
   Math.max(width, height) > MAX_SOURCE_LONG_SIDE;
@@ -31,20 +33,20 @@ const needsBoundedDecode = ({ size }: OpenSource): boolean =>
 
 const loadImage = async (
   source: OpenSource,
-  retain: Retain,
+  retainObject: RetainObject,
 ): Promise<ImageRef> => {
   const { uri } = source;
   try {
     const input = needsBoundedDecode(source)
-      ? retain(
+      ? retainObject(
           await Image.loadAsync(uri, {
             maxWidth: MAX_SOURCE_LONG_SIDE,
             maxHeight: MAX_SOURCE_LONG_SIDE,
           }),
         )
       : uri;
-    const context = retain(ImageManipulator.manipulate(input));
-    return retain(await context.renderAsync());
+    const context = retainObject(ImageManipulator.manipulate(input));
+    return retainObject(await context.renderAsync());
   } catch (error) {
     throw new AppError('unreadableImage', `Cannot decode ${uri}`, {
       cause: error,
@@ -52,14 +54,14 @@ const loadImage = async (
   }
 };
 
-const reduceImage = async (
+const downscaleImage = async (
   image: ImageRef,
-  retain: Retain,
+  retainObject: RetainObject,
 ): Promise<ImageRef> => {
-  const context = retain(ImageManipulator.manipulate(image));
+  const context = retainObject(ImageManipulator.manipulate(image));
   // Both sides are given as integers, because the platforms round a derived side differently.
   const size = scaleToLongSide(image, MAX_SOURCE_LONG_SIDE);
-  return retain(await context.resize(size).renderAsync());
+  return retainObject(await context.resize(size).renderAsync());
 };
 
 /** Writes the source's upright pixels, and none of its metadata, to the manipulator's cache. */
@@ -69,22 +71,24 @@ export const saveUprightCopy = async (
   if (source.size) assertImageSize(source.size, MAX_PIXEL_COUNT);
 
   const sharedObjects: { release(): void }[] = [];
-  const retain: Retain = (shared) => {
-    sharedObjects.push(shared);
-    return shared;
+  const retainObject: RetainObject = (sharedObject) => {
+    sharedObjects.push(sharedObject);
+    return sharedObject;
   };
   try {
-    const image = await loadImage(source, retain);
+    const image = await loadImage(source, retainObject);
     // Without a size in the header, the limits can be checked only after decoding.
     if (!source.size) assertImageSize(image, MAX_PIXEL_COUNT);
-    const copy = isOversized(image) ? await reduceImage(image, retain) : image;
+    const copy = isOversized(image)
+      ? await downscaleImage(image, retainObject)
+      : image;
     return await copy.saveAsync(
       source.mayBeTransparent
         ? { format: SaveFormat.PNG }
         : { format: SaveFormat.JPEG, compress: JPEG_QUALITY },
     );
   } finally {
-    sharedObjects.forEach((shared) => shared.release());
+    sharedObjects.forEach((sharedObject) => sharedObject.release());
     // `Image.loadAsync` leaves a copy of the source in the disk cache.
     if (needsBoundedDecode(source)) await Image.clearDiskCache();
   }

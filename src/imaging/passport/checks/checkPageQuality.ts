@@ -18,7 +18,7 @@ export type PageQuality = Record<
   CheckResult
 >;
 
-/** From the heading to the second MRZ line. The margins may show fingers or the table. */
+/** From the heading to the second MRZ line. The margins may show fingers or the background. */
 const PRINTED_REGION: Rect = {
   left: 0.04,
   top: 0.04,
@@ -49,23 +49,23 @@ export const checkPageQuality = (
 ): PageQuality => {
   const millimetersPerPixel =
     PAGE_WIDTH_MM / Math.max(output.width(), output.height());
-  const print = sampleSharpness(
+  const printSample = sampleSharpness(
     graphics,
     output,
     PRINTED_REGION,
     PRINT_PIXELS_PER_MM * millimetersPerPixel,
   );
-  const page = sampleRegion(
+  const pageSample = sampleRegion(
     graphics,
     output,
     PRINTED_REGION,
     millimetersPerPixel,
   );
   const gain = getBrightnessGain(brightness);
-  const glare = findGlare(page, gain);
+  const glare = findGlare(pageSample, gain);
   const exposureProblem: Problem | null =
-    findExposureProblem(page, gain) ??
-    (glare.status === 'brightened'
+    findExposureProblem(pageSample, gain) ??
+    (glare.status === 'clippedByGain'
       ? {
           warning: 'overexposed',
           remedy: 'adjust',
@@ -73,7 +73,7 @@ export const checkPageQuality = (
         }
       : null);
   return {
-    sharpness: toCheckResult('sharpness', checkBlur(print), {
+    sharpness: toCheckResult('sharpness', checkBlur(printSample), {
       warning: 'blur',
       remedy: 'retake',
     }),

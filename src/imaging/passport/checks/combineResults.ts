@@ -3,14 +3,14 @@ import type { MrzFailureCause } from '@/types/mrz';
 
 import type { PageQuality } from './checkPageQuality';
 
-export interface PageFindings {
+export interface PageCheckInput {
   outlineProblem: Problem | null;
   /** The `mrzUnreadable` problem, or null when the MRZ was read. */
   mrzProblem: Problem | null;
   /** Null when the page does not fill the output. */
   quality: PageQuality | null;
-  /** The page has few source pixels. */
-  isSmall: boolean;
+  /** The source has fewer than `MIN_PIXELS_PER_MM` on the page. */
+  isLowResolution: boolean;
 }
 
 /** These causes describe faint or merged characters, which another problem can explain. */
@@ -30,10 +30,10 @@ const toSkippedResult = (topic: CheckTopic): CheckResult => ({
   status: 'skipped',
 });
 
-/** Returns whether the outline or the user's brightness accounts for the failed read. */
-const isExplained = (
+/** Returns whether the outline or the user's brightness can have caused the failed read. */
+const hasOtherCause = (
   { cause }: Problem,
-  { outlineProblem, quality }: PageFindings,
+  { outlineProblem, quality }: PageCheckInput,
 ): boolean => {
   if (cause === 'mirrored' || cause === 'covered') return false;
   const exposure = quality?.exposure;
@@ -46,30 +46,31 @@ const isExplained = (
   return outlineProblem?.remedy === 'adjust' && cause === 'unknown';
 };
 
-const getMrzResult = (findings: PageFindings): CheckResult => {
-  const { outlineProblem, mrzProblem } = findings;
+const getMrzResult = (input: PageCheckInput): CheckResult => {
+  const { outlineProblem, mrzProblem } = input;
   if (outlineProblem?.warning === 'mrzCropped')
     return toWarningResult('mrz', outlineProblem);
   if (!mrzProblem) return { topic: 'mrz', status: 'passed' };
   return outlineProblem?.warning === 'pageNotUpright' ||
-    isExplained(mrzProblem, findings)
+    hasOtherCause(mrzProblem, input)
     ? toSkippedResult('mrz')
     : toWarningResult('mrz', mrzProblem);
 };
 
-const getPageResult = ({ outlineProblem }: PageFindings): CheckResult => {
+const getPageResult = ({ outlineProblem }: PageCheckInput): CheckResult => {
   if (!outlineProblem) return { topic: 'page', status: 'passed' };
   return outlineProblem.warning === 'mrzCropped'
     ? toSkippedResult('page')
     : toWarningResult('page', outlineProblem);
 };
 
-/** A page whose MRZ reads has enough pixels, however few. */
+/** Passes at any resolution when the MRZ was read. */
 const getResolutionResult = (
-  { mrzProblem, isSmall }: PageFindings,
+  { mrzProblem, isLowResolution }: PageCheckInput,
   mrz: CheckResult,
 ): CheckResult => {
-  if (!mrzProblem || !isSmall) return { topic: 'resolution', status: 'passed' };
+  if (!mrzProblem || !isLowResolution)
+    return { topic: 'resolution', status: 'passed' };
   return mrz.status === 'warning' &&
     mrz.warning === 'mrzUnreadable' &&
     INDIRECT_CAUSES.includes(mrz.cause)
@@ -80,22 +81,22 @@ const getResolutionResult = (
     : toSkippedResult('resolution');
 };
 
-/** Returns one result per topic. A warning whose cause another warning names becomes `skipped`. */
-export const combineResults = (findings: PageFindings): CheckResult[] => {
-  const { quality, isSmall } = findings;
-  const mrz = getMrzResult(findings);
+/** Returns one result per topic. A warning with the same cause as another becomes `skipped`. */
+export const combineResults = (input: PageCheckInput): CheckResult[] => {
+  const { quality, isLowResolution } = input;
+  const mrz = getMrzResult(input);
   const cause = mrz.status === 'warning' ? mrz.cause : undefined;
   const getQualityResult = (
     topic: keyof PageQuality,
-    isRepeated: boolean,
+    isRedundant: boolean,
   ): CheckResult =>
-    quality && !isRepeated ? quality[topic] : toSkippedResult(topic);
+    quality && !isRedundant ? quality[topic] : toSkippedResult(topic);
   return [
-    getPageResult(findings),
+    getPageResult(input),
     mrz,
-    getResolutionResult(findings, mrz),
-    // Enlarging a small page makes it soft.
-    getQualityResult('sharpness', isSmall || cause === 'blur'),
+    getResolutionResult(input, mrz),
+    // Upscaling a low-resolution page blurs it.
+    getQualityResult('sharpness', isLowResolution || cause === 'blur'),
     getQualityResult('exposure', false),
     getQualityResult('glare', cause === 'glare'),
   ];

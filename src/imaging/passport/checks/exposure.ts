@@ -4,13 +4,13 @@ import { CLIPPED_LEVEL, getPercentile, toLumaImage } from '../../checks/luma';
 import type { PixelBuffer } from '../../raster';
 import { getBrightnessGain } from '../brightness';
 import { MAX_BRIGHTNESS } from '../passportTargets';
-import { PAPER_FRACTION } from './glare';
+import { PAPER_QUANTILE } from './glare';
 
 /** Middle gray. A camera that meters on the page exposes paper to at least this level. */
 const MIN_PAPER_LEVEL = 118;
 
 /** The darkest pixels of a page at about one pixel per millimeter: bold print and the portrait's hair. */
-const INK_FRACTION = 0.02;
+const INK_QUANTILE = 0.02;
 
 /** On clipped paper, ink that is lighter than this was overexposed by the camera. */
 const MAX_INK_LEVEL = 160;
@@ -24,7 +24,7 @@ export const findExposureProblem = (
   gain: number,
 ): Problem | null => {
   const luma = toLumaImage(page).data;
-  const paperLevel = getPercentile(luma, PAPER_FRACTION);
+  const paperLevel = getPercentile(luma, PAPER_QUANTILE);
   if (paperLevel < MIN_PAPER_LEVEL) {
     const maxPaperLevel =
       (paperLevel / gain) * getBrightnessGain(MAX_BRIGHTNESS);
@@ -34,7 +34,7 @@ export const findExposureProblem = (
     };
   }
   if (paperLevel < CLIPPED_LEVEL * Math.min(1, gain)) return null;
-  if (getPercentile(luma, INK_FRACTION) / gain > MAX_INK_LEVEL) {
+  if (getPercentile(luma, INK_QUANTILE) / gain > MAX_INK_LEVEL) {
     return { warning: 'overexposed', remedy: 'retake' };
   }
   return gain > MAX_GAIN_ON_CLIPPED_PAPER

@@ -4,11 +4,11 @@ import type { Point, Size } from '@/types/geometry';
 import { CLIPPED_LEVEL, getPercentile } from '../../checks/luma';
 import type { PixelBuffer } from '../../raster';
 
-/** `brightened` is a spot that the user's gain has clipped, which may or may not be a reflection. */
+/** `clippedByGain` is a spot that the user's gain has clipped, which may or may not be a reflection. */
 export type Glare =
   | { status: Exclude<CheckStatus, 'warning'> }
   | {
-      status: 'warning' | 'brightened';
+      status: 'warning' | 'clippedByGain';
       /** In fractions of the sample. */
       bounds: [Point, Point];
     };
@@ -18,7 +18,7 @@ interface Spot extends Point {
 }
 
 /** Print and the portrait are darker than paper, so the upper quartile of a page is paper. */
-export const PAPER_FRACTION = 0.75;
+export const PAPER_QUANTILE = 0.75;
 
 /** In millimeters. A smaller spot hides at most one character. */
 const SPOT_SIDE = 5;
@@ -30,17 +30,21 @@ const MIN_CLIPPED_EXCESS = 25;
 const MIN_UNCLIPPED_EXCESS = 55;
 
 /** A reflection raises every channel, while tinted paper stays low in one. */
-const getWhiteness = ({ data, width, height }: PixelBuffer): Uint8Array => {
-  const whiteness = new Uint8Array(width * height);
-  for (let index = 0; index < whiteness.length; index++) {
+const getMinChannelLevels = ({
+  data,
+  width,
+  height,
+}: PixelBuffer): Uint8Array => {
+  const levels = new Uint8Array(width * height);
+  for (let index = 0; index < levels.length; index++) {
     const offset = index * 4;
-    whiteness[index] = Math.min(
+    levels[index] = Math.min(
       data[offset]!,
       data[offset + 1]!,
       data[offset + 2]!,
     );
   }
-  return whiteness;
+  return levels;
 };
 
 /** Returns the top-left of each `SPOT_SIDE` square whose lowest level is above `minLevel`. Any print inside lowers it. */
@@ -84,14 +88,10 @@ export const findGlare = (page: PixelBuffer, gain: number): Glare => {
   if (Math.min(page.width, page.height) < SPOT_SIDE)
     return { status: 'skipped' };
 
-  const whiteness = getWhiteness(page);
-  const paperLevel = getPercentile(whiteness, PAPER_FRACTION);
+  const levels = getMinChannelLevels(page);
+  const paperLevel = getPercentile(levels, PAPER_QUANTILE);
   const clippedLevel = CLIPPED_LEVEL * Math.min(1, gain);
-  const spots = findSpots(
-    whiteness,
-    page,
-    Math.min(paperLevel, clippedLevel - 1),
-  );
+  const spots = findSpots(levels, page, Math.min(paperLevel, clippedLevel - 1));
   const clippedSpots = spots.filter(({ level }) => level >= clippedLevel);
   const reflections = spots.filter(
     ({ level }) =>
@@ -102,9 +102,9 @@ export const findGlare = (page: PixelBuffer, gain: number): Glare => {
     return { status: 'warning', bounds: getBounds(reflections, page) };
   if (clippedSpots.length === 0) return { status: 'passed' };
 
-  // On paper that is itself nearly clipped, a reflection and a blank area look the same.
-  // Where the user's gain has clipped them, lowering it shows which it is.
+  // On paper that is itself nearly clipped, a reflection and a blank area are
+  // indistinguishable. If `gain` has clipped them, a lower one distinguishes them.
   return gain > 1
-    ? { status: 'brightened', bounds: getBounds(clippedSpots, page) }
+    ? { status: 'clippedByGain', bounds: getBounds(clippedSpots, page) }
     : { status: 'skipped' };
 };

@@ -1,7 +1,7 @@
 import type { Matrix, Point } from '@/types/geometry';
 
 import { invertMatrix } from '../../matrix';
-import { findBest, fitLine, getMedian, getRange } from '../statistics';
+import { findMaxBy, fitLine, getMedian, getRange } from '../statistics';
 import { COLUMN_COUNT } from './mrzGeometry';
 import { MIN_RIDGE_CONTRAST } from './ridges';
 import { MAX_STRETCH, NOMINAL_PITCH, type RowProfile } from './strip';
@@ -17,8 +17,10 @@ export interface Character extends Peak {
   column: number;
 }
 
-/** Maps a column, which may be fractional, to its center in strip pixels. */
-export type Grid = (column: number) => Point;
+export interface Grid {
+  /** Returns the center of `column`, which may be fractional, in strip pixels. */
+  getCenter(column: number): Point;
+}
 
 /** As fractions of the pitch: how much a gap may differ from it, and a peak from its column. */
 const MAX_GAP_CHANGE = 0.25;
@@ -37,7 +39,7 @@ const PERSPECTIVE_DAMPING = 1e5;
 const MIN_PEAK_SHARPNESS = 0.025;
 
 export const getPitch = (grid: Grid, column: number): number =>
-  grid(column + 0.5).x - grid(column - 0.5).x;
+  grid.getCenter(column + 0.5).x - grid.getCenter(column - 0.5).x;
 
 export const findPeaks = ({ ink, centerY }: RowProfile): Peak[] => {
   const peaks: Peak[] = [];
@@ -71,18 +73,18 @@ const getEvenRun = (peaks: Peak[], startIndex: number): Peak[] => {
 /** Fits x = (a + b·column) / (1 + c·column), an even grid in perspective, by least squares. */
 export const fitGrid = (characters: Character[]): Grid => {
   const originX = getMedian(characters.map(({ x }) => x));
-  const normal: Matrix = [0, 0, 0, 0, 0, 0, 0, 0, PERSPECTIVE_DAMPING];
+  const normalMatrix: Matrix = [0, 0, 0, 0, 0, 0, 0, 0, PERSPECTIVE_DAMPING];
   const moments = [0, 0, 0];
   for (const { x, column } of characters) {
     const terms = [1, column, -column * (x - originX)];
     for (let row = 0; row < 3; row++) {
       moments[row]! += terms[row]! * (x - originX);
       for (let index = 0; index < 3; index++) {
-        normal[3 * row + index]! += terms[row]! * terms[index]!;
+        normalMatrix[3 * row + index]! += terms[row]! * terms[index]!;
       }
     }
   }
-  const inverse = invertMatrix(normal);
+  const inverse = invertMatrix(normalMatrix);
   const solveRow = (row: number): number =>
     moments.reduce(
       (sum, moment, index) => sum + inverse[3 * row + index]! * moment,
@@ -90,9 +92,11 @@ export const fitGrid = (characters: Character[]): Grid => {
     );
   const [a, b, c] = [solveRow(0), solveRow(1), solveRow(2)];
   const getY = fitLine(characters);
-  return (column) => {
-    const x = originX + (a + b * column) / (1 + c * column);
-    return { x, y: getY(x) };
+  return {
+    getCenter: (column) => {
+      const x = originX + (a + b * column) / (1 + c * column);
+      return { x, y: getY(x) };
+    },
   };
 };
 
@@ -105,7 +109,7 @@ export const matchCharacters = (
   const characters: Character[] = [];
   let peakIndex = 0;
   for (const column of columns) {
-    const { x, y } = grid(column);
+    const { x, y } = grid.getCenter(column);
     const pitch = getPitch(grid, column);
     const tolerance = MAX_GRID_ERROR * pitch;
     while ((peaks[peakIndex]?.x ?? Infinity) < x - tolerance) peakIndex++;
@@ -120,15 +124,15 @@ export const matchCharacters = (
 /** Grows a grid outward from the longest evenly spaced run of `peaks`, whose middle is column 0. */
 export const findGrid = (peaks: Peak[]): Grid | null => {
   if (peaks.length < MIN_SEED_LENGTH) return null;
-  const seed = findBest(
+  const seedRun = findMaxBy(
     peaks.map((_, index) => getEvenRun(peaks, index)),
     (run) => run.length,
   );
-  if (seed.length < MIN_SEED_LENGTH) return null;
+  if (seedRun.length < MIN_SEED_LENGTH) return null;
 
-  const seedRadius = seed.length >> 1;
+  const seedRadius = seedRun.length >> 1;
   let grid = fitGrid(
-    seed.map((peak, index) => ({ ...peak, column: index - seedRadius })),
+    seedRun.map((peak, index) => ({ ...peak, column: index - seedRadius })),
   );
   for (
     let radius = seedRadius + GROWTH_STEP;

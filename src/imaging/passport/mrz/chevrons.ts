@@ -22,14 +22,14 @@ const getInkPoints = (
   const radiusY = CELL_ASPECT * radiusX;
   const [left, right] = [center.x - radiusX, center.x + radiusX];
   const [top, bottom] = [center.y - radiusY, center.y + radiusY];
-  const cell: (Point & { value: number })[] = [];
+  const cellPixels: (Point & { value: number })[] = [];
   for (let y = Math.round(top); y < Math.round(bottom); y++) {
     for (let x = Math.round(left); x < Math.round(right); x++) {
-      cell.push({ x, y, value: data[y * width + x] ?? WHITE });
+      cellPixels.push({ x, y, value: data[y * width + x] ?? WHITE });
     }
   }
-  const mean = getMean(cell.map(({ value }) => value));
-  return cell
+  const mean = getMean(cellPixels.map(({ value }) => value));
+  return cellPixels
     .filter(({ value }) => value <= mean)
     .map(({ x, y, value }) => ({
       x: x / pitch,
@@ -53,15 +53,19 @@ const measureChevron = (points: WeightedPoint[]): number => {
 
 /**
  * Positive when the `<` fillers of `rows` point left, as on an upright page. Letters and digits
- * are less asymmetric, so the fillers decide the sign unless there are few of them.
+ * are less asymmetric, so the fillers determine the sign unless there are few of them.
  */
 export const measureChevrons = (strip: GrayImage, rows: MrzRow[]): number => {
-  const chevrons = rows.flatMap(({ grid, characters }) =>
+  const scores = rows.flatMap(({ grid, characters }) =>
     characters.map(({ column, x }) =>
       measureChevron(
-        getInkPoints(strip, { x, y: grid(column).y }, getPitch(grid, column)),
+        getInkPoints(
+          strip,
+          { x, y: grid.getCenter(column).y },
+          getPitch(grid, column),
+        ),
       ),
     ),
   );
-  return getMean(chevrons);
+  return getMean(scores);
 };

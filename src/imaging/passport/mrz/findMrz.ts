@@ -32,7 +32,7 @@ const findCandidates = (source: PixelSource, longSide: number): LinePair[] => {
     createScaleMatrix(scale, scale),
     createTranslationMatrix(LEVEL_PADDING, LEVEL_PADDING),
   );
-  const pixels = source.sample(matrix, {
+  const pixels = source.samplePixels(matrix, {
     width: Math.ceil(source.width * scale) + 2 * LEVEL_PADDING,
     height: Math.ceil(source.height * scale) + 2 * LEVEL_PADDING,
   });

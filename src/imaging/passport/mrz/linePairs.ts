@@ -65,9 +65,10 @@ const measureCrossProfile = (
     for (let offset = -PROFILE_RADIUS; offset <= PROFILE_RADIUS; offset++) {
       const x = Math.floor(startX - offset * direction.y);
       const y = Math.floor(startY + offset * direction.x);
-      const isInside = x >= 0 && y >= 0 && x < width && y < height;
-      // The first pixel is padding, so it stands for everything beyond the image.
-      profile[offset + PROFILE_RADIUS]! += data[isInside ? y * width + x : 0]!;
+      const isInBounds = x >= 0 && y >= 0 && x < width && y < height;
+      // The first pixel is padding, so it represents every pixel outside the image.
+      profile[offset + PROFILE_RADIUS]! +=
+        data[isInBounds ? y * width + x : 0]!;
     }
   }
   return profile;
@@ -80,11 +81,14 @@ const getLineContrast = (
   spacing: number,
 ): number => {
   const index = PROFILE_RADIUS + offset;
-  const paper = Math.min(
+  const paperLevel = Math.min(
     interpolateProfile(profile, index - spacing / 2),
     interpolateProfile(profile, index + spacing / 2),
   );
-  return Math.max(0, paper - interpolateProfile(profile, index)) / (paper + 1);
+  return (
+    Math.max(0, paperLevel - interpolateProfile(profile, index)) /
+    (paperLevel + 1)
+  );
 };
 
 const getOffsetCenter = (
@@ -101,7 +105,7 @@ const createPair = (segment: Segment, lineOffset: number): LinePair => ({
   spacing: Math.abs(lineOffset),
 });
 
-/** Looks for a second line beside `segment`. A long pair with no third line scores highest. */
+/** Searches for a second line beside `segment`. A long pair with no third line scores highest. */
 const findParallelLine = (image: GrayImage, segment: Segment): ScoredPair[] => {
   const profile = measureCrossProfile(image, segment);
   const contrasts = SIGNED_SPACINGS.map((spacing) =>
@@ -145,10 +149,11 @@ const findCutOffLine = (
 const isSamePair = (first: LinePair, second: LinePair): boolean => {
   const x = second.center.x - first.center.x;
   const y = second.center.y - first.center.y;
-  const along = x * first.direction.x + y * first.direction.y;
-  const across = y * first.direction.x - x * first.direction.y;
+  const parallelOffset = x * first.direction.x + y * first.direction.y;
+  const perpendicularOffset = y * first.direction.x - x * first.direction.y;
   return (
-    Math.abs(along) < first.length / 2 && Math.abs(across) < first.spacing / 4
+    Math.abs(parallelOffset) < first.length / 2 &&
+    Math.abs(perpendicularOffset) < first.spacing / 4
   );
 };
 
@@ -167,6 +172,8 @@ export const findLinePairs = (pixels: PixelBuffer): LinePair[] => {
     .sort((first, second) => second.score - first.score)
     .filter(
       (pair, index, pairs) =>
-        !pairs.slice(0, index).some((better) => isSamePair(better, pair)),
+        !pairs
+          .slice(0, index)
+          .some((higherRanked) => isSamePair(higherRanked, pair)),
     );
 };

@@ -29,11 +29,11 @@ export interface Mrz {
   characterCenters: Quad;
   /** The last column's distance from the camera divided by the first column's. */
   depthRatio: number;
-  /** How clearly the `<` fillers tell the first column from the last; typically 1. */
+  /** The confidence in the reading direction, from the `<` fillers; typically 1. */
   directionConfidence: number;
 }
 
-/** Returns `mrz` read from its other end. */
+/** Returns `mrz` with the opposite reading direction. */
 export const reverseMrz = (mrz: Mrz): Mrz => ({
   ...mrz,
   characterCenters: shiftCorners(mrz.characterCenters, 2),

@@ -18,7 +18,7 @@ import {
 
 /**
  * From -1 for a column of blank paper to 1 for a printed one. A `hidden` column is off the photo
- * or under glare. A `notPaper` column shows something else, such as a thumb or the table.
+ * or under glare. A `notPaper` column shows another object or the background.
  */
 export type Evidence = number | 'hidden' | 'notPaper';
 
@@ -45,10 +45,10 @@ export const createPrintEvidence = (
   const readProfile = (values: Float32Array, column: number): number =>
     interpolateProfile(
       values,
-      clampValue(grid(column).x - 0.5, 0, values.length - 2),
+      clampValue(grid.getCenter(column).x - 0.5, 0, values.length - 2),
     );
   const readColor = (column: number, offsetY: number): Color => {
-    const { x, y } = grid(column);
+    const { x, y } = grid.getCenter(column);
     const pixelX = Math.floor(clampValue(x, 0, strip.width - 1));
     const pixelY = Math.floor(clampValue(y + offsetY, 0, strip.height - 1));
     return getColor(strip.pixels, pixelY * strip.width + pixelX);
@@ -64,7 +64,7 @@ export const createPrintEvidence = (
   );
 
   return (column) => {
-    if (!isVisible(strip, grid(column))) return 'hidden';
+    if (!isVisible(strip, grid.getCenter(column))) return 'hidden';
     const evidence = 2 * Math.min(1, readProfile(ink, column) / fullInk) - 1;
     if (evidence >= 0) return evidence;
     if (readProfile(paper, column) > glareLevel) return 'hidden';

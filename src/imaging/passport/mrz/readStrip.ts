@@ -9,13 +9,15 @@ import { findRowPair } from './rowPair';
 import type { Strip } from './strip';
 import type { MrzRow } from './verifyRow';
 
-/** What `measureChevrons` returns for a typical MRZ. Digits alone reach about half of it, with either sign. */
-const TYPICAL_CHEVRONS = 0.004;
+/** The result of `measureChevrons` for a typical MRZ. Digits alone reach about half of it, with either sign. */
+const TYPICAL_CHEVRON_SCORE = 0.004;
 
 /** Columns farther from the camera are closer together, which moves the middle one toward them. */
 const getDepthRatio = ({ grid }: MrzRow): number => {
-  const middleX = grid(LAST_COLUMN / 2).x;
-  return (middleX - grid(0).x) / (grid(LAST_COLUMN).x - middleX);
+  const middleX = grid.getCenter(LAST_COLUMN / 2).x;
+  return (
+    (middleX - grid.getCenter(0).x) / (grid.getCenter(LAST_COLUMN).x - middleX)
+  );
 };
 
 /** Returns the MRZ in `strip`, or null when it has none. */
@@ -25,18 +27,18 @@ export const readStrip = (strip: Strip): Mrz | null => {
 
   const [upper, lower] = rows;
   const stripCenters: Quad = [
-    upper.grid(0),
-    upper.grid(LAST_COLUMN),
-    lower.grid(LAST_COLUMN),
-    lower.grid(0),
+    upper.grid.getCenter(0),
+    upper.grid.getCenter(LAST_COLUMN),
+    lower.grid.getCenter(LAST_COLUMN),
+    lower.grid.getCenter(0),
   ];
-  const chevrons = measureChevrons(strip, rows);
+  const chevronScore = measureChevrons(strip, rows);
   const mrz = {
     characterCenters: mapQuad(stripCenters, (center) =>
       transformPoint(strip.toSource, center),
     ),
     depthRatio: getMean(rows.map(getDepthRatio)),
-    directionConfidence: Math.abs(chevrons) / TYPICAL_CHEVRONS,
+    directionConfidence: Math.abs(chevronScore) / TYPICAL_CHEVRON_SCORE,
   };
-  return chevrons < 0 ? reverseMrz(mrz) : mrz;
+  return chevronScore < 0 ? reverseMrz(mrz) : mrz;
 };

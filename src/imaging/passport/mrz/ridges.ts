@@ -22,7 +22,7 @@ const BORDER_WIDTH = Math.round(FLANK_DISTANCE);
 
 /**
  * Finds pixels that are darker than both flanks, which the edge of a dark object is not.
- * The Hessian's principal direction tells where the flanks are.
+ * The Hessian's principal direction locates the flanks.
  */
 export const findRidges = ({ data, width, height }: GrayImage): RidgeMap => {
   const indices: number[] = [];

@@ -1,4 +1,4 @@
-import { findBest } from '../statistics';
+import { findMaxBy } from '../statistics';
 import { getPitch, type Grid } from './characterGrid';
 import {
   CHARACTER_HEIGHT_MM,
@@ -28,7 +28,7 @@ const MAX_ROW_SHIFT = STRIP_ROW_SPACING * Math.tan(Math.PI / 6);
 /** From one row's center to the far side of the other's characters, in row spacings. */
 const FAR_SIDE_OFFSET = 1 + CHARACTER_HEIGHT_MM / 2 / ROW_SPACING_MM;
 
-/** Chooses both rows' starts together, so that one row settles an end that glare hides in the other. */
+/** Chooses both rows' starts together, so that one row determines an end that glare hides in the other. */
 const findAlignedStarts = (
   upper: TrackedRow,
   lower: TrackedRow,
@@ -37,7 +37,7 @@ const findAlignedStarts = (
     first.score +
     second.score -
     ((first.middleX - second.middleX) / NOMINAL_PITCH) ** 2;
-  return findBest(
+  return findMaxBy(
     upper.starts.flatMap((first) =>
       lower.starts.map((second): [RowStart, RowStart] => [first, second]),
     ),
@@ -55,19 +55,21 @@ const verifyBothRows = (
   if (!upper || !lower) return null;
   const areAligned = [0, LAST_COLUMN].every(
     (column) =>
-      Math.abs(upper.grid(column).x - lower.grid(column).x) <= MAX_ROW_SHIFT,
+      Math.abs(
+        upper.grid.getCenter(column).x - lower.grid.getCenter(column).x,
+      ) <= MAX_ROW_SHIFT,
   );
   return areAligned ? [upper, lower] : null;
 };
 
 /** Returns the grid of the row that lies `rowOffset` rows below `grid`. */
-const shiftGrid =
-  (grid: Grid, rowOffset: number): Grid =>
-  (column) => {
-    const { x, y } = grid(column);
+const shiftGrid = (grid: Grid, rowOffset: number): Grid => ({
+  getCenter: (column) => {
+    const { x, y } = grid.getCenter(column);
     const spacing = (getPitch(grid, column) * ROW_SPACING_MM) / COLUMN_PITCH_MM;
     return { x, y: y + rowOffset * spacing };
-  };
+  },
+});
 
 /** Accepts one row when the photo's border cuts off the other, which lies `rowOffset` rows below it. */
 const verifySingleRow = (
@@ -75,10 +77,10 @@ const verifySingleRow = (
   track: TrackedRow,
   rowOffset: 1 | -1,
 ): RowPair | null => {
-  const farSide = shiftGrid(track.grid, rowOffset * FAR_SIDE_OFFSET);
+  const farSideGrid = shiftGrid(track.grid, rowOffset * FAR_SIDE_OFFSET);
   const firstColumn = track.starts[0]!.column;
   const visibleCount = ROW_COLUMNS.filter((column) =>
-    isVisible(strip, farSide(firstColumn + column)),
+    isVisible(strip, farSideGrid.getCenter(firstColumn + column)),
   ).length;
   if (visibleCount >= MIN_KNOWN_COLUMN_COUNT) return null;
 
@@ -88,11 +90,11 @@ const verifySingleRow = (
   return rowOffset > 0 ? [row, hiddenRow] : [hiddenRow, row];
 };
 
-/** Returns the two MRZ rows of `strip`, or null when its lines are something else. */
+/** Returns the two MRZ rows of `strip`, or null when its lines are not an MRZ. */
 export const findRowPair = (strip: Strip): RowPair | null => {
   const upper = trackRow(strip, 0);
   const lower = trackRow(strip, 1);
-  // A lone row comes first, since half of a cut row would be fitted too far inside the photo.
+  // A single row is tested first, since half of a cut row would be fitted too far inside the photo.
   return (
     (upper && verifySingleRow(strip, upper, 1)) ??
     (lower && verifySingleRow(strip, lower, -1)) ??

@@ -11,9 +11,9 @@ export interface Segment {
 }
 
 /** Normals are compared as doubled angles, so that opposite directions are equal. */
-const MIN_NORMAL_AGREEMENT = Math.cos(2 * toRadians(25));
+const MIN_NORMAL_SIMILARITY = Math.cos(2 * toRadians(25));
 
-/** Collects the connected pixels whose normal agrees with their mean, and clears them in `normals`. */
+/** Collects the connected pixels whose normal is similar to their mean, and clears them in `normals`. */
 const growRegion = (
   normals: Float32Array,
   neighborOffsets: number[],
@@ -23,16 +23,20 @@ const growRegion = (
   let sumX = Math.cos(2 * normals[seedIndex]!);
   let sumY = Math.sin(2 * normals[seedIndex]!);
   normals[seedIndex] = NaN;
-  for (let position = 0; position < region.length; position++) {
-    for (let neighbor = 0; neighbor < neighborOffsets.length; neighbor++) {
-      const index = region[position]! + neighborOffsets[neighbor]!;
+  for (let regionIndex = 0; regionIndex < region.length; regionIndex++) {
+    for (
+      let neighborIndex = 0;
+      neighborIndex < neighborOffsets.length;
+      neighborIndex++
+    ) {
+      const index = region[regionIndex]! + neighborOffsets[neighborIndex]!;
       const normal = normals[index]!;
       if (Number.isNaN(normal)) continue;
       const x = Math.cos(2 * normal);
       const y = Math.sin(2 * normal);
-      const agreement =
+      const similarity =
         (x * sumX + y * sumY) / Math.sqrt(sumX * sumX + sumY * sumY);
-      if (agreement < MIN_NORMAL_AGREEMENT) continue;
+      if (similarity < MIN_NORMAL_SIMILARITY) continue;
       region.push(index);
       normals[index] = NaN;
       sumX += x;

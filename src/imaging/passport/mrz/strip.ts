@@ -2,7 +2,7 @@ import type { Matrix, Point, Size } from '@/types/geometry';
 
 import { invertMatrix, transformPoint } from '../../matrix';
 import type { PixelBuffer } from '../../raster';
-import { isInside, type PixelSource } from '../pixelSource';
+import { isInBounds, type PixelSource } from '../pixelSource';
 import { type GrayImage, toGrayImage, WHITE } from './grayImage';
 import type { LinePair } from './linePairs';
 import {
@@ -43,7 +43,7 @@ const GAP_END = STRIP_ROW_SPACING / 2 + 1;
 const CHARACTER_HEIGHT = 2 * CHARACTER_RADIUS + 1;
 const GAP_HEIGHT = GAP_END - GAP_START + 1;
 
-/** How far a row may stray from its nominal y, by a bent page or an inexact direction. */
+/** How far a row may deviate from its nominal y, by a bent page or an inexact direction. */
 const MAX_DRIFT = 5;
 
 const FIRST_ROW_Y = MAX_DRIFT + GAP_END;
@@ -64,7 +64,7 @@ export const sampleStrip = (source: PixelSource, pair: LinePair): Strip => {
     y, x, pair.center.y - (y * width + x * STRIP_HEIGHT) / 2,
     0, 0, 1,
   ];
-  const pixels = source.sample(invertMatrix(toSource), {
+  const pixels = source.samplePixels(invertMatrix(toSource), {
     width,
     height: STRIP_HEIGHT,
   });
@@ -73,7 +73,7 @@ export const sampleStrip = (source: PixelSource, pair: LinePair): Strip => {
 
 /** Returns whether the photo covers `point` of `strip`. */
 export const isVisible = (strip: Strip, point: Point): boolean =>
-  isInside(transformPoint(strip.toSource, point), strip.sourceSize);
+  isInBounds(transformPoint(strip.toSource, point), strip.sourceSize);
 
 /** Follows row 0 or 1 through `strip`: at each x, the darkest character-high window near it. */
 export const measureRow = (
@@ -97,9 +97,9 @@ export const measureRow = (
     let bestY = nominalY;
     let bestGapSum = 0;
     for (let y = nominalY - MAX_DRIFT; y <= nominalY + MAX_DRIFT; y++) {
-      const above = sums[y - GAP_START + 1]! - sums[y - GAP_END]!;
-      const below = sums[y + GAP_END + 1]! - sums[y + GAP_START]!;
-      const gapSum = above < below ? above : below;
+      const upperGapSum = sums[y - GAP_START + 1]! - sums[y - GAP_END]!;
+      const lowerGapSum = sums[y + GAP_END + 1]! - sums[y + GAP_START]!;
+      const gapSum = upperGapSum < lowerGapSum ? upperGapSum : lowerGapSum;
       const characterSum =
         sums[y + CHARACTER_RADIUS + 1]! - sums[y - CHARACTER_RADIUS]!;
       const depth = gapSum * CHARACTER_HEIGHT - characterSum * GAP_HEIGHT;
@@ -108,14 +108,14 @@ export const measureRow = (
       bestY = y;
       bestGapSum = gapSum;
     }
-    // The darkest pixel, not the mean, so that the hollow of a `0` does not read as a gap.
-    let darkest = WHITE;
+    // The darkest pixel, not the mean, so that the hollow of a `0` is not measured as a gap.
+    let minLevel = WHITE;
     for (let y = bestY - CHARACTER_RADIUS; y <= bestY + CHARACTER_RADIUS; y++) {
       const value = data[y * width + x]!;
-      if (value < darkest) darkest = value;
+      if (value < minLevel) minLevel = value;
     }
     paper[x] = bestGapSum / GAP_HEIGHT;
-    ink[x] = Math.max(0, paper[x]! - darkest) / (paper[x]! + 1);
+    ink[x] = Math.max(0, paper[x]! - minLevel) / (paper[x]! + 1);
     centerY[x] = bestY + 0.5;
   }
   // Two passes merge the strokes of a character into one peak.

@@ -52,7 +52,7 @@ const findRowStarts = (
     column,
     score:
       sumEvidence(ROW_COLUMNS, column) - sumEvidence(MARGIN_COLUMNS, column),
-    middleX: grid(column + LAST_COLUMN / 2).x,
+    middleX: grid.getCenter(column + LAST_COLUMN / 2).x,
   }))
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_START_COUNT);

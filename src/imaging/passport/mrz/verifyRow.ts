@@ -21,7 +21,7 @@ export const MIN_KNOWN_COLUMN_COUNT = COLUMN_COUNT / 2;
 /** Rejects the rows of 30 and 36 characters on identity cards, and text with spaces. */
 const MIN_PRINTED_FRACTION = 0.88;
 
-/** Proportional text meets an even grid by chance in about half of its columns. */
+/** Proportional text matches an even grid by chance in about half of its columns. */
 const MIN_ALIGNED_FRACTION = 0.7;
 
 /** Characters have gaps between them. A solid line's periodic aliasing is shallower than this. */
@@ -43,8 +43,8 @@ const toNumbers = (evidence: Evidence[]): number[] =>
     .map((value) => (value === 'notPaper' ? -1 : value));
 
 /**
- * Drops the columns under a thumb too. Print runs up to a thumb, whereas the shorter row of an
- * identity card has a margin of blank paper before the table.
+ * Also drops the covered columns. Print is adjacent to a covering thumb, whereas the shorter row of an
+ * identity card has a margin of blank paper before the background.
  */
 const getKnownEvidence = (evidence: Evidence[]): number[] => {
   const numbers = evidence.filter((value) => typeof value === 'number');
@@ -66,7 +66,7 @@ export const verifyRow = (
   const printedCount = evidence.filter((value) => value > 0).length;
   const characters = matchCharacters(
     row.peaks,
-    (column) => row.grid(firstColumn + column),
+    { getCenter: (column) => row.grid.getCenter(firstColumn + column) },
     ROW_COLUMNS,
   );
   const isMrzRow =

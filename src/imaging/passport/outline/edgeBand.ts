@@ -26,8 +26,8 @@ const SCAN_FRACTIONS = [
 ];
 
 /** Evidence is even along an edge and uneven along text, so its standard deviation lowers the support. */
-const SPREAD_WEIGHT = 0.3;
-const TYPICAL_SPREAD = 0.15;
+const STANDARD_DEVIATION_WEIGHT = 0.3;
+const TYPICAL_STANDARD_DEVIATION = 0.15;
 
 /** The support of a line through slightly patterned paper. A real edge has more. */
 export const MIN_EDGE_SUPPORT = 0.35;
@@ -49,11 +49,11 @@ const getScanIndices = (
   const stepX = (end.x - start.x) / (sampleCount - 1);
   const stepY = (end.y - start.y) / (sampleCount - 1);
   const indices = new Int32Array(sampleCount);
-  for (let sample = 0; sample < sampleCount; sample++) {
-    const x = start.x + sample * stepX;
-    const y = start.y + sample * stepY;
+  for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
+    const x = start.x + sampleIndex * stepX;
+    const y = start.y + sampleIndex * stepY;
     const w = g * x + h * y + i;
-    indices[sample] = getPixelIndex(
+    indices[sampleIndex] = getPixelIndex(
       view,
       (a * x + b * y + c) / w,
       (d * x + e * y + f) / w,
@@ -72,18 +72,22 @@ const measureEvidence = (
 ): Float32Array => {
   const steps = new Float32Array(indices.length);
   const evidence = new Float32Array(indices.length).fill(NaN);
-  for (let sample = INNER_DISTANCE; sample < indices.length - 1; sample++) {
-    const inner = indices[sample - 1]!;
-    const outer = indices[sample + 1]!;
-    if (inner < 0 || outer < 0) continue;
+  for (
+    let sampleIndex = INNER_DISTANCE;
+    sampleIndex < indices.length - 1;
+    sampleIndex++
+  ) {
+    const innerIndex = indices[sampleIndex - 1]!;
+    const outerIndex = indices[sampleIndex + 1]!;
+    if (innerIndex < 0 || outerIndex < 0) continue;
     const step = Math.max(
-      Math.abs(data[outer]! - data[inner]!),
-      Math.abs(data[outer + 1]! - data[inner + 1]!),
-      Math.abs(data[outer + 2]! - data[inner + 2]!),
+      Math.abs(data[outerIndex]! - data[innerIndex]!),
+      Math.abs(data[outerIndex + 1]! - data[innerIndex + 1]!),
+      Math.abs(data[outerIndex + 2]! - data[innerIndex + 2]!),
     );
-    steps[sample] = step;
-    evidence[sample] =
-      step / (step + steps[sample - INNER_DISTANCE]! + HALF_EVIDENCE_STEP);
+    steps[sampleIndex] = step;
+    evidence[sampleIndex] =
+      step / (step + steps[sampleIndex - INNER_DISTANCE]! + HALF_EVIDENCE_STEP);
   }
   return evidence;
 };
@@ -109,7 +113,7 @@ export const measureEdgeBand = (
   return { radius, scans };
 };
 
-/** Returns the mean evidence along the line between two offsets. A part outside the photo counts neither for nor against it. */
+/** Returns the mean evidence along the line between two offsets. A scan outside the photo counts as `MIN_EDGE_SUPPORT`. */
 export const measureSupport = (
   { radius, scans }: EdgeBand,
   startOffset: number,
@@ -119,14 +123,21 @@ export const measureSupport = (
   const indexChange = (endOffset - startOffset) / OFFSET_STEP_MM;
   let sum = 0;
   let squareSum = 0;
-  for (let scan = 0; scan < scans.length; scan++) {
-    const index = Math.round(startIndex + indexChange * SCAN_FRACTIONS[scan]!);
-    const evidence = scans[scan]![index] ?? NaN;
+  for (let scanIndex = 0; scanIndex < scans.length; scanIndex++) {
+    const index = Math.round(
+      startIndex + indexChange * SCAN_FRACTIONS[scanIndex]!,
+    );
+    const evidence = scans[scanIndex]![index] ?? NaN;
     const value = evidence >= 0 ? evidence : MIN_EDGE_SUPPORT;
     sum += value;
     squareSum += value * value;
   }
   const mean = sum / scans.length;
-  const spread = Math.sqrt(Math.max(0, squareSum / scans.length - mean * mean));
-  return mean - SPREAD_WEIGHT * (spread - TYPICAL_SPREAD);
+  const standardDeviation = Math.sqrt(
+    Math.max(0, squareSum / scans.length - mean * mean),
+  );
+  return (
+    mean -
+    STANDARD_DEVIATION_WEIGHT * (standardDeviation - TYPICAL_STANDARD_DEVIATION)
+  );
 };

@@ -39,7 +39,7 @@ export const fitEdge = (
     Math.max(MAX_OUTSET_MM, edge.maxInset) + MAX_SLANT_MM / 2 + OFFSET_STEP_MM;
   const band = measureEdgeBand(view, pageToSource, edge, radius);
 
-  let best = { startOffset: 0, endOffset: 0, score: -Infinity };
+  let bestLine = { startOffset: 0, endOffset: 0, score: -Infinity };
   for (const offset of getRange(
     -edge.maxInset,
     MAX_OUTSET_MM,
@@ -54,16 +54,16 @@ export const fitEdge = (
         ((offset / edge.uncertainty) ** 2 +
           (slant / SLANT_UNCERTAINTY_MM) ** 2);
       // Support is at most 1, so this line cannot be the best.
-      if (1 - cost <= best.score) continue;
+      if (1 - cost <= bestLine.score) continue;
       const score = measureSupport(band, startOffset, endOffset) - cost;
-      if (score > best.score) best = { startOffset, endOffset, score };
+      if (score > bestLine.score) bestLine = { startOffset, endOffset, score };
     }
   }
   return {
     line: [
-      getEdgePoint(edge, 0, best.startOffset),
-      getEdgePoint(edge, 1, best.endOffset),
+      getEdgePoint(edge, 0, bestLine.startOffset),
+      getEdgePoint(edge, 1, bestLine.endOffset),
     ],
-    score: best.score,
+    score: bestLine.score,
   };
 };

@@ -27,7 +27,7 @@ const TILTS_DEG = getRange(-36, 54, 3);
 /** A zoomed or cropped photo foreshortens the page as much, but its sides converge less. */
 const ZOOMS = [1, 1.4, 2, 3];
 
-/** The likeliest come first, so that their scores rule out most of the others unmeasured. */
+/** Sorted by likelihood, so that the first scores prune most of the other candidates. */
 const VIEWPOINTS: Viewpoint[] = ZOOMS.flatMap((zoom) =>
   [...TILTS_DEG]
     .sort((first, second) => Math.abs(first) - Math.abs(second))
@@ -75,7 +75,7 @@ const getCost = (
   );
 };
 
-/** Returns the viewpoint that best explains the MRZ's row spacing and the page's two side edges. */
+/** Returns the viewpoint that best fits the MRZ's row spacing and the page's two side edges. */
 export const estimateViewpoint = (
   view: PageView,
   mrz: Mrz,
@@ -86,12 +86,12 @@ export const estimateViewpoint = (
   const scoreLeft = createSideScorer(view, frontalToSource, LEFT_EDGE);
   const scoreRight = createSideScorer(view, frontalToSource, RIGHT_EDGE);
 
-  let best: ViewpointEstimate = {
+  let bestEstimate: ViewpointEstimate = {
     viewpoint: FRONTAL_VIEWPOINT,
     scorePerSide: -Infinity,
   };
   const canImprove = (sideScoreSum: number, cost: number): boolean =>
-    (sideScoreSum - cost) / 2 > best.scorePerSide;
+    (sideScoreSum - cost) / 2 > bestEstimate.scorePerSide;
 
   for (const viewpoint of VIEWPOINTS) {
     const tiltedToSource = predictPage(mrz, sourceSize, viewpoint);
@@ -109,12 +109,12 @@ export const estimateViewpoint = (
       if (!canImprove(leftScore + MAX_SIDE_SCORE, totalCost)) continue;
       const sideScoreSum = leftScore + scoreRight(rightSlant + shear);
       if (canImprove(sideScoreSum, totalCost)) {
-        best = {
+        bestEstimate = {
           viewpoint: { ...viewpoint, shear },
           scorePerSide: (sideScoreSum - totalCost) / 2,
         };
       }
     }
   }
-  return best;
+  return bestEstimate;
 };

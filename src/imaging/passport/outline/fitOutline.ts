@@ -5,7 +5,7 @@ import { getDistance, getMidpoint, mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
 import { PASSPORT_ASPECT } from '../passportTargets';
 import { getCrossProduct, getSizeCorners, shiftCorners } from '../quad';
-import { findBest } from '../statistics';
+import { findMaxBy } from '../statistics';
 import { MIN_EDGE_SUPPORT } from './edgeBand';
 import { fitEdge } from './edgeFit';
 import {
@@ -56,7 +56,7 @@ const getPageToSource = (
 const getWholeSource = (sourceSize: Size, pageToSource: Matrix): Quad => {
   const corners = getSizeCorners(sourceSize);
   const topLeft = transformPoint(pageToSource, TOP_EDGE.start);
-  const nearest = findBest(corners, (corner) => -getDistance(corner, topLeft));
+  const nearest = findMaxBy(corners, (corner) => -getDistance(corner, topLeft));
   return shiftCorners(corners, corners.indexOf(nearest));
 };
 

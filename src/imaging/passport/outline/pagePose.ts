@@ -3,14 +3,14 @@ import { yieldToEventLoop } from '@/helpers/scheduling';
 import { transformPoint } from '../../matrix';
 import { type Mrz, reverseMrz } from '../mrz/mrzGeometry';
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../passportTargets';
-import { isInside, type PixelSource } from '../pixelSource';
+import { isInBounds, type PixelSource } from '../pixelSource';
 import { getMean, getRange } from '../statistics';
 import { DEVIATION_COST } from './edgeFit';
 import { estimateViewpoint, type ViewpointEstimate } from './estimateViewpoint';
 import { predictPage } from './pagePrediction';
 import { type PageView, samplePageView } from './pageView';
 
-/** Where the page lies, for one reading direction of its MRZ. */
+/** The page's pose for one reading direction of its MRZ. */
 export interface PagePose extends ViewpointEstimate {
   mrz: Mrz;
   view: PageView;
@@ -19,7 +19,7 @@ export interface PagePose extends ViewpointEstimate {
 }
 
 /** The score margin that the reversed direction needs at least: one standard deviation's cost. */
-const MIN_MARGIN = DEVIATION_COST;
+const MIN_SCORE_MARGIN = DEVIATION_COST;
 
 /**
  * The additional margin per unit of `directionConfidence`. A typical MRZ is reversed only when
@@ -27,7 +27,7 @@ const MIN_MARGIN = DEVIATION_COST;
  */
 const MARGIN_PER_CONFIDENCE = 0.15;
 
-/** The score of a page with two clear side edges. A higher threshold is not worth a second estimate. */
+/** The score of a page with two clear side edges. A higher threshold skips the second estimate. */
 const CLEAR_PAGE_SCORE = 0.8;
 
 /** The points at which the page is tested for lying inside the photo. */
@@ -46,7 +46,7 @@ const estimatePose = async (
   const pageToSource = predictPage(mrz, source, estimate.viewpoint);
   const visibleFraction = getMean(
     CENTER_LINE_MM.map((point) =>
-      Number(isInside(transformPoint(pageToSource, point), source)),
+      Number(isInBounds(transformPoint(pageToSource, point), source)),
     ),
   );
   return {
@@ -64,8 +64,10 @@ export const findPose = async (
 ): Promise<PagePose> => {
   const pose = await estimatePose(source, mrz);
   const reversalThreshold =
-    pose.score + MIN_MARGIN + MARGIN_PER_CONFIDENCE * mrz.directionConfidence;
+    pose.score +
+    MIN_SCORE_MARGIN +
+    MARGIN_PER_CONFIDENCE * mrz.directionConfidence;
   if (reversalThreshold >= CLEAR_PAGE_SCORE) return pose;
-  const reversed = await estimatePose(source, reverseMrz(mrz));
-  return reversed.score > reversalThreshold ? reversed : pose;
+  const reversedPose = await estimatePose(source, reverseMrz(mrz));
+  return reversedPose.score > reversalThreshold ? reversedPose : pose;
 };

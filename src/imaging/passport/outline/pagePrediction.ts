@@ -10,7 +10,7 @@ import { PAGE_HEIGHT_MM } from '../passportTargets';
 /** The point between the first characters of the two rows, in page millimeters. */
 export const MRZ_ORIGIN_MM = { x: 7, y: PAGE_HEIGHT_MM - 13 };
 
-/** What the MRZ, which fixes one line of the page in space, leaves unknown. */
+/** The pose parameters that the MRZ, which fixes one line of the page in space, does not determine. */
 export interface Viewpoint {
   /** The page's rotation about the MRZ, positive when its top is farther from the camera. */
   tiltDeg: number;
@@ -65,16 +65,11 @@ export const predictPage = (
     xAxis.y, yAxis.y, origin.y,
     xAxis.z / focalLength, yAxis.z / focalLength, 1,
   ];
+  // prettier-ignore
   const shearMatrix: Matrix = [
-    1,
-    -shear / MRZ_ORIGIN_MM.y,
-    0,
-    0,
-    1,
-    0,
-    0,
-    0,
-    1,
+    1, -shear / MRZ_ORIGIN_MM.y, 0,
+    0, 1, 0,
+    0, 0, 1,
   ];
   return [
     createTranslationMatrix(-MRZ_ORIGIN_MM.x, -MRZ_ORIGIN_MM.y),

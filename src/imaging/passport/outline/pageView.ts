@@ -18,13 +18,13 @@ export interface PageView extends PixelBuffer {
   fromSource: Matrix;
 }
 
-/** Places an edge to about a third of a millimeter. */
+/** Locates an edge to about a third of a millimeter. */
 const PIXELS_PER_MM = 1.5;
 
 /** Covers the page's far corners under perspective, and the search around them. */
 const MARGIN_MM = { side: 24, top: 28, bottom: 12 };
 
-/** Samples the area where `mrz` puts the page, upright and at a fixed scale. */
+/** Samples the area where `mrz` predicts the page, upright and at a fixed scale. */
 export const samplePageView = (source: PixelSource, mrz: Mrz): PageView => {
   const [topLeft, topRight, bottomRight, bottomLeft] = mrz.characterCenters;
   const start = getMidpoint(topLeft, bottomLeft);
@@ -45,5 +45,5 @@ export const samplePageView = (source: PixelSource, mrz: Mrz): PageView => {
       (PAGE_HEIGHT_MM + MARGIN_MM.top + MARGIN_MM.bottom) * PIXELS_PER_MM,
     ),
   };
-  return { ...source.sample(fromSource, size), fromSource };
+  return { ...source.samplePixels(fromSource, size), fromSource };
 };

@@ -2,7 +2,7 @@ import type { Matrix, Size } from '@/types/geometry';
 
 import { getDistance, mapQuad } from '../../geometry';
 import { invertMatrix, transformPoint } from '../../matrix';
-import { isInside } from '../pixelSource';
+import { isInBounds } from '../pixelSource';
 import { getCorner, getCrossProduct, getSizeCorners } from '../quad';
 import {
   BOTTOM_EDGE,
@@ -53,5 +53,5 @@ export const isCroppedScan = (
   ].filter((candidate) => !findBorder(sourceSize, pageToSource, candidate));
   if (!edge) return true;
   const midpoint = transformPoint(pageToSource, getEdgePoint(edge, 0.5, 0));
-  return otherEdges.length === 0 && !isInside(midpoint, sourceSize);
+  return otherEdges.length === 0 && !isInBounds(midpoint, sourceSize);
 };

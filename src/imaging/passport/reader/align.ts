@@ -42,7 +42,7 @@ const estimateAlignment = ({ gray }: Band, pose: CellPose): Alignment => {
   ) as Alignment;
 };
 
-const getMedianOf = (
+const getMedianOutput = (
   estimates: ColumnAlignment[],
   name: keyof Alignment,
 ): number => getMedian(estimates.map(({ alignment }) => alignment[name]));
@@ -63,17 +63,17 @@ const correctPoses = (
   const characters = estimates
     .flat()
     .filter(({ alignment }) => alignment.alphanumeric > 0.5);
-  const factorX = Math.exp(getMedianOf(characters, 'logScaleX'));
-  const factorY = Math.exp(getMedianOf(characters, 'logScaleY'));
-  const shearChange = getMedianOf(characters, 'shear');
+  const factorX = Math.exp(getMedianOutput(characters, 'logScaleX'));
+  const factorY = Math.exp(getMedianOutput(characters, 'logScaleY'));
+  const shearChange = getMedianOutput(characters, 'shear');
   return poses.map((rowPoses, row) =>
     rowPoses.map(({ x, y, scaleX, scaleY, shear }, column) => {
       const neighbors = estimates[row]!.filter(
         (estimate) => Math.abs(estimate.column - column) <= radius,
       );
       return {
-        x: x + scaleX * getMedianOf(neighbors, 'x'),
-        y: y + scaleY * getMedianOf(neighbors, 'y'),
+        x: x + scaleX * getMedianOutput(neighbors, 'x'),
+        y: y + scaleY * getMedianOutput(neighbors, 'y'),
         scaleX: scaleX * factorX,
         scaleY: scaleY * factorY,
         shear: shear + scaleX * shearChange,

@@ -26,7 +26,7 @@ export interface Band {
 export const BAND_PITCH = 14;
 
 /** Around the outermost centers: half a cell, and room to align it. */
-const MARGIN = 1.5 * BAND_PITCH;
+const BAND_MARGIN = 1.5 * BAND_PITCH;
 
 /** Samples the area of `centers`, which are source pixels by row and column. */
 export const sampleBand = (source: PixelSource, centers: Point[][]): Band => {
@@ -37,20 +37,20 @@ export const sampleBand = (source: PixelSource, centers: Point[][]): Band => {
     createRotationMatrix(-Math.atan2(last.y - first.y, last.x - first.x)),
     createScaleMatrix(scale, scale),
   );
-  const rotated = centers
+  const rotatedCenters = centers
     .flat()
     .map((point) => transformPoint(rotation, point));
-  const xs = rotated.map(({ x }) => x);
-  const ys = rotated.map(({ y }) => y);
-  const left = Math.min(...xs) - MARGIN;
-  const top = Math.min(...ys) - MARGIN;
+  const xs = rotatedCenters.map(({ x }) => x);
+  const ys = rotatedCenters.map(({ y }) => y);
+  const left = Math.min(...xs) - BAND_MARGIN;
+  const top = Math.min(...ys) - BAND_MARGIN;
   const matrix = composeMatrices(
     rotation,
     createTranslationMatrix(-left, -top),
   );
-  const pixels = source.sample(matrix, {
-    width: Math.ceil(Math.max(...xs) + MARGIN - left),
-    height: Math.ceil(Math.max(...ys) + MARGIN - top),
+  const pixels = source.samplePixels(matrix, {
+    width: Math.ceil(Math.max(...xs) + BAND_MARGIN - left),
+    height: Math.ceil(Math.max(...ys) + BAND_MARGIN - top),
   });
   return {
     pixels,

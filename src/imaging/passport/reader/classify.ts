@@ -17,15 +17,15 @@ export interface Flip {
   isFlippedY: boolean;
 }
 
-const reverseIf = <Item>(isReversed: boolean, items: Item[]): Item[] =>
+const reverseItemsIf = <Item>(isReversed: boolean, items: Item[]): Item[] =>
   isReversed ? [...items].reverse() : items;
 
 const flipPoses = (
   poses: CellPose[][],
   { isFlippedX, isFlippedY }: Flip,
 ): CellPose[][] =>
-  reverseIf(isFlippedY, poses).map((row) =>
-    reverseIf(isFlippedX, row).map((pose) => ({
+  reverseItemsIf(isFlippedY, poses).map((row) =>
+    reverseItemsIf(isFlippedX, row).map((pose) => ({
       ...pose,
       scaleX: isFlippedX ? -pose.scaleX : pose.scaleX,
       scaleY: isFlippedY ? -pose.scaleY : pose.scaleY,

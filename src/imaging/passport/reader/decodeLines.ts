@@ -13,14 +13,14 @@ export interface DecodedCharacter {
   pose: CellPose;
   /** The probability of all other classes over that of `character`. */
   errorOdds: number;
-  /** The same for the classes that no check digit would reveal. */
+  /** The same for the classes that no check digit would detect. */
   uncheckedOdds: number;
 }
 
 export interface Decoding {
   /** Null unless every character is certain and the check digits match. */
   lines: MrzLines | null;
-  doubtful: DecodedCharacter[];
+  uncertainCharacters: DecodedCharacter[];
 }
 
 /** The limit of `errorOdds` for any character. */
@@ -32,13 +32,13 @@ const MAX_UNCHECKED_ODDS = [0.15, 0.03];
 /** Two errors cancel in a check digit about one time in ten, such as two O read as 0. */
 const MAX_DOUBLE_ERROR_ODDS = 0.08;
 
-/** The characters to mark when the check digits or the total odds fail. */
-const SUSPECT_ODDS = 0.05;
+/** When the check digits or the total odds fail, characters above these `errorOdds` are marked. */
+const MIN_MARKED_ODDS = 0.05;
 
 /** No name has this many fillers in a row; Germany's code and a missing surname make four. */
-const LETTER_IN_PADDING = /<{5}[A-Z]$/;
+const LETTER_IN_PADDING_PATTERN = /<{5}[A-Z]$/;
 
-/** Check digits cannot tell characters with the same residue apart, such as 6 and G. */
+/** Check digits cannot distinguish characters with the same residue, such as 6 and G. */
 const RESIDUES = [...CLASSES].map((character) =>
   character === FILLER ? 0 : parseInt(character, 36) % 10,
 );
@@ -57,7 +57,7 @@ const decodeCharacter = (
   const weights = applyPriors(probabilities, cellPriors);
   const bestIndex = weights.indexOf(Math.max(...weights));
   const character = CLASSES[bestIndex]!;
-  // The neighbors must not settle a choice that no check digit verifies, such as 6 against G.
+  // The neighbors must not determine a choice that no check digit verifies, such as 6 against G.
   const neutralWeights = applyPriors(probabilities, priors.besideLetter);
   const uncheckedWeights = neutralWeights.filter(
     (_, index) => !isChecked || RESIDUES[index] === RESIDUES[bestIndex],
@@ -93,23 +93,27 @@ export const decodeLines = (cells: Cell[][]): Decoding => {
   const lines = rows.map((characters) =>
     characters.map(({ character }) => character).join(''),
   ) as MrzLines;
-  const doubtful = rows.flatMap((characters, row) =>
+  const uncertainCharacters = rows.flatMap((characters, row) =>
     characters.filter(
       ({ character, errorOdds, uncheckedOdds }, column) =>
         character === NO_CHARACTER ||
         errorOdds > MAX_ERROR_ODDS ||
         uncheckedOdds > MAX_UNCHECKED_ODDS[row]! ||
-        (row === 0 && LETTER_IN_PADDING.test(lines[0].slice(0, column + 1))),
+        (row === 0 &&
+          LETTER_IN_PADDING_PATTERN.test(lines[0].slice(0, column + 1))),
     ),
   );
-  if (doubtful.length > 0) return { lines: null, doubtful };
+  if (uncertainCharacters.length > 0)
+    return { lines: null, uncertainCharacters };
 
   const dataRow = rows[1]!;
   return getDoubleErrorOdds(dataRow) <= MAX_DOUBLE_ERROR_ODDS &&
     hasValidCheckDigits(lines)
-    ? { lines, doubtful: [] }
+    ? { lines, uncertainCharacters: [] }
     : {
         lines: null,
-        doubtful: dataRow.filter(({ errorOdds }) => errorOdds > SUSPECT_ODDS),
+        uncertainCharacters: dataRow.filter(
+          ({ errorOdds }) => errorOdds > MIN_MARKED_ODDS,
+        ),
       };
 };

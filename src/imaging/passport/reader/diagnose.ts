@@ -1,7 +1,7 @@
 import type { Size } from '@/types/geometry';
 import type { MrzFailureCause } from '@/types/mrz';
 
-import { findBest, getMedian } from '../statistics';
+import { findMaxBy, getMedian } from '../statistics';
 import { type Band } from './band';
 import { CELL_WIDTH, type CellPose, sampleCell } from './cell';
 import type { DecodedCharacter } from './decodeLines';
@@ -17,7 +17,7 @@ export interface Diagnosis {
 /** The causes that affect single cells. */
 const LOCAL_CAUSES: MrzFailureCause[] = ['cutOff', 'glare', 'covered'];
 
-/** A local cause must explain this fraction of the doubtful cells. */
+/** A local cause must explain this fraction of the uncertain cells. */
 const MIN_EXPLAINED_FRACTION = 0.3;
 
 /** The steepest step between two pixels of a sharp cell is above this fraction of its contrast. */
@@ -42,31 +42,36 @@ const measureSharpness = ({ gray }: Band, poses: CellPose[]): number =>
     }),
   );
 
-/** Returns why the `doubtful` characters among `poses` were not read, in an image of `size`. */
+/** Returns the likely cause of the `uncertainCharacters` among `poses`, in an image of `size`. */
 export const diagnoseFailure = (
   band: Band,
   poses: CellPose[],
-  doubtful: DecodedCharacter[],
+  uncertainCharacters: DecodedCharacter[],
   size: Size,
 ): Diagnosis => {
-  if (doubtful.length === 0) return { cause: 'checkDigits', poses };
-  const paper = measurePaperColor(band, poses);
-  const causes = doubtful.map(({ pose }) =>
-    findLocalCause(band, pose, paper, size),
+  if (uncertainCharacters.length === 0) return { cause: 'checkDigits', poses };
+  const paperColor = measurePaperColor(band, poses);
+  const causes = uncertainCharacters.map(({ pose }) =>
+    findLocalCause(band, pose, paperColor, size),
   );
-  const getAffected = (cause: MrzFailureCause): DecodedCharacter[] =>
-    doubtful.filter((_, index) => causes[index] === cause);
-  const cause = findBest(LOCAL_CAUSES, (name) => getAffected(name).length);
-  const affected = getAffected(cause);
+  const getAffectedCharacters = (cause: MrzFailureCause): DecodedCharacter[] =>
+    uncertainCharacters.filter((_, index) => causes[index] === cause);
+  const cause = findMaxBy(
+    LOCAL_CAUSES,
+    (name) => getAffectedCharacters(name).length,
+  );
+  const affectedCharacters = getAffectedCharacters(cause);
   // A shadow or tinted paper changes the color too, but hides no character.
-  const isExplained =
-    affected.length >= MIN_EXPLAINED_FRACTION * doubtful.length &&
+  const hasLocalCause =
+    affectedCharacters.length >=
+      MIN_EXPLAINED_FRACTION * uncertainCharacters.length &&
     (cause === 'cutOff' ||
-      affected.some(({ character }) => character === NO_CHARACTER));
-  if (isExplained) return { cause, poses: affected.map(({ pose }) => pose) };
+      affectedCharacters.some(({ character }) => character === NO_CHARACTER));
+  if (hasLocalCause)
+    return { cause, poses: affectedCharacters.map(({ pose }) => pose) };
 
-  const doubtfulPoses = doubtful.map(({ pose }) => pose);
-  return measureSharpness(band, doubtfulPoses) < MIN_SHARP_STEP
+  const uncertainPoses = uncertainCharacters.map(({ pose }) => pose);
+  return measureSharpness(band, uncertainPoses) < MIN_SHARP_STEP
     ? { cause: 'blur', poses }
-    : { cause: 'unknown', poses: doubtfulPoses };
+    : { cause: 'unknown', poses: uncertainPoses };
 };

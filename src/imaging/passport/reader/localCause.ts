@@ -38,32 +38,32 @@ const isNearBorder = (band: Band, center: Point, size: Size): boolean => {
   );
 };
 
-/** Compares the surroundings of one cell with the typical `paper` color. Returns null when they match. */
+/** Compares the surroundings of one cell with the typical `paperColor`. Returns null when they match. */
 export const findLocalCause = (
   band: Band,
   pose: CellPose,
-  paper: number[],
+  paperColor: number[],
   size: Size,
 ): MrzFailureCause | null => {
   const colors = probePaper(band, pose).filter((color) => color !== null);
-  const isFrequent = (
+  const hasMatchingProbes = (
     matchesColor: (color: number[], gains: number[]) => boolean,
   ): boolean =>
     colors.filter((color) =>
       matchesColor(
         color,
-        color.map((level, channel) => level / paper[channel]!),
+        color.map((level, channel) => level / paperColor[channel]!),
       ),
     ).length >= MIN_PROBE_COUNT;
   if (colors.length < PROBE_OFFSETS.length) return 'cutOff';
   const isWhite =
-    Math.min(...paper) < CLIPPED_LEVEL &&
-    isFrequent((color) => Math.min(...color) >= CLIPPED_LEVEL);
+    Math.min(...paperColor) < CLIPPED_LEVEL &&
+    hasMatchingProbes((color) => Math.min(...color) >= CLIPPED_LEVEL);
   if (isWhite) return isNearBorder(band, pose, size) ? 'cutOff' : 'glare';
-  if (isFrequent((_, gains) => Math.min(...gains) > MIN_GLARE_GAIN)) {
+  if (hasMatchingProbes((_, gains) => Math.min(...gains) > MIN_GLARE_GAIN)) {
     return 'glare';
   }
-  return isFrequent((_, gains) =>
+  return hasMatchingProbes((_, gains) =>
     gains.some((gain) => Math.abs(gain - 1) > MIN_COVER_CHANGE),
   )
     ? 'covered'

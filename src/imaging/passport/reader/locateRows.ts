@@ -7,10 +7,10 @@ import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { findRowPair } from '../mrz/rowPair';
 import type { Strip } from '../mrz/strip';
 import { trackRow } from '../mrz/trackRow';
-import { findBest } from '../statistics';
+import { findMaxBy } from '../statistics';
 
 export interface LocatedRows {
-  /** Two rows of centers in source pixels, with x ascending: 44 columns and a spare one at each end. */
+  /** Two rows of centers in source pixels, with x ascending: 44 columns and an extra one at each end. */
   centers: Point[][];
   /** False for a single row or fewer than 44 columns, which may also be other text. */
   isComplete: boolean;
@@ -27,16 +27,16 @@ const findPartialGrids = (strip: Strip): Grid[] | null => {
   const upper = trackRow(strip, 0);
   const lower = trackRow(strip, 1);
   if (!upper || !lower) return null;
-  const best = findBest([upper, lower], ({ starts }) => starts[0]!.score);
-  const { column: bestColumn, score } = best.starts[0]!;
+  const bestRow = findMaxBy([upper, lower], ({ starts }) => starts[0]!.score);
+  const { column: bestColumn, score } = bestRow.starts[0]!;
   if (score < MIN_START_SCORE) return null;
-  const startX = best.grid(bestColumn).x;
+  const startX = bestRow.grid.getCenter(bestColumn).x;
   return [upper, lower].map(({ grid }) => {
-    const start = -findBest(
+    const startColumn = -findMaxBy(
       COLUMNS,
-      (column) => -Math.abs(grid(-column).x - startX),
+      (column) => -Math.abs(grid.getCenter(-column).x - startX),
     );
-    return (column) => grid(start + column);
+    return { getCenter: (column) => grid.getCenter(startColumn + column) };
   });
 };
 
@@ -47,7 +47,7 @@ export const locateRows = (strip: Strip): LocatedRows | null => {
   if (!grids) return null;
   const centers = grids.map((grid) =>
     SAMPLED_COLUMNS.map((column) =>
-      transformPoint(strip.toSource, grid(column)),
+      transformPoint(strip.toSource, grid.getCenter(column)),
     ),
   );
   const isReversed = strip.toSource[0] < 0;

@@ -20,15 +20,15 @@ export const findOrientation = async (
   poses: CellPose[][],
   uprightLines: string[],
 ): Promise<{ flip: Flip; rawLines: string[] }> => {
-  let best = { flip: NO_FLIP, rawLines: uprightLines };
+  let bestResult = { flip: NO_FLIP, rawLines: uprightLines };
   let bestCount = MIN_FLIP_GAIN * countCharacters(uprightLines);
   for (const flip of OTHER_FLIPS) {
     if (bestCount >= poses.flat().length) break;
     const rawLines = getRawLines(await classifyCells(band, poses, flip));
     if (!isMrzText(rawLines) || countCharacters(rawLines) <= bestCount)
       continue;
-    best = { flip, rawLines };
+    bestResult = { flip, rawLines };
     bestCount = countCharacters(rawLines);
   }
-  return best;
+  return bestResult;
 };

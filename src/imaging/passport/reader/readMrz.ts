@@ -6,7 +6,7 @@ import type { MrzRead } from '@/types/mrz';
 import { searchStrips } from '../mrz/findMrz';
 import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { createPixelSource, type PixelSource } from '../pixelSource';
-import { findBest } from '../statistics';
+import { findMaxBy } from '../statistics';
 import { alignCells } from './align';
 import { sampleBand } from './band';
 import { getCellsRegion, getRowsCorners } from './cellBounds';
@@ -23,7 +23,7 @@ import {
   selectPrintedColumns,
 } from './rawText';
 
-interface Attempt {
+interface ReadAttempt {
   read: MrzRead;
   /** The recognized characters, or Infinity when `read` is certain. */
   characterCount: number;
@@ -32,18 +32,18 @@ interface Attempt {
 /** With this many characters both rows were located, so the search ends. */
 const CONCLUSIVE_CHARACTER_COUNT = 1.5 * COLUMN_COUNT;
 
-/** Returns null when incomplete rows turn out not to be an MRZ. */
+/** Returns null when incomplete rows are not MRZ text. */
 const readRows = async (
   source: PixelSource,
   { centers, isComplete }: LocatedRows,
-): Promise<Attempt | null> => {
+): Promise<ReadAttempt | null> => {
   const band = sampleBand(source, centers);
   const isVertical = Math.abs(band.toSource[3]) > Math.abs(band.toSource[0]);
   const cells = selectPrintedColumns(
     await classifyCells(band, await alignCells(band), NO_FLIP),
   );
   const poses = cells.map((row) => row.map(({ pose }) => pose));
-  const { lines, doubtful } = decodeLines(cells);
+  const { lines, uncertainCharacters } = decodeLines(cells);
   if (lines && !isVertical) {
     const corners = getRowsCorners(band, poses, source);
     return {
@@ -68,7 +68,7 @@ const readRows = async (
   }
   const { cause, poses: markedPoses }: Diagnosis = isMirrored
     ? { cause: 'mirrored', poses: poses.flat() }
-    : diagnoseFailure(band, poses.flat(), doubtful, source);
+    : diagnoseFailure(band, poses.flat(), uncertainCharacters, source);
   const region = getCellsRegion(band, markedPoses, source);
   return { read: { status: 'unreadable', cause, region }, characterCount };
 };
@@ -82,7 +82,7 @@ export const readMrz = async (
   output: SkImage,
 ): Promise<MrzRead> => {
   const source = createPixelSource(graphics, output);
-  const attempts: Attempt[] = [
+  const attempts: ReadAttempt[] = [
     { read: { status: 'absent' }, characterCount: -1 },
   ];
   await searchStrips(source, async (strip) => {
@@ -94,5 +94,5 @@ export const readMrz = async (
       ? attempt
       : null;
   });
-  return findBest(attempts, ({ characterCount }) => characterCount).read;
+  return findMaxBy(attempts, ({ characterCount }) => characterCount).read;
 };

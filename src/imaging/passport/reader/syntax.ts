@@ -16,7 +16,7 @@ export interface ColumnSyntax {
   isChecked: boolean;
 }
 
-/** Not 0, so that a clearly printed character in the wrong field stays doubtful. */
+/** Not 0, so that a clearly printed character in the wrong field stays uncertain. */
 export const FORBIDDEN_WEIGHT = 0.001;
 
 /** Numbers are mostly digits. A letter is rarer between two digits, and O is the rarest letter. */
