@@ -23,6 +23,7 @@ import {
 } from './createTestServices';
 import { createPaint, drawImage } from './drawImage';
 import { graphics } from './graphics';
+import { type GraphicsTracker, trackGraphics } from './trackGraphics';
 
 /** An action context whose services are the fakes. */
 export interface TestContext extends ActionContext {
@@ -52,7 +53,20 @@ export const createTestContext = (
   ...options: Parameters<typeof createTestServices>
 ): Promise<TestContext> => startContext(createTestServices(...options));
 
-/** Only what the services hold survives. */
+/** The import fake keeps the untracked graphics, so `tracker` records only the actions' calls. */
+export const createTrackedContext = async (): Promise<{
+  context: TestContext;
+  tracker: GraphicsTracker;
+}> => {
+  const tracker = trackGraphics(graphics);
+  const context = await startContext({
+    ...createTestServices(),
+    graphics: { ...graphics, ...tracker.graphics },
+  });
+  return { context, tracker };
+};
+
+/** Creates a new context over the same services, so only persisted data remains. */
 export const restartContext = ({
   services,
 }: TestContext): Promise<TestContext> => startContext(services);
@@ -98,7 +112,7 @@ export const getStoredPaths = ({ services }: TestContext): string[] =>
 export const getReferencedPaths = ({ projects }: ActionContext): string[] =>
   Object.values(projects.getState()).flatMap(getProjectPaths).sort();
 
-/** The number of files that have left the app. */
+/** Returns the number of saved and shared files. */
 export const getDeliveredCount = ({ services }: TestContext): number =>
   services.photoLibrary.savedPhotos.length +
   services.sharing.sharedFiles.length;

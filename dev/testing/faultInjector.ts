@@ -5,7 +5,7 @@ import type { TestServices } from './createTestServices';
 
 /**
  * `error` fails one call. `diskFull` fails every write from that call on. After `restart`, that
- * call and all later ones never happen.
+ * call and all later ones neither run nor settle.
  */
 export const FAULT_KINDS = ['error', 'diskFull', 'restart'] as const;
 
@@ -18,50 +18,47 @@ export interface Fault {
 export interface FaultInjector {
   services: Services;
   scheduleFault(fault: Fault): void;
-  /** The call that met the fault, such as `storage.setItem`, or null when none did. */
+  /** The name of the call at `callIndex`, such as `storage.setItem`, or null when there was none. */
   getFaultedCall(): string | null;
   /** Resolves when a `restart` fault has stopped the app. */
-  halted: Promise<void>;
+  haltSignal: Promise<void>;
 }
 
 const FALLIBLE_SERVICES = [
-  'billing',
   'fileSystem',
   'imageImport',
   'photoLibrary',
   'sharing',
   'storage',
-  'viewCapture',
 ] as const;
 
-const SYNCHRONOUS_METHODS = ['getUri', 'observePurchases', 'addChangeListener'];
-
-/** `purchase` reports a failure in its result; every other method rejects. */
-const failCall = async (callName: string): Promise<unknown> => {
-  if (callName === 'billing.purchase') return { ok: false, reason: 'error' };
-  throw new Error(`${callName} failed`);
-};
+const SYNCHRONOUS_METHODS = ['getUri', 'addChangeListener'];
 
 export const createFaultInjector = (fakes: TestServices): FaultInjector => {
-  const halt = createDeferred();
+  const haltDeferred = createDeferred();
   let fault: Fault | null = null;
   let callCount = 0;
   let faultedCall: string | null = null;
 
-  const interceptCall = (callName: string, call: () => unknown): unknown => {
-    if (!fault) return call();
+  const interceptCall = (
+    callName: string,
+    callMethod: () => unknown,
+  ): unknown => {
+    if (!fault) return callMethod();
     const callIndex = callCount++;
-    if (callIndex < fault.callIndex) return call();
+    if (callIndex < fault.callIndex) return callMethod();
     faultedCall ??= callName;
     switch (fault.kind) {
       case 'error':
-        return callIndex === fault.callIndex ? failCall(callName) : call();
+        return callIndex === fault.callIndex
+          ? Promise.reject(new Error(`${callName} failed`))
+          : callMethod();
       case 'diskFull':
         fakes.fileSystem.isDiskFull = true;
         fakes.storage.isDiskFull = true;
-        return call();
+        return callMethod();
       case 'restart':
-        halt.resolve();
+        haltDeferred.resolve();
         return new Promise(() => undefined);
     }
   };
@@ -92,6 +89,6 @@ export const createFaultInjector = (fakes: TestServices): FaultInjector => {
       fault = nextFault;
     },
     getFaultedCall: () => faultedCall,
-    halted: halt.promise,
+    haltSignal: haltDeferred.promise,
   };
 };

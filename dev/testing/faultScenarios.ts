@@ -24,7 +24,7 @@ export interface ScenarioInput {
   renderedId: string;
   /** A project that has never been rendered. */
   draftId: string;
-  /** The traveler of `draftId` alone. */
+  /** The traveler whose only project is `draftId`. */
   draftTravelerId: string;
   exportedId: string;
   photo: PhotoSource;
@@ -34,9 +34,9 @@ export interface FaultScenario {
   name: string;
   /** Rejects, or resolves to false, when the action reports a failure. */
   runAction(context: ActionContext, input: ScenarioInput): Promise<unknown>;
-  /** Whether the action's result is in place. */
+  /** Whether `context` contains the action's result. */
   isComplete(context: ActionContext, input: ScenarioInput): boolean;
-  /** Whether the action is meant to remove the project. */
+  /** Whether the action is expected to remove the project. */
   removesProject?(projectId: string, input: ScenarioInput): boolean;
 }
 

@@ -10,6 +10,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { toRadians } from '@/helpers/math';
 import type { Point } from '@/types/geometry';
 
 import { flushPendingUpdates, VIEWPORT_SIZE } from './userActions';
@@ -62,7 +63,7 @@ export const twistPhoto = async (degrees: number): Promise<void> => {
       getByGestureTestId('crop-rotation'),
       createEvents(
         { ...anchor, rotation: 0 },
-        { ...anchor, rotation: (degrees * Math.PI) / 180 },
+        { ...anchor, rotation: toRadians(degrees) },
       ),
     ),
   );

@@ -26,7 +26,7 @@ export interface SeedOptions {
   kind?: ProjectKind;
   /** By default the portrait or the passport, to match `kind`. */
   sampleId?: SampleId;
-  /** Whether the project has been rendered and judged, as after a visit to Preview. */
+  /** Whether the project has been rendered and judged, as Preview does. */
   isJudged?: boolean;
   /** `travelerId` defaults to `DEFAULT_TRAVELER_ID`. */
   fields?: Partial<
@@ -41,7 +41,7 @@ interface ProjectTemplate {
 
 const templates = new Map<string, ProjectTemplate>();
 
-/** Does what the first visit to an editor does. It needs real timers, so call it before `renderApp`. */
+/** Imports a sample and runs the editor's initial actions. It needs real timers, so call it before `renderApp`. */
 const createTemplate = async (
   kind: ProjectKind,
   sampleId: SampleId,

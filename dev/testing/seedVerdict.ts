@@ -20,7 +20,7 @@ export const createWarning = (
   problem: Problem,
 ): CheckResult => ({ topic, status: 'warning', ...problem });
 
-/** Stores a rendered project with `inspection` as its current verdict, whatever its pixels show. */
+/** Stores a rendered project with `inspection` as its current verdict, regardless of its pixels. */
 export const seedVerdict = (
   services: TestServices,
   inspection: Partial<Inspection>,

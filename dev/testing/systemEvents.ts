@@ -35,7 +35,7 @@ export const pressAndroidBack = async (): Promise<void> => {
   await flushPendingUpdates();
 };
 
-/** Returns what the screen reader has been asked to speak during this test, oldest first. */
+/** Returns the messages passed to `announceForAccessibility` in this test, oldest first. */
 export const getAnnouncements = (): string[] =>
   jest
     .mocked(AccessibilityInfo.announceForAccessibility)

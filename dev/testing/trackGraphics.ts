@@ -36,7 +36,7 @@ export const trackGraphics = (graphics: Graphics): GraphicsTracker => {
     new Proxy(target, {
       get: (_target, methodName) => {
         const member: unknown = Reflect.get(target, methodName);
-        // `Skia.Image` and its siblings are factories.
+        // The object members of `Skia`, such as `Image`, are factories.
         if (target === graphics.Skia && isObject(member))
           return trackMethods(member);
         if (typeof member !== 'function') return member;

@@ -1,6 +1,6 @@
 import { captureJpeg } from '@dev/testing/passports/capture';
 import {
-  createCameraFaults,
+  createDegradations,
   createObstruction,
   createShadow,
 } from '@dev/testing/passports/degradedPage';
@@ -120,7 +120,7 @@ export const createTrainingBand = (
       createTranslationMatrix(0, -WINDOW.top),
       createScaleMatrix(pixelsPerMm, pixelsPerMm),
     ),
-    ...createCameraFaults(random, pixelsPerMm, 0.5),
+    ...createDegradations(random, pixelsPerMm, 0.5),
   };
   const jpeg = captureJpeg(graphics, capture, random, (canvas) => {
     drawPaper(graphics, canvas, random, WINDOW.top);

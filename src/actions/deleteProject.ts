@@ -1,10 +1,6 @@
-import { type ActionContext, logFailure } from './context';
-import { storeFreeExportsUsed } from './freeExports';
+import type { ActionContext } from './context';
+import { tryStoreFreeExportsUsed } from './freeExports';
 import { deleteOrphanFiles, getProjectPaths } from './projectFiles';
-
-/** A record may hold the only copy of the count. A full disk must not block the deletion. */
-const preserveFreeExportsUsed = (context: ActionContext): Promise<unknown> =>
-  logFailure(context, 'storeFreeExportsUsed', storeFreeExportsUsed(context));
 
 /**
  * Removes the record before the files: an interruption then leaves orphan files, which the next start deletes,
@@ -17,7 +13,8 @@ export const deleteProject = (
   context.projectQueue.runTask(projectId, async () => {
     const { projects, services } = context;
     const paths = getProjectPaths(projects.getState()[projectId]);
-    await preserveFreeExportsUsed(context);
+    // The project's record may hold the only copy of the count.
+    await tryStoreFreeExportsUsed(context);
     await projects.removeProject(projectId);
     await Promise.all(
       paths.map((path) => services.fileSystem.deleteFile(path)),
@@ -29,7 +26,7 @@ export const deleteAllProjects = async (
   context: ActionContext,
 ): Promise<void> => {
   await context.projectQueue.waitForTasks();
-  await preserveFreeExportsUsed(context);
+  await tryStoreFreeExportsUsed(context);
   try {
     await context.projects.removeAllProjects();
     await context.travelers.removeAllTravelers();

@@ -67,7 +67,7 @@ describe('detectSubject', () => {
 });
 
 describe('a detector error', () => {
-  it('is stored as failed', async () => {
+  it('sets detection.status to failed', async () => {
     failNextDetection();
 
     const { detection } = await detectSubject(
@@ -78,7 +78,7 @@ describe('a detector error', () => {
     expect(detection).toEqual({ status: 'failed' });
   });
 
-  it('is logged', async () => {
+  it('is recorded in errorLog', async () => {
     failNextDetection();
 
     await detectSubject(context, await addProject(context));

@@ -45,7 +45,7 @@ describe('saveAdjust', () => {
     ).toMatchObject({ scale: 4 });
   });
 
-  it('makes a saved project a draft that stays counted', async () => {
+  it('resets status to draft and keeps firstExportedAt', async () => {
     await exportProject(context, project.id, 'library');
 
     await changeAdjust(context, project.id);
@@ -65,7 +65,7 @@ describe('saveAdjust', () => {
     expect(getStoredPaths(context)).toEqual([project.sourcePath]);
   });
 
-  it('neither writes nor notifies when nothing has changed', async () => {
+  it('neither writes nor notifies for an equal adjust', async () => {
     const setItem = jest.spyOn(context.services.storage, 'setItem');
     const listener = jest.fn();
     context.projects.subscribe(listener);
@@ -89,11 +89,11 @@ describe('saveAdjust', () => {
       kind: 'visa',
       retakeId: project.id,
     });
-    const retaken = getProject(context, project.id);
+    const retakenProject = getProject(context, project.id);
 
     await saveScale(2);
 
-    expect(getProject(context, project.id)).toBe(retaken);
+    expect(getProject(context, project.id)).toBe(retakenProject);
   });
 
   it('does not recreate a deleted project', async () => {
@@ -106,7 +106,7 @@ describe('saveAdjust', () => {
 });
 
 describe('setByteLimit', () => {
-  it('makes a saved project a draft of the next revision', async () => {
+  it('stores byteLimit as the next revision, with status draft', async () => {
     await exportProject(context, project.id, 'library');
 
     await setByteLimit(context, project.id, 'small');
@@ -119,7 +119,7 @@ describe('setByteLimit', () => {
     });
   });
 
-  it('changes nothing for the current limit', async () => {
+  it('does not update the project for an equal byteLimit', async () => {
     await setByteLimit(context, project.id, 'default');
 
     expect(getProject(context, project.id)).toBe(project);

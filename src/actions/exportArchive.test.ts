@@ -45,7 +45,7 @@ describe('exportArchive', () => {
     ]);
   });
 
-  it('stores the previewed bytes', async () => {
+  it('stores the bytes of the rendered output', async () => {
     const id = await addProject(context);
     const { path } = await renderProject(context, id);
 
@@ -82,7 +82,7 @@ describe('exportArchive', () => {
     expect(Object.keys(readArchive())).toEqual(['1-李-иван-visa-photo.jpg']);
   });
 
-  it('keeps saved projects saved and marks the others shared', async () => {
+  it('sets status to shared unless it is saved', async () => {
     const ids = [await addProject(context), await addProject(context)];
     await exportProject(context, ids[0], 'library');
 
@@ -103,7 +103,7 @@ describe('exportArchive', () => {
     expect(context.settings.getState().freeExportsUsed).toBe(2);
   });
 
-  it('is locked and writes nothing when too few free exports are left', async () => {
+  it('returns locked and writes no file when too few free exports remain', async () => {
     await context.settings.raiseFreeExportsUsed(1);
     const ids = [await addProject(context), await addProject(context)];
 

@@ -27,7 +27,7 @@ const PRINT_VIEW = { current: {} };
 const readPreviewedBytes = async (): Promise<Uint8Array> =>
   context.services.fileSystem.readFile((await renderProject(context, id)).path);
 
-describe('a save to the library', () => {
+describe('exportProject to library', () => {
   it('writes the previewed bytes', async () => {
     const previewedBytes = await readPreviewedBytes();
 
@@ -39,7 +39,7 @@ describe('a save to the library', () => {
     ]);
   });
 
-  it('marks the project as saved, with the asset id', async () => {
+  it('sets status to saved and stores savedAssetId', async () => {
     await exportProject(context, id, 'library');
 
     expect(getProject(context, id)).toMatchObject({
@@ -59,7 +59,7 @@ describe('a save to the library', () => {
     ]);
   });
 
-  it('reports a saved file whose record cannot be stored', async () => {
+  it('returns isRecorded false when the record cannot be stored', async () => {
     await renderProject(context, id);
     context.services.storage.isDiskFull = true;
 
@@ -69,7 +69,7 @@ describe('a save to the library', () => {
     });
   });
 
-  it('leaves a project that was edited during the save a draft', async () => {
+  it('keeps status draft after an edit during the save', async () => {
     jest
       .spyOn(context.services.photoLibrary, 'savePhoto')
       .mockImplementation(async () => {
@@ -83,8 +83,8 @@ describe('a save to the library', () => {
   });
 });
 
-describe('a share', () => {
-  it('sends the previewed bytes as a JPG', async () => {
+describe('exportProject to the share sheet', () => {
+  it('shares the previewed bytes as a JPG', async () => {
     const previewedBytes = await readPreviewedBytes();
 
     await exportProject(context, id, 'shareJpg');
@@ -107,7 +107,7 @@ describe('a share', () => {
   });
 
   it.each(EXPORT_TARGETS)(
-    'to %s without add-only permission sets the status shared',
+    'to %s without add-only permission sets status to shared',
     async (target) => {
       context.services.photoLibrary.canAddPhotos = false;
 
@@ -117,7 +117,7 @@ describe('a share', () => {
     },
   );
 
-  it('keeps the status saved of the same revision', async () => {
+  it('keeps status saved for the same revision', async () => {
     await exportProject(context, id, 'library');
 
     await exportProject(context, id, 'shareJpg');
@@ -125,7 +125,7 @@ describe('a share', () => {
     expect(getProject(context, id).status).toBe('saved');
   });
 
-  it('sets the status shared when only an earlier revision was saved', async () => {
+  it('sets status to shared when only an earlier revision was saved', async () => {
     await exportProject(context, id, 'library');
     await changeAdjust(context, id);
 
@@ -137,7 +137,7 @@ describe('a share', () => {
     });
   });
 
-  it('keeps the asset id of an earlier save', async () => {
+  it('keeps the savedAssetId of an earlier save', async () => {
     await exportProject(context, id, 'library');
     const { savedAssetId } = getProject(context, id);
 
@@ -147,17 +147,17 @@ describe('a share', () => {
   });
 
   it('does not block a save while its sheet is open', async () => {
-    const sheet = createDeferred();
+    const sheetClosed = createDeferred();
     jest
       .spyOn(context.services.sharing, 'shareFile')
-      .mockReturnValue(sheet.promise);
-    const share = exportProject(context, id, 'shareJpg');
+      .mockReturnValue(sheetClosed.promise);
+    const shareResult = exportProject(context, id, 'shareJpg');
 
     await exportProject(context, id, 'library');
 
     expect(getDeliveredCount(context)).toBe(1);
-    sheet.resolve();
-    await share;
+    sheetClosed.resolve();
+    await shareResult;
   });
 });
 
@@ -184,7 +184,7 @@ describe('the file name', () => {
 });
 
 describe('sharePrintPreview', () => {
-  it('shares the capture when no free export is left', async () => {
+  it('shares the capture when no free export remains', async () => {
     await context.settings.raiseFreeExportsUsed(2);
 
     await sharePrintPreview(context, id, PRINT_VIEW);

@@ -55,42 +55,50 @@ beforeAll(async () => {
   snapshot = await createSnapshot();
 });
 
-const prepareApp = async () => {
+const restoreSnapshot = async () => {
   const { ids, photoBytes, storageEntries, files } = snapshot;
-  const initial = await createTestContext({ storageEntries });
+  const initialContext = await createTestContext({ storageEntries });
   files.forEach((bytes, path) =>
-    initial.services.fileSystem.files.set(path, bytes),
+    initialContext.services.fileSystem.files.set(path, bytes),
   );
-  const photo = addLibraryPhoto(initial, photoBytes);
-  return { initial, input: { ...ids, photo } };
+  const photo = addLibraryPhoto(initialContext, photoBytes);
+  return { initialContext, input: { ...ids, photo } };
 };
 
 /** Runs the action under `fault` and restarts. Returns null when the action has no such call. */
 const runWithFault = async (scenario: FaultScenario, fault: Fault) => {
-  const { initial, input } = await prepareApp();
-  const injector = createFaultInjector(initial.services);
-  const faulted = await startContext(injector.services);
+  const { initialContext, input } = await restoreSnapshot();
+  const injector = createFaultInjector(initialContext.services);
+  const faultedContext = await startContext(injector.services);
   injector.scheduleFault(fault);
   let error: unknown = null;
-  const report = await Promise.race([
-    scenario.runAction(faulted, input).then(
+  const outcome = await Promise.race([
+    scenario.runAction(faultedContext, input).then(
       (result) => (result === false ? 'failure' : 'success'),
       (cause: unknown) => {
         error = cause;
         return 'failure';
       },
     ),
-    injector.halted.then(() => 'none'),
+    injector.haltSignal.then(() => 'halted'),
   ]);
   await yieldToEventLoop();
-  const call = injector.getFaultedCall();
-  if (!call) return null;
+  const faultedCall = injector.getFaultedCall();
+  if (!faultedCall) return null;
 
-  initial.services.fileSystem.isDiskFull = false;
-  initial.services.storage.isDiskFull = false;
-  const restarted = await restartContext(initial);
-  const label = `call ${fault.callIndex}, ${call}`;
-  return { label, input, initial, faulted, restarted, report, error };
+  initialContext.services.fileSystem.isDiskFull = false;
+  initialContext.services.storage.isDiskFull = false;
+  const restartedContext = await restartContext(initialContext);
+  const label = `faultedCall ${fault.callIndex}, ${faultedCall}`;
+  return {
+    label,
+    input,
+    initialContext,
+    faultedContext,
+    restartedContext,
+    outcome,
+    error,
+  };
 };
 
 type FaultRun = NonNullable<Awaited<ReturnType<typeof runWithFault>>>;
@@ -99,9 +107,9 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
   describe.each(FAULT_KINDS)('with %s at each call', (kind) => {
     const runs: FaultRun[] = [];
 
-    /** Returns the labels of the runs in which `invariant` is false. */
-    const findViolations = (invariant: (run: FaultRun) => boolean): string[] =>
-      runs.filter((run) => !invariant(run)).map(({ label }) => label);
+    /** Returns the labels of the runs for which `isValid` returns false. */
+    const findViolations = (isValid: (run: FaultRun) => boolean): string[] =>
+      runs.filter((run) => !isValid(run)).map(({ label }) => label);
 
     beforeAll(async () => {
       for (let callIndex = 0; ; callIndex += 1) {
@@ -109,15 +117,16 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
         if (!run) break;
         runs.push(run);
       }
-      if (runs.length === 0) throw new Error(`${scenario.name} made no call`);
+      if (runs.length === 0)
+        throw new Error(`${scenario.name} made no faultedCall`);
     });
 
-    it('loses no project', () => {
+    it('keeps every project that the action does not remove', () => {
       expect(
-        findViolations(({ initial, restarted, input }) =>
-          Object.keys(initial.projects.getState()).every(
+        findViolations(({ initialContext, restartedContext, input }) =>
+          Object.keys(initialContext.projects.getState()).every(
             (id) =>
-              id in restarted.projects.getState() ||
+              id in restartedContext.projects.getState() ||
               scenario.removesProject?.(id, input),
           ),
         ),
@@ -127,16 +136,16 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
     it('has exactly the referenced files after the next start', () => {
       expect(
         findViolations(
-          ({ restarted }) =>
-            getStoredPaths(restarted).join() ===
-            getReferencedPaths(restarted).join(),
+          ({ restartedContext }) =>
+            getStoredPaths(restartedContext).join() ===
+            getReferencedPaths(restartedContext).join(),
         ),
       ).toEqual([]);
     });
 
     it('has a traveler record for exactly the travelers of the projects', () => {
       expect(
-        findViolations(({ restarted: { projects, travelers } }) =>
+        findViolations(({ restartedContext: { projects, travelers } }) =>
           isDeepEqual(
             Object.keys(travelers.getState()).sort(),
             Object.values(projects.getState())
@@ -149,46 +158,49 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
 
     it('counts a free export exactly when the project is marked as exported', () => {
       expect(
-        findViolations(({ restarted: { projects, settings }, input }) => {
-          const isMarked = Boolean(
-            projects.getState()[input.renderedId]?.firstExportedAt,
-          );
-          return (
-            settings.getState().freeExportsUsed ===
-            INITIAL_EXPORT_COUNT + Number(isMarked)
-          );
-        }),
+        findViolations(
+          ({ restartedContext: { projects, settings }, input }) => {
+            const isMarked = Boolean(
+              projects.getState()[input.renderedId]?.firstExportedAt,
+            );
+            return (
+              settings.getState().freeExportsUsed ===
+              INITIAL_EXPORT_COUNT + Number(isMarked)
+            );
+          },
+        ),
       ).toEqual([]);
     });
 
     it('counts no export whose file was not delivered', () => {
       expect(
         findViolations(
-          ({ restarted }) =>
-            restarted.settings.getState().freeExportsUsed <=
-            INITIAL_EXPORT_COUNT + getDeliveredCount(restarted),
+          ({ restartedContext }) =>
+            restartedContext.settings.getState().freeExportsUsed <=
+            INITIAL_EXPORT_COUNT + getDeliveredCount(restartedContext),
         ),
       ).toEqual([]);
     });
 
-    it('shows the projects as they are stored', () => {
+    it('keeps the state equal to the stored projects', () => {
       expect(
         findViolations(
-          ({ faulted, restarted, report }) =>
-            report === 'none' ||
+          ({ faultedContext, restartedContext, outcome }) =>
+            outcome === 'halted' ||
             isDeepEqual(
-              faulted.projects.getState(),
-              restarted.projects.getState(),
+              faultedContext.projects.getState(),
+              restartedContext.projects.getState(),
             ),
         ),
       ).toEqual([]);
     });
 
-    it('reports success only when the result is stored', () => {
+    it('succeeds only when the result is stored', () => {
       expect(
         findViolations(
-          ({ report, restarted, input }) =>
-            report !== 'success' || scenario.isComplete(restarted, input),
+          ({ outcome, restartedContext, input }) =>
+            outcome !== 'success' ||
+            scenario.isComplete(restartedContext, input),
         ),
       ).toEqual([]);
     });
@@ -214,7 +226,7 @@ describe.each([
   const isUnlocked = ({ entitlement }) =>
     entitlement.getState().unlock.unlocked;
 
-  const runWithDisk = async (isDiskFull: boolean) => {
+  const runUnlockAction = async (isDiskFull: boolean) => {
     const context = await startContext(
       createTestServices({ billing: { purchaseState } }),
     );
@@ -224,19 +236,19 @@ describe.each([
     return context;
   };
 
-  it('stores the unlock for a start without the store', async () => {
-    const context = await runWithDisk(false);
+  it('stores the unlock for a start while billing is unavailable', async () => {
+    const context = await runUnlockAction(false);
     context.services.billing.behavior = 'unavailable';
 
     expect(isUnlocked(await restartContext(context))).toBe(true);
   });
 
   it('unlocks the running app when the disk is full', async () => {
-    expect(isUnlocked(await runWithDisk(true))).toBe(true);
+    expect(isUnlocked(await runUnlockAction(true))).toBe(true);
   });
 
   it('stores the unlock at the next start after a full disk', async () => {
-    const context = await restartContext(await runWithDisk(true));
+    const context = await restartContext(await runUnlockAction(true));
     context.services.billing.behavior = 'unavailable';
 
     expect(isUnlocked(await restartContext(context))).toBe(true);

@@ -42,8 +42,8 @@ describe.each(EXPORT_TARGETS)('an export to %s', (target) => {
     expect(await getStoredCount()).toBe(1);
   });
 
-  it('counts nothing when the delivery fails', async () => {
-    const error = new Error('The delivery failed');
+  it('does not count a failed delivery', async () => {
+    const error = new Error('deliverFiles failed');
     jest
       .spyOn(context.services.photoLibrary, 'savePhoto')
       .mockRejectedValue(error);
@@ -64,7 +64,7 @@ describe.each(EXPORT_TARGETS)('an export to %s', (target) => {
     expect(getDeliveredCount(context)).toBe(1);
   });
 
-  it('is locked after two free exports and writes nothing', async () => {
+  it('returns locked and writes no file after two free exports', async () => {
     await context.settings.raiseFreeExportsUsed(2);
 
     expect(await exportProject(context, id, target)).toEqual({
@@ -94,11 +94,11 @@ describe.each(EXPORT_TARGETS)('an export to %s', (target) => {
   });
 });
 
-describe('the count', () => {
+describe('freeExportsUsed', () => {
   const saveProject = (projectId: string) =>
     exportProject(context, projectId, 'library');
 
-  it('allows two projects and locks the third', async () => {
+  it('limits the exports to two projects', async () => {
     const ids = [id, await addProject(context), await addProject(context)];
     const outcomes = [];
 
@@ -108,7 +108,7 @@ describe('the count', () => {
     expect(outcomes).toEqual(['saved', 'saved', 'locked']);
   });
 
-  it('rises once for concurrent exports of a project to every target', async () => {
+  it('increments once for concurrent exports of a project to every target', async () => {
     await Promise.all(
       EXPORT_TARGETS.map((target) => exportProject(context, id, target)),
     );
@@ -116,13 +116,13 @@ describe('the count', () => {
     expect(await getStoredCount()).toBe(1);
   });
 
-  it('rises twice for concurrent exports of two projects', async () => {
+  it('increments twice for concurrent exports of two projects', async () => {
     await Promise.all([id, await addProject(context)].map(saveProject));
 
     expect(await getStoredCount()).toBe(2);
   });
 
-  it('locks the second of two concurrent exports when one is left', async () => {
+  it('limits two concurrent exports to the one that remains', async () => {
     await context.settings.raiseFreeExportsUsed(1);
 
     const results = await Promise.all(
@@ -135,7 +135,7 @@ describe('the count', () => {
     ]);
   });
 
-  it('includes the share sheet that replaces a save', async () => {
+  it('increments when a save falls back to the share sheet', async () => {
     context.services.photoLibrary.canAddPhotos = false;
 
     await saveProject(id);
@@ -162,13 +162,13 @@ describe('the count', () => {
       spy.mockRestore();
     });
 
-    it('locks the next project', async () => {
+    it('limits the export of the next project', async () => {
       expect(await saveProject(await addProject(context))).toEqual({
         outcome: 'locked',
       });
     });
 
-    it('is exact after a restart', async () => {
+    it('is 2 after a restart', async () => {
       expect(await getStoredCount()).toBe(2);
     });
 

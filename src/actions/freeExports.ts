@@ -1,7 +1,7 @@
 import type { Project } from '@/types/project';
 import type { Entitlement, Settings } from '@/types/settings';
 
-import type { ActionContext } from './context';
+import { type ActionContext, logFailure } from './context';
 
 const FREE_EXPORT_LIMIT = 2;
 
@@ -44,3 +44,9 @@ export const getFreeExportsUsed = ({
 /** Copies the count into the settings, so it persists after a project's deletion. It is idempotent. */
 export const storeFreeExportsUsed = (context: ActionContext): Promise<void> =>
   context.settings.raiseFreeExportsUsed(getFreeExportsUsed(context));
+
+/** Logs a failure of `storeFreeExportsUsed`, so that a full disk blocks no start or deletion. */
+export const tryStoreFreeExportsUsed = (
+  context: ActionContext,
+): Promise<unknown> =>
+  logFailure(context, 'storeFreeExportsUsed', storeFreeExportsUsed(context));

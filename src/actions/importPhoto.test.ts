@@ -99,7 +99,7 @@ describe('importPhoto', () => {
     },
   );
 
-  it('deletes the copy at once when the record cannot be stored', async () => {
+  it('deletes the copy when the record cannot be stored', async () => {
     context.services.storage.isDiskFull = true;
 
     await expect(addProject(context)).rejects.toMatchObject({
@@ -108,7 +108,7 @@ describe('importPhoto', () => {
     expect(getStoredPaths(context)).toEqual([]);
   });
 
-  it('starts a passport capture with the corners of the guide frame', async () => {
+  it('initializes the corners of a passport capture from guideFrame', async () => {
     const guideFrame = getCaptureFrame('passport', CAPTURE_SIZE)!;
 
     const id = await importPhoto(context, await capturePhoto(), {
@@ -121,7 +121,7 @@ describe('importPhoto', () => {
     });
   });
 
-  it('starts a visa capture zoomed to the guide frame', async () => {
+  it('initializes the scale of a visa capture from guideFrame', async () => {
     const guideFrame = getCaptureFrame('visa', CAPTURE_SIZE)!;
 
     const id = await importPhoto(context, await capturePhoto(), {
@@ -134,7 +134,7 @@ describe('importPhoto', () => {
   });
 });
 
-describe('a retake', () => {
+describe('importPhoto with retakeId', () => {
   it('replaces the source of a project that was never exported', async () => {
     const id = await addProject(context);
     const { createdAt } = getProject(context, id);
@@ -158,18 +158,18 @@ describe('a retake', () => {
     ]);
   });
 
-  it('starts a new project after an export', async () => {
+  it('creates a new project after an export', async () => {
     const id = await addProject(context);
     await exportProject(context, id, 'library');
-    const exported = getProject(context, id);
+    const exportedProject = getProject(context, id);
 
     const newId = await retakePhoto(id);
 
-    expect(getProject(context, id)).toBe(exported);
+    expect(getProject(context, id)).toBe(exportedProject);
     expect(getProject(context, newId).firstExportedAt).toBeNull();
   });
 
-  it('changes nothing when the new photo is unreadable', async () => {
+  it('keeps the project and its files when the new photo is unreadable', async () => {
     const id = await addProject(context);
     const project = getProject(context, id);
     const photo = addLibraryPhoto(context, new Uint8Array());
@@ -198,7 +198,7 @@ describe('a retake', () => {
     expect(listTravelers(context)).toMatchObject([{ projects: [{}, {}] }]);
   });
 
-  it('changes nothing when it is aborted during the import', async () => {
+  it('returns null and keeps the project when signal is aborted', async () => {
     const project = getProject(context, await addProject(context));
     const controller = new AbortController();
     const request = { kind: 'visa', retakeId: project.id };
@@ -217,15 +217,15 @@ describe('a retake', () => {
   });
 });
 
-describe('the traveler of an import', () => {
-  it('is new without travelerId', async () => {
+describe('importPhoto traveler assignment', () => {
+  it('creates a traveler without travelerId', async () => {
     await addProject(context);
     await addProject(context);
 
     expect(listTravelers(context)).toHaveLength(2);
   });
 
-  it('is the one with travelerId', async () => {
+  it('assigns the project to travelerId', async () => {
     const { travelerId } = getProject(context, await addProject(context));
 
     await addProject(context, 'passport', travelerId);

@@ -3,13 +3,10 @@ import {
   addSampleProject,
   changeAdjust,
   createTestContext,
+  createTrackedContext,
   restartContext,
-  startContext,
   type TestContext,
 } from '@dev/testing/actionHarness';
-import { createTestServices } from '@dev/testing/createTestServices';
-import { graphics } from '@dev/testing/graphics';
-import { trackGraphics } from '@dev/testing/trackGraphics';
 
 import { yieldToEventLoop } from '@/helpers/scheduling';
 import { CHECKS_VERSION, getCurrentVerdict } from '@/helpers/verdict';
@@ -40,7 +37,7 @@ describe('judgeProject', () => {
     ['visa', 'faceNotFound'],
     ['passport', 'pageNotFound'],
   ])(
-    'warns about a %s project without its subject with %s',
+    'for a %s project without its subject returns %s',
     async (kind, warning) => {
       const { checks } = await judgeProject(
         context,
@@ -101,7 +98,7 @@ describe('judgeProject after a detector error', () => {
     expect(checks).toEqual([{ topic: 'page', status: 'skipped' }]);
   });
 
-  it('detects and judges again on the next call', async () => {
+  it('repeats the detection and the checks on the next call', async () => {
     await judgeProject(context, id);
 
     const { checks } = await judgeProject(context, id);
@@ -116,18 +113,14 @@ describe.each(['portrait', 'passport'])(
     let tracker;
 
     beforeAll(async () => {
-      tracker = trackGraphics(graphics);
-      const tracked = await startContext({
-        ...createTestServices(),
-        graphics: tracker.graphics,
-      });
-      const id = await addSampleProject(tracked, sampleId);
+      ({ context, tracker } = await createTrackedContext());
+      const id = await addSampleProject(context, sampleId);
       // The editor holds this lease while Preview is open.
-      const lease = tracked.sourceImages.retainImage(getProject(tracked, id));
-      await judgeProject(tracked, id);
-      await exportProject(tracked, id, 'library');
-      await judgeProject(tracked, id);
-      await refreshThumbnail(tracked, id);
+      const lease = context.sourceImages.retainImage(getProject(context, id));
+      await judgeProject(context, id);
+      await exportProject(context, id, 'library');
+      await judgeProject(context, id);
+      await refreshThumbnail(context, id);
       lease.release();
       await yieldToEventLoop();
     });

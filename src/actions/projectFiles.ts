@@ -20,9 +20,9 @@ export const getProjectPaths = (project: Project | undefined): string[] =>
   );
 
 /**
- * Runs `writeProject`, which changes a project's record and may create `newPath`, then deletes whichever
- * of the project's old and new files the record does not refer to. It does so also after a failure.
- * Call it only in a task of `projectQueue`.
+ * Runs `writeProject`, which updates a project's record and may create `newPath`. Then, also after
+ * a failure, deletes the project's old and new files that the record does not refer to. Call it
+ * only in a task of `projectQueue`.
  */
 export const withFileCleanup = async (
   context: ActionContext,

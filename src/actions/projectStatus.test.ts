@@ -17,13 +17,13 @@ import { judgeProject } from './judgeProject';
 import { rotateSource } from './rotateSource';
 
 const ACTIONS = {
-  edit: changeAdjust,
-  shrink: (context, id) => setByteLimit(context, id, 'small'),
-  rotate: rotateSource,
-  retake: (context, id, photo) =>
+  changeAdjust,
+  setByteLimit: (context, id) => setByteLimit(context, id, 'small'),
+  rotateSource,
+  retakePhoto: (context, id, photo) =>
     importPhoto(context, photo, { kind: 'visa', retakeId: id }),
-  judge: judgeProject,
-  archive: (context, id) => exportArchive(context, [id]),
+  judgeProject,
+  exportArchive: (context, id) => exportArchive(context, [id]),
   ...Object.fromEntries(
     EXPORT_TARGETS.map((target) => [
       target,
@@ -58,7 +58,7 @@ const runStep = async (services, id, { actionNames, canAddPhotos, fault }) => {
     Promise.allSettled(
       actionNames.map(async (name) => ACTIONS[name](context, id, photo)),
     ),
-    injector.halted,
+    injector.haltSignal,
   ]);
   services.storage.isDiskFull = false;
   services.fileSystem.isDiskFull = false;
@@ -98,22 +98,24 @@ describe('a project after any sequence of edits, exports and faults', () => {
     ['saved', 'isInLibrary'],
     ['shared', 'wasShared'],
   ])(
-    'has the status %s only when %s holds for its current bytes',
-    (status, evidence) => {
-      const matches = states.filter(({ project }) => project.status === status);
+    'has the status %s only when %s is true for its current bytes',
+    (status, flagName) => {
+      const matchingStates = states.filter(
+        ({ project }) => project.status === status,
+      );
 
-      expect(matches.length).toBeGreaterThan(10);
-      expect(matches.filter((state) => !state[evidence])).toEqual([]);
+      expect(matchingStates.length).toBeGreaterThan(10);
+      expect(matchingStates.filter((state) => !state[flagName])).toEqual([]);
     },
   );
 
   it('has a verdict only for the output of its current revision', () => {
-    const judged = states
+    const judgedProjects = states
       .map(({ project }) => project)
       .filter(({ verdict }) => verdict);
 
-    expect(judged.length).toBeGreaterThan(10);
-    for (const { verdict, revision, outputPath } of judged) {
+    expect(judgedProjects.length).toBeGreaterThan(10);
+    for (const { verdict, revision, outputPath } of judgedProjects) {
       expect(verdict.revision).toBe(revision);
       expect(outputPath).toContain(`-output-${revision}.jpg`);
     }

@@ -16,7 +16,7 @@ const isUnlocked = ({ entitlement }: TestContext): boolean =>
   entitlement.getState().unlock.unlocked;
 
 describe('purchaseUnlock', () => {
-  it('unlocks', async () => {
+  it('returns unlocked and sets unlock.unlocked', async () => {
     const context = await createTestContext();
 
     expect(await purchaseUnlock(context)).toBe('unlocked');
@@ -29,7 +29,7 @@ describe('purchaseUnlock', () => {
     ['error', 'error'],
     ['pending', 'pending'],
   ] as const)(
-    'stays locked with store behavior %s',
+    'does not unlock with billing behavior %s and returns %s',
     async (behavior, expected) => {
       const context = await createTestContext({ billing: { behavior } });
 
@@ -38,7 +38,7 @@ describe('purchaseUnlock', () => {
     },
   );
 
-  it('unlocks although the disk is full', async () => {
+  it('unlocks on a full disk', async () => {
     const context = await createTestContext();
     context.services.storage.isDiskFull = true;
 
@@ -75,7 +75,7 @@ describe('a pending purchase', () => {
     expect(isAwaitingApproval(context.entitlement.getState())).toBe(false);
   });
 
-  it('ends when the store no longer lists it', async () => {
+  it('is cleared when the query no longer lists it', async () => {
     context.services.billing.purchaseState = 'none';
 
     expect(await restoreUnlock(context)).toBe('nothingToRestore');
@@ -125,7 +125,7 @@ describe('restoreUnlock', () => {
   it.each([
     ['unavailable', 'unavailable'],
     ['error', 'restoreFailed'],
-  ] as const)('maps store behavior %s to %s', async (behavior, expected) => {
+  ] as const)('maps billing behavior %s to %s', async (behavior, expected) => {
     const context = await createTestContext({ billing: { behavior } });
 
     expect(await restoreUnlock(context)).toBe(expected);
@@ -142,7 +142,7 @@ describe('restoreUnlock', () => {
   it.each([
     ['fails', { behavior: 'unavailable' }],
     ['is empty', { purchaseState: 'none' }],
-  ])('never revokes when the query %s', async (_description, storeState) => {
+  ])('keeps the unlock when the query %s', async (_description, storeState) => {
     const context = await createTestContext();
     await purchaseUnlock(context);
     Object.assign(context.services.billing, storeState);

@@ -2,17 +2,14 @@ import {
   addProject,
   addSampleProject,
   changeAdjust,
+  createTrackedContext,
   getReferencedPaths,
   getStoredPaths,
-  startContext,
+  restartContext,
   type TestContext,
 } from '@dev/testing/actionHarness';
-import { createTestServices } from '@dev/testing/createTestServices';
 import { graphics } from '@dev/testing/graphics';
-import {
-  type GraphicsTracker,
-  trackGraphics,
-} from '@dev/testing/trackGraphics';
+import type { GraphicsTracker } from '@dev/testing/trackGraphics';
 
 import { decodeImage } from '@/imaging/decode';
 import { withDisposal } from '@/imaging/raster';
@@ -26,13 +23,8 @@ import { refreshThumbnail, renderProject } from './renderProject';
 let context: TestContext;
 let tracker: GraphicsTracker;
 
-// The import fake keeps the untracked graphics, so the counts cover the actions alone.
 beforeEach(async () => {
-  tracker = trackGraphics(graphics);
-  context = await startContext({
-    ...createTestServices(),
-    graphics: { ...graphics, ...tracker.graphics },
-  });
+  ({ context, tracker } = await createTrackedContext());
 });
 
 const getEncodeCount = (): number => tracker.getCallCount('encodeToBytes');
@@ -75,9 +67,9 @@ describe('renderProject', () => {
     const id = await addProject(context);
     const output = await renderProject(context, id);
 
-    expect(
-      await renderProject(await startContext(context.services), id),
-    ).toEqual(output);
+    expect(await renderProject(await restartContext(context), id)).toEqual(
+      output,
+    );
     expect(getEncodeCount()).toBe(1);
   });
 
@@ -103,7 +95,7 @@ describe('renderProject', () => {
     });
   });
 
-  it('gives each revision its own path, so no image cache shows an earlier one', async () => {
+  it('returns a different path for each revision', async () => {
     const id = await addProject(context);
     const { path } = await renderProject(context, id);
     await changeAdjust(context, id);
@@ -144,7 +136,7 @@ describe('renderProject', () => {
 });
 
 describe('refreshThumbnail', () => {
-  it('renders a small image once per revision', async () => {
+  it('renders once for concurrent calls', async () => {
     const id = await addProject(context);
 
     await Promise.all([
@@ -153,12 +145,19 @@ describe('refreshThumbnail', () => {
     ]);
 
     expect(getEncodeCount()).toBe(1);
+  });
+
+  it('writes an image with a long side of 420', async () => {
+    const id = await addProject(context);
+
+    await refreshThumbnail(context, id);
+
     expect(await readLongSide(getProject(context, id).thumbnailPath!)).toBe(
       420,
     );
   });
 
-  it('shrinks the output of a rendered revision without reading the source', async () => {
+  it('downscales the output of a rendered revision without reading the source', async () => {
     const id = await addProject(context);
     await renderProject(context, id);
     context.services.fileSystem.files.delete(
@@ -184,7 +183,7 @@ describe('refreshThumbnail', () => {
     expect(getStoredPaths(context)).toEqual(getReferencedPaths(context));
   });
 
-  it('keeps the previous thumbnail while the corners cross', async () => {
+  it('keeps the previous thumbnail for self-intersecting corners', async () => {
     const id = await addProject(context, 'passport');
     await refreshThumbnail(context, id);
     const project = getProject(context, id) as PassportProject;

@@ -22,7 +22,7 @@ describe('rotateSource', () => {
     project = getProject(context, id);
   });
 
-  it('turns the pixels clockwise', async () => {
+  it('rotates the pixels clockwise', async () => {
     // The teal disc of the source is centered at (100, 120).
     const [red] = await context.sourceImages.withImage(project, (image) =>
       readRgb(image, SMALL_PHOTO_SIZE.height - 120, 100),
@@ -38,7 +38,7 @@ describe('rotateSource', () => {
     });
   });
 
-  it('makes the detection pending', () => {
+  it('resets detection.status to pending', () => {
     expect(project.detection).toEqual({ status: 'pending' });
   });
 

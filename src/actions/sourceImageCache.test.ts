@@ -1,14 +1,9 @@
 import {
   addProject,
-  startContext,
+  createTrackedContext,
   type TestContext,
 } from '@dev/testing/actionHarness';
-import { createTestServices } from '@dev/testing/createTestServices';
-import { graphics } from '@dev/testing/graphics';
-import {
-  type GraphicsTracker,
-  trackGraphics,
-} from '@dev/testing/trackGraphics';
+import type { GraphicsTracker } from '@dev/testing/trackGraphics';
 
 import { yieldToEventLoop } from '@/helpers/scheduling';
 
@@ -18,16 +13,11 @@ import { renderProject } from './renderProject';
 let context: TestContext;
 let tracker: GraphicsTracker;
 
-// The import fake keeps the untracked graphics, so the counts cover the actions alone.
 beforeEach(async () => {
-  tracker = trackGraphics(graphics);
-  context = await startContext({
-    ...createTestServices(),
-    graphics: { ...graphics, ...tracker.graphics },
-  });
+  ({ context, tracker } = await createTrackedContext());
 });
 
-describe('the source image', () => {
+describe('an image in SourceImageCache', () => {
   it('is not disposed until the last lease is released', async () => {
     const project = getProject(context, await addProject(context));
     const lease = context.sourceImages.retainImage(project);

@@ -41,7 +41,7 @@ describe('startApp', () => {
     expect(setItem).not.toHaveBeenCalled();
   });
 
-  it('starts when the files cannot be listed', async () => {
+  it('loads the projects when listFiles rejects', async () => {
     jest
       .spyOn(context.services.fileSystem, 'listFiles')
       .mockRejectedValue(new Error('listFiles failed'));
@@ -72,8 +72,8 @@ describe.each([
     'the id of another project',
     (text: string) => text.replace('"id":"', '"id":"other-'),
   ],
-])('a record with %s', (_description, damageRecord) => {
-  let damagedText: string;
+])('a record with %s', (_description, corruptRecord) => {
+  let corruptText: string;
   let sourcePath: string;
   let otherId: string;
 
@@ -81,21 +81,21 @@ describe.each([
     const { entries } = context.services.storage;
     ({ sourcePath } = getProject(context, id));
     otherId = await addProject(context);
-    damagedText = damageRecord(entries.get(`projects/${id}`)!);
-    entries.set(`projects/${id}`, damagedText);
+    corruptText = corruptRecord(entries.get(`projects/${id}`)!);
+    entries.set(`projects/${id}`, corruptText);
     context = await restartContext(context);
   });
 
-  it('is reported while the other projects load', () => {
+  it('is listed by getUnreadableIds while the other projects load', () => {
     expect(context.projects.getUnreadableIds()).toEqual([id]);
     expect(Object.keys(context.projects.getState())).toEqual([otherId]);
   });
 
-  it('stays in storage with its files while other projects change', async () => {
+  it('remains in storage with its files while other projects change', async () => {
     await changeAdjust(context, otherId);
 
     expect(context.services.storage.entries.get(`projects/${id}`)).toBe(
-      damagedText,
+      corruptText,
     );
     expect(getStoredPaths(context)).toContain(sourcePath);
   });
@@ -104,7 +104,7 @@ describe.each([
 describe.each(['projects/', 'travelers/', 'settings/', 'entitlement/'])(
   'a failed read of %s',
   (failingPrefix) => {
-    const failReads = (): jest.SpyInstance => {
+    const injectReadFailure = (): jest.SpyInstance => {
       const { storage } = context.services;
       const { readEntries } = storage;
       return jest
@@ -121,7 +121,7 @@ describe.each(['projects/', 'travelers/', 'settings/', 'entitlement/'])(
       fileSystem.files.set(ORPHAN_PATH, new Uint8Array(1));
       const expectedEntries = new Map(storage.entries);
       const expectedPaths = getStoredPaths(context);
-      failReads();
+      injectReadFailure();
 
       await expect(restartContext(context)).rejects.toThrow(
         'readEntries failed',
@@ -133,14 +133,14 @@ describe.each(['projects/', 'travelers/', 'settings/', 'entitlement/'])(
     });
 
     it('can be retried', async () => {
-      const restarted = createActionContext(context.services);
-      const spy = failReads();
-      await expect(startApp(restarted)).rejects.toThrow();
+      const restartedContext = createActionContext(context.services);
+      const spy = injectReadFailure();
+      await expect(startApp(restartedContext)).rejects.toThrow();
       spy.mockRestore();
 
-      await startApp(restarted);
+      await startApp(restartedContext);
 
-      expect(restarted.projects.getState()).toEqual(
+      expect(restartedContext.projects.getState()).toEqual(
         context.projects.getState(),
       );
     });

@@ -1,5 +1,5 @@
 import { type ActionContext, logFailure } from './context';
-import { storeFreeExportsUsed } from './freeExports';
+import { tryStoreFreeExportsUsed } from './freeExports';
 import { deleteOrphanFiles } from './projectFiles';
 import { deleteUnlistedTravelers } from './travelers';
 
@@ -12,11 +12,7 @@ export const startApp = async (context: ActionContext): Promise<void> => {
   ]);
   await context.projects.load();
   // The first screen does not wait for these, and the next start repeats them after a failure.
-  void logFailure(
-    context,
-    'storeFreeExportsUsed',
-    storeFreeExportsUsed(context),
-  );
+  void tryStoreFreeExportsUsed(context);
   void logFailure(context, 'deleteOrphanFiles', deleteOrphanFiles(context));
   void logFailure(
     context,

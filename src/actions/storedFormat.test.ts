@@ -15,7 +15,7 @@ import { getProject } from './context';
 import { judgeProject } from './judgeProject';
 import { listTravelers } from './travelers';
 
-// A fixture is what a release stored, with each value parsed for legibility.
+// A fixture holds the storage entries of a release, with each value parsed for legibility.
 // Never edit one: a format change gets a migration and a fixture of its own.
 
 const toStorageEntries = (fixture) =>
@@ -33,7 +33,7 @@ const getRecords = (fixture, storeName) =>
       .map(([key, { value }]) => [key.split('/')[1], value]),
   );
 
-const openFixture = (fixture) =>
+const loadFixture = (fixture) =>
   createTestContext({ storageEntries: toStorageEntries(fixture) });
 
 const getStates = ({ projects, travelers, settings, entitlement }) =>
@@ -44,9 +44,9 @@ describe.each([
   ['format-1-family', format1Family],
 ])('the fixture %s', (_name, fixture) => {
   it.each(['settings', 'entitlement'])(
-    'opens the %s whole',
+    'loads every field of the %s records',
     async (storeName) => {
-      const context = await openFixture(fixture);
+      const context = await loadFixture(fixture);
 
       expect(context[storeName].getState()).toMatchObject(
         getRecords(fixture, storeName),
@@ -55,7 +55,7 @@ describe.each([
   );
 
   it('keeps every field that format 2 shares with format 1', async () => {
-    const context = await openFixture(fixture);
+    const context = await loadFixture(fixture);
 
     for (const [id, record] of Object.entries(
       getRecords(fixture, 'projects'),
@@ -70,8 +70,8 @@ describe.each([
     }
   });
 
-  it('opens unchanged on the second start', async () => {
-    const context = await openFixture(fixture);
+  it('loads the same state on the second start', async () => {
+    const context = await loadFixture(fixture);
 
     expect(getStates(await restartContext(context))).toEqual(
       getStates(context),
@@ -88,7 +88,7 @@ describe.each([
   let verdict;
 
   beforeAll(async () => {
-    context = await openFixture(format1);
+    context = await loadFixture(format1);
     project = Object.values(context.projects.getState()).find(
       (candidate) => candidate.kind === kind,
     );
@@ -112,7 +112,7 @@ describe.each([
 
 describe('the migration from format 1', () => {
   it('groups projects by name, ignoring case, and the unnamed ones together', async () => {
-    const travelers = listTravelers(await openFixture(format1Family));
+    const travelers = listTravelers(await loadFixture(format1Family));
 
     expect(
       travelers.map(({ name, projects }) => [name, projects.length]),
@@ -124,8 +124,8 @@ describe('the migration from format 1', () => {
     ]);
   });
 
-  it('sets the status shared for a project without an asset id', async () => {
-    const [alex] = listTravelers(await openFixture(format1Family));
+  it('sets status to shared for a project without savedAssetId', async () => {
+    const [alex] = listTravelers(await loadFixture(format1Family));
 
     expect(alex.latestProjects).toMatchObject({
       visa: { status: 'saved' },
@@ -134,7 +134,7 @@ describe('the migration from format 1', () => {
   });
 
   it('leaves the entitlement record unchanged', async () => {
-    const { services } = await openFixture(format1Family);
+    const { services } = await loadFixture(format1Family);
 
     expect(
       JSON.parse(services.storage.entries.get('entitlement/unlock')),
@@ -142,9 +142,9 @@ describe('the migration from format 1', () => {
   });
 
   it.each(FAULT_KINDS)(
-    'gives the same records after %s at any call',
+    'produces the same records after %s at any call',
     async (kind) => {
-      const expectedStates = getStates(await openFixture(format1Family));
+      const expectedStates = getStates(await loadFixture(format1Family));
       const faultedCalls = [];
 
       for (let callIndex = 0; ; callIndex += 1) {
@@ -155,7 +155,7 @@ describe('the migration from format 1', () => {
         injector.scheduleFault({ kind, callIndex });
         await Promise.race([
           Promise.allSettled([startContext(injector.services)]),
-          injector.halted,
+          injector.haltSignal,
         ]);
         if (!injector.getFaultedCall()) break;
         faultedCalls.push(injector.getFaultedCall());
@@ -174,9 +174,9 @@ describe('the migration from format 1', () => {
 
 describe('the fixture format-2', () => {
   it.each(['projects', 'travelers', 'settings', 'entitlement'])(
-    'opens the %s whole',
+    'loads every field of the %s records',
     async (storeName) => {
-      const context = await openFixture(format2);
+      const context = await loadFixture(format2);
 
       expect(context[storeName].getState()).toMatchObject(
         getRecords(format2, storeName),

@@ -53,13 +53,15 @@ describe('renameTraveler', () => {
 });
 
 describe('deleteTraveler', () => {
-  it('deletes that traveler with their projects and files, and no other', async () => {
-    const other = getProject(context, await addProject(context));
+  it('deletes only the record, projects and files of travelerId', async () => {
+    const otherProject = getProject(context, await addProject(context));
 
     await deleteTraveler(context, travelerId);
 
-    expect(listTravelers(context)).toMatchObject([{ projects: [other] }]);
-    expect(getStoredPaths(context)).toEqual([other.sourcePath]);
+    expect(listTravelers(context)).toMatchObject([
+      { projects: [otherProject] },
+    ]);
+    expect(getStoredPaths(context)).toEqual([otherProject.sourcePath]);
   });
 });
 
@@ -78,7 +80,7 @@ describe('assignProject', () => {
 });
 
 describe('a passport that was read', () => {
-  it('names its traveler, also after an edit', async () => {
+  it('sets the name of its traveler, which an edit preserves', async () => {
     await changeAdjust(context, await addJudgedPassport());
 
     expect(getNames()).toEqual(['Alex']);
@@ -107,7 +109,7 @@ describe('a passport with a name other than the typed one', () => {
     );
   });
 
-  it('names the new traveler that it is assigned to', async () => {
+  it('sets the name of the new traveler that it is assigned to', async () => {
     await assignProject(context, passportId, null);
 
     expect(getNames()).toEqual(['Kim', 'Alex']);

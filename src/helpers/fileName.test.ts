@@ -9,14 +9,16 @@ const DEFAULT_PARTS = {
   extension: 'jpg',
 };
 
-const createNameFor = (travelerName) =>
+const createTravelerFileName = (travelerName) =>
   createFileName({ ...DEFAULT_PARTS, travelerName });
 
 const anyText = fc.string({ unit: 'binary', maxLength: 500, size: 'max' });
 
 describe('createFileName', () => {
   it('joins the prefix, the traveler name and the local time', () => {
-    expect(createNameFor('Alex')).toBe('visa-photo-alex-20270110-1402.jpg');
+    expect(createTravelerFileName('Alex')).toBe(
+      'visa-photo-alex-20270110-1402.jpg',
+    );
   });
 
   it('uses the given prefix and extension', () => {
@@ -28,7 +30,9 @@ describe('createFileName', () => {
   it.each([null, '', '   ', '../..', '👨‍👩‍👧❤️', '\u3164', '\u0301', '\ud83d'])(
     'omits the traveler name %j, which has no visible letter',
     (travelerName) => {
-      expect(createNameFor(travelerName)).toBe('visa-photo-20270110-1402.jpg');
+      expect(createTravelerFileName(travelerName)).toBe(
+        'visa-photo-20270110-1402.jpg',
+      );
     },
   );
 
@@ -40,7 +44,7 @@ describe('createFileName', () => {
     ['bidirectional overrides', 'a\u202egpj', 'agpj'],
     ['emoji', 'Alex 🌴 1️⃣', 'alex-1'],
   ])('removes %s', (_, travelerName, expectedSlug) => {
-    expect(createNameFor(travelerName)).toBe(
+    expect(createTravelerFileName(travelerName)).toBe(
       `visa-photo-${expectedSlug}-20270110-1402.jpg`,
     );
   });
@@ -48,30 +52,34 @@ describe('createFileName', () => {
   it.each(['josé', 'мария', '𠮷田', '김민수', 'प्रिया', 'محمد', 'สมศักดิ์'])(
     'keeps the letters and marks of %s',
     (travelerName) => {
-      expect(createNameFor(travelerName)).toBe(
+      expect(createTravelerFileName(travelerName)).toBe(
         `visa-photo-${travelerName}-20270110-1402.jpg`,
       );
     },
   );
 
   it('composes a decomposed accent', () => {
-    expect(createNameFor('Jose\u0301')).toBe(createNameFor('Jos\u00e9'));
+    expect(createTravelerFileName('Jose\u0301')).toBe(
+      createTravelerFileName('Jos\u00e9'),
+    );
   });
 
   it('truncates a long name between code points', () => {
-    expect(createNameFor(`a${'𠮷'.repeat(500)}`)).toBe(
+    expect(createTravelerFileName(`a${'𠮷'.repeat(500)}`)).toBe(
       `visa-photo-a${'𠮷'.repeat(39)}-20270110-1402.jpg`,
     );
   });
 
   it('leaves no hyphen at the point of truncation', () => {
-    expect(createNameFor(`${'a'.repeat(39)} b`)).not.toContain('--');
+    expect(createTravelerFileName(`${'a'.repeat(39)} b`)).not.toContain('--');
   });
 
   it('stays within 200 UTF-8 bytes for any text', () => {
     fc.assert(
       fc.property(anyText, (text) => {
-        expect(Buffer.byteLength(createNameFor(text))).toBeLessThan(200);
+        expect(Buffer.byteLength(createTravelerFileName(text))).toBeLessThan(
+          200,
+        );
       }),
     );
   });
@@ -79,7 +87,9 @@ describe('createFileName', () => {
   it('contains only letters, marks, digits and hyphens for any text', () => {
     fc.assert(
       fc.property(anyText, (text) => {
-        expect(createNameFor(text)).toMatch(/^[\p{L}\p{M}\p{N}-]+\.jpg$/u);
+        expect(createTravelerFileName(text)).toMatch(
+          /^[\p{L}\p{M}\p{N}-]+\.jpg$/u,
+        );
       }),
     );
   });

@@ -8,7 +8,7 @@ describe('assertFileSize', () => {
   it.each([
     [0, 'emptyFile'],
     [100_000_001, 'fileTooLarge'],
-  ])('refuses %d bytes with %s', (byteCount, code) => {
+  ])('throws for %d bytes with code %s', (byteCount, code) => {
     expect(() => assertFileSize(byteCount)).toThrow(
       expect.objectContaining({ code }),
     );
@@ -31,7 +31,7 @@ describe('assertImageSize', () => {
     [99, 4000, 'imageTooSmall'],
     [4000, 99, 'imageTooSmall'],
     [8001, 8000, 'imageTooLarge'],
-  ])('refuses %d × %d with %s', (width, height, code) => {
+  ])('throws for %d × %d with code %s', (width, height, code) => {
     expect(() => assertImageSize({ width, height }, maxPixelCount)).toThrow(
       expect.objectContaining({ code }),
     );

@@ -8,7 +8,7 @@ const TODAY = new Date(2027, 0, 10);
 const NAME_LINE = 'P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<<';
 const DATA_LINE = 'L898902C36UTO7408122F1204159ZE184226B<<<<<10';
 
-const replaceData = (index: number, text: string): MrzLines => [
+const replaceInDataLine = (index: number, text: string): MrzLines => [
   NAME_LINE,
   DATA_LINE.slice(0, index) + text + DATA_LINE.slice(index + text.length),
 ];
@@ -39,7 +39,10 @@ describe('parseMrz', () => {
   });
 
   it('removes the padding of a short document number', () => {
-    const { documentNumber } = parseMrz(replaceData(0, 'S998527<<'), TODAY);
+    const { documentNumber } = parseMrz(
+      replaceInDataLine(0, 'S998527<<'),
+      TODAY,
+    );
     expect(documentNumber).toBe('S998527');
   });
 
@@ -47,7 +50,9 @@ describe('parseMrz', () => {
     ['D<<', 'DEU'],
     ['XXB', 'XXB'],
   ])('maps nationality %s to %s', (code, expected) => {
-    expect(parseMrz(replaceData(10, code), TODAY).nationality).toBe(expected);
+    expect(parseMrz(replaceInDataLine(10, code), TODAY).nationality).toBe(
+      expected,
+    );
   });
 
   it.each([
@@ -56,7 +61,9 @@ describe('parseMrz', () => {
     ['310231', '2031-02-28'],
     ['31<<<<', '2031-01-01'],
   ])('maps expiry date %s to %s', (text, expected) => {
-    expect(parseMrz(replaceData(21, text), TODAY).expiryDate).toBe(expected);
+    expect(parseMrz(replaceInDataLine(21, text), TODAY).expiryDate).toBe(
+      expected,
+    );
   });
 
   it.each([
@@ -69,7 +76,7 @@ describe('parseMrz', () => {
     ['<<<<<<', '350101', null],
     ['740231', '350101', null],
   ])('maps birth date %s with expiry %s to %s', (birth, expiry, expected) => {
-    const lines = replaceData(13, `${birth}0F${expiry}`);
+    const lines = replaceInDataLine(13, `${birth}0F${expiry}`);
     expect(parseMrz(lines, TODAY).birthDate).toBe(expected);
   });
 });
@@ -84,7 +91,7 @@ describe('hasValidCheckDigits', () => {
   });
 
   it.each([9, 19, 27, 42, 43])('rejects a wrong digit at index %i', (index) => {
-    expect(hasValidCheckDigits(replaceData(index, '5'))).toBe(false);
+    expect(hasValidCheckDigits(replaceInDataLine(index, '5'))).toBe(false);
   });
 });
 
@@ -94,15 +101,18 @@ describe('getPassportValidity', () => {
     ['2027-01-10', 'expiring'],
     ['2027-07-09', 'expiring'],
     ['2027-07-10', 'valid'],
-  ])('rates expiry date %s as %s on 2027-01-10', (expiryDate, expected) => {
-    expect(getPassportValidity(expiryDate, TODAY).status).toBe(expected);
-  });
+  ])(
+    'maps expiry date %s to status %s on 2027-01-10',
+    (expiryDate, expected) => {
+      expect(getPassportValidity(expiryDate, TODAY).status).toBe(expected);
+    },
+  );
 
   it.each([
     ['2035-04-15', '2034-10-15'],
     ['2031-08-31', '2031-02-28'],
     ['2032-08-31', '2032-02-29'],
-  ])('returns for %s the last arrival date %s', (expiry, lastArrivalDate) => {
+  ])('maps expiry date %s to lastArrivalDate %s', (expiry, lastArrivalDate) => {
     expect(getPassportValidity(expiry, TODAY)).toEqual({
       status: 'valid',
       lastArrivalDate,

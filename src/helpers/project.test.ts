@@ -27,7 +27,7 @@ describe('sortNewestFirst', () => {
     ]);
   });
 
-  it('leaves its argument unchanged', () => {
+  it('does not mutate its argument', () => {
     const projects = [oldest, newest];
 
     sortNewestFirst(projects);

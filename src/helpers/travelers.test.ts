@@ -24,31 +24,36 @@ const createProfiles = (...entries) => {
   );
 };
 
-const withPassport = (holder) => ({ projects: [{ kind: 'passport', holder }] });
+const createPassportEntry = (holder) => ({
+  projects: [{ kind: 'passport', holder }],
+});
 
 const getNames = (...entries) =>
   createProfiles(...entries).map(({ name }) => name);
 
 describe('getTravelerProfiles', () => {
-  it('takes the name from the passport', () => {
-    expect(getNames(withPassport(ALEX))).toEqual(['Alex']);
+  it('derives name from holder.givenNames', () => {
+    expect(getNames(createPassportEntry(ALEX))).toEqual(['Alex']);
   });
 
-  it('takes the surname of a holder without given names', () => {
-    expect(getNames(withPassport({ ...ALEX, givenNames: '' }))).toEqual([
+  it('derives name from holder.surname when givenNames is empty', () => {
+    expect(getNames(createPassportEntry({ ...ALEX, givenNames: '' }))).toEqual([
       'Sample',
     ]);
   });
 
-  it('prefers a typed name', () => {
-    expect(getNames({ ...withPassport(ALEX), typedName: 'Mum' })).toEqual([
-      'Mum',
-    ]);
+  it('prefers typedName to holder', () => {
+    expect(
+      getNames({ ...createPassportEntry(ALEX), typedName: 'Mum' }),
+    ).toEqual(['Mum']);
   });
 
   it('adds the surname to equal given names', () => {
     expect(
-      getNames(withPassport(ALEX), withPassport({ ...ALEX, surname: 'OTHER' })),
+      getNames(
+        createPassportEntry(ALEX),
+        createPassportEntry({ ...ALEX, surname: 'OTHER' }),
+      ),
     ).toEqual(['Alex Sample', 'Alex Other']);
   });
 
@@ -95,12 +100,12 @@ describe('getNextStep', () => {
 
 describe('isExpectedHolder for the first traveler', () => {
   it.each([
-    ['nothing known', [{}], true],
-    ['the same holder', [withPassport(ALEX)], true],
-    ['another name', [withPassport(KIM)], false],
+    ['no holder and no typedName', [{}], true],
+    ['the same holder', [createPassportEntry(ALEX)], true],
+    ['another name', [createPassportEntry(KIM)], false],
     [
       'another birth date',
-      [withPassport({ ...ALEX, birthDate: '2015-01-01' })],
+      [createPassportEntry({ ...ALEX, birthDate: '2015-01-01' })],
       false,
     ],
     ['a matching typed name', [{ typedName: 'Álex' }], true],
@@ -111,10 +116,13 @@ describe('isExpectedHolder for the first traveler', () => {
     ],
     ['a typed prefix of the surname', [{ typedName: 'Sam' }], false],
     ['a typed name in another script', [{ typedName: 'Алекс' }], true],
-    ['the holder at another traveler', [{}, withPassport(ALEX)], false],
-  ])('with %s', (_description, entries, expected) => {
-    expect(
-      isExpectedHolder(createProfiles(...entries), 'traveler-1', ALEX),
-    ).toBe(expected);
-  });
+    ['the holder of another traveler', [{}, createPassportEntry(ALEX)], false],
+  ])(
+    'returns the expected result with %s',
+    (_description, entries, expected) => {
+      expect(
+        isExpectedHolder(createProfiles(...entries), 'traveler-1', ALEX),
+      ).toBe(expected);
+    },
+  );
 });

@@ -16,7 +16,7 @@ const decodeColor = (color, colorSpace) => {
 };
 
 /** Matches a level within 1.5, which allows for 8-bit rounding. */
-const matchLevels = (levels) =>
+const createLevelMatchers = (levels) =>
   levels.map((level) => expect.closeTo(level, -0.5));
 
 describe('decodeImage', () => {
@@ -49,12 +49,14 @@ describe('decodeImage', () => {
     { name: 'pure sRGB red', p3: 'rgb(234, 51, 35)', expected: [255, 0, 0] },
     { name: 'gray', p3: 'rgb(128, 128, 128)', expected: [128, 128, 128] },
   ])('converts $name from Display P3 to sRGB', ({ p3, expected }) => {
-    expect(decodeColor(p3, 'display-p3')).toEqual(matchLevels(expected));
+    expect(decodeColor(p3, 'display-p3')).toEqual(
+      createLevelMatchers(expected),
+    );
   });
 
   it('converts Adobe RGB to sRGB', () => {
     expect(decodeColor('rgb(219, 0, 0)', ADOBE_RGB)).toEqual(
-      matchLevels([255, 0, 0]),
+      createLevelMatchers([255, 0, 0]),
     );
   });
 

@@ -8,7 +8,7 @@ import type {
 import type { RgbProfile, TransferFunction } from '@/types/color';
 import type { Graphics } from '@/types/graphics';
 
-import { withDisposal } from './raster';
+import { createSurface, withDisposal } from './raster';
 
 export const DISPLAY_P3: RgbProfile = {
   transfer: 'srgb',
@@ -111,17 +111,12 @@ export const convertToSrgb = (
   image: SkImage,
   profile: RgbProfile,
 ): SkImage => {
-  const { Skia } = graphics;
-  const surface = Skia.Surface.Make(image.width(), image.height());
-  if (!surface) {
-    throw new Error(
-      `Surface.Make failed for ${image.width()}x${image.height()}`,
-    );
-  }
+  const size = { width: image.width(), height: image.height() };
+  const surface = createSurface(graphics, size);
   return withDisposal(surface, () =>
     withDisposal(createConversionPaint(graphics, image, profile), (paint) => {
       const canvas = surface.getCanvas();
-      canvas.clear(Skia.Color('white'));
+      canvas.clear(graphics.Skia.Color('white'));
       canvas.drawPaint(paint);
       return surface.makeImageSnapshot();
     }),

@@ -41,7 +41,7 @@ describe.each([
     ['taller', { width: 3000, height: 5400 }, { x: 0, y: 700 }],
     ['square', { width: 4000, height: 4000 }, { x: 500, y: 0 }],
   ])(
-    'covers what the viewfinder showed of a %s capture',
+    'is mapped to the visible area of a %s capture',
     (_shape, captureSize, hiddenMargin) => {
       expect(getCaptureFrame(kind, captureSize)).toEqual({
         left: expect.closeTo(hiddenMargin.x + 10 * frame.left),
@@ -60,7 +60,7 @@ describe.each([
 describe('getCaptureFrame for a 12 MP capture', () => {
   const captureSize = { width: 3024, height: 4032 };
 
-  it('puts a 24 mm lens over 20 cm from a passport page', () => {
+  it('returns a passport frame that needs over 20 cm of distance with a 24 mm lens', () => {
     // A 24 mm equivalent lens on a 4:3 sensor, whose equivalent long side is 34.6 mm.
     const focalLengthPx = (24 / 34.6) * captureSize.height;
     const { width } = getCaptureFrame('passport', captureSize);
@@ -68,13 +68,13 @@ describe('getCaptureFrame for a 12 MP capture', () => {
     expect((focalLengthPx * 12.5) / width).toBeGreaterThan(20);
   });
 
-  it('gives a passport page at least the 1,600 px of its output', () => {
+  it('returns a passport frame over 1,600 px wide', () => {
     expect(getCaptureFrame('passport', captureSize).width).toBeGreaterThan(
       1600,
     );
   });
 
-  it('leaves the visa crop room for a 15° rotation', () => {
+  it('returns a visa frame that fits the capture after a 15° rotation', () => {
     const { left, top, width, height } = getCaptureFrame('visa', captureSize);
     const [sine, cosine] = [Math.sin(Math.PI / 12), Math.cos(Math.PI / 12)];
 

@@ -1,3 +1,4 @@
+import { drawImage } from '@dev/testing/drawImage';
 import { graphics } from '@dev/testing/graphics';
 import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 
@@ -6,11 +7,7 @@ import { createPdf } from './pdf';
 
 const LANDSCAPE = { width: 1600, height: 1126 };
 
-const createJpeg = ({ width, height }) => {
-  const surface = graphics.Skia.Surface.Make(width, height);
-  surface.getCanvas().clear(graphics.Skia.Color('teal'));
-  return encodeJpeg(graphics, surface.makeImageSnapshot());
-};
+const createJpeg = (size) => encodeJpeg(graphics, drawImage(size, 'teal'));
 
 const readPdf = (bytes) =>
   PDFDocument.load(bytes, { throwOnInvalidObject: true });
@@ -57,7 +54,7 @@ describe('createPdf', () => {
       { width: 800, height: 1600 },
       { width: 421, height: 842 },
     ],
-  ])('gives the page the aspect ratio of %j', async (size, expected) => {
+  ])('sets the page aspect ratio from size %j', async (size, expected) => {
     const document = await readPdf(await createPdf(createJpeg(size), size));
     expect(document.getPage(0).getSize()).toEqual(expected);
   });

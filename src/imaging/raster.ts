@@ -1,4 +1,8 @@
-import type { SkColorFilter, SkImage } from '@shopify/react-native-skia';
+import type {
+  SkColorFilter,
+  SkImage,
+  SkSurface,
+} from '@shopify/react-native-skia';
 
 import type { Matrix, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
@@ -31,9 +35,19 @@ export const withDisposal = <Resource extends { dispose(): void }, Result>(
   }
 };
 
+/** Creates a CPU surface. The caller disposes it. */
+export const createSurface = (
+  { Skia }: Graphics,
+  { width, height }: Size,
+): SkSurface => {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Surface.Make failed for ${width}x${height}`);
+  return surface;
+};
+
 /** Draws `image` on a CPU surface. The caller disposes the result. */
 export const transformImage = (
-  { Skia, FilterMode, MipmapMode }: Graphics,
+  graphics: Graphics,
   image: SkImage,
   {
     matrix,
@@ -43,10 +57,8 @@ export const transformImage = (
     background = 'white',
   }: Transform,
 ): SkImage => {
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) {
-    throw new Error(`Surface.Make failed for ${size.width}x${size.height}`);
-  }
+  const { Skia, FilterMode, MipmapMode } = graphics;
+  const surface = createSurface(graphics, size);
   return withDisposal(surface, () =>
     withDisposal(Skia.Paint(), (paint) => {
       // An antialiased border would blend the image's outermost pixels with the background.

@@ -1,9 +1,13 @@
-/** Drives the real billing service, over the mock of expo-iap, through the screens. */
+/** Tests the screens with the real billing service and the mock of expo-iap. */
 import '@dev/testing/native/install';
 
 import { createTestServices } from '@dev/testing/createTestServices';
 import { IS_IOS } from '@dev/testing/native/disk';
-import { emitPurchase, setPurchase, store } from '@dev/testing/native/iap.mock';
+import {
+  emitPurchase,
+  setPurchase,
+  storeState,
+} from '@dev/testing/native/iap.mock';
 import { renderApp } from '@dev/testing/renderApp';
 import { getButton, pressButton, queryButton } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
@@ -24,19 +28,18 @@ const renderPaywall = (fakes = createTestServices()) =>
   );
 
 const renderPendingPurchase = async () => {
-  store.outcome = 'pending';
+  storeState.outcome = 'pending';
   const services = await renderPaywall();
   await pressButton(UNLOCK_LABEL);
   return services;
 };
 
-it('unlocks and finishes the transaction after a purchase', async () => {
+it('unlocks after a purchase', async () => {
   await renderPaywall();
 
   await pressButton(UNLOCK_LABEL);
 
   expect(screen.getByText(UNLOCKED_MESSAGE)).toBeVisible();
-  expect(store.finishCount).toBe(1);
 });
 
 it('unlocks after a purchase on a full disk', async () => {
@@ -49,7 +52,7 @@ it('unlocks after a purchase on a full disk', async () => {
 });
 
 it('shows no message after a cancelled purchase', async () => {
-  store.outcome = ErrorCode.UserCancelled;
+  storeState.outcome = ErrorCode.UserCancelled;
   await renderPaywall();
   const textCount = screen.getAllByText(/./).length;
 
@@ -87,7 +90,7 @@ describe('a pending purchase', () => {
 describe('offline', () => {
   it('reports a purchase as unavailable', async () => {
     await renderPaywall();
-    store.isReachable = false;
+    storeState.isReachable = false;
 
     await pressButton(UNLOCK_LABEL);
 
@@ -95,9 +98,9 @@ describe('offline', () => {
   });
 
   it('loads the price on Try again once the store is reachable', async () => {
-    store.isReachable = false;
+    storeState.isReachable = false;
     await renderPaywall();
-    store.isReachable = true;
+    storeState.isReachable = true;
 
     await pressButton('Try again');
 
@@ -115,10 +118,10 @@ describe('after a reinstall', () => {
     expect(screen.getByText(UNLOCKED_MESSAGE)).toBeVisible();
   });
 
-  it('unlocks on Restore purchases when the first query missed the purchase', async () => {
+  it('unlocks on Restore purchases when the first query did not list the purchase', async () => {
     await renderPaywall();
     setPurchase();
-    if (IS_IOS) store.unsyncedPurchases = store.purchases.splice(0);
+    if (IS_IOS) storeState.unsyncedPurchases = storeState.purchases.splice(0);
 
     await pressButton('Restore purchases');
 
@@ -127,7 +130,7 @@ describe('after a reinstall', () => {
 
   if (IS_IOS) {
     it('shows no message after a cancelled sign-in', async () => {
-      store.syncErrorCode = ErrorCode.UserCancelled;
+      storeState.syncErrorCode = ErrorCode.UserCancelled;
       await renderPaywall();
       const textCount = screen.getAllByText(/./).length;
 

@@ -5,7 +5,7 @@ import {
   emitPurchase,
   PRODUCT_ID,
   setPurchase,
-  store,
+  storeState,
 } from '@dev/testing/native/iap.mock';
 import {
   returnToForeground,
@@ -14,11 +14,19 @@ import {
 import { ErrorCode } from 'expo-iap';
 
 describe('restore', () => {
-  it('persists and returns the owned products', async () => {
-    const { billing, onOwned } = await startBilling();
+  it('returns the owned product ids', async () => {
+    const { billing } = await startBilling();
     setPurchase();
 
     expect(await billing.restore()).toEqual([PRODUCT_ID]);
+  });
+
+  it('calls onOwned for an owned product', async () => {
+    const { billing, onOwned } = await startBilling();
+    setPurchase();
+
+    await billing.restore();
+
     expect(onOwned).toHaveBeenCalledWith(PRODUCT_ID);
   });
 
@@ -31,7 +39,7 @@ describe('restore', () => {
 
   it('rejects when the store is unreachable', async () => {
     const { billing } = await startBilling();
-    store.isReachable = false;
+    storeState.isReachable = false;
 
     await expect(billing.restore()).rejects.toMatchObject({
       code: 'unavailable',
@@ -47,7 +55,7 @@ describe('restore', () => {
       'rejects after the sync error %s with %s',
       async (syncErrorCode, code) => {
         const { billing } = await startBilling();
-        store.syncErrorCode = syncErrorCode;
+        storeState.syncErrorCode = syncErrorCode;
 
         await expect(billing.restore()).rejects.toMatchObject({ code });
       },
@@ -55,7 +63,7 @@ describe('restore', () => {
 
     it('returns an owned product although the sign-in was cancelled', async () => {
       const { billing } = await startBilling();
-      store.syncErrorCode = ErrorCode.UserCancelled;
+      storeState.syncErrorCode = ErrorCode.UserCancelled;
       setPurchase();
 
       expect(await billing.restore()).toEqual([PRODUCT_ID]);
@@ -64,24 +72,24 @@ describe('restore', () => {
 });
 
 describe('observePurchases', () => {
-  it('persists and finishes an unfinished purchase at start', async () => {
+  it('delivers an unfinished purchase at start', async () => {
     setPurchase();
 
     const { onOwned } = await startBilling();
 
     expect(onOwned).toHaveBeenCalledWith(PRODUCT_ID);
-    expect(store.finishCount).toBe(1);
+    expect(storeState.finishCount).toBe(1);
   });
 
   it('shows no sign-in prompt at start', async () => {
     await startBilling();
 
-    expect(store.signInPromptCount).toBe(0);
+    expect(storeState.signInPromptCount).toBe(0);
   });
 
-  it('persists a pending purchase when its approval arrives', async () => {
+  it('calls onOwned when a pending purchase is approved', async () => {
     const { billing, onOwned } = await startBilling();
-    store.outcome = 'pending';
+    storeState.outcome = 'pending';
     await billing.purchase(PRODUCT_ID);
 
     emitPurchase(setPurchase());
@@ -89,7 +97,7 @@ describe('observePurchases', () => {
     expect(onOwned).toHaveBeenCalledWith(PRODUCT_ID);
   });
 
-  it('persists a purchase that completed in the background', async () => {
+  it('calls onOwned for a purchase that completed in the background', async () => {
     const { onOwned } = await startBilling();
     setPurchase();
 
@@ -98,7 +106,7 @@ describe('observePurchases', () => {
     expect(onOwned).toHaveBeenCalledWith(PRODUCT_ID);
   });
 
-  it('stops after unsubscribing', async () => {
+  it('does not call onOwned after unsubscribe', async () => {
     const { onOwned, unsubscribe } = await startBilling();
     unsubscribe();
 
@@ -125,7 +133,7 @@ describe('observePurchases', () => {
     it('clears a pending purchase that the query no longer lists', async () => {
       setPurchase({ purchaseState: 'pending' });
       const { onPendingChange } = await startBilling();
-      store.purchases = [];
+      storeState.purchases = [];
 
       await returnToForeground();
 
@@ -137,7 +145,7 @@ describe('observePurchases', () => {
 
       await startBilling();
 
-      expect(store.finishCount).toBe(0);
+      expect(storeState.finishCount).toBe(0);
     });
   }
 });

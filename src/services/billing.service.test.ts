@@ -1,12 +1,13 @@
 import '@dev/testing/native/install';
 
-import { PRODUCT_ID, setPurchase, store } from '@dev/testing/native/iap.mock';
+import { PRODUCT_ID, storeState } from '@dev/testing/native/iap.mock';
 import {
-  flushPromises,
   returnToForeground,
   startBilling,
 } from '@dev/testing/native/startBilling';
 import { ErrorCode } from 'expo-iap';
+
+import { yieldToEventLoop } from '@/helpers/scheduling';
 
 describe('getProduct', () => {
   it('returns the localized price', async () => {
@@ -16,23 +17,23 @@ describe('getProduct', () => {
   });
 
   it('rejects when the store lacks the product', async () => {
-    store.products = [];
+    storeState.products = [];
     const { billing } = await startBilling();
 
     await expect(billing.getProduct(PRODUCT_ID)).rejects.toThrow(PRODUCT_ID);
   });
 
-  it('connects again after an offline start', async () => {
-    store.isReachable = false;
+  it('reconnects after an offline start', async () => {
+    storeState.isReachable = false;
     const { billing } = await startBilling();
-    store.isReachable = true;
+    storeState.isReachable = true;
 
     expect(await billing.getProduct(PRODUCT_ID)).toBe('Rp 49.000');
   });
 
-  it('connects again after the store has disconnected', async () => {
+  it('reconnects after the store has disconnected', async () => {
     const { billing } = await startBilling();
-    store.isConnected = false;
+    storeState.isConnected = false;
     await Promise.allSettled([billing.getProduct(PRODUCT_ID)]);
 
     expect(await billing.getProduct(PRODUCT_ID)).toBe('Rp 49.000');
@@ -40,32 +41,32 @@ describe('getProduct', () => {
 });
 
 describe('purchase', () => {
-  it('persists the product once before it reports success', async () => {
+  it('calls onOwned once before it returns ok', async () => {
     const { billing, onOwned } = await startBilling();
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
     expect(onOwned.mock.calls).toEqual([[PRODUCT_ID]]);
   });
 
-  it('finishes the transaction only after the product is persisted', async () => {
+  it('finishes the transaction only after onOwned resolves', async () => {
     const { billing, onOwned } = await startBilling();
     const finishCounts: number[] = [];
     onOwned.mockImplementation(async () => {
-      await flushPromises();
-      finishCounts.push(store.finishCount);
+      await yieldToEventLoop();
+      finishCounts.push(storeState.finishCount);
     });
 
     await billing.purchase(PRODUCT_ID);
 
-    expect([...finishCounts, store.finishCount]).toEqual([0, 1]);
+    expect([...finishCounts, storeState.finishCount]).toEqual([0, 1]);
   });
 
-  it('succeeds and leaves the transaction unfinished when onOwned rejects', async () => {
+  it('returns ok and leaves the transaction unfinished when onOwned rejects', async () => {
     const { billing, onOwned } = await startBilling();
     onOwned.mockRejectedValue(new Error('Disk full'));
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
-    expect(store.finishCount).toBe(0);
+    expect(storeState.finishCount).toBe(0);
   });
 
   it('finishes an undelivered transaction on the next return to the foreground', async () => {
@@ -75,12 +76,12 @@ describe('purchase', () => {
 
     await returnToForeground();
 
-    expect(store.finishCount).toBe(1);
+    expect(storeState.finishCount).toBe(1);
   });
 
-  it('logs a failure to finish', async () => {
+  it('logs a rejection of finishTransaction', async () => {
     const { billing, errorLog } = await startBilling();
-    store.canFinish = false;
+    storeState.canFinish = false;
 
     await billing.purchase(PRODUCT_ID);
 
@@ -89,16 +90,16 @@ describe('purchase', () => {
     ]);
   });
 
-  it('succeeds when only finishing fails', async () => {
+  it('returns ok when finishTransaction rejects', async () => {
     const { billing } = await startBilling();
-    store.canFinish = false;
+    storeState.canFinish = false;
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
   });
 
-  it('succeeds for a product that the account already owns', async () => {
+  it('returns ok for a product that is already purchased', async () => {
     const { billing } = await startBilling();
-    setPurchase();
+    await billing.purchase(PRODUCT_ID);
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: true });
   });
@@ -111,19 +112,19 @@ describe('purchase', () => {
     [ErrorCode.AlreadyOwned, 'error'],
     ['pending', 'pending'],
   ])(
-    'reports %s without an owned purchase as %s and persists nothing',
+    'maps outcome %s to reason %s without calling onOwned',
     async (outcome, reason) => {
       const { billing, onOwned } = await startBilling();
-      store.outcome = outcome;
+      storeState.outcome = outcome;
 
       expect(await billing.purchase(PRODUCT_ID)).toEqual({ ok: false, reason });
       expect(onOwned).not.toHaveBeenCalled();
     },
   );
 
-  it('stays pending when it is requested again', async () => {
+  it('returns pending for a repeated request', async () => {
     const { billing } = await startBilling();
-    store.outcome = 'pending';
+    storeState.outcome = 'pending';
     await billing.purchase(PRODUCT_ID);
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({
@@ -132,8 +133,8 @@ describe('purchase', () => {
     });
   });
 
-  it('is unavailable when the device forbids purchases', async () => {
-    store.isRestricted = true;
+  it('returns unavailable when the device forbids purchases', async () => {
+    storeState.isRestricted = true;
     const { billing } = await startBilling();
 
     expect(await billing.purchase(PRODUCT_ID)).toEqual({

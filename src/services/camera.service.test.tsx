@@ -33,11 +33,14 @@ it('reads the permission without a prompt', async () => {
   expect(await cameraService.getPermission()).toBe('undetermined');
 });
 
-it.each(['granted', 'denied'])('reports a %s request', async (answer) => {
-  camera.promptAnswer = answer;
+it.each(['granted', 'denied'])(
+  'returns status %s from requestPermission',
+  async (response) => {
+    camera.promptResponse = response;
 
-  expect(await cameraService.requestPermission()).toBe(answer);
-});
+    expect(await cameraService.requestPermission()).toBe(response);
+  },
+);
 
 it('passes the facing and the torch to the camera', () => {
   renderViewfinder();
@@ -54,7 +57,7 @@ it('does not mirror the file of the front camera', () => {
   expect(screen.getByTestId('camera-view').props.mirror).toBeUndefined();
 });
 
-it('reports that the camera is ready', () => {
+it('calls onReady after mounting', () => {
   expect(renderViewfinder().onReady).toHaveBeenCalledTimes(1);
 });
 
@@ -82,7 +85,7 @@ it('rejects a capture with storageFull on a full disk', async () => {
   ).rejects.toMatchObject({ code: 'storageFull' });
 });
 
-it('reports a failed start on Android; iOS reports none', () => {
+it('calls onError after a failed start, on Android only', () => {
   camera.isAvailable = false;
 
   expect(renderViewfinder().onError).toHaveBeenCalledTimes(IS_IOS ? 0 : 1);
@@ -94,7 +97,7 @@ it('returns the capture as a camera source', async () => {
   expect(source).toMatchObject({ origin: 'camera', size: CAPTURE_SIZE });
 });
 
-it('rejects a capture without a camera, by timeout on Android', async () => {
+it('rejects a capture when the camera is unavailable', async () => {
   jest.useFakeTimers();
   camera.isAvailable = false;
 

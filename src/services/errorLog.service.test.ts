@@ -8,7 +8,7 @@ const recordEntry = (operation, error) => {
   return errorLog.getEntries()[0];
 };
 
-it('keeps the time, the operation, the error class and the code', () => {
+it('records the time, the operation, the error class and the code', () => {
   expect(
     recordEntry('export.save', new AppError('storageFull', 'No space')),
   ).toEqual({
@@ -19,7 +19,7 @@ it('keeps the time, the operation, the error class and the code', () => {
   });
 });
 
-it('keeps the code of a native error event', () => {
+it('records the code of a native error event', () => {
   expect(recordEntry('purchase', { code: 'network-error' })).toMatchObject({
     errorClass: 'object',
     code: 'network-error',

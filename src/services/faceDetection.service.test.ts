@@ -2,6 +2,8 @@ import '@dev/testing/native/install';
 
 import { detector } from '@dev/testing/native/faceDetection.mock';
 
+import { createRange } from '@/helpers/math';
+
 import { faceDetectionService } from './faceDetection.service';
 import { fileSystemService } from './fileSystem.service';
 
@@ -46,8 +48,8 @@ it('returns no eyes when one eye landmark is missing', async () => {
   expect(face?.eyes).toBeNull();
 });
 
-it('takes the chin from the bottom of the face contour', async () => {
-  const points = Array.from({ length: 36 }, (_, index) => {
+it('returns the bottom point of the face contour as chin', async () => {
+  const points = createRange(36).map((index) => {
     const angle = (index / 36) * 2 * Math.PI;
     return {
       x: Math.round(200 + 90 * Math.sin(angle)),

@@ -93,7 +93,7 @@ describe('writeTemporaryFile', () => {
     );
   });
 
-  it('keeps both files of one name', async () => {
+  it('does not overwrite a file with the same fileName', async () => {
     const uri = await fileSystem.writeTemporaryFile('visa.jpg', BYTES);
 
     await fileSystem.writeTemporaryFile('visa.jpg', Uint8Array.of(9));
@@ -144,7 +144,7 @@ describe('clearTemporaryFiles', () => {
     expect(listAppFiles()).toEqual([fileSystem.getUri(PATH)]);
   });
 
-  it('resolves when there is nothing to delete', async () => {
+  it('resolves without temporary files', async () => {
     await expect(fileSystem.clearTemporaryFiles()).resolves.toBeUndefined();
   });
 });

@@ -95,7 +95,7 @@ describe('the copy', () => {
     expect(copy.includes('Exif')).toBe(false);
   });
 
-  it('is reduced to 4,000 px in whole pixels', async () => {
+  it('is downscaled to integer sides of at most 4,000 px', async () => {
     const source = createImageFile({ width: 205, height: 4097 });
 
     expect(await importFile(source)).toMatchObject({
@@ -116,7 +116,7 @@ describe('the copy', () => {
 });
 
 describe('temporary files', () => {
-  it('keeps the capture of a running import through clearTemporaryFiles', async () => {
+  it('keeps the capture of a running import during clearTemporaryFiles', async () => {
     const result = importCapture(JPEG);
 
     await fileSystemService.clearTemporaryFiles();
@@ -229,7 +229,7 @@ if (IS_IOS) {
     expect(nativeMemory.largestDecodedPixelCount).toBe(4000 * 3000);
   });
 
-  it("keeps the user's own document", async () => {
+  it('does not delete a content:// source', async () => {
     await importFile(JPEG);
 
     expect([...disk.files.keys()]).toContainEqual(

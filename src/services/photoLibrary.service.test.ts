@@ -3,6 +3,8 @@ import '@dev/testing/native/install';
 import { disk, IS_IOS } from '@dev/testing/native/disk';
 import { addAsset, library } from '@dev/testing/native/mediaLibrary.mock';
 
+import { createRange } from '@/helpers/math';
+
 import { createErrorLogService } from './errorLog.service';
 import { fileSystemService } from './fileSystem.service';
 import { createPhotoLibraryService } from './photoLibrary.service';
@@ -23,11 +25,14 @@ describe('read permission', () => {
     ['all', 'granted'],
     ['limited', 'limited'],
     ['none', 'denied'],
-  ] as const)('reports the answer %s as %s', async (answer, expected) => {
-    library.promptAnswer = answer;
+  ] as const)(
+    'maps the response %s to status %s',
+    async (response, expected) => {
+      library.promptResponse = response;
 
-    expect(await photoLibrary.requestPermission()).toBe(expected);
-  });
+      expect(await photoLibrary.requestPermission()).toBe(expected);
+    },
+  );
 
   it('opens the selection picker with declared media types only', async () => {
     await expect(photoLibrary.manageSelection()).resolves.toBeUndefined();
@@ -36,7 +41,7 @@ describe('read permission', () => {
 
 describe('listPhotos', () => {
   it('returns the requested page, newest first', async () => {
-    const ids = Array.from({ length: 5 }, () => addAsset({ bytes }).id);
+    const ids = createRange(5).map(() => addAsset({ bytes }).id);
 
     expect(await listIds({ offset: 1, limit: 2 })).toEqual([ids[3], ids[2]]);
   });
@@ -79,7 +84,7 @@ describe('listPhotos', () => {
 
 describe('listPhotos with a filter', () => {
   it('returns the photos before a time', async () => {
-    const ids = Array.from({ length: 3 }, () => addAsset({ bytes }).id);
+    const ids = createRange(3).map(() => addAsset({ bytes }).id);
 
     expect(await listIds({ ...FIRST_PAGE, before: 3 })).toEqual([
       ids[1],
@@ -132,7 +137,7 @@ describe('listAlbums', () => {
 });
 
 describe('addChangeListener', () => {
-  it('reports changes until it is unsubscribed', () => {
+  it('calls listener until unsubscribe', () => {
     const listener = jest.fn();
     const unsubscribe = photoLibrary.addChangeListener(listener);
 
@@ -144,15 +149,15 @@ describe('addChangeListener', () => {
   });
 });
 
-describe('saving', () => {
-  it('does not ask for read access', async () => {
+describe('requestAddPermission and savePhoto', () => {
+  it('does not request read access', async () => {
     await photoLibrary.requestAddPermission();
 
     expect(await photoLibrary.getPermission()).toBe('undetermined');
   });
 
-  it('reports denied add-only access on iOS only', async () => {
-    library.promptAnswer = 'none';
+  it('returns false for denied add-only access, on iOS only', async () => {
+    library.promptResponse = 'none';
 
     expect(await photoLibrary.requestAddPermission()).toBe(!IS_IOS);
   });

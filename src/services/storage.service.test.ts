@@ -22,7 +22,7 @@ it('removes an entry', async () => {
   expect(await storageService.readEntries('project/')).toEqual([]);
 });
 
-it('rejects a failed read instead of reporting no entries', async () => {
+it('rejects readEntries when the database fails', async () => {
   database.error = new Error('Database Error');
 
   await expect(storageService.readEntries('')).rejects.toBe(database.error);

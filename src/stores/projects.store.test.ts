@@ -23,11 +23,11 @@ beforeEach(async () => {
   await store.saveProject(project);
 });
 
-const moveProject = (travelerId: string): Promise<void> =>
+const setTravelerId = (travelerId: string): Promise<void> =>
   store.updateProject(project.id, (current) => ({ ...current, travelerId }));
 
-describe('the project store', () => {
-  it('refuses a write before it has loaded', async () => {
+describe('createProjectStore', () => {
+  it('rejects saveProject before load', async () => {
     const expectedEntries = new Map(storage.entries);
     const unloadedStore = createStore();
 
@@ -42,7 +42,7 @@ describe('the project store', () => {
     await store.saveProject(createProjectRecord({ id: 'other' }));
     const setItem = jest.spyOn(storage, 'setItem');
 
-    await moveProject('traveler-2');
+    await setTravelerId('traveler-2');
 
     expect(setItem.mock.calls.map(([key]) => key)).toEqual([
       `projects/${project.id}`,
@@ -55,7 +55,7 @@ describe('the project store', () => {
     expect(store.getState()[project.id]).toBe(project);
   });
 
-  it('never shows a removal that fails', async () => {
+  it('keeps the project in every state when removeItem rejects', async () => {
     const projectCounts: number[] = [];
     store.subscribe((projects) =>
       projectCounts.push(Object.keys(projects).length),
@@ -68,13 +68,13 @@ describe('the project store', () => {
     expect(projectCounts).not.toContain(0);
   });
 
-  it('applies an update that is queued behind a failed one', async () => {
+  it('applies an update that is queued after a rejected one', async () => {
     jest
       .spyOn(storage, 'setItem')
       .mockRejectedValueOnce(new Error('setItem failed'));
 
     await Promise.allSettled([
-      moveProject('traveler-2'),
+      setTravelerId('traveler-2'),
       store.saveProject(createProjectRecord({ id: 'other' })),
     ]);
 

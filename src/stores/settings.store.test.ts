@@ -13,8 +13,8 @@ const loadStore = async (storage: FakeStorage): Promise<SettingsStore> => {
   return store;
 };
 
-describe('the settings store', () => {
-  it('follows the system on a fresh install', async () => {
+describe('createSettingsStore', () => {
+  it('returns the defaults for empty storage', async () => {
     expect((await loadStore(createFakeStorage())).getState()).toEqual({
       language: 'system',
       theme: 'system',
@@ -42,7 +42,7 @@ describe('the settings store', () => {
     });
   });
 
-  it('never lowers freeExportsUsed', async () => {
+  it('never decreases freeExportsUsed', async () => {
     const store = await loadStore(createFakeStorage());
     await store.raiseFreeExportsUsed(2);
 

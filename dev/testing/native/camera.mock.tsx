@@ -11,7 +11,7 @@ export const CAPTURE_SIZE = { width: 300, height: 400 };
 
 export const camera = createState(() => ({
   permission: 'undetermined',
-  promptAnswer: 'granted',
+  promptResponse: 'granted',
   isAvailable: true,
   unmountCount: 0,
 }));
@@ -20,7 +20,7 @@ export const Camera = {
   getCameraPermissionsAsync: async () => ({ status: camera.permission }),
   requestCameraPermissionsAsync: async () => {
     if (camera.permission === 'undetermined') {
-      camera.permission = camera.promptAnswer;
+      camera.permission = camera.promptResponse;
     }
     return { status: camera.permission };
   },

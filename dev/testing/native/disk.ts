@@ -15,7 +15,7 @@ export const disk = createState(() => ({
   containerUri: IS_IOS
     ? 'file:///var/mobile/Containers/Data/Application/A1/'
     : 'file:///data/user/0/com.bingkai.app/',
-  /** The bytes that one write may take. */
+  /** The maximum byte count of one write. */
   writableBytes: 10e9,
   largestReadBytes: 0,
 }));

@@ -19,7 +19,7 @@ interface StorePurchase {
 type PurchaseCallback = (purchase: StorePurchase) => void;
 type ErrorCallback = (error: { code: string }) => void;
 
-export const store = createState(() => ({
+export const storeState = createState(() => ({
   isReachable: true,
   isRestricted: false,
   isConnected: false,
@@ -27,7 +27,7 @@ export const store = createState(() => ({
   /** The code with which iOS's sync rejects, such as a cancelled sign-in. */
   syncErrorCode: null as string | null,
   products: [{ id: PRODUCT_ID, displayPrice: 'Rp 49.000' }],
-  /** How the purchase sheet ends: `purchased`, `pending` or an error code. */
+  /** The purchase sheet's result: `purchased`, `pending` or an error code. */
   outcome: 'purchased',
   purchases: [] as StorePurchase[],
   /** On iOS, the account's purchases that reach the device only with a sync. */
@@ -35,7 +35,7 @@ export const store = createState(() => ({
   finishCount: 0,
   signInPromptCount: 0,
   emittedIds: new Set<string>(),
-  purchaseListeners: new Map<PurchaseCallback, { dedupes: boolean }>(),
+  purchaseListeners: new Map<PurchaseCallback, { isDeduplicated: boolean }>(),
   errorListeners: new Set<ErrorCallback>(),
 }));
 
@@ -43,8 +43,8 @@ const createStoreError = (code: string) =>
   Object.assign(new Error(code), { code });
 
 const assertOnline = (): void => {
-  if (!store.isConnected) throw createStoreError(ErrorCode.NotPrepared);
-  if (!store.isReachable) throw createStoreError(ErrorCode.NetworkError);
+  if (!storeState.isConnected) throw createStoreError(ErrorCode.NotPrepared);
+  if (!storeState.isReachable) throw createStoreError(ErrorCode.NetworkError);
 };
 
 /** Replaces the account's purchase, without an event. */
@@ -56,22 +56,22 @@ export const setPurchase = (fields: Partial<StorePurchase> = {}) => {
     ...(IS_IOS ? {} : { isAcknowledgedAndroid: false }),
     ...fields,
   };
-  store.purchases = [purchase];
+  storeState.purchases = [purchase];
   return purchase;
 };
 
 /** By default, iOS listeners do not receive a transaction twice. */
 export const emitPurchase = (purchase: StorePurchase): void => {
-  const isRepeat = IS_IOS && store.emittedIds.has(purchase.id);
-  store.emittedIds.add(purchase.id);
-  store.purchaseListeners.forEach(({ dedupes }, listener) => {
-    if (!(isRepeat && dedupes)) listener(purchase);
+  const isRepeat = IS_IOS && storeState.emittedIds.has(purchase.id);
+  storeState.emittedIds.add(purchase.id);
+  storeState.purchaseListeners.forEach(({ isDeduplicated }, listener) => {
+    if (!(isRepeat && isDeduplicated)) listener(purchase);
   });
 };
 
 /** Android only emits the error and resolves; iOS also rejects. */
 const failPurchase = (code: string): [] => {
-  store.errorListeners.forEach((listener) => listener({ code }));
+  storeState.errorListeners.forEach((listener) => listener({ code }));
   if (IS_IOS) throw createStoreError(code);
   return [];
 };
@@ -80,49 +80,52 @@ export const purchaseUpdatedListener = (
   listener: PurchaseCallback,
   { dedupeTransactionIOS = true } = {},
 ) => {
-  store.purchaseListeners.set(listener, { dedupes: dedupeTransactionIOS });
-  return { remove: () => store.purchaseListeners.delete(listener) };
+  storeState.purchaseListeners.set(listener, {
+    isDeduplicated: dedupeTransactionIOS,
+  });
+  return { remove: () => storeState.purchaseListeners.delete(listener) };
 };
 
 export const purchaseErrorListener = (listener: ErrorCallback) => {
-  store.errorListeners.add(listener);
-  return { remove: () => store.errorListeners.delete(listener) };
+  storeState.errorListeners.add(listener);
+  return { remove: () => storeState.errorListeners.delete(listener) };
 };
 
 export const initConnection = async (): Promise<boolean> => {
-  if (IS_IOS && store.isRestricted) return false;
-  if (!IS_IOS && (store.isRestricted || !store.isReachable)) {
+  if (IS_IOS && storeState.isRestricted) return false;
+  if (!IS_IOS && (storeState.isRestricted || !storeState.isReachable)) {
     throw createStoreError(ErrorCode.InitConnection);
   }
-  store.isConnected = true;
+  storeState.isConnected = true;
   return true;
 };
 
 export const fetchProducts = async ({ skus }: { skus: string[] }) => {
   assertOnline();
-  return store.products.filter((product) => skus.includes(product.id));
+  return storeState.products.filter((product) => skus.includes(product.id));
 };
 
 export const getAvailablePurchases = async (): Promise<StorePurchase[]> => {
   assertOnline();
-  return store.purchases;
+  return storeState.purchases;
 };
 
 export const restorePurchases = async (): Promise<void> => {
   assertOnline();
   if (!IS_IOS) return;
-  store.signInPromptCount += 1;
-  if (store.syncErrorCode) throw createStoreError(store.syncErrorCode);
-  store.purchases.push(...store.unsyncedPurchases.splice(0));
+  storeState.signInPromptCount += 1;
+  if (storeState.syncErrorCode)
+    throw createStoreError(storeState.syncErrorCode);
+  storeState.purchases.push(...storeState.unsyncedPurchases.splice(0));
 };
 
 export const requestPurchase = async () => {
-  if (!store.isConnected) return failPurchase(ErrorCode.NotPrepared);
-  if (!store.isReachable) return failPurchase(ErrorCode.NetworkError);
-  const [existingPurchase] = store.purchases;
+  if (!storeState.isConnected) return failPurchase(ErrorCode.NotPrepared);
+  if (!storeState.isReachable) return failPurchase(ErrorCode.NetworkError);
+  const [existingPurchase] = storeState.purchases;
   if (existingPurchase && !IS_IOS) return failPurchase(ErrorCode.AlreadyOwned);
 
-  const { outcome } = store;
+  const { outcome } = storeState;
   if (outcome === 'pending' && IS_IOS) {
     return failPurchase(ErrorCode.DeferredPayment);
   }
@@ -141,9 +144,9 @@ export const finishTransaction = async ({
   purchase: StorePurchase;
   isConsumable: boolean;
 }): Promise<void> => {
-  if (!store.canFinish) throw createStoreError(ErrorCode.ServiceError);
-  store.finishCount += 1;
+  if (!storeState.canFinish) throw createStoreError(ErrorCode.ServiceError);
+  storeState.finishCount += 1;
   if (IS_IOS) return;
-  if (isConsumable) store.purchases = [];
+  if (isConsumable) storeState.purchases = [];
   else purchase.isAcknowledgedAndroid = true;
 };

@@ -65,7 +65,7 @@ export const createImageFile = (
   return new Uint8Array(file);
 };
 
-/** A small JPEG whose header declares `size`, for sizes that a test cannot afford to decode. */
+/** A small JPEG whose header declares `size`, for sizes that are too large to decode in a test. */
 export const createLargeJpeg = ({ width, height }: Size): Uint8Array => {
   const file = Buffer.from(createImageFile({ width: 8, height: 8 }));
   const frameOffset = file.indexOf(JPEG_FRAME_MARKER);

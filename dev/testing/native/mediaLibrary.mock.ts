@@ -24,7 +24,7 @@ export const library = createState(() => ({
   /** Titles by id. */
   albums: {} as Record<string, string | null>,
   access: { read: 'undetermined' as Access, add: 'undetermined' as Access },
-  promptAnswer: 'all' as Access,
+  promptResponse: 'all' as Access,
   listeners: new Set<() => void>(),
 }));
 
@@ -109,7 +109,7 @@ export const requestPermissionsAsync = async (
   mediaTypes?: string[],
 ) => {
   if (getAccess(writeOnly) === 'undetermined') {
-    library.access[writeOnly ? 'add' : 'read'] = library.promptAnswer;
+    library.access[writeOnly ? 'add' : 'read'] = library.promptResponse;
   }
   return getPermissionsAsync(writeOnly, mediaTypes);
 };

@@ -1,10 +1,8 @@
 import { AppState } from 'react-native';
 
+import { yieldToEventLoop } from '@/helpers/scheduling';
 import { createBillingService } from '@/services/billing.service';
 import { createErrorLogService } from '@/services/errorLog.service';
-
-export const flushPromises = () =>
-  new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Starts the real billing service with a mock listener. */
 export const startBilling = async () => {
@@ -13,11 +11,11 @@ export const startBilling = async () => {
   const onOwned = jest.fn(async () => undefined);
   const onPendingChange = jest.fn(async () => undefined);
   const unsubscribe = billing.observePurchases({ onOwned, onPendingChange });
-  await flushPromises();
+  await yieldToEventLoop();
   return { billing, errorLog, onOwned, onPendingChange, unsubscribe };
 };
 
 export const returnToForeground = async () => {
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
-  await flushPromises();
+  await yieldToEventLoop();
 };

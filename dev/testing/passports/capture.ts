@@ -7,7 +7,7 @@ import type { Graphics } from '@/types/graphics';
 import { createImage, withPaint } from './paint';
 import type { Random } from './random';
 
-/** A camera's view of a page and its faults. */
+/** The geometry and the degradations of a simulated photo. */
 export interface Capture {
   size: Size;
   /** Maps page millimeters to pixels. */
@@ -21,15 +21,12 @@ export interface Capture {
   jpegQuality: number;
 }
 
-/** Skia's `TileMode.Clamp`, which `Graphics` does not include. */
-const TILE_MODE_CLAMP = 0;
-
-const drawBlurred = (
+const drawBlurredPixels = (
   graphics: Graphics,
   { size, matrix, background, blur }: Capture,
-  draw: (canvas: SkCanvas) => void,
+  drawContent: (canvas: SkCanvas) => void,
 ): Uint8Array => {
-  const { Skia } = graphics;
+  const { Skia, TileMode } = graphics;
   return withDisposal(
     Skia.Surface.Make(size.width, size.height)!,
     (surface) => {
@@ -37,15 +34,15 @@ const drawBlurred = (
       canvas.clear(Skia.Color(background));
       canvas.save();
       canvas.concat(matrix);
-      draw(canvas);
+      drawContent(canvas);
       canvas.restore();
-      withDisposal(surface.makeImageSnapshot(), (sharp) =>
+      withDisposal(surface.makeImageSnapshot(), (sharpImage) =>
         withDisposal(
-          Skia.ImageFilter.MakeBlur(blur.x, blur.y, TILE_MODE_CLAMP, null),
+          Skia.ImageFilter.MakeBlur(blur.x, blur.y, TileMode.Clamp, null),
           (filter) =>
             withPaint(graphics, 'black', (paint) => {
               paint.setImageFilter(filter);
-              canvas.drawImage(sharp, 0, 0, paint);
+              canvas.drawImage(sharpImage, 0, 0, paint);
             }),
         ),
       );
@@ -57,19 +54,21 @@ const drawBlurred = (
   );
 };
 
-/** Returns the JPEG of what `draw` draws in page millimeters, as `capture` records it. */
+/** Returns the JPEG of what `drawContent` draws in page millimeters, as `capture` records it. */
 export const captureJpeg = (
   graphics: Graphics,
   capture: Capture,
   random: Random,
-  draw: (canvas: SkCanvas) => void,
+  drawContent: (canvas: SkCanvas) => void,
 ): Uint8Array => {
   const { size, gain, noise, jpegQuality } = capture;
-  const levels = new Uint8ClampedArray(drawBlurred(graphics, capture, draw));
+  const levels = new Uint8ClampedArray(
+    drawBlurredPixels(graphics, capture, drawContent),
+  );
   for (let offset = 0; offset < levels.length; offset += 4) {
-    const error = random.nextOffset(noise);
+    const noiseOffset = random.nextOffset(noise);
     for (let index = offset; index < offset + 3; index++) {
-      levels[index] = gain * levels[index]! + error;
+      levels[index] = gain * levels[index]! + noiseOffset;
     }
   }
   const pixels = { ...size, data: new Uint8Array(levels) };

@@ -1,5 +1,5 @@
 import { toRadians } from '@/helpers/math';
-import { getRectCorners, mapQuad } from '@/imaging/geometry';
+import { mapQuad } from '@/imaging/geometry';
 import { createRotationMatrix, transformPoint } from '@/imaging/matrix';
 import { createHomography } from '@/imaging/passport/homography';
 import {
@@ -10,6 +10,7 @@ import type { Quad, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 import type { MrzLines } from '@/types/mrz';
 
+import { PAGE_CORNERS_MM } from '../scenes/projection';
 import { type Capture, captureJpeg } from './capture';
 import { createRandomStyle } from './drawMrz';
 import { drawPassportPage } from './drawPage';
@@ -26,18 +27,11 @@ export interface DegradedPage extends Size {
   isObstructed: boolean;
 }
 
-const PAGE_CORNERS = getRectCorners({
-  left: 0,
-  top: 0,
-  width: PAGE_WIDTH_MM,
-  height: PAGE_HEIGHT_MM,
-});
-
 /** The photo's extent at the page's scale. */
 const SCENE_SIZE_MM = { width: 150, height: 120 };
 
-/** Returns faults from none to beyond legibility, for `pixelsPerMm`. */
-export const createCameraFaults = (
+/** Returns random blur, gain, noise and JPEG quality. The strongest make the MRZ illegible. */
+export const createDegradations = (
   random: Random,
   pixelsPerMm: number,
   maxBlurMm: number,
@@ -89,7 +83,7 @@ export const createDegradedPage = (
     height: Math.round(SCENE_SIZE_MM.height * pixelsPerMm),
   };
   const rotation = createRotationMatrix(toRadians(random.nextOffset(8)));
-  const corners = mapQuad(PAGE_CORNERS, (corner) => {
+  const corners = mapQuad(PAGE_CORNERS_MM, (corner) => {
     const { x, y } = transformPoint(rotation, {
       x: corner.x - PAGE_WIDTH_MM / 2 + random.nextOffset(4),
       y: corner.y - PAGE_HEIGHT_MM / 2 + random.nextOffset(4),
@@ -101,8 +95,8 @@ export const createDegradedPage = (
   });
   const capture = {
     size,
-    matrix: createHomography(PAGE_CORNERS, corners),
-    ...createCameraFaults(random, pixelsPerMm, 0.35),
+    matrix: createHomography(PAGE_CORNERS_MM, corners),
+    ...createDegradations(random, pixelsPerMm, 0.35),
   };
   const isObstructed = random.nextBoolean(0.25);
   const jpeg = captureJpeg(graphics, capture, random, (canvas) => {

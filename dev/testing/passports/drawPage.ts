@@ -1,5 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { createRange } from '@/helpers/math';
 import {
   PAGE_HEIGHT_MM,
   PAGE_WIDTH_MM,
@@ -7,11 +8,8 @@ import {
 import type { Graphics } from '@/types/graphics';
 
 import { drawMrz, STANDARD_STYLE } from './drawMrz';
-import { drawSpot, fillPolygons, withPaint } from './paint';
+import { CLIP_OP_INTERSECT, drawSpot, fillPolygons, withPaint } from './paint';
 import type { Random } from './random';
-
-/** Skia's `ClipOp.Intersect`, which `Graphics` does not include. */
-const CLIP_OP_INTERSECT = 1;
 
 const PAGE_RECT = { x: 0, y: 0, width: PAGE_WIDTH_MM, height: PAGE_HEIGHT_MM };
 const PORTRAIT_RECT = { x: 6, y: 16, width: 32, height: 43 };
@@ -43,7 +41,7 @@ const drawGuilloche = (
   const thickness = random.nextFloat(0.06, 0.25);
   const waves = [];
   for (let y = topMm; y < PAGE_HEIGHT_MM; y += spacing) {
-    const wave = Array.from({ length: 64 }, (_, index) => ({
+    const wave = createRange(64).map((index) => ({
       x: 2 * index,
       y: y + amplitude * Math.sin(2 * index * frequency + y),
     }));

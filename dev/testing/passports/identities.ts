@@ -48,18 +48,18 @@ const appendCheckDigit = (text: string): string => text + getCheckDigit(text);
 export const createMrz = (overrides: Partial<MrzFields> = {}): MrzLines => {
   const fields = { ...SAMPLE_FIELDS, ...overrides };
   const state = padField(fields.state, 3);
-  const number = appendCheckDigit(padField(fields.documentNumber, 9));
-  const birth = appendCheckDigit(fields.birthDate);
-  const tail =
+  const numberField = appendCheckDigit(padField(fields.documentNumber, 9));
+  const birthField = appendCheckDigit(fields.birthDate);
+  const trailingFields =
     appendCheckDigit(fields.expiryDate) +
     appendCheckDigit(padField(fields.optionalData, 14));
   return [
     padField(padField(fields.documentCode, 2) + state + fields.name, 44),
-    `${number}${state}${birth}${fields.sex}${tail}${getCheckDigit(number + birth + tail)}`,
+    `${numberField}${state}${birthField}${fields.sex}${trailingFields}${getCheckDigit(numberField + birthField + trailingFields)}`,
   ];
 };
 
-/** Returns a valid MRZ of random characters, with no language that a reader could exploit. */
+/** Returns a valid MRZ of random characters, so that a reader cannot rely on a language model. */
 export const createRandomMrz = (random: Random): MrzLines => {
   const createText = (alphabet: string, min: number, max: number): string =>
     Array.from({ length: random.nextInteger(min, max) }, () =>

@@ -13,6 +13,9 @@ export interface Spot {
   color: string;
 }
 
+/** Skia's `ClipOp.Intersect`, which `Graphics` does not include. */
+export const CLIP_OP_INTERSECT = 1;
+
 const SPOT_BITMAP_SIDE = 96;
 
 /** The caller disposes the result. */
@@ -34,11 +37,11 @@ export const createImage = (
 export const withPaint = (
   { Skia }: Graphics,
   color: string,
-  draw: (paint: SkPaint) => void,
+  drawContent: (paint: SkPaint) => void,
 ): void =>
   withDisposal(Skia.Paint(), (paint) => {
     paint.setColor(Skia.Color(color));
-    draw(paint);
+    drawContent(paint);
   });
 
 export const fillPolygons = (

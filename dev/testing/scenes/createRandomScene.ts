@@ -9,7 +9,13 @@ const PHOTO_SIZES = [
   { width: 1200, height: 1600 },
   { width: 1600, height: 1200 },
 ];
-const TABLE_COLORS = ['#6b4a2f', '#b07a3c', '#1c1c1e', '#8d9096', '#f2f0ea'];
+const BACKGROUND_COLORS = [
+  '#6b4a2f',
+  '#b07a3c',
+  '#1c1c1e',
+  '#8d9096',
+  '#f2f0ea',
+];
 const COVER_COLORS = ['#1b2a49', '#5a1626', '#17402c', '#151515'];
 const FACING_COLORS = ['#e4e8e0', '#ead9cf', '#d5dcea', '#f0eee4'];
 const SKIN_COLORS = ['#e6b89c', '#c68e6a', '#8d5a3c', '#4e3022'];
@@ -44,7 +50,7 @@ export const createRandomScene = (random: Random, hasThumb: boolean): Scene => {
     pitchDeg: random.nextFloat(-10, 45),
     yawDeg: random.nextFloat(-12, 12),
     focalLengthRatio: random.nextItem(FOCAL_LENGTH_RATIOS),
-    tableColor: random.nextItem(TABLE_COLORS),
+    backgroundColor: random.nextItem(BACKGROUND_COLORS),
     booklet: {
       coverColor: random.nextItem(COVER_COLORS),
       coverMargin: random.nextFloat(0, 2),
@@ -64,8 +70,10 @@ export const createRandomScene = (random: Random, hasThumb: boolean): Scene => {
       },
     }),
   };
-  const project = createProjection(size, scene);
-  return VISIBLE_CORNERS_MM.every((corner) => isInBounds(project(corner), size))
+  const projectPoint = createProjection(size, scene);
+  return VISIBLE_CORNERS_MM.every((corner) =>
+    isInBounds(projectPoint(corner), size),
+  )
     ? scene
     : createRandomScene(random, hasThumb);
 };

@@ -15,7 +15,7 @@ import {
   type Projection,
 } from './projection';
 
-/** The rest of an open passport. Lengths are millimeters. */
+/** The cover and the facing page of an open passport. Lengths are millimeters. */
 export interface Booklet {
   coverColor: string;
   /** How far the cover extends beyond the pages. */
@@ -31,11 +31,11 @@ export interface Booklet {
 
 const WORD_COLOR = '#50305070';
 
-/** Fills `rect`, in the millimeters of the plane that `project` shows. */
+/** Fills `rect`, in the millimeters of the plane that `projectPoint` shows. */
 export const fillRect = (
   graphics: Graphics,
   canvas: SkCanvas,
-  project: Projection,
+  projectPoint: Projection,
   {
     left,
     top,
@@ -46,7 +46,7 @@ export const fillRect = (
   }: Rect & { color: string; radius?: number },
 ): void => {
   canvas.save();
-  canvas.concat(createPlaneHomography(project));
+  canvas.concat(createPlaneHomography(projectPoint));
   withPaint(graphics, color, (paint) =>
     canvas.drawRRect(
       { rect: { x: left, y: top, width, height }, rx: radius, ry: radius },
@@ -76,12 +76,12 @@ const getWordRects = (): Rect[] => {
 export const drawBooklet = (
   graphics: Graphics,
   canvas: SkCanvas,
-  project: Projection,
+  projectPoint: Projection,
   { coverColor, coverMargin, facingColor, facingAngleDeg }: Booklet,
 ): void => {
   const angle = toRadians(facingAngleDeg);
   const projectFacingPage: Projection = ({ x, y }) =>
-    project({ x, y: y * Math.cos(angle) }, -y * Math.sin(angle));
+    projectPoint({ x, y: y * Math.cos(angle) }, -y * Math.sin(angle));
   const cover = {
     left: -coverMargin,
     top: 0,
@@ -89,7 +89,7 @@ export const drawBooklet = (
     height: PAGE_HEIGHT_MM + coverMargin,
     color: coverColor,
   };
-  fillRect(graphics, canvas, project, cover);
+  fillRect(graphics, canvas, projectPoint, cover);
   [
     { ...cover, top: -cover.height },
     { ...PAGE_RECT, top: -PAGE_HEIGHT_MM, color: facingColor },

@@ -9,10 +9,10 @@ import type { Graphics } from '@/types/graphics';
 
 const PIXELS_PER_MM = 10;
 
-/** Returns the image of a page that `draw` paints in millimeters. The caller disposes it. */
+/** Returns the image of a page that `drawContent` paints in millimeters. The caller disposes it. */
 export const drawFlatPage = (
   { Skia }: Graphics,
-  draw: (canvas: SkCanvas) => void,
+  drawContent: (canvas: SkCanvas) => void,
 ): SkImage =>
   withDisposal(
     Skia.Surface.Make(
@@ -22,7 +22,7 @@ export const drawFlatPage = (
     (surface) => {
       const canvas = surface.getCanvas();
       canvas.scale(PIXELS_PER_MM, PIXELS_PER_MM);
-      draw(canvas);
+      drawContent(canvas);
       return surface.makeImageSnapshot();
     },
   );

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { getRectCorners, mapQuad } from '@/imaging/geometry';
+import { mapQuad } from '@/imaging/geometry';
 import {
   PAGE_HEIGHT_MM,
   PAGE_WIDTH_MM,
@@ -9,18 +9,20 @@ import { withDisposal } from '@/imaging/raster';
 import type { Point, Quad, Size } from '@/types/geometry';
 import type { Graphics } from '@/types/graphics';
 
+import { CLIP_OP_INTERSECT } from '../passports/paint';
 import { type Booklet, drawBooklet, fillRect } from './drawBooklet';
 import {
   type CameraPose,
   createPlaneHomography,
   createProjection,
+  PAGE_CORNERS_MM,
   PAGE_RECT,
   type Projection,
 } from './projection';
 
 export interface Scene extends CameraPose {
   size: Size;
-  tableColor: string;
+  backgroundColor: string;
   booklet?: Booklet;
   /** The center of a thumb's tip, in page millimeters. The thumb points toward the page's top. */
   thumb?: Point & { color: string };
@@ -38,9 +40,6 @@ const STRIP_HEIGHT = 4;
 
 const THUMB_SIZE_MM: Size = { width: 17, height: 60 };
 
-/** Skia's `ClipOp.Intersect`, which `Graphics` does not include. */
-const CLIP_OP_INTERSECT = 1;
-
 /** A parabola, skewed so that the page is steepest at the fold. */
 const getBowElevation = (bow: number, y: number): number => {
   const position = (y / PAGE_HEIGHT_MM) ** 0.75;
@@ -50,13 +49,13 @@ const getBowElevation = (bow: number, y: number): number => {
 const drawDataPage = (
   { Skia, FilterMode, MipmapMode }: Graphics,
   canvas: SkCanvas,
-  project: Projection,
+  projectPoint: Projection,
   page: SkImage,
 ): void => {
   for (let top = 0; top < PAGE_HEIGHT_MM; top += STRIP_HEIGHT) {
     canvas.save();
     canvas.concat(
-      createPlaneHomography(project, {
+      createPlaneHomography(projectPoint, {
         ...PAGE_RECT,
         top,
         height: STRIP_HEIGHT,
@@ -73,27 +72,27 @@ const drawDataPage = (
   }
 };
 
-/** Photographs `page`, the image of a flat data page, in `scene`. */
+/** Renders `page`, the image of a flat data page, in `scene`. */
 export const drawScene = (
   graphics: Graphics,
   page: SkImage,
   scene: Scene,
 ): ScenePhoto => {
-  const { size, tableColor, booklet, thumb } = scene;
-  const project = createProjection(size, scene);
+  const { size, backgroundColor, booklet, thumb } = scene;
+  const projectPoint = createProjection(size, scene);
   const projectDataPage = (point: Point): Point =>
-    project(point, getBowElevation(booklet?.bow ?? 0, point.y));
+    projectPoint(point, getBowElevation(booklet?.bow ?? 0, point.y));
 
   const image = withDisposal(
     graphics.Skia.Surface.Make(size.width, size.height)!,
     (surface) => {
       const canvas = surface.getCanvas();
-      canvas.clear(graphics.Skia.Color(tableColor));
-      if (booklet) drawBooklet(graphics, canvas, project, booklet);
+      canvas.clear(graphics.Skia.Color(backgroundColor));
+      if (booklet) drawBooklet(graphics, canvas, projectPoint, booklet);
       drawDataPage(graphics, canvas, projectDataPage, page);
       if (booklet) {
         const color = `rgba(0, 0, 0, ${booklet.foldOpacity})`;
-        fillRect(graphics, canvas, project, {
+        fillRect(graphics, canvas, projectPoint, {
           ...PAGE_RECT,
           top: -0.5,
           height: 1,
@@ -102,7 +101,7 @@ export const drawScene = (
       }
       if (thumb) {
         const radius = THUMB_SIZE_MM.width / 2;
-        fillRect(graphics, canvas, project, {
+        fillRect(graphics, canvas, projectPoint, {
           ...THUMB_SIZE_MM,
           left: thumb.x - radius,
           top: thumb.y - radius,
@@ -115,6 +114,6 @@ export const drawScene = (
   );
   return {
     image,
-    corners: mapQuad(getRectCorners(PAGE_RECT), projectDataPage),
+    corners: mapQuad(PAGE_CORNERS_MM, projectDataPage),
   };
 };

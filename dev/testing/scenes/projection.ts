@@ -32,6 +32,8 @@ export const PAGE_RECT: Rect = {
   height: PAGE_HEIGHT_MM,
 };
 
+export const PAGE_CORNERS_MM = getRectCorners(PAGE_RECT);
+
 const rotateVector = (
   x: number,
   y: number,
@@ -75,14 +77,14 @@ export const createProjection = (
   };
 };
 
-/** Returns `project` as a matrix, for the plane through the corners of `rect`. */
+/** Returns `projectPoint` as a matrix, for the plane through the corners of `rect`. */
 export const createPlaneHomography = (
-  project: Projection,
+  projectPoint: Projection,
   rect = PAGE_RECT,
 ): Matrix => {
   const corners = getRectCorners(rect);
   return createHomography(
     corners,
-    mapQuad(corners, (corner) => project(corner)),
+    mapQuad(corners, (corner) => projectPoint(corner)),
   );
 };

@@ -4,7 +4,7 @@ import { getRectCorners } from '../geometry';
 import { clampCorner, getCornerProblem, getUprightCorners } from './corners';
 import { getSignedArea, shiftCorners } from './quad';
 
-const SEED = { seed: 9303 };
+const ASSERT_OPTIONS = { seed: 9303 };
 const RECTANGLE = getRectCorners({ left: 0, top: 0, width: 400, height: 300 });
 const [topLeft, topRight, bottomRight, bottomLeft] = RECTANGLE;
 
@@ -24,31 +24,31 @@ const convexQuad = fc
   );
 
 describe('getCornerProblem', () => {
-  it('accepts a convex quadrilateral', () => {
+  it('returns null for a convex quadrilateral', () => {
     fc.assert(
       fc.property(convexQuad, (quad) => {
         expect(getCornerProblem(quad)).toBeNull();
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 
-  it('rejects a self-intersecting quadrilateral', () => {
+  it('returns notConvex for a self-intersecting quadrilateral', () => {
     fc.assert(
       fc.property(convexQuad, ([a, b, c, d]) => {
         expect(getCornerProblem([b, a, c, d])).toBe('notConvex');
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 
-  it('rejects a corner inside the triangle of the other three', () => {
+  it('returns notConvex for a corner inside the triangle of the other three', () => {
     fc.assert(
       fc.property(convexQuad, ([a, b, c]) => {
         const centroid = { x: (a.x + b.x + c.x) / 3, y: (a.y + b.y + c.y) / 3 };
         expect(getCornerProblem([a, b, c, centroid])).toBe('notConvex');
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 
@@ -58,11 +58,11 @@ describe('getCornerProblem', () => {
         const reordered = shiftCorners(quad, startIndex).reverse();
         expect(getCornerProblem(reordered)).toBe(getCornerProblem(quad));
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 
-  it('rejects three collinear corners', () => {
+  it('returns notConvex for three collinear corners', () => {
     const onDiagonal = { x: 200, y: 150 };
     expect(getCornerProblem([topLeft, topRight, bottomRight, onDiagonal])).toBe(
       'notConvex',
@@ -104,7 +104,7 @@ describe('getUprightCorners', () => {
     ]);
   });
 
-  it('runs clockwise for counter-clockwise corners', () => {
+  it('returns clockwise corners for counter-clockwise corners', () => {
     fc.assert(
       fc.property(convexQuad, fc.nat(3), (quad, quarterTurns) => {
         const corners = [...quad].reverse();
@@ -112,7 +112,7 @@ describe('getUprightCorners', () => {
           getSignedArea(getUprightCorners({ corners, quarterTurns })),
         ).toBeGreaterThan(0);
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 });

@@ -7,6 +7,7 @@ import { drawScene } from '@dev/testing/scenes/drawScene';
 import {
   createPlaneHomography,
   createProjection,
+  PAGE_CORNERS_MM,
 } from '@dev/testing/scenes/projection';
 import { trackGraphics } from '@dev/testing/trackGraphics';
 
@@ -33,9 +34,8 @@ const loadSample = (fileName) =>
 
 /** 10 px per millimeter. */
 const PAGE = loadSample('passport-page.jpg');
-const PAGE_CORNERS_MM = getSizeCorners({ width: 125, height: 88 });
 const PHOTO_SIZE = { width: 1200, height: 1600 };
-const TABLE_COLOR = '#6b4a2f';
+const BACKGROUND_COLOR = '#6b4a2f';
 const MRZ_PAPER_COLOR = '#f5f4ee';
 
 const fillRect = (canvas, color, ...rect) =>
@@ -44,7 +44,7 @@ const fillRect = (canvas, color, ...rect) =>
 /** Draws the sample page in `pose`. `drawBelow` and `drawAbove` draw in page millimeters. */
 const createPhoto = ({
   size = PHOTO_SIZE,
-  background = TABLE_COLOR,
+  background = BACKGROUND_COLOR,
   drawBelow,
   drawAbove,
   ...pose
@@ -74,9 +74,9 @@ const detectPage = (image) => detectPassportPage(graphics, image);
 
 /** Returns the largest distance between corresponding corners, as a fraction of the page's width. */
 const measureCornerError = async ({ image, corners }) => {
-  const detected = getUprightCorners(await detectPage(image));
+  const detectedCorners = getUprightCorners(await detectPage(image));
   const distances = corners.map((corner, index) =>
-    getDistance(corner, detected[index]),
+    getDistance(corner, detectedCorners[index]),
   );
   return Math.max(...distances) / getDistance(corners[0], corners[1]);
 };
@@ -94,7 +94,7 @@ const drawFacingPage = (canvas) => {
   fillRect(canvas, '#c4c6be', 0, -0.6, 125, 0.6);
 };
 
-/** Fills the MRZ with `300` repeated, copied from its lower row. The ink of a `3` lies like that of a `>`. */
+/** Fills the MRZ with `300` repeated, copied from its lower row. A `3` has the same asymmetry as a `>`. */
 const replaceMrzWithDigits = (canvas) => {
   const getCell = (column) =>
     Skia.XYWHRect(58 + column * 25.46, 765, 25.46, 50);
@@ -109,7 +109,7 @@ const replaceMrzWithDigits = (canvas) => {
 
 describe('detectPassportPage on a photographed page', () => {
   it.each([
-    ['seen from above', {}],
+    ['without tilt', {}],
     ['rotated by 37°', { rollDeg: 37, width: 750 }],
     ['upside down', { rollDeg: 183 }],
     ['tilted away', { pitchDeg: 30 }],
@@ -146,30 +146,27 @@ describe('detectPassportPage on a photographed page', () => {
     [90, 3],
     [180, 2],
     [270, 1],
-  ])(
-    'undoes a rotation of %d° with %d quarter turns',
-    async (rollDeg, expected) => {
-      const page = await detectPage(createPhoto({ rollDeg }).image);
-      expect(page.quarterTurns).toBe(expected);
-    },
-  );
+  ])('for rollDeg %d returns quarterTurns %d', async (rollDeg, expected) => {
+    const page = await detectPage(createPhoto({ rollDeg }).image);
+    expect(page.quarterTurns).toBe(expected);
+  });
 
   it.each([0, 180])(
-    'reads an MRZ without fillers in the right direction at %d°',
+    'finds the orientation of an MRZ without fillers at rollDeg %d',
     async (rollDeg) => {
       const photo = createPhoto({ rollDeg, drawAbove: replaceMrzWithDigits });
       expect(await measureCornerError(photo)).toBeLessThan(0.015);
     },
   );
 
-  it('keeps the prediction where the fold is invisible', async () => {
+  it('returns the predicted top edge when the fold is invisible', async () => {
     const photo = createPhoto({
       drawAbove: (canvas) => fillRect(canvas, '#e9ece5', 0, -88, 125, 104),
     });
     expect(await measureCornerError(photo)).toBeLessThan(0.03);
   });
 
-  it('outlines the MRZ', async () => {
+  it('returns the outline of the MRZ as mrzCorners', async () => {
     const { image, projectPoints } = createPhoto({ rollDeg: 20, width: 800 });
     const expected = projectPoints(
       getRectCorners({ left: 6, top: 71.1, width: 111.8, height: 9.6 }),
@@ -203,14 +200,14 @@ describe('detectPassportPage on an open booklet', () => {
     size: PHOTO_SIZE,
     center: { x: 600, y: 950 },
     width: 900,
-    tableColor: TABLE_COLOR,
+    backgroundColor: BACKGROUND_COLOR,
     booklet,
   };
 
   it.each([
     ['tilted by 40° at 3× zoom', { pitchDeg: 40, focalLengthRatio: 2.3 }],
     [
-      'tilted and turned at 2× zoom',
+      'with pitch and yaw at 2× zoom',
       { pitchDeg: 32, yawDeg: -10, focalLengthRatio: 1.5 },
     ],
     ['bowed by 5 mm', { pitchDeg: 25, booklet: { ...booklet, bow: 5 } }],
@@ -268,7 +265,7 @@ describe('detectPassportPage on a cropped scan', () => {
     expect(await measureCornerError(photo)).toBeLessThan(0.015);
   });
 
-  it('gives no warning', async () => {
+  it('causes no warning', async () => {
     expect(await detectWarnings(PAGE)).toEqual([]);
   });
 });
@@ -278,12 +275,12 @@ describe('detectPassportPage on a page that the photo cuts off', () => {
     ['the first five columns', { x: 320, y: 800 }],
     ['the last five columns', { x: 890, y: 800 }],
     ['the lower row', { x: 600, y: 1370 }],
-  ])('gives mrzCropped without %s', async (_, center) => {
+  ])('causes mrzCropped without %s', async (_, center) => {
     const { image } = createPhoto({ center });
     expect(await detectWarnings(image)).toEqual(['mrzCropped']);
   });
 
-  it('gives pageCropped without the top 12 mm', async () => {
+  it('causes pageCropped without the top 12 mm', async () => {
     const { image } = createPhoto({ center: { x: 600, y: 230 } });
     expect(await detectWarnings(image)).toEqual(['pageCropped']);
   });
@@ -303,7 +300,7 @@ describe('detectPassportPage without a passport', () => {
       'rows of 36 characters that end before the table',
       (canvas) => {
         fillRect(canvas, MRZ_PAPER_COLOR, 97.5, 66, 5, 22);
-        fillRect(canvas, TABLE_COLOR, 102.5, -1, 24, 90);
+        fillRect(canvas, BACKGROUND_COLOR, 102.5, -1, 24, 90);
       },
     ],
     [

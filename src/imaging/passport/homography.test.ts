@@ -5,7 +5,7 @@ import { transformPoint } from '../matrix';
 import { createHomography } from './homography';
 import { getCrossProduct } from './quad';
 
-const SEED = { seed: 9303 };
+const ASSERT_OPTIONS = { seed: 9303 };
 
 const offset = fc.integer({ min: -200, max: 200 });
 const createNearbyPoint = (x, y) =>
@@ -18,38 +18,44 @@ const convexQuad = fc.tuple(
 );
 
 describe('createHomography', () => {
-  it('maps each corner to its counterpart', () => {
+  it('maps each corner to the corner with the same index', () => {
     fc.assert(
       fc.property(convexQuad, convexQuad, fc.nat(3), (from, to, index) => {
-        const mapped = transformPoint(createHomography(from, to), from[index]);
-        expect(getDistance(mapped, to[index])).toBeLessThan(1e-6);
+        const mappedPoint = transformPoint(
+          createHomography(from, to),
+          from[index],
+        );
+        expect(getDistance(mappedPoint, to[index])).toBeLessThan(1e-6);
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 
-  it('is undone by the homography in the opposite direction', () => {
+  it('is inverted by swapping its arguments', () => {
     const innerPoint = createNearbyPoint(700, 500);
     fc.assert(
       fc.property(convexQuad, convexQuad, innerPoint, (from, to, point) => {
-        const mapped = transformPoint(createHomography(from, to), point);
-        const restored = transformPoint(createHomography(to, from), mapped);
-        expect(getDistance(restored, point)).toBeLessThan(1e-6);
+        const mappedPoint = transformPoint(createHomography(from, to), point);
+        const restoredPoint = transformPoint(
+          createHomography(to, from),
+          mappedPoint,
+        );
+        expect(getDistance(restoredPoint, point)).toBeLessThan(1e-6);
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 
   it('keeps a point of a diagonal on that diagonal', () => {
     fc.assert(
       fc.property(convexQuad, convexQuad, (from, to) => {
-        const mapped = transformPoint(
+        const mappedPoint = transformPoint(
           createHomography(from, to),
           getMidpoint(from[0], from[2]),
         );
-        expect(getCrossProduct(to[0], to[2], mapped)).toBeCloseTo(0, 3);
+        expect(getCrossProduct(to[0], to[2], mappedPoint)).toBeCloseTo(0, 3);
       }),
-      SEED,
+      ASSERT_OPTIONS,
     );
   });
 });

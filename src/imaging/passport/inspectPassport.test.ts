@@ -22,7 +22,7 @@ const SCENE = {
   size: SIZE,
   center: { x: 700, y: 525 },
   width: 900,
-  tableColor: '#6b4a2f',
+  backgroundColor: '#6b4a2f',
 };
 
 const drawPage = ({ lines = MRZ, glareCenter } = {}) =>
@@ -48,15 +48,19 @@ const drawPhoto = (changes, page = PAGE) =>
 
 const PHOTO = drawPhoto();
 
-/** `isDetected: false` imitates a detection that found no page. */
+/** `isDetected: false` simulates a detection that found no page. */
 const inspectPhoto = async (
   { image },
-  { isDetected = true, inspector = graphics, ...changes } = {},
+  { isDetected = true, inspectionGraphics = graphics, ...changes } = {},
 ) => {
   const page = isDetected ? await detectPassportPage(graphics, image) : null;
   const adjust = { ...proposePassportAdjust(SIZE, page, null), ...changes };
   const output = renderPassport(graphics, image, adjust);
-  return inspectPassport(inspector, output, { adjust, sourceSize: SIZE, page });
+  return inspectPassport(inspectionGraphics, output, {
+    adjust,
+    sourceSize: SIZE,
+    page,
+  });
 };
 
 const findProblems = async (photo, options) =>
@@ -67,7 +71,7 @@ const findProblems = async (photo, options) =>
 describe('inspectPassport on a readable page', () => {
   it.each([
     ['detected corners', {}],
-    ['corners placed by hand', { isDetected: false, corners: PHOTO.corners }],
+    ['manually set corners', { isDetected: false, corners: PHOTO.corners }],
   ])('returns the MRZ and passes every topic with %s', async (_, options) => {
     expect(await inspectPhoto(PHOTO, options)).toEqual({
       mrz: MRZ,
@@ -88,12 +92,12 @@ describe('inspectPassport on a readable page', () => {
 
   it('disposes every Skia object that it creates', async () => {
     const tracker = trackGraphics(graphics);
-    await inspectPhoto(PHOTO, { inspector: tracker.graphics });
+    await inspectPhoto(PHOTO, { inspectionGraphics: tracker.graphics });
     expect(tracker.getLiveObjects()).toEqual([]);
   });
 });
 
-describe('inspectPassport with a faulty adjust', () => {
+describe('inspectPassport with an incorrect adjust', () => {
   it.each([
     ['pageNotUpright', { quarterTurns: 2 }],
     [
@@ -113,7 +117,7 @@ describe('inspectPassport with a faulty adjust', () => {
   );
 });
 
-describe('inspectPassport with a faulty photo', () => {
+describe('inspectPassport with a defective photo', () => {
   const mirrorImage = (image) =>
     transformImage(graphics, image, {
       matrix: [-1, 0, SIZE.width, 0, 1, 0, 0, 0, 1],

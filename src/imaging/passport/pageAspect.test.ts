@@ -1,10 +1,9 @@
 import {
-  createPlaneHomography,
   createProjection,
+  PAGE_CORNERS_MM,
 } from '@dev/testing/scenes/projection';
 import * as fc from 'fast-check';
 
-import { transformPoint } from '../matrix';
 import { estimatePageAspect } from './pageAspect';
 import { PASSPORT_ASPECT } from './passportTargets';
 import { getSizeCorners } from './quad';
@@ -14,16 +13,12 @@ const SOURCE_SIZE = { width: 3000, height: 4000 };
 const createTilt = (max) => fc.integer({ min: -max, max });
 
 const getAspectError = (pose) => {
-  const projection = createPlaneHomography(
-    createProjection(SOURCE_SIZE, {
-      center: { x: 1400, y: 2200 },
-      width: 2200,
-      ...pose,
-    }),
-  );
-  const corners = getSizeCorners({ width: 125, height: 88 }).map((corner) =>
-    transformPoint(projection, corner),
-  );
+  const projectPoint = createProjection(SOURCE_SIZE, {
+    center: { x: 1400, y: 2200 },
+    width: 2200,
+    ...pose,
+  });
+  const corners = PAGE_CORNERS_MM.map((corner) => projectPoint(corner));
   return Math.abs(
     estimatePageAspect(corners, SOURCE_SIZE) / PASSPORT_ASPECT - 1,
   );
@@ -62,14 +57,14 @@ describe('estimatePageAspect', () => {
     },
   );
 
-  it('keeps the aspect of a tilted square, which no zoom makes a page', () => {
-    const project = createProjection(SOURCE_SIZE, {
+  it('returns 1 for a tilted square', () => {
+    const projectPoint = createProjection(SOURCE_SIZE, {
       center: { x: 1500, y: 2000 },
       width: 2200,
       pitchDeg: 3,
     });
     const corners = getSizeCorners({ width: 88, height: 88 }).map((corner) =>
-      project(corner),
+      projectPoint(corner),
     );
     expect(estimatePageAspect(corners, SOURCE_SIZE)).toBeCloseTo(1);
   });

@@ -33,11 +33,11 @@ describe('getPageProblems', () => {
     ['counter-clockwise corners', [...page.corners].reverse()],
     ['a correction of 3 mm', createCorners(130, 130, 1320, 950)],
     ['a margin of 8 mm', createCorners(20, 20, 1430, 1060)],
-  ])('returns nothing for %s', (_, corners) => {
+  ])('returns no problem for %s', (_, corners) => {
     expect(getProblems({ corners })).toEqual([]);
   });
 
-  it('returns nothing for a cropped scan', () => {
+  it('returns no problem for a cropped scan', () => {
     expect(
       getProblems({}, createPage(0, 0), { width: 1250, height: 880 }),
     ).toEqual([]);
@@ -106,7 +106,7 @@ describe('getPageProblems', () => {
     ]);
   });
 
-  it('returns nothing for the true corners when the detection includes the facing page', () => {
+  it('returns no problem for the true corners when the detection includes the facing page', () => {
     const truePage = createPage(100, 400);
     const tallPage = {
       ...truePage,

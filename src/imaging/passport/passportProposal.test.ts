@@ -34,7 +34,7 @@ describe('proposePassportAdjust', () => {
     expect(corners).toEqual(getRectCorners(GUIDE_FRAME));
   });
 
-  it('uses a centered rectangle of passport aspect without either', () => {
+  it('uses a centered rectangle of passport aspect without a page or a guide frame', () => {
     const { corners } = proposePassportAdjust(SOURCE_SIZE, null, null);
     expect(corners).toEqual(
       getRectCorners({ left: 70, top: 697.5, width: 860, height: 605 }),

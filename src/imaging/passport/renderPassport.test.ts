@@ -1,7 +1,10 @@
+import { drawImage } from '@dev/testing/drawImage';
 import { graphics } from '@dev/testing/graphics';
+import { createImage } from '@dev/testing/passports/paint';
 import {
   createPlaneHomography,
   createProjection,
+  PAGE_CORNERS_MM,
 } from '@dev/testing/scenes/projection';
 import { trackGraphics } from '@dev/testing/trackGraphics';
 
@@ -11,21 +14,18 @@ import { readPixels } from '../raster';
 import { getSizeCorners } from './quad';
 import { renderPassport } from './renderPassport';
 
-const { Skia, AlphaType, ColorType } = graphics;
+const { Skia } = graphics;
 
-const PAGE_CORNERS_MM = getSizeCorners({ width: 125, height: 88 });
-
-const createGrayImage = (size, getValue) => {
+const createGrayImage = (size, createLevel) => {
   const pixels = new Uint8Array(size.width * size.height * 4).fill(255);
   for (let index = 0; index < size.width * size.height; index += 1) {
-    const value = getValue(index % size.width, Math.floor(index / size.width));
+    const value = createLevel(
+      index % size.width,
+      Math.floor(index / size.width),
+    );
     pixels.fill(value, index * 4, index * 4 + 3);
   }
-  return Skia.Image.MakeImage(
-    { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque },
-    Skia.Data.fromBytes(pixels),
-    size.width * 4,
-  );
+  return createImage(graphics, { ...size, data: pixels });
 };
 
 const renderPixels = (image, adjust, longSide) =>
@@ -39,10 +39,10 @@ const renderPixels = (image, adjust, longSide) =>
     ),
   );
 
-const getValue = ({ data, width }, x, y) =>
+const getLevel = ({ data, width }, x, y) =>
   data[(Math.floor(y) * width + Math.floor(x)) * 4];
 
-const getValueRange = ({ data }) => {
+const getLevelRange = ({ data }) => {
   let [min, max] = [255, 0];
   for (let index = 0; index < data.length; index += 4) {
     min = Math.min(min, data[index]);
@@ -77,21 +77,20 @@ describe('renderPassport on a tilted checkerboard', () => {
     return { column, row, isBlack: (column + row) % 2 === 0 };
   });
 
-  const surface = Skia.Surface.Make(size.width, size.height);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color('white'));
-  canvas.concat(projection);
-  canvas.scale(125 / COLUMN_COUNT, 88 / ROW_COUNT);
-  for (const { column, row } of cells.filter(({ isBlack }) => isBlack)) {
-    canvas.drawRect(Skia.XYWHRect(column, row, 1, 1), Skia.Paint());
-  }
-  const output = renderPixels(surface.makeImageSnapshot(), { corners });
+  const checkerboard = drawImage(size, 'white', (canvas) => {
+    canvas.concat(projection);
+    canvas.scale(125 / COLUMN_COUNT, 88 / ROW_COUNT);
+    for (const { column, row } of cells.filter(({ isBlack }) => isBlack)) {
+      canvas.drawRect(Skia.XYWHRect(column, row, 1, 1), Skia.Paint());
+    }
+  });
+  const output = renderPixels(checkerboard, { corners });
 
   it('has a long side of 1,600 px and the true aspect', () => {
     expect([output.width, output.height]).toEqual([1600, 1126]);
   });
 
-  it('puts the corners of every cell within 3 px of a straight grid', () => {
+  it('maps the corners of every cell within 3 px of a straight grid', () => {
     const width = output.width / COLUMN_COUNT;
     const height = output.height / ROW_COUNT;
     const misplacedCells = cells.filter(({ column, row, isBlack }) =>
@@ -100,7 +99,7 @@ describe('renderPassport on a tilted checkerboard', () => {
         top: row * height + 3,
         width: width - 6,
         height: height - 6,
-      }).some(({ x, y }) => getValue(output, x, y) < 128 !== isBlack),
+      }).some(({ x, y }) => getLevel(output, x, y) < 128 !== isBlack),
     );
     expect(misplacedCells).toEqual([]);
   });
@@ -112,9 +111,9 @@ describe('renderPassport orientation', () => {
   const image = createGrayImage(size, (x, y) =>
     y < 100 ? [10, 20][Math.floor(x / 150)] : [40, 30][Math.floor(x / 150)],
   );
-  const getCornerValues = (pixels) =>
+  const getCornerLevels = (pixels) =>
     getSizeCorners({ width: pixels.width - 1, height: pixels.height - 1 }).map(
-      ({ x, y }) => getValue(pixels, x, y),
+      ({ x, y }) => getLevel(pixels, x, y),
     );
 
   it.each([
@@ -122,10 +121,10 @@ describe('renderPassport orientation', () => {
     [1, [40, 10, 20, 30]],
     [2, [30, 40, 10, 20]],
     [3, [20, 30, 40, 10]],
-  ])('turns clockwise for quarterTurns %d', (quarterTurns, expected) => {
+  ])('rotates clockwise for quarterTurns %d', (quarterTurns, expected) => {
     const corners = getSizeCorners(size);
     const output = renderPixels(image, { corners, quarterTurns }, 300);
-    expect(getCornerValues(output)).toEqual(expected);
+    expect(getCornerLevels(output)).toEqual(expected);
   });
 
   it('swaps width and height on a quarter turn', () => {
@@ -140,7 +139,7 @@ describe('renderPassport orientation', () => {
     ['two opposite', [topLeft, bottomLeft, bottomRight, topRight]],
   ])('does not mirror when %s corners are swapped', (_, corners) => {
     const output = renderPixels(image, { corners }, 300);
-    expect(getCornerValues(output)).toEqual([10, 20, 30, 40]);
+    expect(getCornerLevels(output)).toEqual([10, 20, 30, 40]);
   });
 });
 
@@ -158,7 +157,7 @@ describe('renderPassport on a uniform source', () => {
     'draws no border at quarterTurns %d and longSide %d',
     (quarterTurns, longSide) => {
       const output = renderPixels(image, { corners, quarterTurns }, longSide);
-      expect(getValueRange(output)).toEqual({ min: 100, max: 100 });
+      expect(getLevelRange(output)).toEqual({ min: 100, max: 100 });
     },
   );
 
@@ -172,17 +171,17 @@ describe('renderPassport on a uniform source', () => {
   it.each([
     [30, 130],
     [-30, 70],
-  ])('at brightness %d turns 100 into %d', (brightness, expected) => {
+  ])('at brightness %d maps level 100 to %d', (brightness, expected) => {
     const output = renderPixels(image, { corners, brightness }, 200);
-    expect(getValue(output, 100, 70)).toBe(expected);
+    expect(getLevel(output, 100, 70)).toBe(expected);
   });
 
   it.each([1600, 200])(
     'keeps the gap outside the source white when darkening, at longSide %d',
     (longSide) => {
-      const shifted = corners.map(({ x, y }) => ({ x: x - 50, y }));
-      const adjust = { corners: shifted, brightness: -30 };
-      expect(getValue(renderPixels(image, adjust, longSide), 2, 50)).toBe(255);
+      const shiftedCorners = corners.map(({ x, y }) => ({ x: x - 50, y }));
+      const adjust = { corners: shiftedCorners, brightness: -30 };
+      expect(getLevel(renderPixels(image, adjust, longSide), 2, 50)).toBe(255);
     },
   );
 });
@@ -198,7 +197,7 @@ describe('renderPassport on 1 px stripes in a 4,000 px source', () => {
     [320, 16],
   ])('at longSide %d spans under %d gray levels', (longSide, maxRange) => {
     const output = renderPixels(image, { corners }, longSide);
-    const { min, max } = getValueRange(output);
+    const { min, max } = getLevelRange(output);
     expect(max - min).toBeLessThan(maxRange);
   });
 });

@@ -71,7 +71,7 @@ describe('checkPageQuality sharpness', () => {
     [7, 0, 'warning'],
     [0, 7, 'warning'],
     [1.5, 1.5, 'passed'],
-  ])('gives sigmas %d and %d the status %s', (sigmaX, sigmaY, expected) => {
+  ])('for sigmas %d and %d returns status %s', (sigmaX, sigmaY, expected) => {
     expect(checkPage(blurImage(page, sigmaX, sigmaY)).sharpness.status).toBe(
       expected,
     );
@@ -91,14 +91,11 @@ describe('checkPageQuality exposure', () => {
     [-2.2, 30, { status: 'passed' }],
     [-4, 0, { warning: 'underexposed', remedy: 'retake' }],
     [0, 30, { warning: 'overexposed', remedy: 'adjust' }],
-  ])(
-    'gives %d EV at brightness %d the result %j',
-    (stops, brightness, expected) => {
-      expect(
-        checkAtBrightness(changeExposure(page, stops), brightness).exposure,
-      ).toMatchObject(expected);
-    },
-  );
+  ])('for %d EV at brightness %d returns %j', (stops, brightness, expected) => {
+    expect(
+      checkAtBrightness(changeExposure(page, stops), brightness).exposure,
+    ).toMatchObject(expected);
+  });
 
   it('passes a white scan with black print', () => {
     expect(checkPage(drawPage({ paperColor: 'white' })).exposure.status).toBe(
@@ -119,7 +116,7 @@ describe('checkPageQuality exposure', () => {
   );
 
   it.each(['#d4d4d4', '#e6e6e6'])(
-    'returns overexposed when the gain hides a reflection on %s paper',
+    'returns overexposed when the gain clips a reflection on %s paper',
     (paperColor) => {
       expect(
         checkAtBrightness(
@@ -140,7 +137,7 @@ describe('checkPageQuality glare', () => {
     ['the data fields', 900, 400],
     ['the portrait', 290, 480],
     ['the MRZ', 700, 965],
-  ])('marks a white spot on %s', (_, x, y) => {
+  ])('returns the region of a white spot on %s', (_, x, y) => {
     const { left, top, width, height } = checkPage(
       addSpot(page, { x, y, radius: 64 }),
     ).glare.region;
@@ -173,7 +170,7 @@ describe('checkPageQuality glare', () => {
   it.each([
     ['#f4f4f4', 'passed'],
     ['#ffffff', 'skipped'],
-  ])('gives paper of %s the status %s', (paperColor, expected) => {
+  ])('for paperColor %s returns status %s', (paperColor, expected) => {
     expect(checkPage(drawPage({ paperColor })).glare.status).toBe(expected);
   });
 });

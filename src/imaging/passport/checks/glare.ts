@@ -2,6 +2,7 @@ import type { CheckStatus } from '@/types/checks';
 import type { Point, Size } from '@/types/geometry';
 
 import { CLIPPED_LEVEL, getPercentile } from '../../checks/luma';
+import { getBounds } from '../../geometry';
 import type { PixelBuffer } from '../../raster';
 
 /** `clippedByGain` is a spot that the user's gain has clipped, which may or may not be a reflection. */
@@ -68,14 +69,14 @@ const findSpots = (
   return spots;
 };
 
-const getBounds = (spots: Spot[], { width, height }: Size): [Point, Point] => {
-  const xs = spots.map(({ x }) => x);
-  const ys = spots.map(({ y }) => y);
+/** Returns the top-left and bottom-right of all `spots`, in fractions of `size`. */
+const getSpotBounds = (spots: Spot[], size: Size): [Point, Point] => {
+  const { left, top, width, height } = getBounds(spots);
   return [
-    { x: Math.min(...xs) / width, y: Math.min(...ys) / height },
+    { x: left / size.width, y: top / size.height },
     {
-      x: (Math.max(...xs) + SPOT_SIDE) / width,
-      y: (Math.max(...ys) + SPOT_SIDE) / height,
+      x: (left + width + SPOT_SIDE) / size.width,
+      y: (top + height + SPOT_SIDE) / size.height,
     },
   ];
 };
@@ -99,12 +100,12 @@ export const findGlare = (page: PixelBuffer, gain: number): Glare => {
       (level >= clippedLevel ? MIN_CLIPPED_EXCESS : MIN_UNCLIPPED_EXCESS),
   );
   if (reflections.length > 0)
-    return { status: 'warning', bounds: getBounds(reflections, page) };
+    return { status: 'warning', bounds: getSpotBounds(reflections, page) };
   if (clippedSpots.length === 0) return { status: 'passed' };
 
   // On paper that is itself nearly clipped, a reflection and a blank area are
   // indistinguishable. If `gain` has clipped them, a lower one distinguishes them.
   return gain > 1
-    ? { status: 'clippedByGain', bounds: getBounds(clippedSpots, page) }
+    ? { status: 'clippedByGain', bounds: getSpotBounds(clippedSpots, page) }
     : { status: 'skipped' };
 };

@@ -113,7 +113,10 @@ export const measureEdgeBand = (
   return { radius, scans };
 };
 
-/** Returns the mean evidence along the line between two offsets. A scan outside the photo counts as `MIN_EDGE_SUPPORT`. */
+/**
+ * Returns the mean evidence along the line between two offsets. A scan outside the photo counts
+ * as `MIN_EDGE_SUPPORT`.
+ */
 export const measureSupport = (
   { radius, scans }: EdgeBand,
   startOffset: number,

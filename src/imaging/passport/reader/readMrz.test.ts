@@ -76,7 +76,7 @@ describe('readMrz on a legible passport', () => {
     ['bowed rows', { style: { bowMm: 1 } }],
     ['thin strokes', { style: { strokeOffset: -0.025 } }],
     ['bold strokes', { style: { strokeOffset: 0.04 } }],
-    ['a squashed page', { matrix: createAffine(1, 0, 0, 0, 0.8, 10) }],
+    ['a vertically scaled page', { matrix: createAffine(1, 0, 0, 0, 0.8, 10) }],
     ['a sheared page', { matrix: createAffine(1, 0.15, -11, 0, 1, 0) }],
     [
       'a small, tilted page on a table',
