@@ -17,8 +17,8 @@ export interface Degrader {
   drawOverImage(image: SkImage, draw: (canvas: SkCanvas) => void): SkImage;
   fillRects(image: SkImage, color: string, rects: Rect[]): SkImage;
   blurImage(image: SkImage, sigmaX: number, sigmaY: number): SkImage;
-  /** Multiplies each encoded channel by its gain, as a colored light does. */
-  tintImage(image: SkImage, gains: Gains): SkImage;
+  /** Multiplies each encoded channel by its gain, as a colored light or lens does. */
+  tintImage(image: SkImage, gains: Gains, rect?: Rect): SkImage;
   /** Changes `rect`, or the whole image without it. */
   changeExposure(image: SkImage, stops: number, rect?: Rect): SkImage;
   removeColor(image: SkImage): SkImage;
@@ -77,11 +77,7 @@ export const createDegrader = ({ Skia }: Graphics): Degrader => {
     );
   };
 
-  const tintImage = (
-    image: SkImage,
-    [red, green, blue]: Gains,
-    rect?: Rect,
-  ): SkImage =>
+  const tintImage: Degrader['tintImage'] = (image, [red, green, blue], rect) =>
     mixChannels(
       image,
       [

@@ -13,7 +13,7 @@ import type { Project } from '@/types/project';
 import { getPassportValidity, parseMrz } from './mrz';
 
 /** Raise it when a change to the checks can alter a verdict. Stored ones are then made again. */
-export const CHECKS_VERSION = 1;
+export const CHECKS_VERSION = 2;
 
 /** A problem that the editor cannot fix makes the editor's fixes pointless, so it comes first. */
 const REMEDY_ORDER: Remedy[] = ['renewPassport', 'retake', 'adjust'];

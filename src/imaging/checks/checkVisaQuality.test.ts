@@ -42,9 +42,9 @@ const HEAD_TOPICS_SKIPPED = {
 
 const LAMPLIGHT = [1, 0.87, 0.62];
 
-const checkDegraded = (degrade, options) => {
+const checkDegraded = (applyDegradation, options) => {
   const { image, head } = drawVisaPhoto(options);
-  return getOutcomes(degrade(image), head);
+  return getOutcomes(applyDegradation(image), head);
 };
 
 const checkOriginal = (options) => checkDegraded((image) => image, options);
@@ -76,6 +76,7 @@ const drawGlasses = (image) => {
   );
 };
 
+const LENS_RECT = { left: 113, top: 224, width: 174, height: 64 };
 const FACE_RECT = { left: 91, top: 180, width: 218, height: 244 };
 
 describe.each(SKIN_COLORS)('checkVisaQuality with skin %s', (skinColor) => {
@@ -139,6 +140,22 @@ describe.each(SKIN_COLORS)('checkVisaQuality with skin %s', (skinColor) => {
       eyes: 'eyesHidden',
       exposure: expect.stringMatching(/passed|skipped/),
     });
+  });
+
+  it('skips the eyes behind light gray lenses', async () => {
+    expect(
+      await checkDegraded((image) => changeExposure(image, -1.4, LENS_RECT), {
+        skinColor,
+      }),
+    ).toMatchObject({ eyes: 'skipped' });
+  });
+
+  it('skips the eyes when they are closed', async () => {
+    expect(
+      await checkDegraded((image) => coverEyes(image, skinColor, -10, 20), {
+        skinColor,
+      }),
+    ).toMatchObject({ eyes: 'skipped' });
   });
 
   it('returns only notColor for a monochrome photo', async () => {
@@ -223,10 +240,22 @@ describe('checkVisaQuality', () => {
     });
   });
 
-  it('skips the eyes behind mirrored lenses', async () => {
+  it.each(SKIN_COLORS.slice(0, 3))(
+    'returns eyesHidden for amber lenses on skin %s',
+    async (skinColor) => {
+      expect(
+        await checkDegraded(
+          (image) => tintImage(image, [0.95, 0.75, 0.4], LENS_RECT),
+          { skinColor },
+        ),
+      ).toMatchObject({ eyes: 'eyesHidden' });
+    },
+  );
+
+  it('returns eyesHidden for blue mirrored lenses', async () => {
     expect(
       await checkDegraded((image) => drawLenses(image, '#a0c8f0')),
-    ).toMatchObject({ eyes: 'skipped' });
+    ).toMatchObject({ eyes: 'eyesHidden' });
   });
 
   it.each([
@@ -297,6 +326,41 @@ describe('checkVisaQuality', () => {
     expect(
       await checkDegraded((image) => changeExposure(image, 1.5)),
     ).toMatchObject({ exposure: 'overexposed' });
+  });
+
+  it.each([
+    [1, 'passed'],
+    [1.8, 'overexposed'],
+  ])(
+    'for dark skin with a clipped sclera at %d EV returns %s',
+    async (stops, exposure) => {
+      expect(
+        await checkDegraded((image) => changeExposure(image, stops), {
+          skinColor: '#a07050',
+        }),
+      ).toMatchObject({ exposure });
+    },
+  );
+
+  it('skips the exposure when only one sclera is lit', async () => {
+    const shadeEye = (image) =>
+      changeExposure(image, -3.5, {
+        left: 200,
+        top: 238,
+        width: 80,
+        height: 22,
+      });
+    expect(
+      await checkDegraded(shadeEye, { skinColor: '#604134' }),
+    ).toMatchObject({ exposure: 'skipped' });
+  });
+
+  it('returns colorCast in strong lamplight in front of a dark blue wall', async () => {
+    expect(
+      await checkDegraded((image) => tintImage(image, [1, 0.85, 0.55]), {
+        wallColor: '#1464a0',
+      }),
+    ).toMatchObject({ color: 'colorCast' });
   });
 
   it('passes skin that clips in red alone', async () => {

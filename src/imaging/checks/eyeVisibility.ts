@@ -1,27 +1,59 @@
 import type { CheckStatus } from '@/types/checks';
 
-import type { FaceMeasures } from './faceMeasures';
+import { type FaceMeasures, hasPupilContrast } from './faceMeasures';
 
-/** Lower lid over cheek, in red, which shadowed skin keeps and a lens absorbs. */
-const MAX_LENS_RATIO = 0.55;
+interface Range {
+  min: number;
+  max: number;
+}
 
-/** Below this red level of a cheek, the ratio is noise. */
+/**
+ * Lower lid over cheek, in red, which shadowed skin keeps and a dark lens absorbs. Between the two
+ * values, a light tint and the shadow of the brows look alike.
+ */
+const RED_RATIO = { lens: 0.55, skin: 0.72 };
+
+/** The same ratio in blue, over that in red. Only a colored lens leaves `possible`. */
+const BLUE_SHIFT: Record<'usual' | 'possible', Range> = {
+  usual: { min: 0.85, max: 1.25 },
+  possible: { min: 0.7, max: 1.5 },
+};
+
+/** Below this red level of a cheek, the ratios are noise. */
 const MIN_CHEEK_RED = 25;
+
+/** Added to each blue level, since dark skin in warm light has almost none. */
+const BLUE_OFFSET = 10;
 
 /** Compares each lower lid with the cheek below it, so neither the skin tone nor the eye's shape counts. */
 export const checkEyeVisibility = ({
+  eyes,
   lowerLids,
   cheeks,
 }: FaceMeasures): CheckStatus => {
   if (cheeks.some(([red]) => red < MIN_CHEEK_RED)) return 'skipped';
-  const ratios = ([0, 1] as const).map(
-    (side) => lowerLids[side][0] / cheeks[side][0],
-  );
-  if (ratios.every((ratio) => ratio < MAX_LENS_RATIO)) return 'warning';
+  const sides = ([0, 1] as const).map((side) => {
+    const [lid, cheek] = [lowerLids[side], cheeks[side]];
+    const redRatio = lid[0] / cheek[0];
+    const blueShift =
+      (lid[2] + BLUE_OFFSET) / (redRatio * cheek[2] + BLUE_OFFSET);
+    return { redRatio, blueShift };
+  });
+  // Lenses change both sides alike. Hair, shadow and mixed light change one.
+  const areBothDark = (maxRatio: number): boolean =>
+    sides.every(({ redRatio }) => redRatio < maxRatio);
+  const areBothTinted = ({ min, max }: Range): boolean =>
+    sides.every(({ blueShift }) => blueShift < min) ||
+    sides.every(({ blueShift }) => blueShift > max);
+  if (areBothDark(RED_RATIO.lens) || areBothTinted(BLUE_SHIFT.possible))
+    return 'warning';
 
-  // A mirrored lens is bright, but it does not have the color of skin.
-  const showsSkin = lowerLids.every(([red, , blue]) => red >= blue);
-  return showsSkin && ratios.every((ratio) => ratio >= MAX_LENS_RATIO)
-    ? 'passed'
-    : 'skipped';
+  const isConclusive =
+    sides.every(({ redRatio }) => redRatio >= RED_RATIO.lens) &&
+    !areBothDark(RED_RATIO.skin) &&
+    !areBothTinted(BLUE_SHIFT.usual) &&
+    // A mirrored lens is bright, but it does not have the color of skin.
+    lowerLids.every(([red, , blue]) => red >= blue) &&
+    eyes.every(hasPupilContrast);
+  return isConclusive ? 'passed' : 'skipped';
 };

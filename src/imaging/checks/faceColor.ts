@@ -14,8 +14,20 @@ const MAX_GRAY_CHROMA = 3;
 /** Outside this range any color is close to gray. */
 const COLOR_LUMA_RANGE = { min: 20, max: 240 };
 
-/** Lamplight tints all three. A cream wall, a yellowish sclera or tanned skin is one alone. */
-const MIN_WARM_SATURATION = { background: 0.16, sclera: 0.3, skin: 0.42 };
+/**
+ * Lamplight tints both the sclera and the skin; a yellowish sclera or tanned skin is one alone.
+ * `strong` is evidence even when the background does not confirm it.
+ */
+const MIN_WARM_SATURATION = {
+  mild: { sclera: 0.3, skin: 0.42 },
+  strong: { sclera: 0.4, skin: 0.5 },
+};
+
+/** A less saturated background is neutral. */
+const MIN_BACKGROUND_SATURATION = 0.16;
+
+/** A darker background can have any color of its own, so it does not show that of the light. */
+const MIN_REFERENCE_LUMA = 160;
 
 /** Blue over red, of the background and of the sclera alike. */
 const MIN_COOL_RATIO = 1.12;
@@ -40,15 +52,20 @@ const isWarm = (color: Color, minSaturation: number): boolean =>
 
 const isCool = ([red, , blue]: Color): boolean => blue > MIN_COOL_RATIO * red;
 
-/** Returns whether the light has tinted both the face and `background`. */
-const hasTintedLight = (
+const checkWarmCast = (
   { sclera, skin }: FaceMeasures,
   background: Color,
-): boolean =>
-  (isWarm(background, MIN_WARM_SATURATION.background) &&
-    isWarm(sclera, MIN_WARM_SATURATION.sclera) &&
-    isWarm(skin, MIN_WARM_SATURATION.skin)) ||
-  (isCool(background) && isCool(sclera));
+): CheckStatus => {
+  const isFaceWarm = (degree: keyof typeof MIN_WARM_SATURATION): boolean =>
+    isWarm(sclera, MIN_WARM_SATURATION[degree].sclera) &&
+    isWarm(skin, MIN_WARM_SATURATION[degree].skin);
+  if (!isFaceWarm('mild')) return 'passed';
+  if (isWarm(background, MIN_BACKGROUND_SATURATION)) return 'warning';
+  if (getColorLuma(background) >= MIN_REFERENCE_LUMA) return 'passed';
+  // A neutral one may be a white wall in dim, white light.
+  const isNeutral = getSaturation(background) < MIN_BACKGROUND_SATURATION;
+  return isFaceWarm('strong') && !isNeutral ? 'warning' : 'skipped';
+};
 
 export const checkColorCast = (
   face: FaceMeasures,
@@ -58,5 +75,8 @@ export const checkColorCast = (
   const hasSkinHue =
     blue <= MAX_SKIN_RATIO.blueToGreen * green &&
     green <= MAX_SKIN_RATIO.greenToRed * red;
-  return hasSkinHue && !hasTintedLight(face, background) ? 'passed' : 'warning';
+  const hasCoolCast = isCool(background) && isCool(face.sclera);
+  return !hasSkinHue || hasCoolCast
+    ? 'warning'
+    : checkWarmCast(face, background);
 };

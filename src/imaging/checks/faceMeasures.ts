@@ -1,13 +1,23 @@
 import type { PixelBuffer } from '../raster';
 import type { FaceSamples } from './faceSamples';
 import { CLIPPED_LEVEL, getPercentile, toLumaImage } from './luma';
-import { type Color, getColors, getMedianColor } from './pixelColor';
+import {
+  type Color,
+  getColorLuma,
+  getColors,
+  getMedianColor,
+} from './pixelColor';
+
+export interface EyeMeasures {
+  scleraLuma: number;
+  /** The luma of the pupil and the lashes, which only stray light raises. */
+  pupilLuma: number;
+}
 
 export interface FaceMeasures {
   /** The whitest part of the eyes. It has the same reflectance in every person. */
   sclera: Color;
-  /** The luma of the pupils and lashes, which only stray light raises. */
-  pupilLuma: number;
+  eyes: [left: EyeMeasures, right: EyeMeasures];
   skin: Color;
   skinHighlightLuma: number;
   /** The fraction of the skin that has lost its detail. */
@@ -24,6 +34,14 @@ const HIGHLIGHT_FRACTION = 0.1;
 /** Warm light clips red on well-exposed skin too; detail is lost once green is within half a stop. */
 const MIN_CLIPPED_GREEN = 220;
 
+/** Pupil over sclera. A closed or covered eye has less contrast. */
+const MAX_PUPIL_TO_SCLERA_RATIO = 0.6;
+
+export const hasPupilContrast = ({
+  scleraLuma,
+  pupilLuma,
+}: EyeMeasures): boolean => pupilLuma <= MAX_PUPIL_TO_SCLERA_RATIO * scleraLuma;
+
 const measureColor = (pixels: PixelBuffer): Color =>
   getMedianColor(getColors(pixels));
 
@@ -35,6 +53,11 @@ const measureSclera = (eyeColors: Color[]): Color => {
   );
   return getMedianColor(eyeColors.filter((color) => color[2] >= minBlue));
 };
+
+const measureEye = (eye: PixelBuffer): EyeMeasures => ({
+  scleraLuma: getColorLuma(measureSclera(getColors(eye))),
+  pupilLuma: getPercentile(toLumaImage(eye).data, PUPIL_FRACTION),
+});
 
 export const measureFace = ({
   eyes,
@@ -48,11 +71,7 @@ export const measureFace = ({
   );
   return {
     sclera: measureSclera(eyes.flatMap(getColors)),
-    pupilLuma: Math.min(
-      ...eyes.map((eye) =>
-        getPercentile(toLumaImage(eye).data, PUPIL_FRACTION),
-      ),
-    ),
+    eyes: [measureEye(eyes[0]), measureEye(eyes[1])],
     skin: getMedianColor(skinColors),
     skinHighlightLuma: getPercentile(
       toLumaImage(skin).data,

@@ -44,6 +44,13 @@ describe('checkFraming', () => {
     ]);
   });
 
+  it('skips the framing of a head within the measuring error of the maximum height', () => {
+    const [framing] = checkFraming(
+      createSubject({ crownY: 400, height: 2770 }),
+    );
+    expect(framing).toEqual({ topic: 'framing', status: 'skipped' });
+  });
+
   it.each([
     ['offCenter', { translation: { x: 40, y: 0 } }],
     ['topMarginOutOfRange', { translation: { x: 0, y: 40 } }],

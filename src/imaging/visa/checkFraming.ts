@@ -21,7 +21,11 @@ import {
   mapHeadToOutput,
 } from './headRegions';
 import { explainMissingCrop } from './sourceProblem';
-import { getPositionWarnings, measureFraming } from './visaFraming';
+import {
+  getPositionWarnings,
+  isFramingConclusive,
+  measureFraming,
+} from './visaFraming';
 import { VISA_TARGETS } from './visaTargets';
 
 /** A crop with a head in its window. Heads are in source pixels. */
@@ -123,18 +127,21 @@ const toResults = (
 
 /** Returns the results of the topics `framing` and `pose`. */
 export const checkFraming = (subject: FramedSubject): CheckResult[] => {
-  const { crownStatus, rollDeg, yawDeg, pitchDeg } = subject.head;
+  const { adjust, sourceSize, head } = subject;
+  const { crownStatus, rollDeg, yawDeg, pitchDeg } = head;
   // The targets are defined for an upright head.
   const isUpright = canLevelRoll(rollDeg);
   const framingProblems = [
     ...(isUpright ? listPositionProblems(subject) : []),
-    ...(isHeadSideways(subject.head) ? [] : listOtherFaceProblems(subject)),
+    ...(isHeadSideways(head) ? [] : listOtherFaceProblems(subject)),
   ];
   return [
     ...toResults(
       'framing',
       framingProblems,
-      isUpright && crownStatus === 'traced',
+      isUpright &&
+        crownStatus === 'traced' &&
+        isFramingConclusive(measureFraming(adjust, sourceSize, head)),
     ),
     ...toResults(
       'pose',

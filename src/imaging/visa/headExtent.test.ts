@@ -128,6 +128,17 @@ describe('traceHeadExtent', () => {
       'hair that merges with a post of its color',
       { drawBackground: createRectDrawer('#33231d', 380, 0, 140, 500) },
     ],
+    [
+      'a cushion of the color of the hair behind the head',
+      {
+        drawBackground: (canvas) =>
+          canvas.drawCircle(570, 410, 90, createPaint('#33231d')),
+      },
+    ],
+    [
+      'a square headrest of the color of the hair',
+      { drawBackground: createRectDrawer('#33231d', 260, 330, 380, 330) },
+    ],
     ['a faint outline', { hairColor: '#e0dfdb', hairlineHeight: 0.3 }],
   ])('returns guessed for %s', (_, options) => {
     expect(traceExtent(drawPortrait(options)).crownStatus).toBe('guessed');

@@ -34,6 +34,17 @@ const MAX_OUTER_EVIDENCE = { top: 0, apex: -0.2 };
 /** A single point outside the source may be a stray hair. */
 const MIN_CROPPED_POINT_COUNT = 2;
 
+/**
+ * An outline that reaches `minRadius` on its diagonals, and `maxRatio` times as far as at its apex,
+ * has a corner or a lobe. The fractions are middle parts of the outline, as above.
+ */
+const DIAGONALS = {
+  innerFraction: 0.37,
+  outerFraction: 0.76,
+  minRadius: 0.95,
+  maxRatio: 1.1,
+};
+
 /** Head height over face box height, for an image in which no outline is found. */
 const HEAD_TO_BOX_RATIO = 1.3;
 
@@ -76,6 +87,24 @@ const getEars = (axis: FaceAxis): [Point, Point] => [
 
 const getCrownHeight = (outline: OutlinePoint[]): number =>
   findExtremePoint(outline, ({ height }) => height).height;
+
+const getMaxRadius = (points: OutlinePoint[]): number =>
+  Math.max(...points.map(({ radius }) => radius));
+
+/** A head is a dome. Any other shape may include an object behind it. */
+const isDomeShaped = (outline: OutlinePoint[]): boolean => {
+  const innerPoints = getMiddlePoints(outline, DIAGONALS.innerFraction);
+  const diagonalRadius = getMaxRadius(
+    getMiddlePoints(outline, DIAGONALS.outerFraction).filter(
+      (point) => !innerPoints.includes(point),
+    ),
+  );
+  const apexRadius = getMaxRadius(getMiddlePoints(outline, APEX_FRACTION));
+  return (
+    diagonalRadius < DIAGONALS.minRadius ||
+    diagonalRadius <= DIAGONALS.maxRatio * apexRadius
+  );
+};
 
 const getCrownStatus = (outline: OutlinePoint[]): CrownStatus => {
   const outsidePoints = outline.filter(
@@ -123,7 +152,10 @@ const locateHeadExtent = (
   if (!isPlausible && crownStatus !== 'cropped') return null;
   return {
     crown: getFacePoint(axis, crownHeight),
-    crownStatus,
+    crownStatus:
+      crownStatus === 'traced' && !isDomeShaped(outline)
+        ? 'guessed'
+        : crownStatus,
     sides:
       crownStatus === 'guessed'
         ? getEars(axis)

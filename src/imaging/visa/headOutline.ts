@@ -15,6 +15,8 @@ export interface OutlinePoint {
   height: number;
   /** Right of the axis, in face units. */
   offset: number;
+  /** From the center of the skull, in face units. */
+  radius: number;
   /** 0 to 1; null outside the source. */
   edgeStrength: number | null;
   /** `getHeadEvidence` just beyond the point; null outside the source. */
@@ -92,6 +94,7 @@ export const traceHeadOutline = (
     const outerSample = ray.samples[index + getSampleIndex(OUTER_DISTANCE)];
     return {
       ...getSamplePosition(ray, index),
+      radius: index / SAMPLES_PER_UNIT,
       edgeStrength: getEdgeStrength(ray, index),
       outerEvidence: outerSample ? getHeadEvidence(model, outerSample) : null,
     };

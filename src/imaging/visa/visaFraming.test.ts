@@ -114,6 +114,10 @@ describe('getFramingHints', () => {
     [{ topMargin: 0.05 }, ['moveDown']],
     [{ topMargin: 0.2 }, ['moveUp']],
     [{ crownStatus: 'guessed' }, ['crownGuessed']],
+    [{ headHeight: 0.69 }, ['nearLimit']],
+    [{ headHeight: 0.555 }, ['nearLimit']],
+    [{ topMargin: 0.085 }, ['nearLimit']],
+    [{ topMargin: 0.148 }, ['nearLimit']],
     [{ rollDeg: -85 }, ['sideways']],
   ])('for %j returns %j', (options, expected) => {
     expect(

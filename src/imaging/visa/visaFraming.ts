@@ -6,7 +6,11 @@ import { getDistance } from '../geometry';
 import { transformPoint } from '../matrix';
 import { isHeadSideways, isHeadTilted, isHeadTurned } from './headPose';
 import { getVisaMatrix } from './visaCrop';
-import { VISA_OUTPUT_SIZE, VISA_TARGETS } from './visaTargets';
+import {
+  CONCLUSIVE_RANGES,
+  VISA_OUTPUT_SIZE,
+  VISA_TARGETS,
+} from './visaTargets';
 
 /** In the units of `VISA_TARGETS`. */
 export interface Framing {
@@ -20,7 +24,8 @@ export interface Framing {
 }
 
 /** `moveUp` and `moveDown` are the direction in which to drag the photo for the top margin. */
-export type FramingHint = 'moveUp' | 'moveDown' | 'crownGuessed' | 'sideways';
+export type FramingHint =
+  'moveUp' | 'moveDown' | 'crownGuessed' | 'nearLimit' | 'sideways';
 
 export const measureFraming = (
   adjust: VisaAdjust,
@@ -49,6 +54,18 @@ export const getHeadClearance = ({
 }: Framing): number => {
   'worklet';
   return Math.min(topMargin, 1 - topMargin - headHeight, sideMargin);
+};
+
+/** Returns whether `framing` is far enough inside the targets to hold despite the measuring error. */
+export const isFramingConclusive = (framing: Framing): boolean => {
+  'worklet';
+  const { headHeight, topMargin } = CONCLUSIVE_RANGES;
+  return (
+    framing.headHeight >= headHeight.min &&
+    framing.headHeight <= headHeight.max &&
+    framing.topMargin >= topMargin.min &&
+    framing.topMargin <= topMargin.max
+  );
 };
 
 /** Returns the warnings about the size and position of `head`, worst first. */
@@ -128,10 +145,16 @@ export const getFramingHints = (
   const head = heads[findFramedHeadIndex(adjust, sourceSize, heads)];
   if (!head) return [];
   if (isHeadSideways(head)) return ['sideways'];
-  const { topMargin } = measureFraming(adjust, sourceSize, head);
+  const framing = measureFraming(adjust, sourceSize, head);
+  const { topMargin } = framing;
   const hints: FramingHint[] = [];
   if (topMargin < VISA_TARGETS.topMargin.min) hints.push('moveDown');
   if (topMargin > VISA_TARGETS.topMargin.max) hints.push('moveUp');
   if (head.crownStatus === 'guessed') hints.push('crownGuessed');
+  if (
+    getPositionWarnings(adjust, sourceSize, head).length === 0 &&
+    !isFramingConclusive(framing)
+  )
+    hints.push('nearLimit');
   return hints;
 };

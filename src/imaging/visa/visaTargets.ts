@@ -10,6 +10,15 @@ export const VISA_TARGETS = {
   maxCenterOffset: 0.05,
 };
 
+/**
+ * The measured values at which the true ones meet `VISA_TARGETS` despite the measuring error. That
+ * error is larger toward a taller head, since the outline leaves out sparse hair.
+ */
+export const CONCLUSIVE_RANGES = {
+  headHeight: { min: 0.56, max: 0.673 },
+  topMargin: { min: 0.092, max: 0.142 },
+};
+
 export const VISA_SCALE_RANGE = { min: 1, max: 6 };
 
 export const MAX_ROTATION_DEG = 15;

@@ -1,20 +1,16 @@
 import { createRange } from '@/helpers/math';
 
-import { getRow, type Scene } from './scene';
-import type { Segmentation } from './segmentation';
 import {
   findObjectByColor,
-  getSideStrips,
   MIN_OBJECT_AREA,
-  sampleClothesColors,
-  STRIP_WIDTH,
-} from './sideStrips';
+  type PersonColors,
+} from './personColors';
+import { getRow, MIN_SHOULDER_DEPTH, type Scene } from './scene';
+import type { Segmentation } from './segmentation';
+import { getSideStrips, STRIP_WIDTH } from './sideStrips';
 
 /** A shorter run of silhouette pixels in a column is a strand of hair. */
 const MIN_RUN_OFFSETS = [0, 1, 2];
-
-/** Raised shoulders reach the frame's side at this depth or below. */
-const MIN_SHOULDER_DEPTH = 0.28;
 
 /**
  * The top of a sofa, a shelf or a headboard, by its depth and its slope toward the frame's side.
@@ -58,10 +54,11 @@ const hasFurnitureEdge = (
 const findSideObject = (
   scene: Scene,
   segmentation: Segmentation,
+  { hair, clothes }: PersonColors,
   columns: number[],
 ): number[] => {
   const { frame, eyeToChin } = scene;
-  const { rowCount, foreground, silhouette, hairColors } = segmentation;
+  const { rowCount, foreground, silhouette } = segmentation;
   const indexes = createRange(rowCount)
     .flatMap((row) => columns.map((column) => row * frame.width + column))
     .filter((index) => silhouette[index] && foreground[index]);
@@ -72,10 +69,10 @@ const findSideObject = (
   if (fillsCorner || hasFurnitureEdge(scene, segmentation, columns))
     return indexes;
 
-  const personColors = [...hairColors, ...sampleClothesColors(scene)];
+  const hairAndClothes = [...hair, ...clothes];
   const firstShoulderIndex = getRow(scene, MIN_SHOULDER_DEPTH) * frame.width;
   return findObjectByColor(scene, indexes, (index) =>
-    index < firstShoulderIndex ? hairColors : personColors,
+    index < firstShoulderIndex ? hair : hairAndClothes,
   );
 };
 
@@ -97,10 +94,11 @@ const findTopObject = (
 export const findAttachedObjects = (
   scene: Scene,
   segmentation: Segmentation,
+  person: PersonColors,
 ): number[][] =>
   [
     ...getSideStrips(scene).map((columns) =>
-      findSideObject(scene, segmentation, columns),
+      findSideObject(scene, segmentation, person, columns),
     ),
     findTopObject(scene, segmentation),
   ].filter((indexes) => indexes.length > 0);

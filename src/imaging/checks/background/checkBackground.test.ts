@@ -6,6 +6,7 @@ import {
   getOutcomes,
 } from '@dev/testing/drawVisaPhoto';
 import { graphics } from '@dev/testing/graphics';
+import { createRandom } from '@dev/testing/passports/random';
 
 import { VISA_OUTPUT_SIZE } from '../../visa/visaTargets';
 import { checkVisaQuality } from '../checkVisaQuality';
@@ -21,6 +22,22 @@ const getOutcome = async (options) => {
 const createOvalDrawer = (color, x, y, width, height) => (canvas) =>
   canvas.drawOval({ x, y, width, height }, createPaint(color));
 
+/** A disc around the skull with an irregular outline. */
+const drawCurls = (canvas) => {
+  const { nextFloat } = createRandom(1);
+  const paint = createPaint(DARK_HAIR);
+  canvas.drawCircle(200, 215, 165, paint);
+  for (let angle = 0; angle < 2 * Math.PI; angle += 0.07) {
+    const radius = nextFloat(160, 172);
+    canvas.drawCircle(
+      200 + radius * Math.cos(angle),
+      215 + radius * Math.sin(angle),
+      7,
+      paint,
+    );
+  }
+};
+
 describe('checkBackground', () => {
   it.each(['white', '#b9b9b9', '#ebe0c8', '#d0e0f0'])(
     'passes wall %s',
@@ -35,6 +52,63 @@ describe('checkBackground', () => {
       expect(await getOutcome({ wallColor })).toBe('backgroundNotPlain');
     },
   );
+
+  it('is skipped for a wall that can be gray or white in weak light', async () => {
+    expect(await getOutcome({ wallColor: '#acacac' })).toBe('skipped');
+  });
+
+  it.each([
+    ['a red cushion', createOvalDrawer('#c03028', 230, 70, 150, 150)],
+    ['a brown box', createRectDrawer('#8c6e28', 200, 150, 180, 130)],
+    ['a blue headrest', createOvalDrawer('#284678', 18, 130, 364, 230)],
+  ])(
+    'warns about %s that touches the head inside the frame',
+    async (_, drawBackground) => {
+      expect(await getOutcome({ drawBackground })).toBe('backgroundNotPlain');
+    },
+  );
+
+  it.each([
+    ['a cushion', createOvalDrawer(DARK_HAIR, 230, 70, 150, 150)],
+    ['a box', createRectDrawer(DARK_HAIR, 200, 150, 180, 130)],
+    ['a ledge', createRectDrawer(DARK_HAIR, 200, 200, 180, 400)],
+    ['a headrest', createOvalDrawer(DARK_HAIR, 18, 130, 364, 230)],
+  ])(
+    'is skipped for %s in the color of the hair that touches the head',
+    async (_, drawBackground) => {
+      expect(await getOutcome({ hairColor: DARK_HAIR, drawBackground })).toBe(
+        'skipped',
+      );
+    },
+  );
+
+  it('is skipped for a hue that the person lacks, close beside the head', async () => {
+    const drawBackground = createOvalDrawer('#28783c', 52, 130, 296, 250);
+    expect(await getOutcome({ hairstyle: 'bald', drawBackground })).toBe(
+      'skipped',
+    );
+  });
+
+  it('is skipped for a curved headboard in the color of short hair', async () => {
+    const drawBackground = createOvalDrawer(DARK_HAIR, -150, 400, 700, 400);
+    expect(
+      await getOutcome({
+        hairColor: DARK_HAIR,
+        hairWidth: 1.3,
+        drawBackground,
+      }),
+    ).toBe('skipped');
+  });
+
+  it('is skipped, not warned, for a wide turban', async () => {
+    expect(
+      await getOutcome({
+        hairColor: '#e07020',
+        hairWidth: 2.2,
+        crownHeight: 1.3,
+      }),
+    ).toBe('skipped');
+  });
 
   it.each([
     [
@@ -87,6 +161,7 @@ describe('checkBackground', () => {
 
   it.each([
     ['one level edge above the chin', [0, 390, 200, 210]],
+    ['one level edge below the chin', [0, 440, 200, 160]],
     ['two level edges below the chin', [0, 440, 400, 160]],
   ])('is skipped for %s in the color of the clothes', async (_, bounds) => {
     const drawBackground = createRectDrawer(CLOTHES_COLOR, ...bounds);
@@ -130,7 +205,10 @@ describe('checkBackground', () => {
     ['a shaved head', { hairstyle: 'bald' }],
     ['a bun', { hairstyle: 'bun', crownHeight: 1.3 }],
     ['white hair', { hairColor: '#d8d8d4', hairWidth: 1.8 }],
-    ['hair nearly as wide as the frame', { hairWidth: 2.2, crownHeight: 1.2 }],
+    [
+      'curls nearly as wide as the frame',
+      { hairColor: DARK_HAIR, crownHeight: 1.2, drawBackground: drawCurls },
+    ],
     [
       'long hair',
       {

@@ -7,8 +7,10 @@ import { getPercentile } from '../luma';
 import { type Color, getChroma, getColorLuma } from '../pixelColor';
 import { findAttachedObjects } from './attachedObjects';
 import { findDetachedObjects } from './detachedObjects';
-import { getBounds } from './masks';
+import { getPixelBounds } from './masks';
 import { inspectNeckBand } from './neckObjects';
+import { samplePersonColors } from './personColors';
+import { inspectProtrusions } from './protrusions';
 import { getRow, type Scene } from './scene';
 import { type Segmentation, segmentScene } from './segmentation';
 import { findHardShadows } from './shadows';
@@ -23,6 +25,9 @@ export interface Lighting {
 
 /** A white wall underexposed by 1.5 stops. Darker walls look gray. */
 const MIN_BACKGROUND_LUMA = 160;
+
+/** Between the two levels, a gray wall and a white one in weak light look alike. */
+const MIN_LIGHT_BACKGROUND_LUMA = 185;
 
 /** Cream and pale blue are near 35. */
 const MAX_BACKGROUND_CHROMA = 48;
@@ -49,7 +54,7 @@ const getLargestRegion = ({ frame }: Scene, objects: number[][]): Rect => {
   const largest = objects.reduce((first, second) =>
     second.length > first.length ? second : first,
   );
-  const { left, top, width, height } = getBounds(largest, frame.width);
+  const { left, top, width, height } = getPixelBounds(largest, frame.width);
   return {
     left: left / frame.width,
     top: top / frame.height,
@@ -81,13 +86,17 @@ export const checkBackground = async (
 
   const segmentation = segmentScene(scene, color);
   await yieldToEventLoop();
-  const neck = inspectNeckBand(scene, color, segmentation.hairColors);
+  const person = samplePersonColors(scene);
+  const neck = inspectNeckBand(scene, segmentation, person, color);
+  await yieldToEventLoop();
+  const protrusions = inspectProtrusions(scene, segmentation, person, color);
   await yieldToEventLoop();
   const objects = [
-    ...findAttachedObjects(scene, segmentation),
+    ...protrusions.objects,
+    ...findAttachedObjects(scene, segmentation, person),
     ...findDetachedObjects(scene, segmentation),
     ...neck.objects,
-    ...findHardShadows(scene, segmentation),
+    ...findHardShadows(scene, segmentation, person),
   ];
   if (objects.length > 0)
     return createWarning(getLargestRegion(scene, objects));
@@ -104,8 +113,10 @@ export const checkBackground = async (
     return createWarning();
   const isConclusive =
     !isDark &&
+    getPercentile(visibleLuma, 0.5) >= MIN_LIGHT_BACKGROUND_LUMA &&
     !isTinted &&
     !neck.isAmbiguous &&
+    !protrusions.isAmbiguous &&
     !isSideCovered(scene, segmentation) &&
     !hasSoftPatches(scene, segmentation);
   return { topic: 'background', status: isConclusive ? 'passed' : 'skipped' };

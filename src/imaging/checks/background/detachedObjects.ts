@@ -1,8 +1,9 @@
 import {
   closeLuma,
   dilateMask,
+  erodeMask,
   findComponents,
-  getBounds,
+  getPixelBounds,
   invertMask,
   type Mask,
 } from './masks';
@@ -36,7 +37,7 @@ export const findClearPixels = (
   margin: number,
 ): Mask => {
   const { width } = scene.frame;
-  const solid = invertMask(dilateMask(invertMask(silhouette), width, 1));
+  const solid = erodeMask(silhouette, width, 1);
   const radius = Math.round(margin * scene.eyeToChin);
   return invertMask(
     dilateMask(solid, width, radius).subarray(
@@ -98,7 +99,7 @@ export const findDetachedObjects = (
     minCroppedSize: number,
   ): number[][] =>
     findComponents(mask, width).filter((component) => {
-      const bounds = getBounds(component, width);
+      const bounds = getPixelBounds(component, width);
       const minSize = component.some(isOnBorder)
         ? minCroppedSize
         : MIN_OBJECT_SIZE;

@@ -29,8 +29,12 @@ export const dilateMask = (mask: Mask, width: number, radius: number): Mask => {
   return dilated;
 };
 
+/** Shrinks `mask` by `radius` pixels along both axes. */
+export const erodeMask = (mask: Mask, width: number, radius: number): Mask =>
+  invertMask(dilateMask(invertMask(mask), width, radius));
+
 /** Returns the bounds of the pixels with `indexes`, which must not be empty. */
-export const getBounds = (indexes: number[], width: number): Rect => {
+export const getPixelBounds = (indexes: number[], width: number): Rect => {
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
   for (const index of indexes) {
     const x = index % width;

@@ -2,21 +2,15 @@ import { createRange } from '@/helpers/math';
 
 import type { Color } from '../pixelColor';
 import { isEdge, MIN_EDGE_STRENGTH, MIN_OBJECT_SIZE } from './detachedObjects';
-import { closeLuma, findComponents, getBounds } from './masks';
-import { getHeadHalfWidth, getRow, type Scene } from './scene';
-import { type Classification, classifyPixels } from './segmentation';
+import { closeLuma, findComponents, getPixelBounds } from './masks';
+import { findObjectByColor, type PersonColors } from './personColors';
+import { type Findings, getHeadHalfWidth, getRow, type Scene } from './scene';
 import {
-  findObjectByColor,
-  getSideStrips,
-  sampleClothesColors,
-} from './sideStrips';
-
-export interface NeckFindings {
-  /** The frame's pixel indexes of each object. */
-  objects: number[][];
-  /** One level edge above the chin, or two below it, can be either shoulders or furniture. */
-  isAmbiguous: boolean;
-}
+  type Classification,
+  classifyPixels,
+  type Segmentation,
+} from './segmentation';
+import { getSideStrips } from './sideStrips';
 
 /** The rows of the frame beside the jaw and the neck. Indexes count from its first row. */
 interface NeckBand extends Classification {
@@ -36,6 +30,9 @@ const EDGE_HEIGHT = 2;
 
 /** A fragment of a light shirt's outline is more elongated than this, or begins below the chin. */
 const MAX_SHAPE_ASPECT_RATIO = 2;
+
+/** Hair that reaches the shoulders covers this offset from the head's axis, beside the jaw. */
+const LONG_HAIR_OFFSET = 0.75;
 
 const classifyBand = (scene: Scene, background: Color): NeckBand => {
   const { data, width } = scene.frame;
@@ -89,7 +86,7 @@ const findEnclosedShapes = (
   );
   const headHalfWidth = getHeadHalfWidth(scene, firstRow);
   return findComponents(shapes, frame.width).filter((component) => {
-    const { left, top, width, height } = getBounds(component, frame.width);
+    const { left, top, width, height } = getPixelBounds(component, frame.width);
     return (
       top > 0 &&
       firstRow + top < getRow(scene, CHIN_DEPTH) &&
@@ -103,29 +100,46 @@ const findEnclosedShapes = (
   });
 };
 
+/** Returns whether hair hangs beside the jaw, on the side of `columns`. */
+const hasLongHair = (
+  scene: Scene,
+  { silhouette }: Segmentation,
+  columns: number[],
+): boolean => {
+  const { frame, eyeCenter, eyeToChin } = scene;
+  const step = Math.sign(columns[0]! - eyeCenter.x);
+  const x = Math.round(eyeCenter.x + step * LONG_HAIR_OFFSET * eyeToChin);
+  return silhouette[getRow(scene, BAND_DEPTHS.min) * frame.width + x] === 1;
+};
+
 /** Looks beside the neck for what cannot be hair or clothes. */
 export const inspectNeckBand = (
   scene: Scene,
+  segmentation: Segmentation,
+  { hair, clothes, chest }: PersonColors,
   background: Color,
-  hairColors: Color[],
-): NeckFindings => {
+): Findings => {
   const { width } = scene.frame;
   const band = classifyBand(scene, background);
   const strips = getSideStrips(scene);
   const toFrameIndexes = (indexes: number[]): number[] =>
     indexes.map((index) => band.firstRow * width + index);
-
-  const personColors = [...hairColors, ...sampleClothesColors(scene)];
-  const coloredObjects = strips.map((columns) => {
+  const findOtherColor = (columns: number[], palette: Color[]): number[] => {
     const indexes = createRange(band.rowCount)
       .flatMap((row) => columns.map((column) => row * width + column))
       .filter((index) => band.foreground[index]);
-    return findObjectByColor(
-      scene,
-      toFrameIndexes(indexes),
-      () => personColors,
-    );
-  });
+    return findObjectByColor(scene, toFrameIndexes(indexes), () => palette);
+  };
+
+  const coloredObjects = strips
+    .map((columns) => findOtherColor(columns, [...hair, ...clothes]))
+    .filter((indexes) => indexes.length > 0);
+  // A color that the chest lacks is a sleeve or a low object.
+  const differsFromChest = (columns: number[]): boolean =>
+    findOtherColor(
+      columns,
+      hasLongHair(scene, segmentation, columns) ? [...chest, ...hair] : chest,
+    ).length > 0;
 
   const levelEdges = strips
     .map((columns) => toFrameIndexes(findLevelEdge(scene, band, columns)))
@@ -135,9 +149,9 @@ export const inspectNeckBand = (
   return {
     objects: [
       ...findEnclosedShapes(scene, band).map(toFrameIndexes),
-      ...coloredObjects.filter((indexes) => indexes.length > 0),
+      ...coloredObjects,
       ...(highEdges.length === 2 ? [highEdges.flat()] : []),
     ],
-    isAmbiguous: highEdges.length > 0 || levelEdges.length === 2,
+    isAmbiguous: levelEdges.length > 0 || strips.some(differsFromChest),
   };
 };

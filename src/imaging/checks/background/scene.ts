@@ -22,11 +22,25 @@ export interface Scene {
   hairHalfWidth: number;
 }
 
+/** What an inspection of the scene found. */
+export interface Findings {
+  /** The frame's pixel indexes of each object. */
+  objects: number[][];
+  /** Something can be either the person or an object. */
+  isAmbiguous: boolean;
+}
+
 /** Averaging removes sensor noise and the grain of plaster, and keeps a joint between tiles. */
 const FRAME_SCALE = 1 / 3;
 
 /** Skull and ears. The rest of the person is traced from there. */
 const HEAD_HALF_WIDTH = 0.62;
+
+/** The skull is widest at this height above the eyes. */
+export const SKULL_CENTER_HEIGHT = 0.2;
+
+/** Raised shoulders reach the frame's side at this depth or below. */
+export const MIN_SHOULDER_DEPTH = 0.28;
 
 /** The depths below the crown at which hair or a head covering is sampled. */
 const HAIR_DEPTHS = [0.08, 0.16, 0.24];
@@ -64,6 +78,11 @@ export const getRow = (
     0,
     Math.min(frame.height, Math.round(eyeCenter.y + depth * eyeToChin)),
   );
+
+export const getSkullCenter = ({ eyeCenter, eyeToChin }: Scene): Point => ({
+  x: eyeCenter.x,
+  y: eyeCenter.y - SKULL_CENTER_HEIGHT * eyeToChin,
+});
 
 /** Returns half the width, in `row`, of a dome over the eyes and a column below them. */
 export const getHeadHalfWidth = (

@@ -1,6 +1,6 @@
 import type { PixelBuffer } from '../../raster';
 import { toLumaImage } from '../luma';
-import { type Color, getColor, getColorLuma } from '../pixelColor';
+import { type Color, getColorLuma } from '../pixelColor';
 import type { Mask } from './masks';
 import { getHairIndexes, getHeadHalfWidth, getRow, type Scene } from './scene';
 
@@ -17,8 +17,6 @@ export interface Segmentation extends Classification {
   rowCount: number;
   /** The head and the foreground that extends from it: hair, a head covering, or an object behind it. */
   silhouette: Mask;
-  /** Colors of the hair, the head covering or the scalp. */
-  hairColors: Color[];
 }
 
 /** Just above the chin. Below it the shoulders can reach the frame's sides. */
@@ -115,6 +113,5 @@ export const segmentScene = (scene: Scene, background: Color): Segmentation => {
     sameHue,
     foreground,
     silhouette: traceSilhouette(scene, foreground, hasLightHair),
-    hairColors: hairIndexes.map((index) => getColor(scene.frame, index)),
   };
 };

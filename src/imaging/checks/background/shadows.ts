@@ -1,6 +1,7 @@
 import { createRange } from '@/helpers/math';
 
 import { getColor, getColorDifference, getMedianColor } from '../pixelColor';
+import type { PersonColors } from './personColors';
 import { getHeadHalfWidth, type Scene } from './scene';
 import type { Segmentation } from './segmentation';
 
@@ -8,7 +9,7 @@ import type { Segmentation } from './segmentation';
 const EDGE_WIDTH = 4;
 
 /** Shadow over lit wall. Anything darker is hair or an object. */
-const LUMA_RATIO_RANGE = { min: 0.3, max: 0.75 };
+export const SHADOW_LUMA_RATIO = { min: 0.3, max: 0.75 };
 
 /** A shadow is flat, unlike gray hair. */
 const MAX_LUMA_DEVIATION = 10;
@@ -23,10 +24,11 @@ const MAX_HAIR_DIFFERENCE = 35;
 /** Returns the pixel indexes of a hard shadow beside the head, for each side that has one. */
 export const findHardShadows = (
   scene: Scene,
-  { rowCount, luma, sameHue, foreground, hairColors }: Segmentation,
+  { rowCount, luma, sameHue, foreground }: Segmentation,
+  person: PersonColors,
 ): number[][] => {
   const { frame, eyeCenter, eyeToChin } = scene;
-  const hairColor = getMedianColor(hairColors);
+  const hairColor = getMedianColor(person.hair);
   const bandOffsets = createRange(Math.ceil(MIN_SHADOW_WIDTH * eyeToChin));
 
   /** Scans `row` from a side of the frame toward the head, and returns the band behind the first edge. */
@@ -40,10 +42,10 @@ export const findHardShadows = (
       const lit = row * frame.width + firstColumn + step * inset;
       if (foreground[lit]) break;
       const shaded = lit + step * EDGE_WIDTH;
-      if (luma[shaded]! > LUMA_RATIO_RANGE.max * luma[lit]!) continue;
+      if (luma[shaded]! > SHADOW_LUMA_RATIO.max * luma[lit]!) continue;
       const band = bandOffsets.map((offset) => shaded + step * offset);
       const isShadow =
-        luma[shaded]! >= LUMA_RATIO_RANGE.min * luma[lit]! &&
+        luma[shaded]! >= SHADOW_LUMA_RATIO.min * luma[lit]! &&
         band.every(
           (index) =>
             sameHue[index] &&
