@@ -9,14 +9,14 @@ import {
   seedTraveler,
 } from '@dev/testing/seedProjects';
 import { createWarning, PASSED_CHECKS } from '@dev/testing/seedVerdict';
-import { getAnnouncements } from '@dev/testing/systemEvents';
+import { getAnnouncements, setWindowMetrics } from '@dev/testing/systemEvents';
 import {
   getButton,
   getButtonNames,
   pressButton,
   queryButton,
 } from '@dev/testing/userActions';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 
@@ -112,6 +112,34 @@ describe('problems', () => {
     await renderPreview({ sampleId: 'landscape' });
 
     expect(screen.getByText('Face not found')).toBeVisible();
+  });
+});
+
+describe('in a short window', () => {
+  const renderShortWindow = async () => {
+    const services = await renderVerdict({ checks: [BLUR] });
+    act(() =>
+      setWindowMetrics({ width: 320, height: 568, scale: 2, fontScale: 1 }),
+    );
+    return services;
+  };
+
+  it('moves the remedy to the footer, after the Back to edit row', async () => {
+    await renderShortWindow();
+
+    expect(getButtonNames(/^(Retake|Back to edit|Save JPG)$/)).toEqual([
+      'Back to edit',
+      'Retake',
+      'Save JPG',
+    ]);
+  });
+
+  it('opens the editor from the Back to edit row', async () => {
+    const services = await renderShortWindow();
+
+    await pressButton('Back to edit');
+
+    expect(screen).toHavePathname(`/editor/${getStoredVisa(services).id}`);
   });
 });
 

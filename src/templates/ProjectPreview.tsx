@@ -23,6 +23,8 @@ import { goHome } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useExport } from '@/hooks/useExport';
 import { useFileSizeText } from '@/hooks/useFileSizeText';
+import { useLargeText } from '@/hooks/useLargeText';
+import { useShortWindow } from '@/hooks/useShortWindow';
 import { useEntitlement, useSettings } from '@/hooks/useStores';
 import { useTask } from '@/hooks/useTask';
 import { useVerdict } from '@/hooks/useVerdict';
@@ -47,6 +49,8 @@ export const ProjectPreview = ({
   const exporter = useExport(task);
   const getFileSizeText = useFileSizeText();
   const cost = getExportCost(project, useSettings(), useEntitlement());
+  const isShortWindow = useShortWindow();
+  const isLargeText = useLargeText();
   const printViewRef = useRef<View>(null);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   // The checks block JavaScript, so they start only once the image is displayed.
@@ -54,6 +58,9 @@ export const ProjectPreview = ({
   const verdict = useVerdict(project, isImageDisplayed);
   const judgedVerdict = verdict.status === 'judged' ? verdict : null;
   const worstProblem = judgedVerdict?.summary.problems[0];
+  const needsRetake = (worstProblem?.remedy ?? 'adjust') !== 'adjust';
+  // In a short window the problem card ends below the fold. At large text the footer scrolls too.
+  const isRemedyPinned = isShortWindow && !isLargeText && !exporter.outcome;
   const byteLimit = BYTE_LIMITS[project.byteLimit];
 
   const shareFile = (option: ShareOption): void =>
@@ -84,6 +91,7 @@ export const ProjectPreview = ({
             exporter={exporter}
             isSaving={task.busyOperation === 'save'}
             hasProblem={worstProblem !== undefined}
+            pinnedRemedy={isRemedyPinned ? worstProblem?.remedy : undefined}
           />
         }
       >
@@ -104,7 +112,11 @@ export const ProjectPreview = ({
             />
           )}
           <HolderQuestion project={project} task={task} />
-          <VerdictCard project={project} verdict={verdict} />
+          <VerdictCard
+            project={project}
+            verdict={verdict}
+            isRemedyPinned={isRemedyPinned}
+          />
           {judgedVerdict?.summary.passport && (
             <PassportDetails passport={judgedVerdict.summary.passport} />
           )}
@@ -121,7 +133,8 @@ export const ProjectPreview = ({
           <FileActions
             project={project}
             byteCount={output.byteCount}
-            hasRetakeRow={(worstProblem?.remedy ?? 'adjust') === 'adjust'}
+            hasEditRow={isRemedyPinned && needsRetake}
+            hasRetakeRow={!needsRetake}
             usesFreeExport={cost === 'freeExport'}
             task={task}
             onSharePdf={() => shareFile('sharePdf')}

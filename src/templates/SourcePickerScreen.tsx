@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { isAllowed } from '@/actions/permissions';
 import { BottomSheet } from '@/components/BottomSheet';
@@ -23,9 +22,8 @@ import { useFileTitle } from '@/hooks/useFileTitle';
 import { useLargeText } from '@/hooks/useLargeText';
 import { usePermission } from '@/hooks/usePermission';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { useShortWindow } from '@/hooks/useShortWindow';
 import { useTask } from '@/hooks/useTask';
-
-const MIN_ADVICE_FIRST_HEIGHT = 700;
 
 export const SourcePickerScreen = (): ReactNode => {
   const { t } = useTranslation();
@@ -33,7 +31,7 @@ export const SourcePickerScreen = (): ReactNode => {
   const request = useImportRequest();
   const title = useFileTitle(request);
   const isLargeText = useLargeText();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useShortWindow();
   const task = useTask();
   const startImport = usePhotoImport(request, task);
   const permissions = {
@@ -51,7 +49,7 @@ export const SourcePickerScreen = (): ReactNode => {
     });
 
   // With large text or on a short screen, the tips would push both sources out of view.
-  const areTipsFirst = !isLargeText && height >= MIN_ADVICE_FIRST_HEIGHT;
+  const areTipsFirst = !isLargeText && !isShortWindow;
   const tips = deniedSources.length === 0 && (
     <>
       <PhotoExamples kind={request.kind} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSelectedTraveler } from '@/hooks/useSelectedTraveler';
+import { useShortWindow } from '@/hooks/useShortWindow';
 import { useTravelers } from '@/hooks/useStores';
 import { OVERLAY_COLORS } from '@/theme/tokens';
 import type { ProjectKind } from '@/types/project';
@@ -10,9 +11,6 @@ import { Thumbnail } from '../projects/Thumbnail';
 
 /** The circle's diameter, as a fraction of the window's height. */
 const DIAMETER_FRACTION = 0.26;
-
-/** A shorter window has space for the text and the buttons only. */
-const MIN_WINDOW_HEIGHT = 720;
 
 /** Back to front. Sizes and offsets are fractions of the diameter. */
 const THUMBNAIL_LAYOUTS: {
@@ -30,38 +28,40 @@ const THUMBNAIL_LAYOUTS: {
 export const PaywallArtwork = (): ReactNode => {
   const [traveler] = useSelectedTraveler(useTravelers());
   const { height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  if (useShortWindow()) return null;
   const diameter = height * DIAMETER_FRACTION;
   return (
-    <View
-      testID="paywall-artwork"
-      className="items-center justify-center self-center rounded-full bg-primaryContainer"
-      style={{ width: diameter, height: diameter }}
-    >
-      {THUMBNAIL_LAYOUTS.map(({ kind, longSide, x, y, rotation }) => (
-        <View
-          key={kind}
-          className="absolute rounded-image p-1"
-          style={{
-            backgroundColor: OVERLAY_COLORS.paper,
-            boxShadow: OVERLAY_COLORS.paperShadow,
-            transform: [
-              { translateX: x * diameter },
-              { translateY: y * diameter },
-              { rotate: rotation },
-            ],
-          }}
-        >
-          <Thumbnail
-            kind={kind}
-            path={traveler?.latestProjects[kind]?.thumbnailPath}
-            maxSize={{
-              width: longSide * diameter,
-              height: longSide * diameter,
+    <View className="grow justify-center">
+      <View
+        testID="paywall-artwork"
+        className="items-center justify-center self-center rounded-full bg-primaryContainer"
+        style={{ width: diameter, height: diameter }}
+      >
+        {THUMBNAIL_LAYOUTS.map(({ kind, longSide, x, y, rotation }) => (
+          <View
+            key={kind}
+            className="absolute rounded-image p-1"
+            style={{
+              backgroundColor: OVERLAY_COLORS.paper,
+              boxShadow: OVERLAY_COLORS.paperShadow,
+              transform: [
+                { translateX: x * diameter },
+                { translateY: y * diameter },
+                { rotate: rotation },
+              ],
             }}
-          />
-        </View>
-      ))}
+          >
+            <Thumbnail
+              kind={kind}
+              path={traveler?.latestProjects[kind]?.thumbnailPath}
+              maxSize={{
+                width: longSide * diameter,
+                height: longSide * diameter,
+              }}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { setByteLimit } from '@/actions/editProject';
-import { openRetake } from '@/hooks/navigation';
+import { openRetake, returnToEditor } from '@/hooks/navigation';
 import { useActionContext } from '@/hooks/useActionContext';
 import { useFileSizeText } from '@/hooks/useFileSizeText';
 import type { Task } from '@/hooks/useTask';
@@ -15,7 +15,8 @@ import { ListRow } from '../ListRow';
 interface FileActionsProps {
   project: Project;
   byteCount: number;
-  /** False when the verdict card already has a Retake button. */
+  /** Each is false when a button on the screen has the same action. */
+  hasEditRow: boolean;
   hasRetakeRow: boolean;
   usesFreeExport: boolean;
   task: Task;
@@ -25,6 +26,7 @@ interface FileActionsProps {
 export const FileActions = ({
   project,
   byteCount,
+  hasEditRow,
   hasRetakeRow,
   usesFreeExport,
   task,
@@ -63,6 +65,13 @@ export const FileActions = ({
           )}
           isBusy={task.busyOperation === 'share'}
           onPress={onSharePdf}
+        />
+      )}
+      {hasEditRow && (
+        <ListRow
+          icon="crop"
+          title={t('preview.backToEdit')}
+          onPress={() => returnToEditor(project.id)}
         />
       )}
       {hasRetakeRow && (

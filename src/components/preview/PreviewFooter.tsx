@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ExportCost } from '@/actions/freeExports';
 import { getNextStep } from '@/helpers/travelers';
@@ -11,6 +12,7 @@ import {
 } from '@/hooks/navigation';
 import type { Exporter } from '@/hooks/useExport';
 import { useTravelers } from '@/hooks/useStores';
+import type { Remedy } from '@/types/checks';
 import type { Project } from '@/types/project';
 import type { NextStep } from '@/types/traveler';
 
@@ -18,6 +20,7 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
 import { FreeSavesLabel } from '../FreeSavesLabel';
+import { RemedyButton } from './RemedyButton';
 
 const getStepKey = (step: NextStep): Project['kind'] | 'formGuide' => {
   if (step.type === 'formGuide') return step.type;
@@ -35,8 +38,10 @@ interface PreviewFooterProps {
   cost: ExportCost;
   exporter: Exporter;
   isSaving: boolean;
-  /** The verdict card then holds the screen's filled button. */
+  /** The remedy button is then the screen's filled button. */
   hasProblem: boolean;
+  /** Replaces Back to edit. */
+  pinnedRemedy?: Remedy;
 }
 
 /** Save JPG, and after an export the traveler's next step. Save JPG stays until a save succeeds. */
@@ -46,6 +51,7 @@ export const PreviewFooter = ({
   exporter: { outcome, startExport },
   isSaving,
   hasProblem,
+  pinnedRemedy,
 }: PreviewFooterProps): ReactNode => {
   const { t } = useTranslation();
   const traveler = useTravelers().find(({ id }) => id === project.travelerId);
@@ -53,6 +59,9 @@ export const PreviewFooter = ({
   const nextStep = isExported && traveler ? getNextStep(traveler) : null;
   const isComplete = nextStep?.type === 'formGuide';
   const hasSaveButton = !nextStep || project.status !== 'saved';
+  const hasEditButton = nextStep
+    ? !hasSaveButton && !isComplete
+    : !pinnedRemedy;
   const mainVariant = hasProblem ? 'tonal' : 'filled';
 
   return (
@@ -65,7 +74,12 @@ export const PreviewFooter = ({
         <FreeSavesLabel isCentered />
       )}
       <ButtonRow>
-        {(!nextStep || (!hasSaveButton && !isComplete)) && (
+        {pinnedRemedy && (
+          <View className="grow basis-28">
+            <RemedyButton project={project} remedy={pinnedRemedy} />
+          </View>
+        )}
+        {hasEditButton && (
           <ActionButton
             variant="tonal"
             label={t('preview.backToEdit')}
@@ -75,7 +89,7 @@ export const PreviewFooter = ({
         {hasSaveButton && (
           <ActionButton
             variant={nextStep ? 'tonal' : mainVariant}
-            icon="tray-arrow-down"
+            icon={pinnedRemedy ? undefined : 'tray-arrow-down'}
             label={t('preview.save')}
             isBusy={isSaving}
             onPress={() => startExport(project.id, 'library')}

@@ -53,7 +53,7 @@ export const Reminders = ({ kind, task }: RemindersProps): ReactNode => {
           aria-label={t('preview.officialGuidance')}
           onPress={openOfficialSite}
         >
-          <View className="min-h-12 flex-row items-start gap-2 py-1">
+          <View className="min-h-12 flex-row items-start gap-2">
             <AppIcon name="open-in-new" size={20} color="primary" />
             <AppText variant="detailLabel" color="primary">
               {t('preview.officialGuidance')}

@@ -9,9 +9,9 @@ interface TwoColumnGridProps {
 
 /** Collapses to one column at large text sizes. */
 export const TwoColumnGrid = ({ children }: TwoColumnGridProps): ReactNode => {
-  const cellWidth = useLargeText() ? 'w-full' : 'w-1/2 pr-1';
+  const cellWidth = useLargeText() ? 'w-full' : 'w-1/2 pr-2';
   return (
-    <View className="flex-row flex-wrap items-center gap-y-2">
+    <View className="flex-row flex-wrap gap-y-2">
       {Children.toArray(children).map((child, index) => (
         <View key={index} className={cellWidth}>
           {child}

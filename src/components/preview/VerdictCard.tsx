@@ -13,6 +13,7 @@ import { CheckFailureCard } from './CheckFailureCard';
 import { CheckingCard } from './CheckingCard';
 import { CheckList } from './CheckList';
 import { ProblemCard } from './ProblemCard';
+import { RemedyButton } from './RemedyButton';
 import { StatusCard } from './StatusCard';
 import { StatusHeading } from './StatusHeading';
 
@@ -60,12 +61,15 @@ const OtherChecksCard = ({
 interface VerdictCardProps {
   project: Project;
   verdict: VerdictState;
+  /** True when the footer has the remedy button. */
+  isRemedyPinned: boolean;
 }
 
 /** Renders `PassedCard` only when every check ran and passed. */
 export const VerdictCard = ({
   project,
   verdict,
+  isRemedyPinned,
 }: VerdictCardProps): ReactNode => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -106,9 +110,17 @@ export const VerdictCard = ({
       )}
       {worstProblem && (
         <ProblemCard
-          project={project}
           worstProblem={worstProblem}
           otherProblems={otherProblems}
+          remedyButton={
+            !isRemedyPinned && (
+              <RemedyButton
+                hasIcon
+                project={project}
+                remedy={worstProblem.remedy}
+              />
+            )
+          }
         />
       )}
       {isProblemFree && hasSkippedTopics && (
