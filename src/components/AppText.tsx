@@ -29,6 +29,8 @@ export const AppText = ({
   );
   return (
     <Text
+      // By default iOS wraps Korean inside words.
+      lineBreakStrategyIOS="hangul-word"
       style={[
         textStyle,
         { color: palette[color], flexShrink: 1, maxWidth: '100%' },

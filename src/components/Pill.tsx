@@ -13,6 +13,7 @@ export interface PillProps {
   tone: Tone;
   /** Replaces the tone's icon; null shows none. */
   icon?: IconName | null;
+  isFullWidth?: boolean;
 }
 
 /** A status chip. Unlike Paper's chip, its label wraps at large text sizes. */
@@ -20,13 +21,15 @@ export const Pill = ({
   label,
   tone,
   icon = TONES[tone].icon,
+  isFullWidth = false,
 }: PillProps): ReactNode => {
   const isLargeText = useLargeText();
+  const wrapClass = isLargeText ? 'flex-wrap' : '';
   const { content, container } = TONES[tone];
   return (
     <View
       testID="pill"
-      className={`max-w-full flex-row items-center gap-x-1.5 rounded-button px-2.5 py-1.5 ${isLargeText ? 'flex-wrap' : ''}`}
+      className={`max-w-full flex-row items-center gap-x-1.5 rounded-button px-2.5 py-1.5 ${isFullWidth ? 'w-full' : wrapClass}`}
       style={{ backgroundColor: usePalette()[container] }}
     >
       {icon && (

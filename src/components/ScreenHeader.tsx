@@ -35,7 +35,7 @@ export const ScreenHeader = ({
           label={t(`common.${navigationAction}`)}
           onPress={goBack}
         />
-        {!isLargeText && <View className="flex-1">{heading}</View>}
+        {!isLargeText && <View className="flex-1 py-1">{heading}</View>}
         <View className="shrink flex-row items-center">{children}</View>
       </View>
       {isLargeText && <View className="px-3 pb-2">{heading}</View>}

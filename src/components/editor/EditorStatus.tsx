@@ -53,7 +53,7 @@ const StatusArea = ({ status, onRetry }: EditorStatusProps): ReactNode => {
     >
       <View className="flex-row flex-wrap items-center justify-center gap-1.5">
         {pills.map((pill) => (
-          <Pill key={pill.label} {...pill} />
+          <Pill key={pill.label} {...pill} isFullWidth={isLargeText} />
         ))}
         {onRetry && (
           <ActionButton

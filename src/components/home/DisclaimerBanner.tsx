@@ -25,7 +25,9 @@ export const DisclaimerBanner = ({
       <AppText variant="detail" color="muted">
         {t('home.banner')}
       </AppText>
-      <View className="absolute right-0 top-1">
+      <View
+        className={`absolute right-0 ${isLargeText ? 'top-1' : 'inset-y-0 justify-center'}`}
+      >
         <IconControl
           icon="close"
           color="muted"

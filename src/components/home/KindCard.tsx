@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { openSourcePicker } from '@/hooks/navigation';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useProjectStatus } from '@/hooks/useProjectStatus';
 import { usePalette } from '@/hooks/useTheme';
 import { useToday } from '@/hooks/useToday';
@@ -34,6 +35,7 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
   const { t } = useTranslation();
   const palette = usePalette();
   const getStatusDescription = useProjectStatus(useToday());
+  const isLargeText = useLargeText();
   const { width } = useWindowDimensions();
   const maxSize = {
     width: width * IMAGE_WIDTH_FRACTION,
@@ -79,17 +81,21 @@ export const KindCard = ({ kind, traveler }: KindCardProps): ReactNode => {
         </View>
         <View className="px-1 pb-1.5 pt-2.5">
           <AppText variant="label">{title}</AppText>
-          <View className="flex-row items-center gap-1">
-            <AppIcon
-              name={status?.pill.icon ?? 'plus-circle-outline'}
-              size={16}
-              color={status ? TONES[status.pill.tone].content : 'primary'}
-            />
+          <View
+            className={`flex-row gap-1 ${isLargeText ? 'items-center' : 'items-start'}`}
+          >
+            <View className="py-0.5">
+              <AppIcon
+                name={status?.pill.icon ?? 'plus-circle-outline'}
+                size={16}
+                color={status ? TONES[status.pill.tone].content : 'primary'}
+              />
+            </View>
             <AppText
               variant="detail"
               color={status?.hasAlert ? 'warning' : 'muted'}
             >
-              {statusTexts.join(' · ')}
+              {statusTexts.join('\n')}
             </AppText>
           </View>
         </View>

@@ -51,12 +51,14 @@ export const TravelerFiles = ({
   return (
     <View className="px-4">
       <View className="flex-row items-center">
-        <View className="flex-1 py-2 pl-1">
-          <AppText variant="title" role="heading">
-            {traveler.fullName ?? name}
-          </AppText>
+        <View className="flex-1 flex-row flex-wrap items-center">
+          <View className="grow basis-28 py-2 pl-1">
+            <AppText variant="title" role="heading">
+              {traveler.fullName ?? name}
+            </AppText>
+          </View>
+          {!isLargeText && formGuideButton}
         </View>
-        {!isLargeText && formGuideButton}
         <View testID="traveler-options">
           <IconControl
             icon="account-edit-outline"
