@@ -228,6 +228,13 @@ describe('checkBackground', () => {
     },
   );
 
+  it('is skipped, not warned, for a light veil over dark hair', async () => {
+    const drawBackground = createOvalDrawer('#c4c0bc', 22, 70, 356, 700);
+    expect(await getOutcome({ hairColor: DARK_HAIR, drawBackground })).toBe(
+      'skipped',
+    );
+  });
+
   it('passes a loose strand of hair', async () => {
     const { image, head } = drawVisaPhoto();
     const strand = drawOverImage(

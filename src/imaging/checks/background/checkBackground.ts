@@ -6,7 +6,7 @@ import type { Rect } from '@/types/geometry';
 import { getPercentile } from '../luma';
 import { type Color, getChroma, getColorLuma } from '../pixelColor';
 import { findAttachedObjects } from './attachedObjects';
-import { findDetachedObjects } from './detachedObjects';
+import { inspectDetachedShapes } from './detachedObjects';
 import { getPixelBounds } from './masks';
 import { inspectNeckBand } from './neckObjects';
 import { samplePersonColors } from './personColors';
@@ -91,11 +91,14 @@ export const checkBackground = async (
   await yieldToEventLoop();
   const protrusions = inspectProtrusions(scene, segmentation, person, color);
   await yieldToEventLoop();
+  const findings = [
+    neck,
+    protrusions,
+    inspectDetachedShapes(scene, segmentation),
+  ];
   const objects = [
-    ...protrusions.objects,
     ...findAttachedObjects(scene, segmentation, person),
-    ...findDetachedObjects(scene, segmentation),
-    ...neck.objects,
+    ...findings.flatMap((finding) => finding.objects),
     ...findHardShadows(scene, segmentation, person),
   ];
   if (objects.length > 0)
@@ -115,8 +118,7 @@ export const checkBackground = async (
     !isDark &&
     getPercentile(visibleLuma, 0.5) >= MIN_LIGHT_BACKGROUND_LUMA &&
     !isTinted &&
-    !neck.isAmbiguous &&
-    !protrusions.isAmbiguous &&
+    !findings.some(({ isAmbiguous }) => isAmbiguous) &&
     !isSideCovered(scene, segmentation) &&
     !hasSoftPatches(scene, segmentation);
   return { topic: 'background', status: isConclusive ? 'passed' : 'skipped' };

@@ -1,3 +1,4 @@
+import { isCoveringEdge } from './coveringEdge';
 import {
   closeLuma,
   dilateMask,
@@ -7,7 +8,7 @@ import {
   invertMask,
   type Mask,
 } from './masks';
-import { getRow, type Scene } from './scene';
+import { type Findings, getRow, type Scene } from './scene';
 import type { Segmentation } from './segmentation';
 
 /** Distances from the silhouette that its blurred outline and loose strands of hair reach. */
@@ -68,11 +69,11 @@ export const isEdge = (
   );
 };
 
-/** Returns the pixel indexes of each object, line or pattern that lies clear of the person. */
-export const findDetachedObjects = (
+/** Looks for objects, lines and patterns that lie clear of the person. */
+export const inspectDetachedShapes = (
   scene: Scene,
   segmentation: Segmentation,
-): number[][] => {
+): Findings => {
   const { width } = scene.frame;
   const { luma, foreground } = segmentation;
   const outsideOutline = findClearPixels(scene, segmentation, MARGINS.outline);
@@ -112,10 +113,16 @@ export const findDetachedObjects = (
   const isBackgroundLine = (index: number): boolean =>
     outsideStrands[index] === 1 &&
     (isOnBorder(index) || getLineContrast(index) >= MIN_LINE_CONTRAST.strong);
-  return [
+  const components = [
     ...findLargeComponents(shapes, MIN_CROPPED_SHAPE_SIZE),
     ...findLargeComponents(shapesAndLines, MIN_OBJECT_SIZE).filter(
       (component) => component.some(isBackgroundLine),
     ),
   ];
+  return {
+    objects: components.filter(
+      (indexes) => !isCoveringEdge(scene, outsideStrands, indexes),
+    ),
+    isAmbiguous: components.length > 0,
+  };
 };
