@@ -9,7 +9,7 @@ import {
   waitForAutosave,
 } from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { performDrag, pinchPhoto } from '@dev/testing/gestures';
+import { performDrag, performPinch } from '@dev/testing/gestures';
 import { renderApp } from '@dev/testing/renderApp';
 import {
   getStoredVisa,
@@ -78,7 +78,7 @@ it('4: a photo without a face shows faceNotFound and accepts pinch and drag', as
   const services = await renderApp();
   await importSample('visa', 'landscape');
 
-  await pinchPhoto(2);
+  await performPinch(2);
   await performDrag('crop-pan', { x: 40 });
   await waitForAutosave();
 
@@ -89,7 +89,7 @@ it('4: a photo without a face shows faceNotFound and accepts pinch and drag', as
 
 it('5: an adjusted visa photo is saved as a 400 × 600 JPEG within 1,000 KB', async () => {
   const services = await renderEditor();
-  await pinchPhoto(1.05);
+  await performPinch(1.05);
 
   await pressButton('Preview');
   await pressButton('Save JPG');

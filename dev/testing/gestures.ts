@@ -45,7 +45,7 @@ export const performDrag = async (
   await flushPendingUpdates();
 };
 
-export const pinchPhoto = async (scale: number): Promise<void> => {
+export const performPinch = async (scale: number): Promise<void> => {
   const focalPoint = { focalX: VIEWPORT_CENTER.x, focalY: VIEWPORT_CENTER.y };
   act(() =>
     fireGestureHandler<PinchGesture>(
@@ -56,7 +56,7 @@ export const pinchPhoto = async (scale: number): Promise<void> => {
   await flushPendingUpdates();
 };
 
-export const twistPhoto = async (degrees: number): Promise<void> => {
+export const performRotation = async (degrees: number): Promise<void> => {
   const anchor = { anchorX: VIEWPORT_CENTER.x, anchorY: VIEWPORT_CENTER.y };
   act(() =>
     fireGestureHandler<RotationGesture>(

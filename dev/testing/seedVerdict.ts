@@ -1,10 +1,5 @@
 import { CHECKS_VERSION } from '@/helpers/verdict';
-import type {
-  CheckResult,
-  CheckTopic,
-  Inspection,
-  Problem,
-} from '@/types/checks';
+import type { CheckResult, Inspection } from '@/types/checks';
 import type { Project } from '@/types/project';
 
 import type { TestServices } from './createTestServices';
@@ -14,11 +9,6 @@ export const PASSED_CHECKS: CheckResult[] = [
   { topic: 'resolution', status: 'passed' },
   { topic: 'sharpness', status: 'passed' },
 ];
-
-export const createWarning = (
-  topic: CheckTopic,
-  problem: Problem,
-): CheckResult => ({ topic, status: 'warning', ...problem });
 
 /** Stores a rendered project with `inspection` as its current verdict, regardless of its pixels. */
 export const seedVerdict = (

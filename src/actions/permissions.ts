@@ -1,6 +1,6 @@
 import type { PermissionService, PermissionStatus } from '@/types/services';
 
-export const isAllowed = (status: PermissionStatus): boolean =>
+export const isPermissionGranted = (status: PermissionStatus): boolean =>
   status === 'granted' || status === 'limited';
 
 /** Prompts only without access: Android would otherwise repeat its limited-selection prompt. */
@@ -8,5 +8,5 @@ export const ensurePermission = async (
   service: PermissionService,
 ): Promise<PermissionStatus> => {
   const status = await service.getPermission();
-  return isAllowed(status) ? status : service.requestPermission();
+  return isPermissionGranted(status) ? status : service.requestPermission();
 };

@@ -43,6 +43,7 @@ export const scaleToLongSide = (size: Size, longSide: number): Size => {
 };
 
 export const getBounds = (points: Point[]): Rect => {
+  'worklet';
   const columns = points.map(({ x }) => x);
   const rows = points.map(({ y }) => y);
   const left = Math.min(...columns);

@@ -4,7 +4,7 @@ import {
   waitForAutosave,
 } from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { performDrag, pinchPhoto } from '@dev/testing/gestures';
+import { performDrag, performPinch } from '@dev/testing/gestures';
 import { renderApp } from '@dev/testing/renderApp';
 import { SAMPLE_FACES } from '@dev/testing/sampleFaces';
 import { getStoredVisa, seedProject } from '@dev/testing/seedProjects';
@@ -68,7 +68,7 @@ describe('pending detection', () => {
 
   it('ignores edits and stores the proposal', async () => {
     const { services, finishDetection } = await renderPendingEditor();
-    await pinchPhoto(1.1);
+    await performPinch(1.1);
     await performDrag('crop-pan', { x: 2 });
     await performDrag('rotation-dial', { x: 10 });
     await performAccessibilityAction('Rotation', 'increment');
@@ -142,7 +142,7 @@ describe('failed detection', () => {
 
   it('keeps a manual alignment after a retry', async () => {
     const services = await renderFailedEditor();
-    await pinchPhoto(2);
+    await performPinch(2);
 
     await pressButton('Try again');
     await waitForAutosave();
@@ -152,7 +152,7 @@ describe('failed detection', () => {
 
   it('replaces a manual alignment with the proposal on Reset', async () => {
     const services = await renderFailedEditor();
-    await pinchPhoto(2);
+    await performPinch(2);
 
     await pressButton('Reset');
     await waitForAutosave();

@@ -6,7 +6,7 @@ import {
   waitForAutosave,
 } from '@dev/testing/appFlows';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { pinchPhoto } from '@dev/testing/gestures';
+import { performPinch } from '@dev/testing/gestures';
 import { renderApp } from '@dev/testing/renderApp';
 import {
   getStoredProjects,
@@ -40,7 +40,7 @@ describe('autosave', () => {
   it('stores a change after 500 ms', async () => {
     const services = await renderEditor();
     const { revision } = getStoredVisa(services);
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
 
     await advanceTime(450 - FLUSH_DURATION_MS);
     expect(getStoredVisa(services).revision).toBe(revision);
@@ -52,10 +52,10 @@ describe('autosave', () => {
   it('stores a second change', async () => {
     const services = await renderEditor();
     const { scale } = getStoredVisa(services).adjust;
-    await pinchPhoto(1.5);
+    await performPinch(1.5);
     await waitForAutosave();
 
-    await pinchPhoto(2);
+    await performPinch(2);
     await waitForAutosave();
 
     expect(getStoredVisa(services).adjust.scale).toBeCloseTo(3 * scale);
@@ -67,7 +67,7 @@ describe('autosave', () => {
   ])('stores a change immediately on %s', async (_name, interruptEditing) => {
     const services = await renderEditor();
     const { scale } = getStoredVisa(services).adjust;
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
 
     await interruptEditing();
 
@@ -78,7 +78,7 @@ describe('autosave', () => {
     const { storage } = await renderEditor();
     storage.isDiskFull = true;
 
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
     await waitForAutosave();
 
     expect(screen.getByText(/out of space/)).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('autosave', () => {
   it('does not open Preview when storing the change fails', async () => {
     const { storage } = await renderEditor();
     jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('I/O error'));
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
 
     await pressButton('Preview');
 
@@ -103,10 +103,10 @@ describe('autosave', () => {
     jest
       .spyOn(storage, 'setItem')
       .mockRejectedValueOnce(new Error('I/O error'));
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
     await waitForAutosave();
 
-    await pinchPhoto(1.1);
+    await performPinch(1.1);
     await waitForAutosave();
 
     expect(screen.queryByText(/Couldn’t keep your latest change/)).toBeNull();
@@ -117,7 +117,7 @@ describe('reopening', () => {
   it('restores the stored adjustment after a restart without calling detectFaces', async () => {
     const services = await renderApp();
     await importSample('visa', 'portrait');
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
     await waitForAutosave();
 
     await renderApp(services);
@@ -138,7 +138,7 @@ describe('reopening', () => {
 
   it('sets the status of an edited project to draft', async () => {
     const services = await renderEditor({ fields: EXPORTED_FIELDS });
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
 
     await pressButton('Back');
 
@@ -152,7 +152,7 @@ describe('source image', () => {
     const readFile = jest.spyOn(services.fileSystem, 'readFile');
 
     await importSample('visa', 'portrait');
-    await pinchPhoto(1.05);
+    await performPinch(1.05);
     await pressButton('Preview');
     await pressButton('Save JPG');
 

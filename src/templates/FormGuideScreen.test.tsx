@@ -6,7 +6,7 @@ import {
   getStoredVisa,
   seedProject,
 } from '@dev/testing/seedProjects';
-import { createWarning, seedVerdict } from '@dev/testing/seedVerdict';
+import { seedVerdict } from '@dev/testing/seedVerdict';
 import {
   getButton,
   getButtonNames,
@@ -14,13 +14,15 @@ import {
 } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
+import { toWarningResult } from '@/imaging/checks/checkResult';
+
 const GUIDE_URL = '/guide/traveler-1';
 const HOLDER = {
   surname: 'SAMPLE',
   givenNames: 'ALEX',
   birthDate: '1990-01-01',
 };
-const COVERED_MRZ = createWarning('mrz', {
+const COVERED_MRZ = toWarningResult('mrz', {
   warning: 'mrzUnreadable',
   remedy: 'retake',
   cause: 'covered',

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isAllowed } from '@/actions/permissions';
+import { isPermissionGranted } from '@/actions/permissions';
 import { ActionButton } from '@/components/ActionButton';
 import { FailureToast } from '@/components/FailureToast';
 import { LoadingState } from '@/components/LoadingState';
@@ -51,7 +51,7 @@ export const LibraryScreen = (): ReactNode => {
 
   return (
     <>
-      {permission && isAllowed(permission) ? (
+      {permission && isPermissionGranted(permission) ? (
         <PhotoGridScreen
           key={`${filter.album?.id}/${filter.year}`}
           header={

@@ -4,7 +4,7 @@ import {
   renderPreview,
   renderVerdict,
 } from '@dev/testing/appFlows';
-import { pinchPhoto } from '@dev/testing/gestures';
+import { performPinch } from '@dev/testing/gestures';
 import { getStoredPassport, getStoredVisa } from '@dev/testing/seedProjects';
 import {
   flushPendingUpdates,
@@ -52,7 +52,7 @@ describe('output', () => {
     const firstSource = getOutputImage().props.source;
 
     await pressButton('Back to edit');
-    await pinchPhoto(1.1);
+    await performPinch(1.1);
     await pressButton('Preview');
 
     expect(getOutputImage()).not.toHaveProp('source', firstSource);
@@ -116,7 +116,7 @@ describe('reminders', () => {
     await renderVerdict();
 
     expect(screen.getByTestId('reminders')).toHaveTextContent(
-      /Eyes open.*Neutral face.*No hat.*No glasses glare.*Plain light background.*Check official guidance/,
+      /Eyes open.*Neutral face.*No hat or mask.*No glasses glare.*Plain light background.*Check official guidance/,
     );
   });
 

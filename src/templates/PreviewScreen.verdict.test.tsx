@@ -8,7 +8,7 @@ import {
   seedProject,
   seedTraveler,
 } from '@dev/testing/seedProjects';
-import { createWarning, PASSED_CHECKS } from '@dev/testing/seedVerdict';
+import { PASSED_CHECKS } from '@dev/testing/seedVerdict';
 import { getAnnouncements, setWindowMetrics } from '@dev/testing/systemEvents';
 import {
   getButton,
@@ -20,12 +20,17 @@ import { act, screen } from '@testing-library/react-native';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 
-const HEAD_TOO_SMALL = createWarning('framing', {
+import { toWarningResult } from '@/imaging/checks/checkResult';
+
+const HEAD_TOO_SMALL = toWarningResult('framing', {
   warning: 'headTooSmall',
   remedy: 'adjust',
 });
-const BLUR = createWarning('sharpness', { warning: 'blur', remedy: 'retake' });
-const MRZ_GLARE = createWarning('mrz', {
+const BLUR = toWarningResult('sharpness', {
+  warning: 'blur',
+  remedy: 'retake',
+});
+const MRZ_GLARE = toWarningResult('mrz', {
   warning: 'mrzUnreadable',
   remedy: 'retake',
   cause: 'glare',
@@ -95,7 +100,7 @@ describe('problems', () => {
     'selects the headTilted advice for the remedy %s',
     async (remedy, advice) => {
       await renderVerdict({
-        checks: [createWarning('pose', { warning: 'headTilted', remedy })],
+        checks: [toWarningResult('pose', { warning: 'headTilted', remedy })],
       });
 
       expect(screen.getByText(advice)).toBeVisible();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isAllowed } from '@/actions/permissions';
+import { isPermissionGranted } from '@/actions/permissions';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Card } from '@/components/Card';
 import { FailureNotice } from '@/components/FailureNotice';
@@ -44,7 +44,7 @@ export const SourcePickerScreen = (): ReactNode => {
 
   const openSource = (source: keyof typeof permissions): void =>
     task.runExclusive('permission', async () => {
-      if (isAllowed(await permissions[source].requestPermission()))
+      if (isPermissionGranted(await permissions[source].requestPermission()))
         switchImportScreen(`/${source}`, request);
     });
 

@@ -3,7 +3,11 @@ import {
   renderEditor,
   waitForAutosave,
 } from '@dev/testing/appFlows';
-import { performDrag, pinchPhoto, twistPhoto } from '@dev/testing/gestures';
+import {
+  performDrag,
+  performPinch,
+  performRotation,
+} from '@dev/testing/gestures';
 import { renderApp } from '@dev/testing/renderApp';
 import { SAMPLE_FACES } from '@dev/testing/sampleFaces';
 import { getStoredVisa } from '@dev/testing/seedProjects';
@@ -65,12 +69,12 @@ describe('subjects', () => {
 
 describe('chips', () => {
   it.each([
-    ['Head too large', () => pinchPhoto(1.4)],
-    ['Head too small', () => pinchPhoto(0.8)],
+    ['Head too large', () => performPinch(1.4)],
+    ['Head too small', () => performPinch(0.8)],
     ['Off-center', () => performDrag('crop-pan', { x: 40 })],
     ['Margin off – move up', () => performDrag('crop-pan', { y: 40 })],
     ['Margin off – move down', () => performDrag('crop-pan', { y: -30 })],
-    ['Head is tilted', () => twistPhoto(14)],
+    ['Head is tilted', () => performRotation(14)],
   ])('shows and announces "%s"', async (expectedLabel, performGesture) => {
     await renderEditor();
 
@@ -90,7 +94,7 @@ describe('chips', () => {
     await renderEditor();
     expect(screen.queryByText('Top of hair')).toBeNull();
 
-    await pinchPhoto(0.8);
+    await performPinch(0.8);
 
     expect(screen.getByText('Top of hair')).toBeVisible();
   });
@@ -98,7 +102,7 @@ describe('chips', () => {
   it('allows Preview with a warning', async () => {
     await renderEditor();
 
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
 
     expect(getButton('Preview')).toBeEnabled();
   });
@@ -121,8 +125,8 @@ describe('gestures', () => {
     onCommit.mockClear();
 
     await performDrag('crop-pan', { x: 4 });
-    await pinchPhoto(1.01);
-    await twistPhoto(0.2);
+    await performPinch(1.01);
+    await performRotation(0.2);
     await performDrag('rotation-dial', { x: 2 });
     await waitForAutosave();
 
@@ -144,7 +148,7 @@ describe('gestures', () => {
   it('limits a twist to 15 degrees', async () => {
     const services = await renderEditor();
 
-    await twistPhoto(40);
+    await performRotation(40);
     await waitForAutosave();
 
     expect(getStoredVisa(services).adjust.rotationDeg).toBe(15);
@@ -153,7 +157,7 @@ describe('gestures', () => {
   it('reports the angle of a twist on the dial', async () => {
     await renderEditor();
 
-    await twistPhoto(-7);
+    await performRotation(-7);
 
     expect(
       screen.getByRole('adjustable', { name: 'Rotation' }),
@@ -172,7 +176,7 @@ describe('gestures', () => {
   it('returns to the proposed crop on Reset', async () => {
     const services = await renderEditor();
     const proposedAdjust = getStoredVisa(services).adjust;
-    await pinchPhoto(1.4);
+    await performPinch(1.4);
     await waitForAutosave();
 
     await pressButton('Reset');

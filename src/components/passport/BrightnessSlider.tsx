@@ -7,7 +7,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
-import { formatSigned } from '@/helpers/formatSigned';
+import { formatSignedInteger } from '@/helpers/formatSignedInteger';
 import { clampValue } from '@/helpers/math';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -93,13 +93,13 @@ export const BrightnessSlider = ({
           {t('passportEditor.brightness')}
         </AppText>
         <AppText variant="caption" style={{ flexShrink: 0 }}>
-          {formatSigned(brightness)}
+          {formatSignedInteger(brightness)}
         </AppText>
       </View>
       <AdjustableArea
         label={t('passportEditor.brightness')}
         value={brightness}
-        valueText={formatSigned(brightness)}
+        valueText={formatSignedInteger(brightness)}
         limit={MAX_BRIGHTNESS}
         gesture={gesture}
         isDisabled={isDisabled}

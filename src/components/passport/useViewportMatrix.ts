@@ -8,11 +8,12 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getBounds } from '@/imaging/geometry';
 import { TRANSITION } from '@/theme/motion';
 import type { Matrix, Quad, Rect, Size } from '@/types/geometry';
 import type { PassportAdjust } from '@/types/passport';
 
-import { getBoundingRect, getViewportMatrix } from './viewportGeometry';
+import { getViewportMatrix } from './viewportGeometry';
 
 /** A `Rect` in the form that `withTiming` accepts. */
 type Bounds = Record<keyof Rect, number>;
@@ -36,14 +37,14 @@ export const useViewportMatrix = ({
   viewportSize,
 }: ViewportOptions): DerivedValue<Matrix> => {
   const [initialBounds] = useState<Bounds>(() =>
-    getBoundingRect([...visibleArea, ...adjust.get().corners]),
+    getBounds([...visibleArea, ...adjust.get().corners]),
   );
   const bounds = useSharedValue(initialBounds);
 
   useAnimatedReaction(
     () =>
       activeIndex.get() === null
-        ? getBoundingRect([...visibleArea, ...adjust.get().corners])
+        ? getBounds([...visibleArea, ...adjust.get().corners])
         : null,
     (target: Bounds | null) => {
       if (target) bounds.set(withTiming(target, TRANSITION));

@@ -1,9 +1,8 @@
-import { getDistance, getRectCorners } from '@/imaging/geometry';
+import { getBounds, getDistance, getRectCorners } from '@/imaging/geometry';
 import { transformPoint } from '@/imaging/matrix';
 import { MIN_TOUCH_TARGET } from '@/theme/tokens';
 
 import {
-  getBoundingRect,
   getHandleCenters,
   getViewportMatrix,
   VIEWPORT_PADDING,
@@ -22,7 +21,7 @@ describe('getViewportMatrix', () => {
 
       const matrix = getViewportMatrix(bounds, viewportSize, quarterTurns);
 
-      const rect = getBoundingRect(
+      const rect = getBounds(
         getRectCorners(bounds).map((corner) => transformPoint(matrix, corner)),
       );
       expect(rect[side]).toBeCloseTo(viewportSize[side] - 2 * VIEWPORT_PADDING);
@@ -45,7 +44,7 @@ describe('getHandleCenters', () => {
       height: 2,
     });
 
-    const { top } = getBoundingRect(getHandleCenters(corners, viewportSize));
+    const { top } = getBounds(getHandleCenters(corners, viewportSize));
 
     expect(top).toBe(MIN_TOUCH_TARGET / 2);
   });

@@ -15,20 +15,6 @@ export const VIEWPORT_PADDING = 32;
 export const MAGNIFIER_RADIUS = 56;
 const MAGNIFIER_MARGIN = 12;
 
-export const getBoundingRect = (points: Point[]): Rect => {
-  'worklet';
-  const xValues = points.map(({ x }) => x);
-  const yValues = points.map(({ y }) => y);
-  const left = Math.min(...xValues);
-  const top = Math.min(...yValues);
-  return {
-    left,
-    top,
-    width: Math.max(...xValues) - left,
-    height: Math.max(...yValues) - top,
-  };
-};
-
 /** Maps source pixels to the viewport so that `bounds` fits it, rotated by `quarterTurns`. */
 export const getViewportMatrix = (
   { left, top, width, height }: Rect,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
-import { formatSigned } from '@/helpers/formatSigned';
+import { formatSignedInteger } from '@/helpers/formatSignedInteger';
 import { interpolateValue } from '@/helpers/math';
 import { applyGestureStep } from '@/hooks/useCropGesture';
 import type { EditorSession } from '@/hooks/useEditorSession';
@@ -33,7 +33,7 @@ export const RotationDial = ({
     'worklet';
     return Math.round(adjust.get().rotationDeg);
   });
-  const angleText = `${formatSigned(roundedRotationDeg)}°`;
+  const angleText = `${formatSignedInteger(roundedRotationDeg)}°`;
 
   // A rotation zooms in to cover the window. Each step starts from `startAdjust`, so it is reversible.
   const gesture = useMemo(

@@ -59,6 +59,12 @@ describe('advice', () => {
     expect(advice).toEqual({ warning: 'offCenter', remedy: 'adjust' });
   });
 
+  it('names the limit for the nearLimit hint', () => {
+    const { advice } = getStatus({ hints: ['nearLimit'] });
+
+    expect(advice).toBe(t('visaEditor.nearLimit'));
+  });
+
   it('is a retake when sourceProblem is set', () => {
     const { advice } = getStatus({
       warnings: ['headTooLarge'],

@@ -78,6 +78,7 @@ const getAdvice = (
     return t(`visaEditor.margin.${moveHint}.advice`);
   if (warning) return { warning, remedy: 'adjust' };
   if (hints.includes('crownGuessed')) return t('visaEditor.crownGuessed');
+  if (hints.includes('nearLimit')) return t('visaEditor.nearLimit');
   return warnings.includes('multipleFaces')
     ? t('visaEditor.multipleFaces')
     : t('visaEditor.hint');

@@ -5,10 +5,15 @@ import type {
   Problem,
 } from '@/types/checks';
 
+export const toWarningResult = (
+  topic: CheckTopic,
+  problem: Problem,
+): CheckResult => ({ topic, status: 'warning', ...problem });
+
 /** Returns the result of a check. It carries `problem` only when `status` is `warning`. */
 export const toCheckResult = (
   topic: CheckTopic,
   status: CheckStatus,
   problem: Problem,
 ): CheckResult =>
-  status === 'warning' ? { topic, status, ...problem } : { topic, status };
+  status === 'warning' ? toWarningResult(topic, problem) : { topic, status };

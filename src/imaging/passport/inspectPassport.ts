@@ -7,10 +7,11 @@ import type { Graphics } from '@/types/graphics';
 import type { MrzRead } from '@/types/mrz';
 import type { DetectedPage, PassportAdjust } from '@/types/passport';
 
+import { toWarningResult } from '../checks/checkResult';
 import { getDistance, mapQuad } from '../geometry';
 import { transformPoint } from '../matrix';
 import { checkPageQuality } from './checks/checkPageQuality';
-import { combineResults, toWarningResult } from './checks/combineResults';
+import { combineResults } from './checks/combineResults';
 import { getUprightCorners } from './corners';
 import { createUnitHomography } from './homography';
 import { COLUMN_PITCH_MM, MRZ_WIDTH_MM } from './mrz/mrzGeometry';

@@ -1,6 +1,7 @@
 import type { CheckResult, CheckTopic, Problem } from '@/types/checks';
 import type { MrzFailureCause } from '@/types/mrz';
 
+import { toWarningResult } from '../../checks/checkResult';
 import type { PageQuality } from './checkPageQuality';
 
 export interface PageCheckInput {
@@ -15,15 +16,6 @@ export interface PageCheckInput {
 
 /** These causes describe faint or merged characters, which another problem can explain. */
 const INDIRECT_CAUSES: (MrzFailureCause | undefined)[] = ['unknown', 'blur'];
-
-export const toWarningResult = (
-  topic: CheckTopic,
-  problem: Problem,
-): CheckResult => ({
-  topic,
-  status: 'warning',
-  ...problem,
-});
 
 const toSkippedResult = (topic: CheckTopic): CheckResult => ({
   topic,
