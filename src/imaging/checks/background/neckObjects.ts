@@ -31,8 +31,8 @@ const EDGE_HEIGHT = 2;
 /** A fragment of a light shirt's outline is more elongated than this, or begins below the chin. */
 const MAX_SHAPE_ASPECT_RATIO = 2;
 
-/** Hair that reaches the shoulders covers this offset from the head's axis, beside the jaw. */
-const LONG_HAIR_OFFSET = 0.75;
+/** Hair that reaches the shoulders covers these points beside the jaw, which an ear does not. */
+const LONG_HAIR = { offset: 0.75, depths: [0.4, 0.55, 0.7] };
 
 const classifyBand = (scene: Scene, background: Color): NeckBand => {
   const { data, width } = scene.frame;
@@ -103,13 +103,15 @@ const findEnclosedShapes = (
 /** Returns whether hair hangs beside the jaw, on the side of `columns`. */
 const hasLongHair = (
   scene: Scene,
-  { silhouette }: Segmentation,
+  { foreground }: Segmentation,
   columns: number[],
 ): boolean => {
   const { frame, eyeCenter, eyeToChin } = scene;
   const step = Math.sign(columns[0]! - eyeCenter.x);
-  const x = Math.round(eyeCenter.x + step * LONG_HAIR_OFFSET * eyeToChin);
-  return silhouette[getRow(scene, BAND_DEPTHS.min) * frame.width + x] === 1;
+  const x = Math.round(eyeCenter.x + step * LONG_HAIR.offset * eyeToChin);
+  return LONG_HAIR.depths.every(
+    (depth) => foreground[getRow(scene, depth) * frame.width + x],
+  );
 };
 
 /** Looks beside the neck for what cannot be hair or clothes. */

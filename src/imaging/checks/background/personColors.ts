@@ -20,6 +20,8 @@ interface SampleGrid {
   spacing: number;
   /** The rows descend outward by this much, to stay under the shoulders. */
   slope: number;
+  /** Columns nearer to the head's axis are left out, since a neckline shows skin there. */
+  minOffset?: number;
 }
 
 const GRIDS = {
@@ -30,7 +32,13 @@ const GRIDS = {
     spacing: 0.09,
     slope: 0.6,
   },
-  chest: { depths: [1.55, 1.75], columnCount: 21, spacing: 0.08, slope: 0 },
+  chest: {
+    depths: [1.8, 2],
+    columnCount: 21,
+    spacing: 0.09,
+    slope: 0,
+    minOffset: 0.5,
+  },
 } satisfies Record<string, SampleGrid>;
 
 const MAX_COLOR_DIFFERENCE = 32;
@@ -43,11 +51,11 @@ const MIN_OBJECT_FRACTION = 0.4;
 
 const sampleGrid = (
   scene: Scene,
-  { depths, columnCount, spacing, slope }: SampleGrid,
+  { depths, columnCount, spacing, slope, minOffset = 0 }: SampleGrid,
 ): Color[] => {
-  const offsets = createRange(columnCount).map(
-    (column) => (column - (columnCount - 1) / 2) * spacing,
-  );
+  const offsets = createRange(columnCount)
+    .map((column) => (column - (columnCount - 1) / 2) * spacing)
+    .filter((offset) => Math.abs(offset) >= minOffset);
   return readColors(
     scene,
     depths.flatMap((depth) =>

@@ -82,7 +82,7 @@ const isShoulder = (
 
 const isMirrored = (
   scene: Scene,
-  { silhouette }: Segmentation,
+  solid: Mask,
   { indexes }: Protrusion,
 ): boolean => {
   const { width } = scene.frame;
@@ -91,9 +91,7 @@ const isMirrored = (
     const x = center.x - MIN_MIRRORED_RADIUS * ((index % width) - center.x);
     const y =
       center.y + MIN_MIRRORED_RADIUS * (Math.floor(index / width) - center.y);
-    return (
-      x >= 0 && x < width && silhouette[Math.round(y) * width + Math.floor(x)]
-    );
+    return x >= 0 && x < width && solid[Math.round(y) * width + Math.floor(x)];
   });
 };
 
@@ -123,7 +121,7 @@ export const inspectProtrusions = (
     matchesAnyColor(protrusion.color, [hairColor, fringeColor]) &&
     // On a bald head, `hairColor` is the scalp's.
     !matchesAnyColor(protrusion.color, [getMedianColor(person.skin)]) &&
-    isMirrored(scene, segmentation, protrusion) &&
+    isMirrored(scene, solid, protrusion) &&
     measureOutlineRoughness(scene, segmentation, solid, protrusion.indexes) >=
       MIN_HAIR_ROUGHNESS;
   const protrusions = findRegions(
