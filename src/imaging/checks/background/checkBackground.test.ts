@@ -82,6 +82,13 @@ describe('checkBackground', () => {
     },
   );
 
+  it('is skipped for a light cushion that touches white hair', async () => {
+    const drawBackground = createOvalDrawer('#bebebb', 255, 170, 120, 130);
+    expect(await getOutcome({ hairColor: '#bebebb', drawBackground })).toBe(
+      'skipped',
+    );
+  });
+
   it('is skipped for a hue that the person lacks, close beside the head', async () => {
     const drawBackground = createOvalDrawer('#28783c', 52, 130, 296, 250);
     expect(await getOutcome({ hairstyle: 'bald', drawBackground })).toBe(

@@ -104,15 +104,14 @@ export const inspectProtrusions = (
 ): Findings => {
   const { frame, eyeToChin } = scene;
   const { width } = frame;
-  const { rowCount, silhouette, foreground, sameHue, luma } = segmentation;
+  const { rowCount, visibleSilhouette, sameHue, luma } = segmentation;
   const findRegions = (mask: Mask, minArea: number): number[][] =>
     findComponents(mask, width).filter(
       ({ length }) => length >= minArea * eyeToChin ** 2,
     );
 
-  const visible = silhouette.map((value, index) => value & foreground[index]!);
   // The morphological opening removes strands of hair.
-  const solid = dilateMask(erodeMask(visible, width, 1), width, 1);
+  const solid = dilateMask(erodeMask(visibleSilhouette, width, 1), width, 1);
   const hairColor = getMedianColor(person.hair);
   const fringeColor = hairColor.map((level, channel) =>
     interpolateValue(level, background[channel]!, FRINGE_WALL_FRACTION),
@@ -141,7 +140,7 @@ export const inspectProtrusions = (
   const skull = listDomeHalfWidths(scene, SKULL, rowCount);
   const foreignHues = findForeignHues(
     scene,
-    subtractEnvelope(scene, visible, [skull, skull]),
+    subtractEnvelope(scene, visibleSilhouette, [skull, skull]),
     [...person.hair, ...person.skin, ...person.clothes, background],
   );
   const minShadowLuma = SHADOW_LUMA_RATIO.min * getColorLuma(background);

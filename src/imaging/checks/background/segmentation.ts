@@ -17,6 +17,8 @@ export interface Segmentation extends Classification {
   rowCount: number;
   /** The head and the foreground that extends from it: hair, a head covering, or an object behind it. */
   silhouette: Mask;
+  /** The same, but only the pixels that differ from the background, and none that are assumed. */
+  visibleSilhouette: Mask;
 }
 
 /** Just above the chin. Below it the shoulders can reach the frame's sides. */
@@ -33,6 +35,9 @@ const CENTER_DEPTH = 0.3;
 
 /** Hair or a head covering this light merges with the background, so its width is assumed. */
 const LIGHT_HAIR = { minLumaRatio: 0.5, minFraction: 0.25, minHalfWidth: 0.9 };
+
+/** Light hair, and an object of its color, are at least this much darker than the background. */
+const MAX_LIGHT_HAIR_LUMA_RATIO = 0.85;
 
 /** Adds the foreground that can be reached from the head without turning back toward it. */
 const traceSilhouette = (
@@ -107,11 +112,20 @@ export const segmentScene = (scene: Scene, background: Color): Segmentation => {
   ).length;
   const hasLightHair =
     lightHairCount > LIGHT_HAIR.minFraction * hairIndexes.length;
+  const silhouette = traceSilhouette(scene, foreground, hasLightHair);
+  const maxHairLuma = MAX_LIGHT_HAIR_LUMA_RATIO * getColorLuma(background);
+  const visible = hasLightHair
+    ? foreground.map((value, index) => (luma[index]! < maxHairLuma ? 1 : value))
+    : foreground;
+  const traced = hasLightHair
+    ? traceSilhouette(scene, visible, true)
+    : silhouette;
   return {
     rowCount,
     luma,
     sameHue,
     foreground,
-    silhouette: traceSilhouette(scene, foreground, hasLightHair),
+    silhouette,
+    visibleSilhouette: traced.map((value, index) => value & visible[index]!),
   };
 };
