@@ -10,11 +10,11 @@ import { inspectDetachedShapes } from './detachedObjects';
 import { getPixelBounds } from './masks';
 import { inspectNeckBand } from './neckObjects';
 import { samplePersonColors } from './personColors';
-import { inspectProtrusions } from './protrusions';
 import { getRow, type Scene } from './scene';
 import { type Segmentation, segmentScene } from './segmentation';
 import { findHardShadows } from './shadows';
 import { hasSoftPatches } from './softPatches';
+import { inspectTouchingShapes } from './touchingObjects';
 
 export interface Lighting {
   /** The photo is too dark to tell a white wall from a gray one. */
@@ -87,15 +87,11 @@ export const checkBackground = async (
   const segmentation = segmentScene(scene, color);
   await yieldToEventLoop();
   const person = samplePersonColors(scene);
-  const neck = inspectNeckBand(scene, segmentation, person, color);
+  const neck = inspectNeckBand(scene, segmentation, person);
   await yieldToEventLoop();
-  const protrusions = inspectProtrusions(scene, segmentation, person, color);
+  const touching = inspectTouchingShapes(scene, segmentation, person);
   await yieldToEventLoop();
-  const findings = [
-    neck,
-    protrusions,
-    inspectDetachedShapes(scene, segmentation),
-  ];
+  const findings = [neck, touching, inspectDetachedShapes(scene, segmentation)];
   const objects = [
     ...findAttachedObjects(scene, segmentation, person),
     ...findings.flatMap((finding) => finding.objects),

@@ -109,3 +109,9 @@ export const closeLuma = (luma: Uint8Array, width: number): Uint8Array =>
     (levels, select) => filterNeighborhood(levels, width, select),
     luma,
   );
+
+/** Returns whether `isMember` holds for more than half of the pixels with `indexes`. */
+export const isMajority = (
+  indexes: number[],
+  isMember: (index: number) => unknown,
+): boolean => 2 * indexes.filter(isMember).length > indexes.length;

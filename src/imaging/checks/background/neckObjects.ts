@@ -119,10 +119,9 @@ export const inspectNeckBand = (
   scene: Scene,
   segmentation: Segmentation,
   { hair, clothes, chest }: PersonColors,
-  background: Color,
 ): Findings => {
   const { width } = scene.frame;
-  const band = classifyBand(scene, background);
+  const band = classifyBand(scene, segmentation.background);
   const strips = getSideStrips(scene);
   const toFrameIndexes = (indexes: number[]): number[] =>
     indexes.map((index) => band.firstRow * width + index);

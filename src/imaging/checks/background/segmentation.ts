@@ -15,6 +15,8 @@ export interface Classification {
 /** The frame's pixels above `MAX_DEPTH`, classified. */
 export interface Segmentation extends Classification {
   rowCount: number;
+  /** The estimated color with which the pixels were compared. */
+  background: Color;
   /** The head and the foreground that extends from it: hair, a head covering, or an object behind it. */
   silhouette: Mask;
   /** The same, but only the pixels that differ from the background, and none that are assumed. */
@@ -122,6 +124,7 @@ export const segmentScene = (scene: Scene, background: Color): Segmentation => {
     : silhouette;
   return {
     rowCount,
+    background,
     luma,
     sameHue,
     foreground,
