@@ -5,6 +5,15 @@ const createProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testMatch,
+  // Without `engine`, Babel lowers classes and async functions, which Hermes runs as they are.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
+      },
+    ],
+  },
   // A global lookup in Jest's sandbox is slow, and the pixel loops call Math.
   sandboxInjectedGlobals: ['Math'],
   setupFiles: [

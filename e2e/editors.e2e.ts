@@ -1,31 +1,12 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { createDriver, type Driver } from './scenarios/driver';
+import { openEditor } from './scenarios/launch';
 import { dragElement } from './support/gestures';
-
-const openEditor = async (
-  page: Page,
-  kind: 'visa' | 'passport',
-  fontScale = 1,
-): Promise<Driver> => {
-  const driver = await createDriver(page, {
-    language: 'en',
-    fontScale,
-    inspectState: async () => {},
-  });
-  await driver.launchApp();
-  await driver.importSample(kind, kind === 'visa' ? 'portrait' : 'passport');
-  await driver.inspectState(
-    'detected',
-    kind === 'visa' ? 'Head size OK' : 'Page found',
-  );
-  return driver;
-};
 
 test.describe('320 × 568 at large text', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
-  test('a swipe below the picture scrolls and keeps the crop', async ({
+  test('a swipe below the viewport scrolls and keeps the crop', async ({
     page,
   }) => {
     await openEditor(page, 'visa', 2);
@@ -56,17 +37,17 @@ test('the handles of two coincident corners do not overlap', async ({
   page,
 }) => {
   const { getButton } = await openEditor(page, 'passport');
-  const moved = getButton('Bottom right corner');
-  const fixed = getButton('Top right corner');
+  const draggedHandle = getButton('Bottom right corner');
+  const fixedHandle = getButton('Top right corner');
   const getOffset = async () => {
     const [from, to] = await Promise.all([
-      moved.boundingBox(),
-      fixed.boundingBox(),
+      draggedHandle.boundingBox(),
+      fixedHandle.boundingBox(),
     ]);
     return { x: to!.x - from!.x, y: to!.y - from!.y };
   };
 
-  await dragElement(moved, await getOffset());
+  await dragElement(draggedHandle, await getOffset());
 
   const { x, y } = await getOffset();
   expect(Math.hypot(x, y)).toBeGreaterThan(47);

@@ -6,7 +6,8 @@ import { STORE_PRODUCT } from '@dev/billing.fake';
 import { expect, type Page, test } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
-import { createDriver, type Driver } from './scenarios/driver';
+import type { Driver } from './scenarios/driver';
+import { openHome } from './scenarios/launch';
 import { readSavedFiles, readSharedFiles } from './support/app';
 import { tapElement } from './support/tap';
 
@@ -21,16 +22,11 @@ const PASSPORT_FILES = {
 const getDigest = (bytes: Uint8Array): string =>
   createHash('sha256').update(bytes).digest('hex');
 
-/** Starts a fresh install, and returns a function that gives the number of touches since then. */
+/** Opens Home and returns the driver and a getter of the tap count. */
 const launchWithTapCounter = async (
   page: Page,
 ): Promise<[Driver, () => Promise<number>]> => {
-  const driver = await createDriver(page, {
-    language: 'en',
-    fontScale: 1,
-    inspectState: async () => undefined,
-  });
-  await driver.launchApp();
+  const driver = await openHome(page);
   const counter = await page.evaluateHandle(() => {
     const state = { tapCount: 0 };
     addEventListener('touchend', () => (state.tapCount += 1), true);

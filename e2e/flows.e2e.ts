@@ -1,33 +1,10 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { createDriver, type Driver } from './scenarios/driver';
+import type { Driver } from './scenarios/driver';
+import { openEditor, openHome } from './scenarios/launch';
 import { readSavedFiles, readSharedFiles, restartApp } from './support/app';
-import { dragElement, pinchElement, twistElement } from './support/gestures';
+import { dragElement, pinchElement, rotateElement } from './support/gestures';
 import { tapElement } from './support/tap';
-
-const launchDriver = async (page: Page): Promise<Driver> => {
-  const driver = await createDriver(page, {
-    language: 'en',
-    fontScale: 1,
-    inspectState: async () => undefined,
-  });
-  await driver.launchApp();
-  return driver;
-};
-
-const openVisaEditor = async (page: Page): Promise<Driver> => {
-  const driver = await launchDriver(page);
-  await driver.importSample('visa', 'portrait');
-  await page.getByText('Head size OK').waitFor();
-  return driver;
-};
-
-const openPassportEditor = async (page: Page): Promise<Driver> => {
-  const driver = await launchDriver(page);
-  await driver.importSample('passport', 'passport');
-  await page.getByText('Page found').waitFor();
-  return driver;
-};
 
 const saveJpg = async ({
   page,
@@ -50,28 +27,28 @@ const readSavedSize = async (page: Page) => {
   }, file!.bytes);
 };
 
-test('a library portrait becomes a 400 × 600 JPG', async ({ page }) => {
-  await saveJpg(await openVisaEditor(page));
+test('saves a library portrait as a 400 × 600 JPG', async ({ page }) => {
+  await saveJpg(await openEditor(page, 'visa'));
 
   expect(await readSavedSize(page)).toEqual({ width: 400, height: 600 });
 });
 
-test('a photographed booklet becomes a landscape page of 1,600 px', async ({
+test('saves a booklet photo as a landscape JPG 1,600 px wide', async ({
   page,
 }) => {
-  await saveJpg(await openPassportEditor(page));
+  await saveJpg(await openEditor(page, 'passport'));
 
   const { width, height } = await readSavedSize(page);
   expect(width).toBe(1600);
   expect(width / height).toBeCloseTo(1.42, 1);
 });
 
-test('a visa photo is saved while the browser is offline (acceptance 9)', async ({
+test('saves a visa photo while the browser is offline (acceptance 9)', async ({
   page,
   context,
 }) => {
-  // The preview loads the samples and the stand-in detector from its server; a phone has both on board.
-  const driver = await openVisaEditor(page);
+  // The preview loads the samples and the face detector from its server; on a phone both are local.
+  const driver = await openEditor(page, 'visa');
   await context.setOffline(true);
 
   await saveJpg(driver);
@@ -79,7 +56,7 @@ test('a visa photo is saved while the browser is offline (acceptance 9)', async 
   expect(await readSavedFiles(page)).toHaveLength(1);
 });
 
-test('a whole run makes no request to another origin', async ({
+test('requests no other origin while exporting both kinds', async ({
   page,
   context,
   baseURL,
@@ -89,7 +66,7 @@ test('a whole run makes no request to another origin', async ({
     origins.add(new URL(request.url()).origin),
   );
 
-  const driver = await openVisaEditor(page);
+  const driver = await openEditor(page, 'visa');
   await saveJpg(driver);
   await driver.tapButton('Next: passport page');
   await driver.tapButton('Take photo, ');
@@ -105,7 +82,7 @@ test('a whole run makes no request to another origin', async ({
 });
 
 test('an adjustment persists after a restart', async ({ page }) => {
-  const { openPreview } = await openVisaEditor(page);
+  const { openPreview } = await openEditor(page, 'visa');
   await pinchElement(page.getByTestId('viewport'), 2);
   await openPreview();
 
@@ -115,17 +92,19 @@ test('an adjustment persists after a restart', async ({ page }) => {
   await expect(page.getByText('Head too large')).toBeVisible();
 });
 
-test.describe('real touches', () => {
+test.describe('touch gestures', () => {
   test('a drag moves the face off center', async ({ page }) => {
-    await openVisaEditor(page);
+    await openEditor(page, 'visa');
     await dragElement(page.getByTestId('viewport'), { x: 80, y: 0 });
 
     await expect(page.getByText('Off-center')).toBeVisible();
   });
 
-  test('a clockwise twist rotates the photo clockwise', async ({ page }) => {
-    await openVisaEditor(page);
-    await twistElement(page.getByTestId('viewport'), 40);
+  test('a clockwise two-finger rotation increases the angle', async ({
+    page,
+  }) => {
+    await openEditor(page, 'visa');
+    await rotateElement(page.getByTestId('viewport'), 40);
 
     await expect(page.getByRole('slider')).toHaveAttribute(
       'aria-valuenow',
@@ -133,17 +112,17 @@ test.describe('real touches', () => {
     );
   });
 
-  test('dragging the brightness slider to its end gives +30', async ({
+  test('dragging the brightness slider to its end sets +30', async ({
     page,
   }) => {
-    await openPassportEditor(page);
+    await openEditor(page, 'passport');
     await dragElement(page.getByRole('slider'), { x: 130, y: 0 });
 
     await expect(page.getByText('+30')).toBeVisible();
   });
 
   test('a downward drag closes the source picker', async ({ page }) => {
-    const { tapButton } = await launchDriver(page);
+    const { tapButton } = await openHome(page);
     await tapButton('Create visa photo');
     await dragElement(page.getByText('Neutral face'), { x: 0, y: 160 });
 

@@ -4,13 +4,26 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_ARGS, findChromium } from './support/chromium';
 
-/** Not the port of `npm run dev`, so that both can run at once. */
-const TEST_PORT = '8190';
+/** Not the default port of `npm run dev`, so that both can run at once. */
+const BUILD_PORT = Number(process.env.PORT ?? 8190);
+const DEV_SERVER_PORT = BUILD_PORT + 1;
+
+/** Allows for two busy cores and an empty Metro cache. */
+const BUNDLE_TIMEOUT_MS = 600_000;
 
 const repositoryRoot = join(__dirname, '..');
-const testServerUrl = `http://localhost:${TEST_PORT}`;
 
-// The timeouts allow for two cores and an empty Metro cache.
+const getBaseUrl = (port: number): string =>
+  process.env.BASE_URL ?? `http://localhost:${port}`;
+
+const createWebServer = (command: string, port: number) => ({
+  command,
+  cwd: repositoryRoot,
+  env: { PORT: `${port}` },
+  url: getBaseUrl(port),
+  timeout: BUNDLE_TIMEOUT_MS,
+});
+
 export default defineConfig({
   outputDir: join(repositoryRoot, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
@@ -22,7 +35,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
-    baseURL: process.env.BASE_URL ?? testServerUrl,
+    baseURL: getBaseUrl(BUILD_PORT),
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
@@ -32,21 +45,24 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
-    { name: 'bundle', testMatch: 'support/bundle.setup.ts', timeout: 600_000 },
-    { name: 'phone', testMatch: '*.e2e.ts', dependencies: ['bundle'] },
     {
-      name: 'screenshots',
-      testMatch: 'screenshots.ts',
-      dependencies: ['bundle'],
+      name: 'preview',
+      testMatch: 'preview.e2e.ts',
+      // The dev server bundles on the first request, and further workers would only wait for it.
+      workers: 1,
+      timeout: BUNDLE_TIMEOUT_MS,
+      use: {
+        baseURL: getBaseUrl(DEV_SERVER_PORT),
+        actionTimeout: BUNDLE_TIMEOUT_MS,
+      },
     },
+    { name: 'phone', testMatch: '*.e2e.ts', testIgnore: 'preview.e2e.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   webServer: process.env.BASE_URL
     ? undefined
-    : {
-        command: 'node dev/start.mjs',
-        cwd: repositoryRoot,
-        env: { PORT: TEST_PORT },
-        url: testServerUrl,
-        timeout: 180_000,
-      },
+    : [
+        createWebServer('npm run dev', DEV_SERVER_PORT),
+        createWebServer('node dev/serveBuild.mjs', BUILD_PORT),
+      ],
 });

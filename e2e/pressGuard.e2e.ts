@@ -1,26 +1,11 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { createDriver, type Driver } from './scenarios/driver';
+import { openEditor } from './scenarios/launch';
 import { readSavedFiles } from './support/app';
 import { doubleTapElement } from './support/tap';
 
 /** Longer than a save or a navigation that a second tap would have started. */
 const REACTION_TIMEOUT_MS = 1500;
-
-const openEditor = async (
-  page: Page,
-  kind: 'visa' | 'passport',
-): Promise<Driver> => {
-  const driver = await createDriver(page, {
-    language: 'en',
-    fontScale: 1,
-    inspectState: async () => undefined,
-  });
-  await driver.launchApp();
-  await driver.importSample(kind, kind === 'visa' ? 'portrait' : 'passport');
-  await page.getByText(/^(Head size OK|Page found)$/).waitFor();
-  return driver;
-};
 
 test('a double tap on Preview does not save', async ({ page }) => {
   const { getButton, openPreview, tapButton } = await openEditor(page, 'visa');
@@ -57,7 +42,7 @@ test('a double tap on Share leaves its sheet open', async ({ page }) => {
   await expect(getButton('Share JPG')).toBeVisible();
 });
 
-test('a double tap on the Delete of a dialog opens nothing below it', async ({
+test("a double tap on a dialog's Delete does not press the control under it", async ({
   page,
 }) => {
   const { getButton, tapButton } = await openEditor(page, 'visa');
@@ -73,14 +58,14 @@ test('a double tap on the Delete of a dialog opens nothing below it', async ({
   await expect(page.getByTestId('project-row')).toHaveCount(0);
 });
 
-test('both taps of a double tap on an unchanged control count', async ({
+test('a double tap on an unchanged control presses it twice', async ({
   page,
 }) => {
   const { getButton, openPreview } = await openEditor(page, 'passport');
 
   await doubleTapElement(getButton('Rotate right'));
 
-  // One turn would give a portrait output, whose height is 1,600 px.
+  // A single 90° rotation would give a portrait output, whose height is 1,600 px.
   await openPreview();
   await expect(page.getByText(/^1600 × \d+ px/)).toBeVisible();
 });

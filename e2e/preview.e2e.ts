@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { openEditor } from './scenarios/launch';
 import { openApp, restartApp } from './support/app';
 
 const readControls = (page: Page) =>
@@ -11,6 +12,27 @@ const getAppTitle = (page: Page) =>
   getAppFrame(page).getByText('Bingkai', { exact: true });
 
 test.describe('in a phone-sized viewport', () => {
+  test('applies the Tailwind classes', async ({ page }) => {
+    await openApp(page);
+    await expect(page.locator('#root .flex-row').first()).toHaveCSS(
+      'flex-direction',
+      'row',
+    );
+  });
+
+  test('logs no error from launch to Preview', async ({ page }) => {
+    const errors: string[] = [];
+    page.on('pageerror', ({ message }) => errors.push(message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(message.text());
+    });
+
+    const { openPreview } = await openEditor(page, 'visa');
+    await openPreview();
+
+    expect(errors).toEqual([]);
+  });
+
   test('shows the app without the control panel', async ({ page }) => {
     await openApp(page);
     await expect(page.getByText('Bingkai', { exact: true })).toBeVisible();
@@ -26,7 +48,7 @@ test.describe('in a phone-sized viewport', () => {
     });
   });
 
-  test('requests nothing from another origin', async ({ page, baseURL }) => {
+  test('requests no other origin', async ({ page, baseURL }) => {
     const origins = new Set<string>();
     page.on('request', (request) => origins.add(new URL(request.url()).origin));
     await openApp(page);
@@ -47,7 +69,7 @@ test.describe('on a desktop', () => {
     await getAppTitle(page).waitFor();
   });
 
-  test('gives the app the window size of a phone', async ({ page }) => {
+  test("sets the app's window to 390 × 844", async ({ page }) => {
     const windowSize = await getAppTitle(page).evaluate(() => ({
       width: window.innerWidth,
       height: window.innerHeight,
@@ -55,7 +77,7 @@ test.describe('on a desktop', () => {
     expect(windowSize).toEqual({ width: 390, height: 844 });
   });
 
-  test('mirrors a control in the URL', async ({ page }) => {
+  test('writes a changed control to the URL', async ({ page }) => {
     await page.getByLabel('Camera permission').selectOption('Denied');
     await expect(page).toHaveURL('/?camera=denied');
   });

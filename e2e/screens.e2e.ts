@@ -7,7 +7,7 @@ import { PHONES, setDisplay } from './support/display';
 import { findAxeViolations, installAxe } from './support/findAxeViolations';
 import { findLayoutFaults } from './support/findLayoutFaults';
 
-/** The languages with the longest words. A run taps through its scenario at its first font scale. */
+/** The languages with the longest words. Each run performs its taps at its first font scale. */
 const RUNS = [
   { language: 'de', colorScheme: 'light', fontScales: [2, 3.1] },
   { language: 'ru', colorScheme: 'dark', fontScales: [3.1, 2] },
@@ -28,7 +28,7 @@ test('findLayoutFaults reports a label that does not wrap', async ({
   ]);
 });
 
-// Reaching a state takes longer than inspecting it, so one visit serves every inspection.
+// Reaching a state takes longer than inspecting it, so each state gets all inspections at once.
 for (const { language, colorScheme, fontScales } of RUNS) {
   test.describe(`no axe violation and no clipping (acceptance 12), ${language}, ${colorScheme}`, () => {
     test.use({ locale: language, colorScheme });

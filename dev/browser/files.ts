@@ -1,6 +1,6 @@
 import type { NamedFile } from '../fileSystem.fake';
 
-/** The URL path where start.mjs publishes the files that are not bundled. */
+/** The URL path where expoCli.mjs publishes the files that are not bundled. */
 export const VENDOR_URL = '/vendor';
 export const SAMPLES_URL = `${VENDOR_URL}/samples`;
 

@@ -13,6 +13,7 @@ Dimensions.addEventListener('change', ({ window }) => {
 
 /** Emulates the system's text size, which a browser does not have. */
 export const applyFontScale = (fontScale: number): void => {
+  if (fontScale === currentFontScale) return;
   currentFontScale = fontScale;
   // The rules are in preview.css.
   document.documentElement.classList.toggle('scaled-text', fontScale !== 1);

@@ -6,6 +6,7 @@ import type { Locator, Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import { LANGUAGE_DEFINITIONS } from '@/i18n/languages';
+import type { ProjectKind } from '@/types/project';
 import type { Language } from '@/types/settings';
 
 import { openApp } from '../support/app';
@@ -13,8 +14,8 @@ import { tapElement } from '../support/tap';
 
 const SAMPLE_DIRECTORY = join(__dirname, '../../dev/samples');
 
-/** Longer than any transition, so that an inspection sees the final layout. */
-const TRANSITION_TIMEOUT_MS = 320;
+/** Longer than any transition, so that an inspection measures the final layout. */
+const TRANSITION_DURATION_MS = 320;
 
 export interface DriverOptions {
   language: Language;
@@ -32,12 +33,12 @@ export interface Driver {
   getButton(label: string): Locator;
   tapButton(label: string): Promise<void>;
   /** Starts a project from the library, on Home. */
-  importSample(kind: 'visa' | 'passport', sampleId: SampleId): Promise<void>;
+  importSample(kind: ProjectKind, sampleId: SampleId): Promise<void>;
   /** Goes from the source sheet to the editor with a file from dev/samples, or with JPEG bytes. */
   browseFile(file: string | Buffer): Promise<void>;
   /** Waits for `expectedText`, then inspects the screen. */
   inspectState(stateName: string, expectedText: string): Promise<void>;
-  /** Waits for the checks in Preview, which depend on the picture. */
+  /** Opens Preview and waits for its checks. */
   openPreview(): Promise<void>;
 }
 
@@ -90,7 +91,7 @@ export const createDriver = async (
     },
     inspectState: async (stateName, expectedText) => {
       await getText(expectedText).waitFor();
-      await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
       await inspectState(stateName);
     },
     openPreview: async () => {

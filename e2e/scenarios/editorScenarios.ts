@@ -2,13 +2,14 @@ import type { Locator } from '@playwright/test';
 
 import type { Point } from '@/types/geometry';
 
-import { setControls } from '../support/app';
-import { dragElement, twistElement } from '../support/gestures';
+import {
+  BLOCK_OPERATIONS,
+  setControls,
+  UNBLOCK_OPERATIONS,
+} from '../support/app';
+import { dragElement, rotateElement } from '../support/gestures';
 import { tapElement } from '../support/tap';
 import type { ScreenScenario } from './driver';
-
-/** Each `setControls` with this delay completes one waiting operation and blocks the next. */
-const BLOCKED = { operationDelay: 600_000 };
 
 /** Returns `fraction` of the vector from `from` to `to`, two elements of the same size. */
 const getOffset = async (
@@ -33,15 +34,15 @@ export const runVisaEditorScenario: ScreenScenario = async ({
   await launchApp({ failure: 'detection' });
   await importSample('visa', 'portrait');
   await inspectState('editor-visa-failed', t('visaEditor.failed.title'));
-  await setControls(page, { failure: 'none', ...BLOCKED });
+  await setControls(page, { failure: 'none', ...BLOCK_OPERATIONS });
   await tapButton(t('common.retry'));
   await inspectState('editor-visa-detecting', t('visaEditor.detecting'));
-  await setControls(page, { operationDelay: 0 });
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('editor-visa', t('visaEditor.headOk'));
 
   await dragElement(viewport, { x: 0, y: 30 });
   await inspectState('editor-visa-margin', t('visaEditor.margin.moveUp.title'));
-  await twistElement(viewport, 25);
+  await rotateElement(viewport, 25);
   await inspectState('editor-visa-warnings', t('warning.headTilted.title'));
 
   await tapButton(t('editor.rotate'));
@@ -67,12 +68,12 @@ export const runVisaSubjectsScenario: ScreenScenario = async ({
   await tapButton(t('common.retake'));
   await tapButton(t('source.chooseFromLibraryHint'));
   await page.getByTestId('photo-landscape').waitFor();
-  await setControls(page, BLOCKED);
+  await setControls(page, BLOCK_OPERATIONS);
   await tapElement(page.getByTestId('photo-landscape'));
   await page.getByText(t('source.importing')).waitFor();
-  await setControls(page, BLOCKED);
+  await setControls(page, BLOCK_OPERATIONS);
   await inspectState('editor-opening', t('editor.opening'));
-  await setControls(page, { operationDelay: 0 });
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('editor-no-face', t('visaEditor.noFaceAdvice'));
 };
 

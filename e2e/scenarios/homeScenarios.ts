@@ -1,11 +1,15 @@
-import { setControls } from '../support/app';
+import {
+  BLOCK_OPERATIONS,
+  setControls,
+  UNBLOCK_OPERATIONS,
+} from '../support/app';
 import { dragElement } from '../support/gestures';
 import { tapElement } from '../support/tap';
 import type { Driver, ScreenScenario } from './driver';
 
 const LONG_NAMES = ['Muhammad Abdul Rahman', 'Muhammad Abdul Hakim'] as const;
 
-const tapBack = async ({ page, t }: Driver): Promise<void> => {
+const tapBackButton = async ({ page, t }: Driver): Promise<void> => {
   const backButton = page.getByRole('button', {
     name: t('common.back'),
     exact: true,
@@ -36,7 +40,7 @@ export const runTravelersScenario: ScreenScenario = async (driver) => {
   await tapButton(t('home.hideNotice'));
   await importSample('visa', 'portrait');
   await page.getByText(t('visaEditor.headOk')).waitFor();
-  await tapBack(driver);
+  await tapBackButton(driver);
   await inspectState('home-one-traveler', t('home.finish.visa'));
   await openTravelerSheet(driver);
   await inspectState('traveler-sheet', t('travelers.exportHint'));
@@ -80,17 +84,17 @@ export const runExportAllScenario: ScreenScenario = async (driver) => {
   await tapButton(t('home.hideNotice'));
   await importSample('visa', 'portrait');
   await page.getByText(t('visaEditor.headOk')).waitFor();
-  await tapBack(driver);
+  await tapBackButton(driver);
   await importSample('passport', 'passport');
   await page.getByText(t('passportEditor.pageFound')).waitFor();
-  await tapBack(driver);
-  await setControls(page, { operationDelay: 600_000 });
+  await tapBackButton(driver);
+  await setControls(page, BLOCK_OPERATIONS);
   await tapButton(t('exportAll.title'));
   await inspectState(
     'export-checking',
     t('exportAll.checking', { position: 1, total: 2 }),
   );
-  await setControls(page, { operationDelay: 0 });
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('export-one-traveler', t('exportAll.cost', { count: 2 }));
   await tapButton(t('exportAll.share', { count: 3 }));
 
@@ -98,7 +102,7 @@ export const runExportAllScenario: ScreenScenario = async (driver) => {
   await tapButton(t('source.chooseFromLibraryHint'));
   await tapElement(page.getByTestId('photo-landscape'));
   await page.getByText(t('warning.faceNotFound.title')).waitFor();
-  await tapBack(driver);
+  await tapBackButton(driver);
   await tapButton(t('exportAll.title'));
   await inspectState('export-issues', t('exportAll.locked'));
   await page
@@ -114,11 +118,11 @@ export const runPreferencesScenario: ScreenScenario = async (driver) => {
   await launchApp();
   await importSample('visa', 'landscape');
   await page.getByText(t('warning.faceNotFound.title')).waitFor();
-  await tapBack(driver);
+  await tapBackButton(driver);
   await tapButton(t('home.hideNotice'));
   await tapButton(t('language.title'));
   await inspectState('language', t('language.system'));
-  await tapBack(driver);
+  await tapBackButton(driver);
   await tapButton(t('settings.title'));
   await inspectState('settings', t('settings.appearance'));
   await tapButton(t('settings.deleteAll'));

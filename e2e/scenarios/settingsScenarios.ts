@@ -7,8 +7,8 @@ import {
 } from '../support/app';
 import type { ScreenScenario } from './driver';
 
-/** Longer than the scenario. */
-const SLOW_STORE = { storeDelay: 600_000 };
+/** The delay exceeds the test timeout. */
+const BLOCK_STORE = { storeDelay: 600_000 };
 
 export const runPrivacyScenario: ScreenScenario = async ({
   page,
@@ -34,7 +34,7 @@ export const runPaywallScenario: ScreenScenario = async ({
     await tapButton(t('paywall.notNow'));
     await tapButton(t('paywall.title'));
   };
-  await launchApp(SLOW_STORE, '/settings');
+  await launchApp(BLOCK_STORE, '/settings');
   await tapButton(t('paywall.title'));
   await inspectState('paywall-loading', t('paywall.loadingPrice'));
   await setControls(page, { storeDelay: 0, store: 'unavailable' });
@@ -56,7 +56,7 @@ export const runPaywallScenario: ScreenScenario = async ({
   await tapButton(t('paywall.notNow'));
   await inspectState('settings-pending', t('paywall.pending'));
   await tapButton(t('paywall.title'));
-  await setControls(page, SLOW_STORE);
+  await setControls(page, BLOCK_STORE);
   await tapButton(t('paywall.askAgain'));
   await inspectState('paywall-busy', t('paywall.askAgain'));
 

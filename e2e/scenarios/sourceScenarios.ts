@@ -1,10 +1,11 @@
-import { setControls, suspendLongTimeouts } from '../support/app';
+import {
+  BLOCK_OPERATIONS,
+  setControls,
+  suspendLongTimeouts,
+  UNBLOCK_OPERATIONS,
+} from '../support/app';
 import { tapElement } from '../support/tap';
 import type { ScreenScenario } from './driver';
-
-/** Keeps each operation busy. Setting either value lets the waiting operations finish. */
-const HELD = { operationDelay: 600_000 };
-const RELEASED = { operationDelay: 0 };
 
 export const runCameraScenario: ScreenScenario = async ({
   page,
@@ -52,9 +53,9 @@ export const runLibraryScenario: ScreenScenario = async ({
   await inspectState('camera-unavailable', t('camera.unavailableTitle'));
   await tapButton(t('source.chooseFromLibrary'));
   await inspectState('library-denied', t('library.deniedTitle'));
-  await setControls(page, { library: 'granted', ...HELD });
+  await setControls(page, { library: 'granted', ...BLOCK_OPERATIONS });
   await inspectState('library-loading', t('library.loading'));
-  await setControls(page, { failure: 'photoList', ...RELEASED });
+  await setControls(page, { failure: 'photoList', ...UNBLOCK_OPERATIONS });
   await inspectState('library-failed', t('library.errorTitle'));
   await setControls(page, { failure: 'none' });
   await tapButton(t('common.retry'));
@@ -69,9 +70,9 @@ export const runLibraryScenario: ScreenScenario = async ({
   await tapButton(t('library.allAlbums'));
   await inspectState('library-albums', 'Holidays');
   await tapButton(t('library.allAlbums'));
-  await setControls(page, HELD);
+  await setControls(page, BLOCK_OPERATIONS);
   await tapElement(page.getByTestId('photo-portrait'));
   await inspectState('library-importing', t('source.importing'));
-  await setControls(page, RELEASED);
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('library-import-failed', t('error.storageFull'));
 };

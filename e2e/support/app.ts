@@ -1,9 +1,13 @@
 import { type Controls, DEFAULT_CONTROLS } from '@dev/browser/controls';
 import type { LaunchAction } from '@dev/browser/launchOptions';
-import type { PreviewApi, PreviewState } from '@dev/browser/previewApi';
+import type { PreviewState } from '@dev/browser/previewApi';
 import type { NamedFile } from '@dev/fileSystem.fake';
 import type { SharedFile } from '@dev/sharing.fake';
-import type { JSHandle, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+/** Completes the waiting operations and blocks each later one. */
+export const BLOCK_OPERATIONS = { operationDelay: 600_000 };
+export const UNBLOCK_OPERATIONS = { operationDelay: 0 };
 
 const waitForApp = async (page: Page): Promise<void> => {
   const loadingPage = page.locator('#loading');
@@ -17,10 +21,7 @@ const waitForApp = async (page: Page): Promise<void> => {
   }
 };
 
-const getPreview = async (page: Page): Promise<JSHandle<PreviewApi>> =>
-  (await page.waitForFunction(() => window.preview)) as JSHandle<PreviewApi>;
-
-/** Opens `path` with `controls` and every other control at its default. Stored data stays. */
+/** Opens `path` with `controls` and every other control at its default. Stored data is kept. */
 export const openApp = async (
   page: Page,
   controls: Partial<Controls> = {},
@@ -47,25 +48,20 @@ export const restartApp = async (
 };
 
 /** Changes controls while the app runs. */
-export const setControls = async (
+export const setControls = (
   page: Page,
   changes: Partial<Controls>,
 ): Promise<void> =>
-  (await getPreview(page)).evaluate(
-    (preview, argument) => preview.setControls(argument),
-    changes,
-  );
+  page.evaluate((argument) => window.preview!.setControls(argument), changes);
 
-export const approvePendingPurchase = async (page: Page): Promise<void> =>
-  (await getPreview(page)).evaluate((preview) =>
-    preview.approvePendingPurchase(),
-  );
+export const approvePendingPurchase = (page: Page): Promise<void> =>
+  page.evaluate(() => window.preview!.approvePendingPurchase());
 
-export const damageStoredData = async (page: Page): Promise<void> =>
-  (await getPreview(page)).evaluate((preview) => preview.damageStoredData());
+export const damageStoredData = (page: Page): Promise<void> =>
+  page.evaluate(() => window.preview!.damageStoredData());
 
-const readPreviewState = async (page: Page): Promise<PreviewState> =>
-  (await getPreview(page)).evaluate((preview) => preview.getState());
+const readPreviewState = (page: Page): Promise<PreviewState> =>
+  page.evaluate(() => window.preview!.getState());
 
 export const readSavedFiles = async (page: Page): Promise<NamedFile[]> =>
   (await readPreviewState(page)).savedFiles;
@@ -73,7 +69,7 @@ export const readSavedFiles = async (page: Page): Promise<NamedFile[]> =>
 export const readSharedFiles = async (page: Page): Promise<SharedFile[]> =>
   (await readPreviewState(page)).sharedFiles;
 
-/** Keeps a timed state on screen: from now on, a timeout of a second or more never fires. */
+/** Keeps a timed state on screen: a later `setTimeout` of 1,000 ms or more never fires. */
 export const suspendLongTimeouts = (page: Page): Promise<void> =>
   page.evaluate(() => {
     const { setTimeout } = window;

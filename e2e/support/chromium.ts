@@ -1,9 +1,15 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference. The headless shell uses a quarter less CPU time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
-/** Keeps Chromium from making requests of its own. */
+/** Disables the GPU and Chromium's background requests. */
 export const CHROMIUM_ARGS = [
   '--disable-gpu',
   '--disable-quic',

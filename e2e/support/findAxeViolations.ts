@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type axe from 'axe-core';
 import { source as axeSource } from 'axe-core';
 
-/** Call it before the first navigation. */
+/** Must run before the first navigation. */
 export const installAxe = async (page: Page): Promise<void> => {
   await page.addInitScript(axeSource);
 };

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-/** Runs in the page. Returns one line for each visible text or control that is cut off. */
+/** Runs in the page. Returns one line for each visible text or control that is clipped. */
 const collectLayoutFaults = (): string[] => {
-  const TOLERANCE = 1.5;
+  const TOLERANCE_PX = 1.5;
   const faults: string[] = [];
 
   const findClipping = (
@@ -16,38 +16,41 @@ const collectLayoutFaults = (): string[] => {
       parent = parent.parentElement
     ) {
       const style = getComputedStyle(parent);
-      // A traveler's name is shortened on purpose.
+      // A traveler's name is truncated by design.
       if (style.textOverflow === 'ellipsis') return null;
-      // A swiped row leaves its card on purpose.
+      // A swiped row overflows its card by design.
       const isSwiped =
         parent.matches(':has(> [data-testid="project-row"])') &&
         new DOMMatrix(style.transform).e < 0;
       if (isSwiped) return null;
       if (style.overflowX === 'visible') continue;
       const bounds = parent.getBoundingClientRect();
-      // Horizontal scrolling reveals it, so from here on the scroll view itself must be in view.
+      // Scrolling reveals the element, so the ancestors are checked against the scroll view's bounds.
       if (['auto', 'scroll'].includes(style.overflowX))
         ({ left, right } = bounds);
-      if (left < bounds.left - TOLERANCE || right > bounds.right + TOLERANCE) {
+      if (
+        left < bounds.left - TOLERANCE_PX ||
+        right > bounds.right + TOLERANCE_PX
+      ) {
         return 'is clipped horizontally';
       }
       if (['auto', 'scroll'].includes(style.overflowY)) {
-        // Scrolling reveals it, so from here on the scroll view itself must be in view.
-        if (top < bounds.top - parent.scrollTop - TOLERANCE)
+        // The same applies vertically.
+        if (top < bounds.top - parent.scrollTop - TOLERANCE_PX)
           return 'is above the scrollable area';
         if (bounds.height < 48) return 'is in a scroll view under 48 px high';
         ({ top, bottom } = bounds);
       } else if (
-        top < bounds.top - TOLERANCE ||
-        bottom > bounds.bottom + TOLERANCE
+        top < bounds.top - TOLERANCE_PX ||
+        bottom > bounds.bottom + TOLERANCE_PX
       ) {
         return 'is clipped vertically';
       }
     }
     const isOnScreen =
-      left >= -TOLERANCE &&
-      right <= innerWidth + TOLERANCE &&
-      bottom <= innerHeight + TOLERANCE;
+      left >= -TOLERANCE_PX &&
+      right <= innerWidth + TOLERANCE_PX &&
+      bottom <= innerHeight + TOLERANCE_PX;
     return isOnScreen ? null : 'is off the screen';
   };
 

@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import type { Point } from '@/types/geometry';
 
-// A recognizer starts only past its activation threshold, so the app sees less movement than
+// A recognizer starts only past its activation threshold, so the app receives less movement than
 // these functions send. Assert the direction and a range, not an exact value.
 
 const MOVE_COUNT = 16;
@@ -69,7 +69,10 @@ export const pinchElement = (target: Locator, scale: number): Promise<void> =>
   );
 
 /** Rotates two fingers about the target's center; positive `degrees` is clockwise. */
-export const twistElement = (target: Locator, degrees: number): Promise<void> =>
+export const rotateElement = (
+  target: Locator,
+  degrees: number,
+): Promise<void> =>
   performGesture(target, (progress) =>
     getOppositeOffsets(FINGER_RADIUS, (degrees * progress * Math.PI) / 180),
   );

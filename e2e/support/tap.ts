@@ -12,7 +12,7 @@ const getTapPosition = async (target: Locator): Promise<Point> => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
-/** Taps deliberately: at the position of the previous tap it first waits out the press guard. */
+/** Taps `target`. Near the previous tap, it first waits for the double-tap timeout. */
 export const tapElement = async (target: Locator): Promise<void> => {
   const page = target.page();
   const position = await getTapPosition(target);
@@ -24,7 +24,7 @@ export const tapElement = async (target: Locator): Promise<void> => {
   await target.tap();
 };
 
-/** Sends two touches to the position of `target`, whatever is there at the second. */
+/** Sends two touches to the position of `target`, even if another element replaces it after the first. */
 export const doubleTapElement = async (
   target: Locator,
   intervalMs = 250,

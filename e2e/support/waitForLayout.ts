@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Runs in the page. Resolves after three frames in a row in which no text has moved or faded. */
+/** Runs in the page. Resolves after three consecutive frames with unchanged text bounds and opacities. */
 const waitForStableFrames = async (): Promise<void> => {
   const STABLE_FRAME_COUNT = 3;
   const readLayout = (): string =>
