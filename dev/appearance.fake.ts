@@ -1,6 +1,6 @@
 import type { AppearanceService, ThemePreference } from '@/types/services';
 
-export interface FakeAppearance extends AppearanceService {
+interface FakeAppearance extends AppearanceService {
   themePreference: ThemePreference;
   windowColor: string | null;
   isSplashScreenVisible: boolean;

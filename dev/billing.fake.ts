@@ -7,7 +7,7 @@ import {
 
 import { waitForDelay } from './delay';
 
-/** The one product in the fake store's catalog. */
+/** The only product in the fake store's catalog. */
 export const STORE_PRODUCT = { id: 'com.bingkai.app.unlock', price: '$2.99' };
 
 export const STORE_BEHAVIORS = [
@@ -18,11 +18,11 @@ export const STORE_BEHAVIORS = [
   'pending',
 ] as const;
 
-export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
+type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
 
 /**
- * The product's state in the user's store account. Only `restore` finds a `restorable`
- * purchase; a `synced` one also reaches the listener at launch.
+ * The product's state in the user's store account. Only `restore` returns a `restorable`
+ * purchase; a `synced` one is also passed to the listener at launch.
  */
 export const PURCHASE_STATES = [
   'none',
@@ -40,7 +40,7 @@ export interface FakeBillingOptions {
   onPurchaseStateChange?: (purchaseState: PurchaseState) => void;
 }
 
-export interface FakeBilling extends BillingService {
+interface FakeBilling extends BillingService {
   behavior: StoreBehavior;
   delayMs: number;
   purchaseState: PurchaseState;
@@ -80,8 +80,8 @@ export const createFakeBilling = ({
     await Promise.allSettled([listener?.onOwned(STORE_PRODUCT.id)]);
   };
 
-  /** Reports a refusal too, as Google Play does. */
-  const reportPending = async (): Promise<void> => {
+  /** Also reports an empty list after a declined purchase, as Google Play does. */
+  const reportPendingProducts = async (): Promise<void> => {
     const productIds =
       billing.purchaseState === 'pending' ? [STORE_PRODUCT.id] : [];
     await Promise.allSettled([listener?.onPendingChange(productIds)]);
@@ -110,7 +110,7 @@ export const createFakeBilling = ({
       }
       if (billing.behavior === 'pending' && !isOwned()) {
         setPurchaseState('pending');
-        await reportPending();
+        await reportPendingProducts();
       }
       if (billing.behavior !== 'succeed') {
         return { ok: false, reason: FAILURES[billing.behavior] };
@@ -123,7 +123,7 @@ export const createFakeBilling = ({
       if (billing.behavior === 'unavailable' || billing.behavior === 'error') {
         throw new BillingError(billing.behavior);
       }
-      await reportPending();
+      await reportPendingProducts();
       if (!isOwned()) return [];
       await deliverPurchase();
       return [STORE_PRODUCT.id];
@@ -133,7 +133,7 @@ export const createFakeBilling = ({
       if (billing.behavior !== 'unavailable') {
         void (billing.purchaseState === 'synced'
           ? deliverPurchase()
-          : reportPending());
+          : reportPendingProducts());
       }
       return () => {
         if (listener === purchaseListener) listener = null;

@@ -15,11 +15,11 @@ import { createFakePermission, type FakePermission } from './permission.fake';
 /** `start` makes the viewfinder call `onError`; `capture` makes `capturePhoto` reject. */
 export type CameraError = 'none' | 'start' | 'capture';
 
-export type CameraPicture = Pick<PhotoSource, 'uri' | 'size'>;
+type CameraPicture = Pick<PhotoSource, 'uri' | 'size'>;
 
 type ViewfinderState = Pick<ViewfinderProps, 'facing' | 'isTorchOn'>;
 
-export interface FakeCameraOptions {
+interface FakeCameraOptions {
   fileSystem: FakeFileSystem;
   readUri: (uri: string) => Promise<Uint8Array>;
   pictures: Record<CameraFacing, CameraPicture>;
@@ -27,8 +27,8 @@ export interface FakeCameraOptions {
   error?: CameraError;
 }
 
-export interface FakeCamera extends CameraService, FakePermission {
-  /** What each lens shows and captures. */
+interface FakeCamera extends CameraService, FakePermission {
+  /** The viewfinder's image and the captured file, by `facing`. */
   pictures: Record<CameraFacing, CameraPicture>;
   error: CameraError;
   /** Null while no viewfinder is mounted. */
@@ -76,11 +76,11 @@ export const createFakeCamera = ({
       capturePhoto: () => capturePhoto(facing),
     }));
 
-    const reportStart = useEffectEvent(() =>
+    const reportStartResult = useEffectEvent(() =>
       camera.error === 'start' ? onError() : onReady(),
     );
     useEffect(() => {
-      reportStart();
+      reportStartResult();
     }, [facing]);
 
     useEffect(() => {

@@ -1,6 +1,6 @@
 import type { ClipboardService } from '@/types/services';
 
-export interface FakeClipboard extends ClipboardService {
+interface FakeClipboard extends ClipboardService {
   /** Oldest first. */
   readonly copiedTexts: string[];
 }

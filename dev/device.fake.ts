@@ -4,13 +4,13 @@ import type { DeviceService } from '@/types/services';
 
 import { version } from '../package.json';
 
-export interface FakeDeviceOptions {
+interface FakeDeviceOptions {
   platform: DeviceService['platform'];
   languageTags: string[];
   createId: () => string;
 }
 
-export interface FakeDevice extends DeviceService {
+interface FakeDevice extends DeviceService {
   /** Changes the system languages and renders the components that read them. */
   setLanguageTags(languageTags: string[]): void;
 }

@@ -8,12 +8,12 @@ import {
 import type { Transform } from '@/imaging/raster';
 import type { Point, Rect } from '@/types/geometry';
 
-export interface CloseUpOptions {
+export interface FaceCropOptions {
   /** Side of the square output, in pixels. */
   inputSize: number;
   /** The box's long side as a fraction of `inputSize`. */
   boxFraction: number;
-  /** The face's clockwise angle in radians, which the close-up removes. */
+  /** The face's clockwise angle in radians, which the transform removes. */
   roll?: number;
   isMirrored?: boolean;
 }
@@ -27,9 +27,9 @@ export const isSameFace = (first: Rect, second: Rect): boolean =>
   getDistance(getBoxCenter(first), getBoxCenter(second)) < first.width / 2;
 
 /** Returns the transform that centers `box` in a square net input. */
-export const createCloseUp = (
+export const createFaceCrop = (
   box: Rect,
-  { inputSize, boxFraction, roll = 0, isMirrored = false }: CloseUpOptions,
+  { inputSize, boxFraction, roll = 0, isMirrored = false }: FaceCropOptions,
 ): Transform => {
   const center = getBoxCenter(box);
   const scale = (inputSize * boxFraction) / Math.max(box.width, box.height);

@@ -5,7 +5,7 @@ import type { Graphics } from '@/types/graphics';
 import type { FaceDetectionService, FileSystemService } from '@/types/services';
 import type { DetectedFace } from '@/types/visa';
 
-import { type CloseUpOptions, createCloseUp } from './faceBox';
+import { createFaceCrop, type FaceCropOptions } from './faceBox';
 import { type Landmarks, mergeLandmarks, readLandmarks } from './faceLandmarks';
 import { type FaceApi, type NetInput, runNet } from './faceNet';
 import { detectBoxes } from './faceSearch';
@@ -17,7 +17,7 @@ interface Dependencies {
   fileSystem: FileSystemService;
 }
 
-const LANDMARKS: CloseUpOptions = { inputSize: 112, boxFraction: 0.85 };
+const LANDMARK_CROP: FaceCropOptions = { inputSize: 112, boxFraction: 0.85 };
 
 /** Returns the nets to load, each with `loadFromUri` or `loadFromDisk`, before detecting. */
 export const getFaceNets = ({ nets }: FaceApi) => [
@@ -30,7 +30,11 @@ const detectLandmarks = async (
   { bounds, roll }: Pick<Landmarks, 'bounds' | 'roll'>,
   isMirrored: boolean,
 ): Promise<Landmarks> => {
-  const transform = createCloseUp(bounds, { ...LANDMARKS, roll, isMirrored });
+  const transform = createFaceCrop(bounds, {
+    ...LANDMARK_CROP,
+    roll,
+    isMirrored,
+  });
   const result = await runNet(input, transform, (tensor) =>
     input.faceApi.nets.faceLandmark68Net.detectLandmarks(tensor),
   );
@@ -43,7 +47,7 @@ const detectLandmarks = async (
   );
 };
 
-/** Each pass levels and centers the face by the last, which removes the jitter of `box`. */
+/** Each pass aligns its crop with the previous pass's landmarks, which removes the jitter of `box`. */
 const measureFace = async (
   input: NetInput,
   box: Rect,
@@ -55,7 +59,7 @@ const measureFace = async (
   return mergeLandmarks(box, direct, mirrored);
 };
 
-/** Stands in for ML Kit with face-api's tiny detector and 68-point landmarks. */
+/** Replaces ML Kit with face-api's tiny detector and 68-point landmarks. */
 export const createFakeFaceDetection = ({
   faceApi,
   graphics,

@@ -36,7 +36,7 @@ const getCentroid = (points: Point[]): Point => ({
   y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
 });
 
-/** The ears lie behind the eyes, so turning the head shifts one pair against the other. */
+/** The ears lie behind the eyes, so yaw and pitch offset the ears' midpoint from the eyes'. */
 const estimatePose = (
   points: Point[],
   eyeCenter: Point,
@@ -46,14 +46,14 @@ const estimatePose = (
   const second = getCentroid(points.slice(...POINT_RANGES.secondEar));
   const earCenter = getMidpoint(first, second);
   const earDistance = getDistance(first, second);
-  const shift = transformPoint(createRotationMatrix(-roll), {
+  const offset = transformPoint(createRotationMatrix(-roll), {
     x: (earCenter.x - eyeCenter.x) / earDistance,
     y: (earCenter.y - eyeCenter.y) / earDistance,
   });
   return {
-    yawDeg: toDegrees(Math.atan2(-shift.x, EAR_OFFSET.yawDepth)),
+    yawDeg: toDegrees(Math.atan2(-offset.x, EAR_OFFSET.yawDepth)),
     pitchDeg: toDegrees(
-      Math.atan2(shift.y - EAR_OFFSET.below, EAR_OFFSET.pitchDepth),
+      Math.atan2(offset.y - EAR_OFFSET.below, EAR_OFFSET.pitchDepth),
     ),
   };
 };

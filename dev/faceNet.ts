@@ -12,17 +12,17 @@ export interface NetInput {
   image: SkImage;
 }
 
-/** Calls `run` with the RGB tensor of `image` after `transform`, and disposes the tensor. */
+/** Calls `runInference` with the RGB tensor of `image` after `transform`, and disposes the tensor. */
 export const runNet = async <Result>(
   { faceApi, graphics, image }: NetInput,
   transform: Transform,
-  run: (tensor: FaceApiModule.TNetInput) => PromiseLike<Result>,
+  runInference: (tensor: FaceApiModule.TNetInput) => PromiseLike<Result>,
 ): Promise<Result> => {
   const { data, width, height } = samplePixels(graphics, image, transform);
   const rgb = data.filter((_, index) => index % 4 !== 3);
   const tensor = faceApi.tf.tensor3d(rgb, [height, width, 3]);
   try {
-    return await run(tensor);
+    return await runInference(tensor);
   } finally {
     tensor.dispose();
   }

@@ -7,21 +7,21 @@ import {
 import type { Transform } from '@/imaging/raster';
 import type { Rect } from '@/types/geometry';
 
-import { type CloseUpOptions, createCloseUp, isSameFace } from './faceBox';
+import { createFaceCrop, type FaceCropOptions, isSameFace } from './faceBox';
 import { type NetInput, runNet } from './faceNet';
 
 interface ScoredBox extends Rect {
   score: number;
 }
 
-/** Detector input sizes in the order tried. A larger one finds smaller faces. */
+/** Detector input sizes in the order tried. A larger size detects smaller faces. */
 const INPUT_SIZES = [416, 224, 800];
 const SCORE_THRESHOLD = { candidate: 0.3, verified: 0.5, upright: 0.75 };
 const QUARTER_TURNS = [Math.PI / 2, Math.PI, -Math.PI / 2];
 
-const VERIFICATION: CloseUpOptions = { inputSize: 160, boxFraction: 0.5 };
+const VERIFICATION_CROP: FaceCropOptions = { inputSize: 160, boxFraction: 0.5 };
 
-/** Runs the detector on `transform`'s output and returns boxes in source pixels, best first. */
+/** Runs the detector on `transform`'s output and returns boxes in source pixels, by descending score. */
 const locateBoxes = async (
   input: NetInput,
   transform: Transform,
@@ -48,26 +48,26 @@ const locateBoxes = async (
   });
 };
 
-const locateInCloseUp = async (
+const locateInFaceCrop = async (
   input: NetInput,
   box: Rect,
   roll: number,
 ): Promise<ScoredBox[]> =>
   locateBoxes(
     input,
-    createCloseUp(box, { ...VERIFICATION, roll }),
+    createFaceCrop(box, { ...VERIFICATION_CROP, roll }),
     SCORE_THRESHOLD.verified,
   );
 
 /**
- * Detects again in a close-up of `candidate`, which rejects false ones and tightens the box. A
- * face that scores higher after quarter turns is not upright, and its landmarks would be wrong.
+ * Detects again in a crop around `candidate`, which rejects false positives and refines the box. A
+ * face that scores higher when rotated is not upright, and its landmarks would be wrong.
  */
 const verifyBox = async (
   input: NetInput,
   candidate: ScoredBox,
 ): Promise<Rect | null> => {
-  const boxes = await locateInCloseUp(input, candidate, 0);
+  const boxes = await locateInFaceCrop(input, candidate, 0);
   const match = boxes.find((other) => isSameFace(candidate, other));
   if (!match) return null;
   const { score, ...box } = match;
@@ -75,8 +75,8 @@ const verifyBox = async (
   for (const roll of uprightScore < SCORE_THRESHOLD.upright
     ? QUARTER_TURNS
     : []) {
-    const [turned] = await locateInCloseUp(input, candidate, roll);
-    if (turned && turned.score > uprightScore) return null;
+    const [rotatedBox] = await locateInFaceCrop(input, candidate, roll);
+    if (rotatedBox && rotatedBox.score > uprightScore) return null;
   }
   return box;
 };

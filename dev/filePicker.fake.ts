@@ -2,7 +2,7 @@ import type { FilePickerService, FileSystemService } from '@/types/services';
 
 import type { NamedFile } from './fileSystem.fake';
 
-export interface FakeFilePicker extends FilePickerService {
+interface FakeFilePicker extends FilePickerService {
   /** The file that the user picks when there is no `openDialog`; null cancels. */
   selectedFile: NamedFile | null;
 }

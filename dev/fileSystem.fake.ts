@@ -9,17 +9,17 @@ export interface NamedFile {
   bytes: Uint8Array;
 }
 
-export interface TemporaryFile extends NamedFile {
+interface TemporaryFile extends NamedFile {
   writtenAt: number;
 }
 
-/** Receives every change to the files, so that they outlive the process. */
-export interface FilePersistence {
+/** Receives every change to the files, so that they persist across page loads. */
+interface FilePersistence {
   saveFile(path: string, bytes: Uint8Array): Promise<void>;
   deleteFile(path: string): Promise<void>;
 }
 
-export interface FakeFileSystemOptions {
+interface FakeFileSystemOptions {
   initialFiles?: Iterable<[path: string, bytes: Uint8Array]>;
   persistence?: FilePersistence;
   /** Returns a displayable URI for `bytes`. Without it, URIs are `file:` strings. */

@@ -2,7 +2,7 @@ import type { HapticsService } from '@/types/services';
 
 type FeedbackKind = Parameters<HapticsService['playFeedback']>[0];
 
-export interface FakeHaptics extends HapticsService {
+interface FakeHaptics extends HapticsService {
   readonly playedFeedback: FeedbackKind[];
 }
 

@@ -17,7 +17,7 @@ import type { ImageImportService } from '@/types/services';
 
 import type { FakeFileSystem } from './fileSystem.fake';
 
-export interface FakeImageImportOptions {
+interface FakeImageImportOptions {
   graphics: Graphics;
   fileSystem: FakeFileSystem;
   readUri: (uri: string) => Promise<Uint8Array>;

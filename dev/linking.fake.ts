@@ -1,6 +1,6 @@
 import type { LinkingService } from '@/types/services';
 
-export interface FakeLinking extends LinkingService {
+interface FakeLinking extends LinkingService {
   readonly openedUrls: string[];
   openSettingsCount: number;
 }

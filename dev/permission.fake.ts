@@ -1,8 +1,8 @@
 import type { PermissionService, PermissionStatus } from '@/types/services';
 
-export interface PermissionState {
+interface PermissionState {
   status: PermissionStatus;
-  /** The user's answer to the prompt, which appears only while `status` is `undetermined`. */
+  /** The status that `requestPermission` sets while `status` is `undetermined`. */
   response: PermissionStatus;
   requestCount: number;
 }

@@ -7,9 +7,9 @@ import type {
 import type { FakeFileSystem, NamedFile } from './fileSystem.fake';
 import { createFakePermission, type FakePermission } from './permission.fake';
 
-export interface StoredPhoto extends LibraryPhoto, NamedFile {}
+interface StoredPhoto extends LibraryPhoto, NamedFile {}
 
-export interface FakePhotoLibraryOptions {
+interface FakePhotoLibraryOptions {
   fileSystem: FakeFileSystem;
   /** Newest first. */
   photos: LibraryPhoto[];
@@ -20,9 +20,9 @@ export interface FakePhotoLibraryOptions {
 }
 
 export interface FakePhotoLibrary extends PhotoLibraryService, FakePermission {
-  /** The answer to `requestAddPermission`. */
+  /** The result of `requestAddPermission`. */
   canAddPhotos: boolean;
-  /** How many of the newest photos limited access lists. `manageSelection` adds one. */
+  /** The number of photos listed under `limited` access, newest first. `manageSelection` adds one. */
   selectedPhotoCount: number;
   /** Every photo that has its own bytes, saved or added, oldest first. */
   readonly storedPhotos: StoredPhoto[];
@@ -30,7 +30,7 @@ export interface FakePhotoLibrary extends PhotoLibraryService, FakePermission {
   readonly savedPhotos: StoredPhoto[];
   /** Adds the newest photo, as another app would. */
   addPhoto(file: NamedFile): StoredPhoto;
-  /** Replaces the `photos` option; stored photos stay. */
+  /** Replaces the `photos` option; `storedPhotos` is unchanged. */
   setPhotos(photos: LibraryPhoto[]): void;
 }
 

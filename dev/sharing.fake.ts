@@ -6,12 +6,12 @@ export interface SharedFile extends NamedFile {
   mimeType: SharedMimeType;
 }
 
-export interface FakeSharingOptions {
+interface FakeSharingOptions {
   fileSystem: FakeFileSystem;
   onShare?: (file: SharedFile) => void;
 }
 
-export interface FakeSharing extends SharingService {
+interface FakeSharing extends SharingService {
   /** Oldest first. */
   readonly sharedFiles: SharedFile[];
 }

@@ -1,9 +1,9 @@
 import { AppError } from '@/types/errors';
 import type { StorageService } from '@/types/services';
 
-export interface FakeStorageOptions {
+interface FakeStorageOptions {
   initialEntries?: Iterable<[key: string, value: string]>;
-  /** Receives every change, so that the entries outlive the process. */
+  /** Receives every change, so that the entries persist across page loads. */
   persistence?: Pick<StorageService, 'setItem' | 'removeItem'>;
 }
 

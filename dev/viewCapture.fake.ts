@@ -1,6 +1,6 @@
 import type { ViewCaptureService } from '@/types/services';
 
-export interface FakeViewCapture extends ViewCaptureService {
+interface FakeViewCapture extends ViewCaptureService {
   captureCount: number;
 }
 

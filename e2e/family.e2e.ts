@@ -35,7 +35,7 @@ const launchWithTapCounter = async (
   return [driver, () => counter.evaluate(({ tapCount }) => tapCount)];
 };
 
-/** Goes from the source picker to the tap on Save JPG. */
+/** Navigates from the source picker to Preview and taps Save JPG. */
 const saveLibraryPhoto = async (
   { page, t, tapButton, openPreview }: Driver,
   photoId: string,

@@ -1,4 +1,4 @@
-/** Runs `expo export` for both phones and asserts on the contents and size of each bundle. */
+/** Runs `expo export` for both platforms and asserts on the contents and size of each bundle. */
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -61,7 +61,7 @@ before(() =>
 
 for (const platform of PLATFORMS) {
   describe(platform, () => {
-    it('contains the phone services', () => {
+    it('contains the native services', () => {
       assert.ok(
         listSources(platform).includes('/src/services/billing.service.ts'),
       );

@@ -24,7 +24,7 @@ export const controlsSchema = z.object({
   store: z.enum(STORE_BEHAVIORS).default('succeed'),
   storeDelay: delaySchema,
   priorPurchase: z.enum(PURCHASE_STATES).default('none'),
-  // Expo's dev server answers a `platform` parameter with that platform's manifest.
+  // Expo's dev server responds to a `platform` parameter with that platform's manifest.
   os: z.enum(['ios', 'android']).default('ios'),
   fontScale: z.coerce.number().positive().default(1),
   operationDelay: delaySchema,

@@ -24,7 +24,7 @@ const createTable = <Key extends IDBValidKey, Value>(
   };
 };
 
-/** The state of the fake phone that survives a reload, in IndexedDB. */
+/** The state of the fakes that persists across page loads, in IndexedDB. */
 export const database = {
   storage: createTable<string, string>('storage'),
   files: createTable<string, Uint8Array>('files'),
@@ -35,7 +35,7 @@ export const database = {
   purchases: createTable<string, PurchaseState>('purchases'),
 };
 
-/** Deletes the app's own data. The photo library and the store account stay, as on a phone. */
+/** Deletes the app's own data. The photo library and the store account are kept, as on a phone. */
 export const clearAppData = async (): Promise<void> => {
   await database.storage.clearItems();
   await database.files.clearItems();

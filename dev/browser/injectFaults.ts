@@ -2,15 +2,15 @@ import type { Services } from '@/types/services';
 
 import { waitForDelay } from '../delay';
 import type { Controls } from './controls';
-import { RELEASE_OPERATIONS_EVENT } from './events';
+import { RESUME_OPERATIONS_EVENT } from './events';
 
-const waitForRelease = (delayMs: number): Promise<unknown> =>
+const waitForDelayOrResume = (delayMs: number): Promise<unknown> =>
   new Promise((resolve) => {
-    window.addEventListener(RELEASE_OPERATIONS_EVENT, resolve, { once: true });
+    window.addEventListener(RESUME_OPERATIONS_EVENT, resolve, { once: true });
     void waitForDelay(delayMs).then(resolve);
   });
 
-/** Returns services whose long operations obey the `operationDelay` and `failure` controls. */
+/** Returns services whose long operations apply the `operationDelay` and `failure` controls. */
 export const injectFaults = (
   services: Services,
   getControls: () => Controls,
@@ -21,7 +21,7 @@ export const injectFaults = (
       failure?: Controls['failure'],
     ) =>
     async (...args: Arguments): Promise<Result> => {
-      await waitForRelease(getControls().operationDelay);
+      await waitForDelayOrResume(getControls().operationDelay);
       if (getControls().failure === failure) {
         throw new Error(`The failure control is set to ${failure}`);
       }

@@ -22,7 +22,7 @@ export const storeControls = (controls: Controls): void =>
   sessionStorage.setItem(STORAGE_KEY, `${createControlsQuery(controls)}`);
 
 /**
- * Reads the options and removes them from the URL, which the router owns from then on.
+ * Reads the options and removes them from the URL, before the router reads it.
  * A URL with any control replaces all stored controls; a URL with none keeps them.
  */
 export const readLaunchOptions = (): LaunchOptions => {

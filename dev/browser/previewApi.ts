@@ -7,7 +7,7 @@ import type { SharedFile } from '../sharing.fake';
 import type { Controls } from './controls';
 import type { BrowserFakes } from './createBrowserFakes';
 import { database } from './database';
-import { notifyPreviewChange, RELEASE_OPERATIONS_EVENT } from './events';
+import { notifyPreviewChange, RESUME_OPERATIONS_EVENT } from './events';
 import { getBlobUrl, SAMPLES_URL } from './files';
 import { applyFontScale } from './fontScale';
 import { storeControls } from './launchOptions';
@@ -23,7 +23,7 @@ export interface PreviewState {
   purchaseState: PurchaseState;
 }
 
-/** The control panel and the browser tests reach the fakes through `window.preview`. */
+/** The control panel and the browser tests access the fakes through `window.preview`. */
 export interface PreviewApi {
   getState(): PreviewState;
   getControls(): Controls;
@@ -97,7 +97,7 @@ export const createPreviewApi = async (
       storeControls(controls);
       applyControls(fakes, changes);
       if (changes.operationDelay !== undefined)
-        window.dispatchEvent(new Event(RELEASE_OPERATIONS_EVENT));
+        window.dispatchEvent(new Event(RESUME_OPERATIONS_EVENT));
       if (changes.camera || changes.library) {
         // AppState reports `active`, as it does on a return from the system settings.
         document.dispatchEvent(new Event('visibilitychange'));

@@ -81,7 +81,7 @@ body {
   }
 }
 
-/* Font scale. As on a phone, it enlarges text and leaves icons alone. */
+/* Font scale. As on a phone, it scales text but not icons. */
 @media (pointer: coarse) {
   html.scaled-text {
     text-size-adjust: calc(var(--font-scale) * 100%) !important;

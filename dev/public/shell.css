@@ -1,4 +1,4 @@
-/* The desktop page. Everything is nested, so no rule reaches the app. */
+/* The desktop page. All rules are nested in .shell, so none applies to the app. */
 .shell {
   position: fixed;
   inset: 0;

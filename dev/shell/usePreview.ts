@@ -25,7 +25,7 @@ const createAppUrl = (actions: LaunchAction[]): string => {
   return `${window.location.pathname}?${query}`;
 };
 
-/** Connects the desktop page to the app in `frameRef` and mirrors the controls in the URL. */
+/** Connects the desktop page to the app in `frameRef` and writes the controls to the URL. */
 export const usePreview = (
   frameRef: RefObject<HTMLIFrameElement | null>,
   launchOptions: LaunchOptions,
@@ -38,12 +38,12 @@ export const usePreview = (
   });
 
   useEffect(() => {
-    const readApp = (): void => {
+    const readAppState = (): void => {
       const api = frameRef.current?.contentWindow?.preview;
       setApp(api ? { api, state: api.getState() } : null);
     };
-    window.addEventListener(PREVIEW_CHANGE_EVENT, readApp);
-    return () => window.removeEventListener(PREVIEW_CHANGE_EVENT, readApp);
+    window.addEventListener(PREVIEW_CHANGE_EVENT, readAppState);
+    return () => window.removeEventListener(PREVIEW_CHANGE_EVENT, readAppState);
   }, [frameRef]);
 
   useEffect(() => {

@@ -28,13 +28,13 @@ export const PROJECT_ROW_NAME = /, (Visa photo|Passport page), /;
 export const openSourcePicker = (kind: ProjectKind): Promise<void> =>
   pressElement(screen.getByTestId(`card-${kind}`));
 
-/** Goes from the source picker to the editor. */
+/** Navigates from the source picker to the editor. */
 export const chooseSample = async (sampleId: SampleId): Promise<void> => {
   await pressButton(/^Choose from library/);
   await pressButton(`Photo ${SAMPLE_IDS.indexOf(sampleId) + 1}`);
 };
 
-/** Goes from Home to the editor of a new project. */
+/** Navigates from Home to the editor of a new project. */
 export const importSample = async (
   kind: ProjectKind,
   sampleId: SampleId,
@@ -43,7 +43,7 @@ export const importSample = async (
   await chooseSample(sampleId);
 };
 
-/** Seeds a project and starts the app on its editor, above Home. */
+/** Seeds a project and starts the app on its editor, with Home below it in the stack. */
 export const renderEditor = async ({
   services = createTestServices(),
   ...options
@@ -60,10 +60,10 @@ export const renderPreview = async (
   return services;
 };
 
-/** Waits for the 500 ms delay and for the frames on either side of it. */
+/** Advances by the 500 ms autosave delay and the adjacent frames. */
 export const waitForAutosave = (): Promise<void> => advanceTime(550);
 
-/** The paywall shows its confirmation and then closes by itself. */
+/** Advances past the timeout after which the paywall closes its confirmation. */
 export const waitForPaywallClose = async (): Promise<void> => {
   await advanceTime(1400);
   await flushPendingUpdates();
@@ -72,7 +72,7 @@ export const waitForPaywallClose = async (): Promise<void> => {
 export const decodeSavedPhoto = ({ photoLibrary }: TestServices): SkImage =>
   decodeImage(graphics, photoLibrary.savedPhotos.at(-1)!.bytes, 'srgb');
 
-/** Starts the app on the Preview of a project that has `inspection` as its verdict, above Home. */
+/** Starts the app on the Preview of a project that has `inspection` as its verdict, with Home below it in the stack. */
 export const renderVerdict = async (
   inspection: Partial<Inspection> = {},
   { services = createTestServices(), ...options }: OpenOptions = {},

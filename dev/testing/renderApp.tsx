@@ -22,7 +22,7 @@ export interface RenderOptions {
 
 let isAppRunning = false;
 
-/** Runs the remaining timers, since Reanimated's frame loop stalls when one is discarded. */
+/** Runs the remaining timers, since Reanimated's frame loop stops when one is discarded. */
 const stopApp = async (): Promise<void> => {
   if (!isAppRunning) return;
   isAppRunning = false;
@@ -44,7 +44,7 @@ afterEach(async () => {
 
 /**
  * Starts the real routes over `services`, under fake timers, and waits for the first screen.
- * A second call restarts the app: only what the services hold survives.
+ * A second call restarts the app: only the state of `services` persists.
  */
 export const renderApp = async (
   services: TestServices = createTestServices(),

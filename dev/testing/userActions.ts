@@ -5,14 +5,14 @@ export const VIEWPORT_SIZE = { width: 390, height: 480 };
 
 const FRAME_MS = 17;
 
-/** Enough for a chain of effects, timers and reactions, and well under the autosave delay. */
+/** Covers a chain of effects, timers and reactions, and is shorter than the autosave delay. */
 const FLUSH_FRAME_COUNT = 10;
 
 export const FLUSH_DURATION_MS = FLUSH_FRAME_COUNT * FRAME_MS;
 
 const notifiedViews = new WeakSet<object>();
 
-/** The native event that each view with this test id gets once. */
+/** The native event that each view with this test id receives once. */
 const NATIVE_EVENTS: Record<string, [name: string, event?: object]> = {
   viewport: ['layout', { nativeEvent: { layout: VIEWPORT_SIZE } }],
   'output-image': ['loadEnd'],
@@ -40,7 +40,7 @@ export const advanceTime = async (durationMs: number): Promise<void> => {
  * no layout engine and no image loader, so this also sends their events.
  */
 export const flushPendingUpdates = async (): Promise<void> => {
-  for (let frame = 0; frame < FLUSH_FRAME_COUNT; frame += 1) {
+  for (let frameIndex = 0; frameIndex < FLUSH_FRAME_COUNT; frameIndex += 1) {
     await advanceTime(FRAME_MS);
     emitNativeEvents();
   }
@@ -52,7 +52,7 @@ export const getButton = (name: string | RegExp): ReactTestInstance =>
 export const queryButton = (name: string | RegExp): ReactTestInstance | null =>
   screen.queryByRole('button', { name });
 
-/** Returns the accessible names that match `pattern`, in the order of the screen. */
+/** Returns the accessible names that match `pattern`, in tree order. */
 export const getButtonNames = (pattern: RegExp): string[] =>
   screen
     .getAllByRole('button', { name: pattern })

@@ -17,7 +17,7 @@ const SAMPLE_DIRECTORY = join(__dirname, '../../dev/samples');
 /** Longer than any transition, so that an inspection measures the final layout. */
 const TRANSITION_DURATION_MS = 320;
 
-export interface DriverOptions {
+interface DriverOptions {
   language: Language;
   fontScale: number;
   /** Called in each state that the scenario reaches. */
@@ -34,7 +34,7 @@ export interface Driver {
   tapButton(label: string): Promise<void>;
   /** Starts a project from the library, on Home. */
   importSample(kind: ProjectKind, sampleId: SampleId): Promise<void>;
-  /** Goes from the source sheet to the editor with a file from dev/samples, or with JPEG bytes. */
+  /** Navigates from the source sheet to the editor with a file from dev/samples, or with JPEG bytes. */
   browseFile(file: string | Buffer): Promise<void>;
   /** Waits for `expectedText`, then inspects the screen. */
   inspectState(stateName: string, expectedText: string): Promise<void>;

@@ -38,7 +38,7 @@ describe('Android', () => {
     ]);
   });
 
-  it('removes the permissions that libraries would merge in', async () => {
+  it("removes the permissions that the libraries' manifests add", async () => {
     assert.deepEqual(await listPermissions(true), [
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
@@ -75,7 +75,7 @@ describe('Android', () => {
     assert.equal(backend?.$['tools:node'], 'remove');
   });
 
-  it('follows the system appearance', () => {
+  it('sets the interface style to automatic', () => {
     const strings = readOutput(`${ANDROID_MAIN}/res/values/strings.xml`);
     assert.match(strings, /user_interface_style"[^>]*>automatic</);
   });

@@ -39,7 +39,7 @@ describe('iOS', () => {
     assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
   });
 
-  it('leaves the start of React Native to the scene delegate', () => {
+  it('does not start React Native in the app delegate', () => {
     const appDelegate = readOutput(`${IOS_APP}/AppDelegate.swift`);
     assert.match(
       appDelegate,
@@ -100,7 +100,7 @@ describe('iOS', () => {
     assert.equal(readInfoPlist().RCTAsyncStorageExcludeFromBackup, true);
   });
 
-  it('follows the system appearance', () => {
+  it('sets UIUserInterfaceStyle to Automatic', () => {
     assert.equal(readInfoPlist().UIUserInterfaceStyle, 'Automatic');
   });
 
@@ -110,7 +110,7 @@ describe('iOS', () => {
         hasOutput(
           `${IOS_APP}/Images.xcassets/AppIcon.appiconset/App-Icon${variant}-1024x1024@1x.png`,
         ),
-        `No icon${variant}`,
+        `App-Icon${variant} is missing`,
       );
     }
   });
