@@ -89,7 +89,7 @@ const runWithFault = async (scenario: FaultScenario, fault: Fault) => {
   initialContext.services.fileSystem.isDiskFull = false;
   initialContext.services.storage.isDiskFull = false;
   const restartedContext = await restartContext(initialContext);
-  const label = `faultedCall ${fault.callIndex}, ${faultedCall}`;
+  const label = `call ${fault.callIndex}, ${faultedCall}`;
   return {
     label,
     input,
@@ -118,7 +118,7 @@ describe.each(FAULT_SCENARIOS)('$name', (scenario) => {
         runs.push(run);
       }
       if (runs.length === 0)
-        throw new Error(`${scenario.name} made no faultedCall`);
+        throw new Error(`${scenario.name} made no service call`);
     });
 
     it('keeps every project that the action does not remove', () => {
