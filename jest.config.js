@@ -3,7 +3,7 @@ const GESTURE_HANDLER_SOURCE = 'react-native-gesture-handler/src';
 const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironment: '<rootDir>/dev/testing/skiaEnvironment.js',
   testMatch,
   // Without `engine`, Babel lowers classes and async functions, which Hermes runs as they are.
   transform: {
@@ -54,6 +54,7 @@ module.exports = {
   ],
   coverageReporters: ['text-summary'],
   coverageThreshold: { global: { lines: 97, functions: 96, branches: 92 } },
+  maxWorkers: '100%',
   // The first test of a file includes Babel's transform of React Native on a cold cache.
   testTimeout: 120_000,
 };

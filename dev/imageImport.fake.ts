@@ -23,6 +23,8 @@ interface FakeImageImportOptions {
   readUri: (uri: string) => Promise<Uint8Array>;
 }
 
+type ImageCopy = Size & { bytes: Uint8Array };
+
 /** Two RGBA copies and the mipmaps of this many pixels fit CanvasKit's 2 GB heap. */
 const MAX_PIXEL_COUNT = 110_000_000;
 
@@ -51,10 +53,7 @@ const getImageSize = (image: SkImage): Size => ({
   height: image.height(),
 });
 
-const encodeCopy = (
-  graphics: Graphics,
-  image: SkImage,
-): Size & { bytes: Uint8Array } => {
+const encodeCopy = (graphics: Graphics, image: SkImage): ImageCopy => {
   const { width, height } = getImageSize(image);
   const longSide = Math.min(Math.max(width, height), MAX_SOURCE_LONG_SIDE);
   const size = scaleToLongSide({ width, height }, longSide);
@@ -65,6 +64,20 @@ const encodeCopy = (
   );
   return { ...size, bytes };
 };
+
+const createCopy = (graphics: Graphics, sourceBytes: Uint8Array): ImageCopy => {
+  assertFileSize(sourceBytes.length);
+  const headerSize = readHeaderSize(sourceBytes);
+  if (headerSize) assertImageSize(headerSize, MAX_PIXEL_COUNT);
+  return withDisposal(decodeImage(graphics, sourceBytes, 'srgb'), (image) => {
+    // A simple WebP header has no size that the metadata reader reports.
+    assertImageSize(getImageSize(image), MAX_PIXEL_COUNT);
+    return encodeCopy(graphics, image);
+  });
+};
+
+/** Keyed by the source's bytes. The tests of a file import the same samples many times. */
+const copyCache = new WeakMap<Uint8Array, ImageCopy>();
 
 /**
  * Imports with Skia, which applies the EXIF orientation and cannot decode HEIC.
@@ -80,18 +93,10 @@ export const createFakeImageImport = ({
     fileSystem.retainedUris.add(source.uri);
     try {
       const sourceBytes = await readUri(source.uri);
-      assertFileSize(sourceBytes.length);
-      const headerSize = readHeaderSize(sourceBytes);
-      if (headerSize) assertImageSize(headerSize, MAX_PIXEL_COUNT);
-
-      const { bytes, ...size } = withDisposal(
-        decodeImage(graphics, sourceBytes, 'srgb'),
-        (image) => {
-          // A simple WebP header has no size that the metadata reader reports.
-          assertImageSize(getImageSize(image), MAX_PIXEL_COUNT);
-          return encodeCopy(graphics, image);
-        },
-      );
+      const copy =
+        copyCache.get(sourceBytes) ?? createCopy(graphics, sourceBytes);
+      copyCache.set(sourceBytes, copy);
+      const { bytes, ...size } = copy;
       const path = `${pathStem}.jpg`;
       await fileSystem.writeFile(path, bytes);
       return { ...size, path, colorSpace: 'srgb' };

@@ -53,13 +53,14 @@ export type TestServices = ReturnType<typeof createTestServices>;
 export const getSamplePhoto = (id: SampleId): LibraryPhoto =>
   createSamplePhoto(SAMPLE_BASE_URI, id);
 
+const samples = SAMPLE_IDS.map((id) => ({
+  uri: getSamplePhoto(id).uri,
+  bytes: readSample(id),
+  faces: SAMPLE_FACES[id],
+}));
+
 /** Returns a full set of fakes. Use `jest.spyOn` to make a single call reject or never settle. */
 export const createTestServices = (options: TestServicesOptions = {}) => {
-  const samples = SAMPLE_IDS.map((id) => ({
-    uri: getSamplePhoto(id).uri,
-    bytes: readSample(id),
-    faces: SAMPLE_FACES[id],
-  }));
   const fileSystem = createFakeFileSystem();
   const faceDetection = createScriptedFaceDetection(fileSystem);
   const photoLibrary = createFakePhotoLibrary({
