@@ -79,6 +79,12 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'dev/testing/**', 'jest.setup.ts', '*.config.ts'],
+    // `npm run check-types` reports the same errors in these files.
+    rules: { 'import/namespace': 'off' },
+  },
+  {
     files: ['index.tsx', '{app,src}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },

@@ -29,6 +29,7 @@ const createProject = (platform, testMatch) => ({
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify|nativewind|mrz|tinypdf|exifreader/src))',
+    '/node_modules/react-native-paper/lib/commonjs/',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

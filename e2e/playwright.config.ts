@@ -46,8 +46,8 @@ export default defineConfig({
   },
   projects: [
     {
-      name: 'preview',
-      testMatch: 'preview.e2e.ts',
+      name: 'dev-server',
+      testMatch: 'devServer.e2e.ts',
       // The dev server bundles on the first request, and further workers would only wait for it.
       workers: 1,
       timeout: BUNDLE_TIMEOUT_MS,
@@ -56,7 +56,7 @@ export default defineConfig({
         actionTimeout: BUNDLE_TIMEOUT_MS,
       },
     },
-    { name: 'phone', testMatch: '*.e2e.ts', testIgnore: 'preview.e2e.ts' },
+    { name: 'phone', testMatch: '*.e2e.ts', testIgnore: 'devServer.e2e.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   webServer: process.env.BASE_URL

@@ -8,7 +8,7 @@ import { AppProviders } from '@/AppProviders';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { setWindowMetrics } from './systemEvents';
-import { advanceTime, flushPendingUpdates } from './userActions';
+import { advanceTime, flushPendingUpdates, recordCommit } from './userActions';
 
 /** Longer than any animation and than the editor's last autosave. */
 const SHUTDOWN_DURATION_MS = 1000;
@@ -52,8 +52,12 @@ export const renderApp = async (
 ): Promise<TestServices> => {
   await stopApp();
   setWindowMetrics({ width: 390, height: 844, scale: 3, fontScale });
+  const handleCommit = (): void => {
+    recordCommit();
+    onCommit?.();
+  };
   const Wrapper = ({ children }: { children: ReactNode }) => (
-    <Profiler id="app" onRender={() => onCommit?.()}>
+    <Profiler id="app" onRender={handleCommit}>
       <AppProviders services={services}>{children}</AppProviders>
     </Profiler>
   );

@@ -22,7 +22,16 @@ const NATIVE_EVENT_TEST_IDS = new RegExp(
   `^(${Object.keys(NATIVE_EVENTS).join('|')})$`,
 );
 
-const emitNativeEvents = (): void =>
+let hasNewCommit = false;
+
+/** `renderApp` calls this on each React commit. A view can mount only in a commit. */
+export const recordCommit = (): void => {
+  hasNewCommit = true;
+};
+
+const emitNativeEvents = (): void => {
+  if (!hasNewCommit) return;
+  hasNewCommit = false;
   screen
     .queryAllByTestId(NATIVE_EVENT_TEST_IDS, { includeHiddenElements: true })
     .filter((view) => !notifiedViews.has(view))
@@ -30,6 +39,7 @@ const emitNativeEvents = (): void =>
       notifiedViews.add(view);
       fireEvent(view, ...NATIVE_EVENTS[view.props.testID]!);
     });
+};
 
 export const advanceTime = async (durationMs: number): Promise<void> => {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
