@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { setControls, suspendLongTimeouts } from '../support/app';
+import {
+  BLOCK_OPERATIONS,
+  setControls,
+  suspendLongTimeouts,
+  UNBLOCK_OPERATIONS,
+} from '../support/app';
 import { pinchElement } from '../support/gestures';
 import { tapElement } from '../support/tap';
 import type { Driver, ScreenScenario } from './driver';
-
-/** Blocks each delayed operation until `operationDelay` is set again. */
-const BLOCK_OPERATIONS = { operationDelay: 600_000 };
 
 const tapExactButton = ({ page }: Driver, name: string): Promise<void> =>
   tapElement(page.getByRole('button', { name, exact: true }).last());
@@ -74,7 +76,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
   await setControls(page, { failure: 'none', ...BLOCK_OPERATIONS });
   await tapButton(t('common.retry'));
   await inspectState('preview-checking', t('checks.running'));
-  await setControls(page, { operationDelay: 0 });
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('preview-adjust', t('remedy.adjust'));
   await driver.launchApp();
   await driver.importSample('visa', 'landscape');
@@ -82,7 +84,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
   await setControls(page, { failure: 'render', ...BLOCK_OPERATIONS });
   await tapExactButton(driver, t('common.preview'));
   await inspectState('preview-rendering', t('preview.rendering'));
-  await setControls(page, { operationDelay: 0 });
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('preview-render-failed', t('preview.errorTitle'));
   await setControls(page, { failure: 'none' });
   await tapButton(t('common.retry'));
@@ -95,7 +97,7 @@ export const runPreviewProblemsScenario: ScreenScenario = async (driver) => {
   await inspectState('preview-saving', t('preview.save'));
   await tapExactButton(driver, t('common.back'));
   await suspendLongTimeouts(page);
-  await setControls(page, { operationDelay: 0 });
+  await setControls(page, UNBLOCK_OPERATIONS);
   await inspectState('editor-saved-toast', t('preview.saved'));
 };
 
