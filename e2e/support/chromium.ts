@@ -12,6 +12,8 @@ const EXECUTABLE_NAMES = [
 /** Disables the GPU and Chromium's background requests. */
 export const CHROMIUM_ARGS = [
   '--disable-gpu',
+  // The headless shell otherwise rounds glyph widths, which no phone does.
+  '--font-render-hinting=none',
   '--disable-quic',
   '--no-first-run',
   '--disable-background-networking',
