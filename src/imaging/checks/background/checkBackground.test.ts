@@ -89,6 +89,17 @@ describe('checkBackground', () => {
     );
   });
 
+  it('is skipped for a white pillow behind gray hair', async () => {
+    const drawBackground = createOvalDrawer('white', 25, 140, 350, 210);
+    expect(
+      await getOutcome({
+        wallColor: '#c8c8c8',
+        hairColor: '#909090',
+        drawBackground,
+      }),
+    ).toBe('skipped');
+  });
+
   it('is skipped for a hue that the person lacks, close beside the head', async () => {
     const drawBackground = createOvalDrawer('#28783c', 52, 130, 296, 250);
     expect(await getOutcome({ hairstyle: 'bald', drawBackground })).toBe(

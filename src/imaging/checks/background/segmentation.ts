@@ -38,8 +38,8 @@ const CENTER_DEPTH = 0.3;
 /** Hair or a head covering this light merges with the background, so its width is assumed. */
 const LIGHT_HAIR = { minLumaRatio: 0.5, minFraction: 0.25, minHalfWidth: 0.9 };
 
-/** Light hair, and an object of its color, are at least this much darker than the background. */
-const MAX_LIGHT_HAIR_LUMA_RATIO = 0.85;
+/** Light hair, and an object of its color, differ from the background's luma by at least this fraction. */
+const MIN_LIGHT_HAIR_CONTRAST = 0.15;
 
 /** Adds the foreground that can be reached from the head without turning back toward it. */
 const traceSilhouette = (
@@ -106,18 +106,21 @@ export const segmentScene = (scene: Scene, background: Color): Segmentation => {
     { ...scene.frame, height: rowCount },
     background,
   );
+  const backgroundLuma = getColorLuma(background);
   const hairIndexes = getHairIndexes(scene);
   const lightHairCount = hairIndexes.filter(
     (index) =>
       sameHue[index] &&
-      luma[index]! >= LIGHT_HAIR.minLumaRatio * getColorLuma(background),
+      luma[index]! >= LIGHT_HAIR.minLumaRatio * backgroundLuma,
   ).length;
   const hasLightHair =
     lightHairCount > LIGHT_HAIR.minFraction * hairIndexes.length;
   const silhouette = traceSilhouette(scene, foreground, hasLightHair);
-  const maxHairLuma = MAX_LIGHT_HAIR_LUMA_RATIO * getColorLuma(background);
+  const hasContrast = (index: number): boolean =>
+    Math.abs(luma[index]! - backgroundLuma) >
+    MIN_LIGHT_HAIR_CONTRAST * backgroundLuma;
   const visible = hasLightHair
-    ? foreground.map((value, index) => (luma[index]! < maxHairLuma ? 1 : value))
+    ? foreground.map((value, index) => (hasContrast(index) ? 1 : value))
     : foreground;
   const traced = hasLightHair
     ? traceSilhouette(scene, visible, true)
