@@ -150,7 +150,7 @@ describe.each(SKIN_COLORS)('checkVisaQuality with skin %s', (skinColor) => {
     ).toMatchObject({ eyes: 'skipped' });
   });
 
-  it('skips the eyes when they are closed', async () => {
+  it('skips the eyes when no pupil shows', async () => {
     expect(
       await checkDegraded((image) => coverEyes(image, skinColor, -10, 20), {
         skinColor,

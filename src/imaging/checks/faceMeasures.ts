@@ -34,7 +34,7 @@ const HIGHLIGHT_FRACTION = 0.1;
 /** Warm light clips red on well-exposed skin too; detail is lost once green is within half a stop. */
 const MIN_CLIPPED_GREEN = 220;
 
-/** Pupil over sclera. A closed or covered eye has less contrast. */
+/** Pupil over sclera. A covered eye has less contrast; the lashes of a closed one can have as much. */
 const MAX_PUPIL_TO_SCLERA_RATIO = 0.6;
 
 export const hasPupilContrast = ({

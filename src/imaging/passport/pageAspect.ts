@@ -1,8 +1,8 @@
 import type { Quad, Size } from '@/types/geometry';
 
+import { getRange } from '../statistics';
 import { createUnitHomography } from './homography';
 import { PASSPORT_ASPECT } from './passportTargets';
-import { getRange } from './statistics';
 
 /** A phone's main camera, as a fraction of the image's long side. */
 export const DEFAULT_FOCAL_LENGTH_RATIO = 0.8;

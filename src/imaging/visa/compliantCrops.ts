@@ -1,8 +1,8 @@
-import { createRange } from '@/helpers/math';
 import type { Size } from '@/types/geometry';
 import type { HeadGeometry, VisaAdjust } from '@/types/visa';
 
 import { getDistance } from '../geometry';
+import { getRange } from '../statistics';
 import {
   anchorVisaAdjust,
   clampVisaAdjust,
@@ -43,10 +43,7 @@ const CENTER_OFFSETS = [0, -0.04, 0.04];
 const listSteps = (
   { min, max }: { min: number; max: number },
   step: number,
-): number[] =>
-  createRange(Math.round((max - min) / step) + 1).map(
-    (index) => min + index * step,
-  );
+): number[] => getRange(min, max, step);
 
 const SEARCH_TARGETS: FramingTarget[] = CENTER_OFFSETS.flatMap((centerOffset) =>
   listSteps(VISA_TARGETS.headHeight, SEARCH_STEP.headHeight).flatMap(

@@ -5,6 +5,7 @@ import type { Graphics } from '@/types/graphics';
 import type { CrownStatus, HeadGeometry } from '@/types/visa';
 
 import { type PixelBuffer, samplePixels } from '../raster';
+import { getMean } from '../statistics';
 import { type FaceAxis, getFacePoint } from './faceAxis';
 import {
   createAppearanceModel,
@@ -50,9 +51,6 @@ const HEAD_TO_BOX_RATIO = 1.3;
 
 /** Axis to the outer edge of an ear, in face units. */
 const EAR_OFFSET = 0.65;
-
-const getMean = (values: number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
 
 const getEdgeStrength = (points: OutlinePoint[]): number =>
   getMean(points.flatMap(({ edgeStrength }) => edgeStrength ?? []));
@@ -152,6 +150,7 @@ const locateHeadExtent = (
   if (!isPlausible && crownStatus !== 'cropped') return null;
   return {
     crown: getFacePoint(axis, crownHeight),
+    // Not part of `getCrownStatus`: the sides of a clear outline hold, whatever its shape.
     crownStatus:
       crownStatus === 'traced' && !isDomeShaped(outline)
         ? 'guessed'

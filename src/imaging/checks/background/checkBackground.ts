@@ -3,6 +3,7 @@ import { yieldToEventLoop } from '@/helpers/scheduling';
 import type { CheckResult } from '@/types/checks';
 import type { Rect } from '@/types/geometry';
 
+import { toWarningResult } from '../checkResult';
 import { getPercentile } from '../luma';
 import { type Color, getChroma, getColorLuma } from '../pixelColor';
 import { findAttachedObjects } from './attachedObjects';
@@ -41,13 +42,12 @@ const MAX_DARK_FRACTION = 0.25;
 /** Level with the mouth. */
 const JAW_DEPTH = 0.6;
 
-const createWarning = (region?: Rect): CheckResult => ({
-  topic: 'background',
-  status: 'warning',
-  warning: 'backgroundNotPlain',
-  remedy: 'retake',
-  ...(region && { region }),
-});
+const createWarning = (region?: Rect): CheckResult =>
+  toWarningResult('background', {
+    warning: 'backgroundNotPlain',
+    remedy: 'retake',
+    ...(region && { region }),
+  });
 
 /** Returns the bounds of the largest of `objects`, in fractions of the frame. */
 const getLargestRegion = ({ frame }: Scene, objects: number[][]): Rect => {

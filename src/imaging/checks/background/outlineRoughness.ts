@@ -6,6 +6,7 @@ import {
 } from '@/helpers/math';
 import type { Point } from '@/types/geometry';
 
+import { getMedian, getRange } from '../../statistics';
 import type { Mask } from './masks';
 import { getSkullCenter, type Scene } from './scene';
 import type { Segmentation } from './segmentation';
@@ -13,9 +14,9 @@ import type { Segmentation } from './segmentation';
 /** Puts the rays about two pixels apart at the outline. */
 const ANGLE_STEP = toRadians(2);
 
-/** In pixels from the last solid pixel of a ray: the edge lies between the first and the last. */
-const EDGE_OFFSETS = createRange(13).map((index) => index / 2 - 2.5);
+/** In pixels from the last solid pixel of a ray: the edge lies between the first and the last offset. */
 const EDGE_STEP = 0.5;
+const EDGE_OFFSETS = getRange(-2.5, 3.5, EDGE_STEP);
 
 /** In 8-bit levels. Keeps noise from deciding where a faint edge lies. */
 const MIN_EDGE_CONTRAST = 10;
@@ -100,7 +101,6 @@ export const measureOutlineRoughness = (
         radius - 3 * radii[index + 2]! + 3 * radii[index + 1]! - radii[index]!,
       ),
     )
-    .filter((difference) => !Number.isNaN(difference))
-    .sort((first, second) => first - second);
-  return differences[Math.floor(differences.length / 2)] ?? 0;
+    .filter((difference) => !Number.isNaN(difference));
+  return getMedian(differences);
 };

@@ -1,7 +1,7 @@
 import type { Matrix, Point } from '@/types/geometry';
 
 import { invertMatrix } from '../../matrix';
-import { findMaxBy, fitLine, getMedian, getRange } from '../statistics';
+import { findMaxBy, fitLine, getMedian, getRange } from '../../statistics';
 import { COLUMN_COUNT } from './mrzGeometry';
 import { MIN_RIDGE_CONTRAST } from './ridges';
 import { MAX_STRETCH, NOMINAL_PITCH, type RowProfile } from './strip';

@@ -1,6 +1,6 @@
 import type { Point } from '@/types/geometry';
 
-import { getMean } from '../statistics';
+import { getMean } from '../../statistics';
 import { getPitch } from './characterGrid';
 import { type GrayImage, WHITE } from './grayImage';
 import type { MrzRow } from './verifyRow';

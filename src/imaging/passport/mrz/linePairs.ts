@@ -1,8 +1,8 @@
 import type { Point } from '@/types/geometry';
 
 import type { PixelBuffer } from '../../raster';
+import { getRange } from '../../statistics';
 import { getPixelIndex } from '../pixelSource';
-import { getRange } from '../statistics';
 import { type GrayImage, smoothImage, toGrayImage } from './grayImage';
 import { ROW_LENGTH_RATIO } from './mrzGeometry';
 import { interpolateProfile } from './profile';

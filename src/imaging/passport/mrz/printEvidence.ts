@@ -6,7 +6,7 @@ import {
   getColorDifference,
   getMedianColor,
 } from '../../checks/pixelColor';
-import { getMedian, getRange } from '../statistics';
+import { getMedian, getRange } from '../../statistics';
 import type { Grid } from './characterGrid';
 import { interpolateProfile } from './profile';
 import {

@@ -2,7 +2,7 @@ import type { Quad } from '@/types/geometry';
 
 import { mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
-import { getMean } from '../statistics';
+import { getMean } from '../../statistics';
 import { measureChevrons } from './chevrons';
 import { LAST_COLUMN, type Mrz, reverseMrz } from './mrzGeometry';
 import { findRowPair } from './rowPair';

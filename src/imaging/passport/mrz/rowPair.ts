@@ -1,4 +1,4 @@
-import { findMaxBy } from '../statistics';
+import { findMaxBy } from '../../statistics';
 import { getPitch, type Grid } from './characterGrid';
 import {
   CHARACTER_HEIGHT_MM,

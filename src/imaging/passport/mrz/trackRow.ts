@@ -1,4 +1,4 @@
-import { getRange, getSum } from '../statistics';
+import { getRange, getSum } from '../../statistics';
 import { findGrid, findPeaks, type Grid, type Peak } from './characterGrid';
 import { COLUMN_COUNT, LAST_COLUMN } from './mrzGeometry';
 import { createPrintEvidence, type PrintEvidence } from './printEvidence';

@@ -1,4 +1,4 @@
-import { getMean, getMedian } from '../statistics';
+import { getMean, getMedian } from '../../statistics';
 import {
   type Character,
   fitGrid,

@@ -1,8 +1,8 @@
 import type { Matrix } from '@/types/geometry';
 
 import { composeMatrices } from '../../matrix';
+import { getRange } from '../../statistics';
 import { getPixelIndex } from '../pixelSource';
-import { getRange } from '../statistics';
 import { getEdgePoint, type Line, type PageEdge } from './pageEdges';
 import type { PageView } from './pageView';
 

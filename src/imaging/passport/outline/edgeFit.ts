@@ -1,6 +1,6 @@
 import type { Matrix } from '@/types/geometry';
 
-import { getRange } from '../statistics';
+import { getRange } from '../../statistics';
 import { measureEdgeBand, measureSupport, OFFSET_STEP_MM } from './edgeBand';
 import { getEdgePoint, type Line, type PageEdge } from './pageEdges';
 import type { PageView } from './pageView';

@@ -2,9 +2,9 @@ import type { Matrix, Size } from '@/types/geometry';
 
 import { mapQuad } from '../../geometry';
 import { composeMatrices, invertMatrix, transformPoint } from '../../matrix';
+import { getMean, getRange } from '../../statistics';
 import { type Mrz, ROW_SPACING_MM } from '../mrz/mrzGeometry';
 import { DEFAULT_FOCAL_LENGTH_RATIO } from '../pageAspect';
-import { getMean, getRange } from '../statistics';
 import { DEVIATION_COST } from './edgeFit';
 import { LEFT_EDGE, RIGHT_EDGE } from './pageEdges';
 import {

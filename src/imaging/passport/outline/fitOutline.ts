@@ -3,9 +3,9 @@ import type { Matrix, Point, Quad, Size } from '@/types/geometry';
 
 import { getDistance, getMidpoint, mapQuad } from '../../geometry';
 import { transformPoint } from '../../matrix';
+import { findMaxBy } from '../../statistics';
 import { PASSPORT_ASPECT } from '../passportTargets';
 import { getCrossProduct, getSizeCorners, shiftCorners } from '../quad';
-import { findMaxBy } from '../statistics';
 import { MIN_EDGE_SUPPORT } from './edgeBand';
 import { fitEdge } from './edgeFit';
 import {

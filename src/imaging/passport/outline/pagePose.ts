@@ -1,10 +1,10 @@
 import { yieldToEventLoop } from '@/helpers/scheduling';
 
 import { transformPoint } from '../../matrix';
+import { getMean, getRange } from '../../statistics';
 import { type Mrz, reverseMrz } from '../mrz/mrzGeometry';
 import { PAGE_HEIGHT_MM, PAGE_WIDTH_MM } from '../passportTargets';
 import { isInBounds, type PixelSource } from '../pixelSource';
-import { getMean, getRange } from '../statistics';
 import { DEVIATION_COST } from './edgeFit';
 import { estimateViewpoint, type ViewpointEstimate } from './estimateViewpoint';
 import { predictPage } from './pagePrediction';

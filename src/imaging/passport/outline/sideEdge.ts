@@ -1,7 +1,7 @@
 import type { Matrix } from '@/types/geometry';
 
 import { transformPoint } from '../../matrix';
-import { getRange } from '../statistics';
+import { getRange } from '../../statistics';
 import {
   measureEdgeBand,
   measureSupport,

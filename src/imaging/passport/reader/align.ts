@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '@/helpers/scheduling';
 
-import { fitLine, getMedian } from '../statistics';
+import { fitLine, getMedian } from '../../statistics';
 import type { Band } from './band';
 import { type CellPose, sampleCell } from './cell';
 import { applyNetwork } from './network';

@@ -1,7 +1,7 @@
 import { hasValidCheckDigits } from '@/helpers/mrz';
 import type { MrzLines } from '@/types/mrz';
 
-import { getSum } from '../statistics';
+import { getSum } from '../../statistics';
 import type { CellPose } from './cell';
 import type { Cell } from './classify';
 import { CLASSES, FILLER, NO_CHARACTER } from './networkOutputs';

@@ -1,7 +1,7 @@
 import type { Size } from '@/types/geometry';
 import type { MrzFailureCause } from '@/types/mrz';
 
-import { findMaxBy, getMedian } from '../statistics';
+import { findMaxBy, getMedian } from '../../statistics';
 import { type Band } from './band';
 import { CELL_WIDTH, type CellPose, sampleCell } from './cell';
 import type { DecodedCharacter } from './decodeLines';

@@ -3,8 +3,8 @@ import type { MrzFailureCause } from '@/types/mrz';
 
 import { CLIPPED_LEVEL } from '../../checks/luma';
 import { transformPoint } from '../../matrix';
+import { getMedian } from '../../statistics';
 import { getPixelIndex } from '../pixelSource';
-import { getMedian } from '../statistics';
 import { type Band, BAND_PITCH } from './band';
 import type { CellPose } from './cell';
 

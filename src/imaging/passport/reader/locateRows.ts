@@ -2,12 +2,12 @@ import { createRange } from '@/helpers/math';
 import type { Point } from '@/types/geometry';
 
 import { transformPoint } from '../../matrix';
+import { findMaxBy } from '../../statistics';
 import type { Grid } from '../mrz/characterGrid';
 import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { findRowPair } from '../mrz/rowPair';
 import type { Strip } from '../mrz/strip';
 import { trackRow } from '../mrz/trackRow';
-import { findMaxBy } from '../statistics';
 
 export interface LocatedRows {
   /** Two rows of centers in source pixels, with x ascending: 44 columns and an extra one at each end. */

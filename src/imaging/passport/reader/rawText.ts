@@ -1,5 +1,5 @@
+import { findMaxBy } from '../../statistics';
 import { COLUMN_COUNT } from '../mrz/mrzGeometry';
-import { findMaxBy } from '../statistics';
 import type { Cell } from './classify';
 import { CLASSES, FILLER, NO_CHARACTER } from './networkOutputs';
 

@@ -3,10 +3,10 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Graphics } from '@/types/graphics';
 import type { MrzRead } from '@/types/mrz';
 
+import { findMaxBy } from '../../statistics';
 import { searchStrips } from '../mrz/findMrz';
 import { COLUMN_COUNT } from '../mrz/mrzGeometry';
 import { createPixelSource, type PixelSource } from '../pixelSource';
-import { findMaxBy } from '../statistics';
 import { alignCells } from './align';
 import { sampleBand } from './band';
 import { getCellsRegion, getRowsCorners } from './cellBounds';
